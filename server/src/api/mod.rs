@@ -1,0 +1,14 @@
+//! The JSON types of the HTTP API. `openapi.json` and the app's types are generated from them.
+
+mod catalog;
+mod contents;
+mod section;
+mod status;
+
+pub use catalog::{Book, Catalog, Category, Commentator};
+pub use contents::{BookContents, SectionGroup, SectionSummary};
+pub use section::{
+    BilingualText, Comment, Commentary, Edition, Paragraph, QuotedVerse, Section, TextSpan,
+    TextStyle,
+};
+pub use status::{ApiError, ErrorCode, Health, HealthStatus};
