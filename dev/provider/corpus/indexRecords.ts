@@ -10,6 +10,13 @@ const TITLE_TREE_PATHS: Record<string, string> = {
   'Weekday Siddur Chabad': 'catalog/weekday_siddur_chabad_schema.json',
 };
 
+const PARAGRAPH_LEAF: SchemaNode = {
+  nodeType: 'JaggedArrayNode',
+  depth: 1,
+  addressTypes: ['Integer'],
+  sectionNames: ['Paragraph'],
+};
+
 interface TitleTree {
   enTitle: string;
   heTitle: string;
@@ -47,7 +54,9 @@ export function loadIndexRecords(readFile: ReadCorpusFile, books: CatalogBook[])
   function findSchema(book: CatalogBook): SchemaNode {
     const treePath = TITLE_TREE_PATHS[book.title];
     if (treePath) return convertTitleTree((JSON.parse(readFile(treePath)) as { schema: TitleTree }).schema);
-    return oldSchemas.get(book.title) ?? inferSchema(book);
+    const schema = oldSchemas.get(book.title) ?? inferSchema(book);
+    const hasGainedIntroduction = !schema.nodes && book.firstSection === `${book.title}, Introduction`;
+    return hasGainedIntroduction ? addIntroduction(schema) : schema;
   }
 
   return new Map(
@@ -76,12 +85,24 @@ function buildRecord(book: CatalogBook, schema: SchemaNode): IndexRecord {
 function convertTitleTree(tree: TitleTree): SchemaNode {
   const names = { key: tree.enTitle, titles: buildPrimaryTitles(tree.enTitle, tree.heTitle) };
   if (tree.nodes) return { ...names, nodes: tree.nodes.map(convertTitleTree) };
+  return { ...names, ...PARAGRAPH_LEAF };
+}
+
+/** Makes the simple `schema` the default node of a book that starts with an introduction. */
+function addIntroduction({
+  titles,
+  nodeType,
+  depth,
+  addressTypes,
+  sectionNames,
+  lengths,
+}: SchemaNode): SchemaNode {
   return {
-    ...names,
-    nodeType: 'JaggedArrayNode',
-    depth: 1,
-    addressTypes: ['Integer'],
-    sectionNames: ['Paragraph'],
+    titles,
+    nodes: [
+      { ...PARAGRAPH_LEAF, key: 'Introduction', sharedTitle: 'Introduction' },
+      { nodeType, depth, addressTypes, sectionNames, lengths, key: 'default', default: true },
+    ],
   };
 }
 

@@ -94,6 +94,6 @@ function describeLink(link: DirectedLink): object {
     collectiveTitle: hasShortName
       ? { en: entry.collectiveTitle, he: entry.heCollectiveTitle }
       : { en: entry.title, he: entry.heTitle },
-    heTitle: target.node.fullTitle.he,
+    heTitle: record.schema.nodes ? undefined : entry.heTitle,
   };
 }

@@ -42,11 +42,12 @@ export function describeText(corpus: Corpus, input: string, query: TextQuery): o
     if (matches.length === 0) warnings.push({ [selector]: buildWarning(selector, ref, availableVersions) });
   }
 
+  const isWholeBook = formatRef(ref) === ref.node.book.entry.title;
   return {
     versions: [...selectedVersions].map((version) => ({
       ...version.metadata,
       text: sliceRange(version.getLeafText(ref.node.path), ref.start, ref.end),
-      firstSectionRef: ref.start.length === 0 ? findFirstSectionRef(version, ref.node) : undefined,
+      firstSectionRef: isWholeBook ? findFirstSectionRef(version, ref.node) : undefined,
     })),
     available_versions: availableVersions.map(({ metadata }) => ({
       ...metadata,
