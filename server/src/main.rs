@@ -1,15 +1,79 @@
-mod api;
-use api::*;
-use utoipa::OpenApi;
-#[utoipa::path(get, path="/health", operation_id="getHealth", responses((status=200, body=Health),(status="default", body=ApiError)))]
-fn a(){}
-#[utoipa::path(get, path="/books", operation_id="getCatalog", responses((status=200, body=Catalog),(status="default", body=ApiError)))]
-fn b(){}
-#[utoipa::path(get, path="/books/{id}/sections", operation_id="getBookContents", params(("id"=String, Path)), responses((status=200, body=BookContents),(status="default", body=ApiError)))]
-fn c(){}
-#[utoipa::path(get, path="/sections/{id}", operation_id="getSection", params(("id"=String, Path),("commentators"=Option<String>, Query)), responses((status=200, body=Section),(status="default", body=ApiError)))]
-fn d(){}
-#[derive(OpenApi)]
-#[openapi(paths(a,b,c,d))]
-struct D;
-fn main(){println!("{}", D::openapi().to_pretty_json().unwrap());}
+use std::io::IsTerminal;
+use std::process::ExitCode;
+
+use anyhow::Context;
+use axum::ServiceExt;
+use axum::serve::ListenerExt;
+use clap::Parser;
+use nekudot_server::config::{Cli, Command, ServeConfig};
+use nekudot_server::models::database;
+use nekudot_server::services::{AppState, scheduler, worker};
+use nekudot_server::{middleware, routes};
+use tokio::net::TcpListener;
+use tokio::signal::unix::{SignalKind, signal};
+use tracing_subscriber::EnvFilter;
+
+const DEFAULT_LOG_FILTER: &str = "warn,nekudot_server=info";
+
+#[tokio::main]
+async fn main() -> ExitCode {
+    tracing_subscriber::fmt()
+        .with_env_filter(
+            EnvFilter::try_from_default_env().unwrap_or_else(|_| DEFAULT_LOG_FILTER.into()),
+        )
+        .with_ansi(std::io::stdout().is_terminal())
+        .init();
+
+    match run_command(Cli::parse().into_command()).await {
+        Ok(()) => ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("error: {error:#}");
+            ExitCode::FAILURE
+        }
+    }
+}
+
+async fn run_command(command: Command) -> anyhow::Result<()> {
+    match command {
+        Command::Serve(config) => run_server(*config).await?,
+        Command::CreateDatabase(config) => database::create_database(&config.database_url).await?,
+        Command::PrintOpenapi => println!("{}", routes::build_openapi().to_pretty_json()?),
+    }
+    Ok(())
+}
+
+async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
+    let pool = database::open_pool(&config.database.database_url).await?;
+    let state = AppState::new(pool, &config.provider)?;
+    let listener = TcpListener::bind((config.host, config.port))
+        .await
+        .with_context(|| format!("cannot listen on {}:{}", config.host, config.port))?;
+    let mut interrupt = signal(SignalKind::interrupt())?;
+    let mut terminate = signal(SignalKind::terminate())?;
+
+    let mut scheduler =
+        scheduler::start_scheduler(&state, &config.catalog_refresh_schedule).await?;
+    let worker = tokio::spawn(worker::run_worker(state.clone()));
+
+    tracing::info!("listening on http://{}", listener.local_addr()?);
+    let listener = listener.tap_io(|stream| {
+        if let Err(error) = stream.set_nodelay(true) {
+            tracing::warn!(%error, "cannot set TCP_NODELAY");
+        }
+    });
+    axum::serve(
+        listener,
+        middleware::create_service(state).into_make_service(),
+    )
+    .with_graceful_shutdown(async move {
+        tokio::select! {
+            _ = interrupt.recv() => {}
+            _ = terminate.recv() => {}
+        }
+    })
+    .await?;
+
+    // An interrupted job is claimed again when its lease ends.
+    worker.abort();
+    Ok(scheduler.shutdown().await?)
+}

@@ -124,7 +124,7 @@ pub struct Comment {
 }
 
 /// One verse. For a mention of more than five verses, `ref` is the range and the text is its first verse.
-#[derive(Debug, Serialize, ToSchema)]
+#[derive(Clone, Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct QuotedVerse {
     #[serde(rename = "ref")]

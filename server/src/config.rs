@@ -1,0 +1,109 @@
+//! The command line and the environment variables.
+
+use std::net::IpAddr;
+use std::num::NonZeroU32;
+
+use clap::{Args, Parser, Subcommand};
+use reqwest::Url;
+
+pub use crate::text::license::License;
+
+#[derive(Parser)]
+#[command(version, about)]
+pub struct Cli {
+    #[command(subcommand)]
+    command: Option<Command>,
+}
+
+impl Cli {
+    /// With no subcommand, `serve` runs with its settings from the environment.
+    pub fn into_command(self) -> Command {
+        self.command.unwrap_or_else(|| {
+            Command::Serve(Box::new(ServeConfig::parse_from([env!("CARGO_PKG_NAME")])))
+        })
+    }
+}
+
+#[derive(Subcommand)]
+pub enum Command {
+    /// Migrate the database and serve the API (the default)
+    Serve(Box<ServeConfig>),
+    /// Create the database named in DATABASE_URL if it is missing
+    CreateDatabase(DatabaseConfig),
+    /// Write the OpenAPI document to standard output
+    PrintOpenapi,
+}
+
+#[derive(Parser)]
+pub struct ServeConfig {
+    #[command(flatten)]
+    pub database: DatabaseConfig,
+    /// Address to listen on
+    #[arg(long, env = "HOST", default_value = "127.0.0.1")]
+    pub host: IpAddr,
+    /// Port to listen on
+    #[arg(long, env = "PORT", default_value_t = 4100)]
+    pub port: u16,
+    /// When to refresh the catalogue: a cron expression with seconds, in UTC
+    #[arg(long, env = "CATALOG_REFRESH_SCHEDULE", default_value = "0 17 3 * * *")]
+    pub catalog_refresh_schedule: String,
+    #[command(flatten)]
+    pub provider: ProviderConfig,
+}
+
+#[derive(Args)]
+pub struct DatabaseConfig {
+    /// mysql://USER:PASSWORD@HOST:PORT/DATABASE
+    #[arg(long, env = "DATABASE_URL", hide_env_values = true)]
+    pub database_url: String,
+}
+
+#[derive(Args, Clone)]
+pub struct ProviderConfig {
+    /// Origin of Sefaria's API, or of a mock
+    #[arg(
+        long = "sefaria-base-url",
+        env = "SEFARIA_BASE_URL",
+        default_value = "https://www.sefaria.org",
+        value_parser = parse_http_url
+    )]
+    pub base_url: Url,
+    /// Sent to the provider as x-api-key
+    #[arg(
+        long = "sefaria-api-key",
+        env = "SEFARIA_API_KEY",
+        hide_env_values = true
+    )]
+    pub api_key: Option<String>,
+    /// Limit on this instance's provider calls
+    #[arg(
+        long = "sefaria-requests-per-minute",
+        env = "SEFARIA_REQUESTS_PER_MINUTE",
+        default_value = "300"
+    )]
+    pub requests_per_minute: NonZeroU32,
+    /// Timeout of one provider call, in milliseconds
+    #[arg(
+        long = "sefaria-timeout-ms",
+        env = "SEFARIA_TIMEOUT_MS",
+        default_value_t = 15_000
+    )]
+    pub timeout_ms: u64,
+    /// Licences of the versions that may be served, separated by commas
+    #[arg(
+        long,
+        env = "ALLOWED_LICENSES",
+        value_delimiter = ',',
+        ignore_case = true,
+        default_value = "public-domain,cc0,cc-by,cc-by-sa,cc-by-nc"
+    )]
+    pub allowed_licenses: Vec<License>,
+}
+
+fn parse_http_url(value: &str) -> Result<Url, String> {
+    let url = Url::parse(value).map_err(|error| error.to_string())?;
+    match url.scheme() {
+        "http" | "https" => Ok(url),
+        scheme => Err(format!("scheme must be http or https, not {scheme}")),
+    }
+}

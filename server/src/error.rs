@@ -1,0 +1,131 @@
+//! The one error type of the services, and its HTTP response.
+
+use std::sync::Arc;
+
+use axum::Json;
+use axum::extract::rejection::{PathRejection, QueryRejection};
+use axum::http::header::{CACHE_CONTROL, RETRY_AFTER};
+use axum::http::{HeaderValue, StatusCode};
+use axum::response::{IntoResponse, Response};
+
+use crate::api::{ApiError, ErrorCode};
+use crate::provider::ProviderError;
+
+pub type AppResult<T> = Result<T, AppError>;
+
+/// Cloneable, because every request that waits on one import receives its error.
+#[derive(Clone, Debug, thiserror::Error)]
+pub enum AppError {
+    #[error("{resource} {id:?} does not exist")]
+    NotFound { resource: &'static str, id: String },
+    #[error("{0}")]
+    InvalidRequest(String),
+    #[error("method {0} is not allowed")]
+    MethodNotAllowed(String),
+    #[error("provider has no usable text for {reference:?}")]
+    NoText { reference: String },
+    #[error(transparent)]
+    Provider(Arc<ProviderError>),
+    #[error("request timed out after {timeout_seconds} s")]
+    RequestTimeout { timeout_seconds: u64 },
+    #[error("database query failed: {0}")]
+    Database(Arc<sqlx::Error>),
+    #[error("database is unavailable: {0}")]
+    DatabaseUnavailable(Arc<sqlx::Error>),
+    #[error("{0}")]
+    Internal(String),
+}
+
+impl AppError {
+    fn classify(&self) -> (StatusCode, ErrorCode) {
+        match self {
+            Self::NotFound { .. } => (StatusCode::NOT_FOUND, ErrorCode::NotFound),
+            Self::InvalidRequest(_) => (StatusCode::BAD_REQUEST, ErrorCode::InvalidRequest),
+            Self::MethodNotAllowed(_) => {
+                (StatusCode::METHOD_NOT_ALLOWED, ErrorCode::InvalidRequest)
+            }
+            Self::NoText { .. } => (StatusCode::NOT_FOUND, ErrorCode::NoText),
+            Self::Provider(error) => match **error {
+                ProviderError::RateLimited { .. } => {
+                    (StatusCode::TOO_MANY_REQUESTS, ErrorCode::RateLimited)
+                }
+                ProviderError::Timeout { .. } => {
+                    (StatusCode::GATEWAY_TIMEOUT, ErrorCode::ProviderUnavailable)
+                }
+                _ => (StatusCode::BAD_GATEWAY, ErrorCode::ProviderUnavailable),
+            },
+            Self::RequestTimeout { .. } => {
+                (StatusCode::GATEWAY_TIMEOUT, ErrorCode::ProviderUnavailable)
+            }
+            Self::DatabaseUnavailable(_) => (StatusCode::SERVICE_UNAVAILABLE, ErrorCode::Internal),
+            Self::Database(_) | Self::Internal(_) => {
+                (StatusCode::INTERNAL_SERVER_ERROR, ErrorCode::Internal)
+            }
+        }
+    }
+}
+
+impl IntoResponse for AppError {
+    fn into_response(self) -> Response {
+        let (status, code) = self.classify();
+        if status.is_server_error() {
+            tracing::error!(error = %self, "request failed");
+        }
+        // The cause of an internal error can name hosts and SQL, so it stays in the log.
+        let message = match self {
+            Self::DatabaseUnavailable(_) => "database is unavailable".to_owned(),
+            Self::Database(_) | Self::Internal(_) => "internal server error".to_owned(),
+            _ => self.to_string(),
+        };
+        let mut response = (
+            status,
+            [(CACHE_CONTROL, "no-store")],
+            Json(ApiError { code, message }),
+        )
+            .into_response();
+        if let Self::Provider(error) = &self
+            && let ProviderError::RateLimited { retry_after } = **error
+        {
+            response.headers_mut().insert(
+                RETRY_AFTER,
+                HeaderValue::from(retry_after.as_secs_f64().ceil() as u64),
+            );
+        }
+        response
+    }
+}
+
+impl From<ProviderError> for AppError {
+    fn from(error: ProviderError) -> Self {
+        Self::Provider(Arc::new(error))
+    }
+}
+
+impl From<sqlx::Error> for AppError {
+    fn from(error: sqlx::Error) -> Self {
+        match error {
+            sqlx::Error::Io(_) | sqlx::Error::PoolTimedOut | sqlx::Error::PoolClosed => {
+                Self::DatabaseUnavailable(Arc::new(error))
+            }
+            _ => Self::Database(Arc::new(error)),
+        }
+    }
+}
+
+impl From<Arc<AppError>> for AppError {
+    fn from(error: Arc<AppError>) -> Self {
+        Arc::unwrap_or_clone(error)
+    }
+}
+
+impl From<PathRejection> for AppError {
+    fn from(rejection: PathRejection) -> Self {
+        Self::InvalidRequest(rejection.body_text())
+    }
+}
+
+impl From<QueryRejection> for AppError {
+    fn from(rejection: QueryRejection) -> Self {
+        Self::InvalidRequest(rejection.body_text())
+    }
+}

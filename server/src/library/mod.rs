@@ -1,0 +1,13 @@
+//! The structure of books and the choice of their text. Nothing here performs I/O.
+
+pub mod catalog;
+pub mod contents;
+mod groups;
+pub mod leaves;
+pub mod links;
+pub mod outline;
+pub mod passage;
+pub mod quotation;
+pub mod sectioning;
+pub mod selection;
+pub mod versions;

@@ -1,0 +1,93 @@
+//! Answers repeated GET requests from memory, before routing.
+//!
+//! A handler opts in with `Cache-Control: public`. Every successful GET gains an ETag and gzip.
+
+use std::sync::Arc;
+use std::time::Duration;
+
+use axum::Router;
+use axum::body::to_bytes;
+use axum::extract::Request;
+use axum::http::{Method, StatusCode};
+use axum::response::{IntoResponse, Response};
+use moka::policy::EvictionPolicy;
+use moka::sync::Cache;
+use tower::ServiceExt;
+
+use super::encoded_response::EncodedResponse;
+use crate::error::{AppError, AppResult};
+
+const MAX_CACHED_BYTES: u64 = 40 * 1024 * 1024;
+/// Bounds how long a response outlives a refresh of the stored text.
+const RESPONSE_LIFETIME: Duration = Duration::from_secs(600);
+
+pub struct ResponseCache {
+    router: Router,
+    responses_by_target: Cache<String, Arc<EncodedResponse>>,
+}
+
+impl ResponseCache {
+    pub fn new(router: Router) -> Self {
+        let responses_by_target = Cache::builder()
+            .max_capacity(MAX_CACHED_BYTES)
+            .weigher(|target: &String, response: &Arc<EncodedResponse>| {
+                (target.len() + response.byte_count())
+                    .try_into()
+                    .unwrap_or(u32::MAX)
+            })
+            .eviction_policy(EvictionPolicy::lru())
+            .time_to_live(RESPONSE_LIFETIME)
+            .build();
+        Self {
+            router,
+            responses_by_target,
+        }
+    }
+
+    pub async fn handle_request(self: Arc<Self>, request: Request) -> Response {
+        if matches!(*request.method(), Method::GET | Method::HEAD)
+            && let Some(cached) = self.responses_by_target.get(get_target(&request))
+        {
+            return cached.build_response(request.headers());
+        }
+        // A separate task finishes the import even if the client stops waiting, so its retry is fast.
+        let task = tokio::spawn(async move { self.handle_miss(request).await });
+        task.await
+            .unwrap_or_else(|error| Err(convert_error(error)))
+            .into_response()
+    }
+
+    async fn handle_miss(&self, mut request: Request) -> AppResult<Response> {
+        // The ETag needs the body. Hyper omits it from the answer to HEAD.
+        if request.method() == Method::HEAD {
+            *request.method_mut() = Method::GET;
+        }
+        let is_get = request.method() == Method::GET;
+        let target = get_target(&request).to_owned();
+        let request_headers = request.headers().clone();
+
+        let Ok(response) = self.router.clone().oneshot(request).await;
+        if !is_get || response.status() != StatusCode::OK {
+            return Ok(response);
+        }
+        let (parts, body) = response.into_parts();
+        let body = to_bytes(body, usize::MAX).await.map_err(convert_error)?;
+        let encoded = EncodedResponse::encode(parts.headers, &body).map_err(convert_error)?;
+        let response = encoded.build_response(&request_headers);
+        if encoded.is_cacheable() {
+            self.responses_by_target.insert(target, Arc::new(encoded));
+        }
+        Ok(response)
+    }
+}
+
+fn get_target(request: &Request) -> &str {
+    request
+        .uri()
+        .path_and_query()
+        .map_or("/", |target| target.as_str())
+}
+
+fn convert_error(error: impl std::error::Error) -> AppError {
+    AppError::Internal(format!("cannot produce the response: {error}"))
+}

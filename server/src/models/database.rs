@@ -1,0 +1,76 @@
+//! Connecting to, creating and migrating the database.
+
+use std::time::Duration;
+
+use anyhow::{Context, anyhow};
+use sqlx::migrate::MigrateDatabase;
+use sqlx::mysql::{MySqlConnectOptions, MySqlPoolOptions};
+use sqlx::{ConnectOptions, Connection, MySql, MySqlPool};
+use tokio::time::timeout;
+
+const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
+const MAX_CONNECTION_COUNT: u32 = 16;
+/// MySQL's error number for an unknown database.
+const UNKNOWN_DATABASE: u16 = 1049;
+
+/// Connects and applies pending migrations.
+pub async fn open_pool(database_url: &str) -> anyhow::Result<MySqlPool> {
+    let options = parse_url(database_url)?;
+    // A pool hides the cause behind its own timeout, so one plain connection is tried first.
+    run_connection_attempt(&options, options.connect())
+        .await?
+        .close()
+        .await?;
+    let pool = MySqlPoolOptions::new()
+        .max_connections(MAX_CONNECTION_COUNT)
+        .acquire_timeout(CONNECT_TIMEOUT)
+        .connect_lazy_with(options);
+    sqlx::migrate!()
+        .run(&pool)
+        .await
+        .context("cannot migrate the database")?;
+    Ok(pool)
+}
+
+pub async fn create_database(database_url: &str) -> anyhow::Result<()> {
+    let options = parse_url(database_url)?;
+    let creation = async {
+        if !MySql::database_exists(database_url).await? {
+            MySql::create_database(database_url).await?;
+        }
+        Ok(())
+    };
+    run_connection_attempt(&options, creation).await
+}
+
+pub(crate) async fn ping_database(pool: &MySqlPool) -> sqlx::Result<()> {
+    pool.acquire().await?.ping().await
+}
+
+fn parse_url(database_url: &str) -> anyhow::Result<MySqlConnectOptions> {
+    database_url.parse().map_err(|_| {
+        anyhow!("DATABASE_URL must have the form mysql://USER:PASSWORD@HOST:PORT/DATABASE")
+    })
+}
+
+/// Runs `attempt` with a timeout, and reports a failure as one line that omits the password.
+async fn run_connection_attempt<T>(
+    options: &MySqlConnectOptions,
+    attempt: impl Future<Output = sqlx::Result<T>>,
+) -> anyhow::Result<T> {
+    let address = format!("{}:{}", options.get_host(), options.get_port());
+    let result = timeout(CONNECT_TIMEOUT, attempt)
+        .await
+        .unwrap_or_else(|elapsed| Err(sqlx::Error::Io(elapsed.into())));
+    result.map_err(|error| match &error {
+        sqlx::Error::Database(cause) => {
+            let number = cause.try_downcast_ref::<sqlx::mysql::MySqlDatabaseError>().map(|cause| cause.number());
+            let remedy = match number {
+                Some(UNKNOWN_DATABASE) => "run `nekudot-server create-database`",
+                _ => "check DATABASE_URL",
+            };
+            anyhow!("MySQL at {address} refused the request ({}): {remedy}", cause.message())
+        }
+        _ => anyhow!("cannot reach MySQL at {address} ({error}): start MySQL 8.4 or MariaDB 10.11 there, or change DATABASE_URL"),
+    })
+}

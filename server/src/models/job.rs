@@ -1,0 +1,112 @@
+//! The queue of background imports, shared by all instances.
+
+use std::time::Duration;
+
+use sqlx::MySqlPool;
+
+/// How long a claimed job stays hidden from other workers. One claim runs one step.
+const LEASE: Duration = Duration::from_secs(300);
+
+#[derive(Clone, Copy, Debug, strum::IntoStaticStr, strum::EnumString)]
+#[strum(serialize_all = "snake_case")]
+pub enum JobKind {
+    /// Its `book_id` is empty.
+    Catalog,
+    Text,
+    VerseLinks,
+    CommentaryLinks,
+}
+
+/// Lower values run first.
+#[derive(Clone, Copy, Debug)]
+pub enum JobPriority {
+    Catalog = 0,
+    OpenedText = 1,
+    DefaultCycleText = 2,
+    Links = 3,
+}
+
+#[derive(Debug, sqlx::FromRow)]
+pub struct Job {
+    pub id: u64,
+    #[sqlx(try_from = "String")]
+    pub kind: JobKind,
+    pub book_id: String,
+    /// Index of the leaf or passage at which the job continues.
+    pub next_step: u32,
+    pub failure_count: u32,
+}
+
+impl TryFrom<String> for JobKind {
+    type Error = strum::ParseError;
+
+    fn try_from(name: String) -> Result<Self, Self::Error> {
+        name.parse()
+    }
+}
+
+/// Adds a job, or raises the priority of an equal one that is already queued.
+pub async fn enqueue_job(
+    pool: &MySqlPool,
+    kind: JobKind,
+    book_id: &str,
+    priority: JobPriority,
+) -> sqlx::Result<()> {
+    sqlx::query(
+        "INSERT INTO import_jobs (kind, book_id, priority, available_at) VALUES (?, ?, ?, UTC_TIMESTAMP())
+         ON DUPLICATE KEY UPDATE priority = LEAST(priority, VALUES(priority))",
+    )
+    .bind(<&str>::from(kind))
+    .bind(book_id)
+    .bind(priority as u8)
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+pub async fn claim_job(pool: &MySqlPool) -> sqlx::Result<Option<Job>> {
+    // Under REPEATABLE READ the scan would lock gaps, and deadlock with concurrent inserts.
+    let mut transaction = pool
+        .begin_with("SET TRANSACTION ISOLATION LEVEL READ COMMITTED; BEGIN")
+        .await?;
+    let job: Option<Job> = sqlx::query_as(
+        "SELECT id, kind, book_id, next_step, failure_count FROM import_jobs
+         WHERE available_at <= UTC_TIMESTAMP()
+         ORDER BY priority, id LIMIT 1 FOR UPDATE SKIP LOCKED",
+    )
+    .fetch_optional(&mut *transaction)
+    .await?;
+    if let Some(job) = &job {
+        sqlx::query("UPDATE import_jobs SET available_at = UTC_TIMESTAMP() + INTERVAL ? SECOND WHERE id = ?")
+            .bind(LEASE.as_secs())
+            .bind(job.id)
+            .execute(&mut *transaction)
+            .await?;
+    }
+    transaction.commit().await?;
+    Ok(job)
+}
+
+/// Returns a claimed job to the queue with its progress, to be claimed again after `delay`.
+pub async fn release_job(pool: &MySqlPool, job: &Job, delay: Duration) -> sqlx::Result<()> {
+    sqlx::query(
+        "UPDATE import_jobs
+         SET next_step = ?, failure_count = ?, available_at = UTC_TIMESTAMP() + INTERVAL ? SECOND
+         WHERE id = ?",
+    )
+    .bind(job.next_step)
+    .bind(job.failure_count)
+    .bind(delay.as_secs())
+    .bind(job.id)
+    .execute(pool)
+    .await?;
+    Ok(())
+}
+
+pub async fn delete_job(pool: &MySqlPool, id: u64) -> sqlx::Result<()> {
+    sqlx::query("DELETE FROM import_jobs WHERE id = ?")
+        .bind(id)
+        .execute(pool)
+        .await?;
+    Ok(())
+}

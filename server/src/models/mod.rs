@@ -1,0 +1,20 @@
+//! All SQL. Every statement runs on MySQL 8.4 and MariaDB 10.11.
+
+pub(crate) mod catalog;
+pub mod database;
+pub(crate) mod job;
+pub(crate) mod links;
+pub(crate) mod outline;
+pub(crate) mod passage;
+
+use sqlx::types::Json;
+
+/// An older row is still served, and is imported again in the background.
+const MAX_AGE_DAYS: u32 = 30;
+
+/// A stored JSON document.
+#[derive(sqlx::FromRow)]
+pub(crate) struct Stored<T> {
+    pub body: Json<T>,
+    pub is_stale: bool,
+}

@@ -1,0 +1,57 @@
+//! HTTP handlers. Each parses its request and calls one service.
+
+mod books;
+mod health;
+mod sections;
+
+use axum::Router;
+use axum::http::header::CACHE_CONTROL;
+use axum::http::{HeaderName, Method, Uri};
+use utoipa::OpenApi;
+use utoipa_axum::router::OpenApiRouter;
+use utoipa_axum::routes;
+
+use crate::error::AppError;
+use crate::services::AppState;
+
+type CacheHeader = [(HeaderName, &'static str); 1];
+
+const CACHEABLE: CacheHeader = [(CACHE_CONTROL, "public, max-age=3600, stale-if-error=604800")];
+const UNCACHEABLE: CacheHeader = [(CACHE_CONTROL, "no-store")];
+
+#[derive(OpenApi)]
+#[openapi(info(title = "Nekudot API"))]
+struct ApiDocument;
+
+pub fn build_openapi() -> utoipa::openapi::OpenApi {
+    let mut document = register_routes().into_openapi();
+    // utoipa fills this from Cargo.toml even where the package names no licence.
+    document.info.license = None;
+    document
+}
+
+pub(crate) fn create_router(state: AppState) -> Router {
+    Router::from(register_routes())
+        .fallback(reject_unknown_route)
+        .method_not_allowed_fallback(reject_method)
+        .with_state(state)
+}
+
+fn register_routes() -> OpenApiRouter<AppState> {
+    OpenApiRouter::with_openapi(ApiDocument::openapi())
+        .routes(routes!(health::get_health))
+        .routes(routes!(books::get_catalog))
+        .routes(routes!(books::get_book_contents))
+        .routes(routes!(sections::get_section))
+}
+
+async fn reject_unknown_route(uri: Uri) -> AppError {
+    AppError::NotFound {
+        resource: "route",
+        id: uri.path().to_owned(),
+    }
+}
+
+async fn reject_method(method: Method) -> AppError {
+    AppError::MethodNotAllowed(method.to_string())
+}

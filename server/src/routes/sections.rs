@@ -1,0 +1,73 @@
+use axum::Json;
+use axum::extract::rejection::{PathRejection, QueryRejection};
+use axum::extract::{Path, Query, State};
+use serde::Deserialize;
+
+use super::{CACHEABLE, CacheHeader, UNCACHEABLE};
+use crate::api::{ApiError, Section};
+use crate::error::{AppError, AppResult};
+use crate::services::{AppState, section};
+
+/// Nine cycles of thirty layers.
+const MAX_COMMENTATOR_COUNT: usize = 270;
+
+#[derive(Deserialize)]
+pub struct SectionQuery {
+    #[serde(default)]
+    commentators: String,
+}
+
+/// Get a section with its translation, its quoted verses and the named commentaries.
+#[utoipa::path(
+    get,
+    path = "/sections/{id}",
+    operation_id = "getSection",
+    params(
+        ("id" = String, Path, description = "Section id.", example = "berakhot.2a"),
+        (
+            "commentators" = Option<String>,
+            Query,
+            description = "Up to 270 commentator ids, separated by commas. Ids that do not apply to the book are ignored.",
+            example = "rashi,tosafot",
+        ),
+    ),
+    responses(
+        (
+            status = OK,
+            description = "The section. `Cache-Control: no-store` means that a failure left out some layers.",
+            body = Section,
+        ),
+        (status = "default", description = "An error.", body = ApiError),
+    )
+)]
+pub async fn get_section(
+    State(state): State<AppState>,
+    path: Result<Path<String>, PathRejection>,
+    query: Result<Query<SectionQuery>, QueryRejection>,
+) -> AppResult<(CacheHeader, Json<Section>)> {
+    let (Path(id), Query(query)) = (path?, query?);
+    let commentator_ids = parse_commentator_ids(&query.commentators)?;
+    let loaded = section::get_section(&state, &id, &commentator_ids).await?;
+    let cache_header = if loaded.is_complete {
+        CACHEABLE
+    } else {
+        UNCACHEABLE
+    };
+    Ok((cache_header, Json(loaded.section)))
+}
+
+fn parse_commentator_ids(list: &str) -> AppResult<Vec<&str>> {
+    let ids: Vec<&str> = list
+        .split(',')
+        .map(str::trim)
+        .filter(|id| !id.is_empty())
+        .collect();
+    if ids.len() > MAX_COMMENTATOR_COUNT {
+        let message = format!(
+            "commentators has {} ids; the limit is {MAX_COMMENTATOR_COUNT}",
+            ids.len()
+        );
+        return Err(AppError::InvalidRequest(message));
+    }
+    Ok(ids)
+}

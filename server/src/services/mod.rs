@@ -1,0 +1,18 @@
+//! The server's operations. Each reads memory, then MySQL, then the provider.
+
+pub(crate) mod catalog;
+mod commentary;
+pub(crate) mod contents;
+pub(crate) mod health;
+mod import_steps;
+mod links;
+mod outline;
+mod paragraphs;
+mod passage;
+pub mod scheduler;
+pub(crate) mod section;
+mod state;
+mod verses;
+pub mod worker;
+
+pub use state::AppState;

@@ -1,0 +1,61 @@
+use std::sync::Arc;
+use std::time::Duration;
+
+use moka::future::Cache;
+use sqlx::MySqlPool;
+
+use crate::config::{License, ProviderConfig};
+use crate::library::catalog::Catalog;
+use crate::library::links::{Link, LinkKind};
+use crate::library::outline::Outline;
+use crate::library::passage::Passage;
+use crate::provider::ProviderClient;
+
+/// Bounds how long an instance misses an import that another instance or the worker stored.
+const CACHE_LIFETIME: Duration = Duration::from_secs(600);
+const MAX_CACHED_SECTION_COUNT: u64 = 20_000;
+const MAX_CACHED_PASSAGE_BYTES: u64 = 8 * 1024 * 1024;
+const MAX_CACHED_LINK_COUNT: u64 = 20_000;
+
+/// What the services share. Each cache also merges concurrent loads of one key into one.
+#[derive(Clone)]
+pub struct AppState {
+    pub(super) pool: MySqlPool,
+    pub(super) provider: Arc<ProviderClient>,
+    pub(super) allowed_licenses: Arc<[License]>,
+    pub(super) catalog_cache: Cache<(), Arc<Catalog>>,
+    pub(super) outline_cache: Cache<String, Arc<Outline>>,
+    pub(super) passage_cache: Cache<String, Arc<Passage>>,
+    pub(super) link_cache: Cache<(String, LinkKind), Arc<Vec<Link>>>,
+}
+
+impl AppState {
+    pub fn new(pool: MySqlPool, config: &ProviderConfig) -> anyhow::Result<Self> {
+        Ok(Self {
+            pool,
+            provider: Arc::new(ProviderClient::new(config)?),
+            allowed_licenses: config.allowed_licenses.as_slice().into(),
+            catalog_cache: Cache::builder().time_to_live(CACHE_LIFETIME).build(),
+            outline_cache: create_cache(MAX_CACHED_SECTION_COUNT, |outline: &Outline| {
+                outline.sections.len()
+            }),
+            passage_cache: create_cache(MAX_CACHED_PASSAGE_BYTES, Passage::estimate_byte_count),
+            link_cache: create_cache(MAX_CACHED_LINK_COUNT, Vec::len),
+        })
+    }
+}
+
+fn create_cache<K, V>(max_weight: u64, measure_weight: fn(&V) -> usize) -> Cache<K, Arc<V>>
+where
+    K: Eq + std::hash::Hash + Send + Sync + 'static,
+    V: Send + Sync + 'static,
+{
+    Cache::builder()
+        .max_capacity(max_weight)
+        .weigher(move |_, value: &Arc<V>| {
+            measure_weight(value).max(1).try_into().unwrap_or(u32::MAX)
+        })
+        .eviction_policy(moka::policy::EvictionPolicy::lru())
+        .time_to_live(CACHE_LIFETIME)
+        .build()
+}

@@ -1,0 +1,9 @@
+//! Pure functions on the provider's strings: markup, references, titles and licences.
+
+pub mod hebrew;
+pub mod html;
+pub mod license;
+mod plain_text;
+pub mod reference;
+mod residue;
+pub mod slug;

@@ -1,0 +1,57 @@
+//! Removes what remains in a text node after HTML parsing: doubly escaped markup and paragraph signs.
+
+use std::sync::LazyLock;
+
+use regex::{Captures, Regex};
+use scraper::Html;
+
+const PROVIDER_TAG_NAMES: [&str; 13] = [
+    "a", "b", "big", "br", "em", "i", "img", "small", "span", "strong", "sub", "sup", "u",
+];
+
+static ENTITY: LazyLock<Regex> = LazyLock::new(|| compile_regex(r"&#?[0-9A-Za-z]+;"));
+static ESCAPED_TAG: LazyLock<Regex> = LazyLock::new(|| compile_regex(r"</? ?(([A-Za-z]+)[^>]*)>"));
+static UNAMBIGUOUS_SIGN: LazyLock<Regex> =
+    LazyLock::new(|| compile_regex(r"\{[פס]\}|(׃)\s*(?:\([פס]\)|[פס](?:\s|$))"));
+static PARENTHESISED_SIGN: LazyLock<Regex> = LazyLock::new(|| compile_regex(r"\([פס]\)"));
+
+/// Decides what `(פ)` and `(ס)` mean where no sof pasuq precedes them.
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub enum TextKind {
+    /// Tanakh and Targum: they are paragraph signs.
+    Scripture,
+    /// Any other book: they are the numbers 80 and 60.
+    Prose,
+}
+
+pub fn remove_residue(text: &str, kind: TextKind) -> String {
+    let text = ENTITY.replace_all(text, decode_entity);
+    let text = ESCAPED_TAG.replace_all(&text, rewrite_escaped_tag);
+    let text = UNAMBIGUOUS_SIGN.replace_all(&text, "$1 ");
+    match kind {
+        TextKind::Scripture => PARENTHESISED_SIGN.replace_all(&text, " ").into_owned(),
+        TextKind::Prose => text.into_owned(),
+    }
+}
+
+fn decode_entity(entity: &Captures) -> String {
+    Html::parse_fragment(&entity[0])
+        .root_element()
+        .text()
+        .collect()
+}
+
+/// The provider escapes tags that it cannot accept. Some are broken markup. The others are a
+/// translator's remark in angle brackets, with `=""` added to each word.
+fn rewrite_escaped_tag(tag: &Captures) -> String {
+    let content = tag[1].replace("=\"\"", "");
+    if !PROVIDER_TAG_NAMES.contains(&tag[2].to_ascii_lowercase().as_str()) {
+        return format!("({content})");
+    }
+    let is_markup = |character: char| character.is_ascii() && !matches!(character, '(' | ')');
+    format!(" {} ", content.trim_matches(is_markup))
+}
+
+fn compile_regex(pattern: &str) -> Regex {
+    Regex::new(pattern).expect("pattern is a valid literal")
+}
