@@ -11,7 +11,7 @@ export interface Ref {
   end: number[];
 }
 
-const ADDRESS_PATTERN = /[ .](\d+[ab]?(?:[ .:]\d+)*)(?:-(\d+[ab]?(?:[ .:]\d+)*))?$/;
+const ADDRESS_PATTERN = /^[ .](\d+[ab]?(?:[ .:]\d+)*)(?:-(\d+[ab]?(?:[ .:]\d+)*))?$/;
 
 export function buildRef(node: BookNode, address: number[]): Ref {
   return { node, start: address, end: address };
@@ -20,16 +20,19 @@ export function buildRef(node: BookNode, address: number[]): Ref {
 /** Parses a ref such as `Berakhot_2a.1-3`. Throws a ProviderError with status 200 for an invalid one. */
 export function parseRef(corpus: Corpus, input: string): Ref {
   const text = input.replaceAll('_', ' ');
-  // A node title can end in a number, so the whole input is tried as a title first.
   const wholeNode = findNode(corpus, text);
   if (wholeNode) return buildRef(wholeNode, []);
 
-  const match = ADDRESS_PATTERN.exec(text);
-  const node = match && findNode(corpus, text.slice(0, match.index));
-  if (!match?.[1] || !node) throw new ProviderError(`Could not find title in reference: ${text}`);
+  // A node title can end in a number, as in `Principle 1 2`, so the longest title is tried first.
+  for (let titleLength = text.length - 1; titleLength > 0; titleLength--) {
+    const [, start, end] = ADDRESS_PATTERN.exec(text.slice(titleLength)) ?? [];
+    const node = start && findNode(corpus, text.slice(0, titleLength));
+    if (node) return parseRange(node, start.split(/[ .:]/), end?.split(/[ .:]/) ?? [], text);
+  }
+  throw new ProviderError(`Could not find title in reference: ${text}`);
+}
 
-  const startParts = match[1].split(/[ .:]/);
-  const endParts = match[2]?.split(/[ .:]/) ?? [];
+function parseRange(node: BookNode, startParts: string[], endParts: string[], text: string): Ref {
   if (startParts.length > node.depth || endParts.length > startParts.length) {
     throw new ProviderError(`Couldn't understand text sections: '${text}'.`);
   }
