@@ -1,0 +1,61 @@
+import type { BookContents, SectionGroup, SectionSummary } from './types';
+
+/** Above this many sections the contents are shown as collapsed ranges. */
+const MAX_EXPANDED_SECTION_COUNT = 180;
+const MIN_SECTION_COUNT_FOR_NUMBER_FIELD = 60;
+const UNGROUPED_RANGE_SIZE = 50;
+
+/** Consecutive sections that are shown under one heading. */
+export interface SectionRange {
+  group: SectionGroup | undefined;
+  sections: [SectionSummary, ...SectionSummary[]];
+}
+
+export function isCollapsedContents(contents: BookContents): boolean {
+  return contents.sections.length > MAX_EXPANDED_SECTION_COUNT;
+}
+
+/** Splits the contents by group. In a long book, sections outside any group form ranges of a fixed size. */
+export function listSectionRanges(contents: BookContents): SectionRange[] {
+  const groupsByLevel = new Map(contents.groups.map((group) => [group.level1, group]));
+  const ungroupedRangeSize = isCollapsedContents(contents) ? UNGROUPED_RANGE_SIZE : Infinity;
+  const ranges: SectionRange[] = [];
+  for (const section of contents.sections) {
+    const group = groupsByLevel.get(section.level1);
+    const range = ranges.at(-1);
+    if (range && range.group === group && (group || range.sections.length < ungroupedRangeSize)) {
+      range.sections.push(section);
+    } else {
+      ranges.push({ group, sections: [section] });
+    }
+  }
+  return ranges;
+}
+
+/** Returns the numbered sections if the book is long and one number identifies a section, and otherwise none. */
+export function listAddressableSections(contents: BookContents): SectionSummary[] {
+  const sections = contents.sections.filter((section) => section.number !== null);
+  const hasUniqueLabels = new Set(sections.map((section) => section.labelEn)).size === sections.length;
+  return hasUniqueLabels && sections.length >= MIN_SECTION_COUNT_FOR_NUMBER_FIELD ? sections : [];
+}
+
+/** Finds the section that `query` names: `242`, `31b`, `רמ״ב` or `לא ע״ב`. A daf without a side is its first side. */
+export function findSectionByNumber(
+  sections: readonly SectionSummary[],
+  query: string,
+): SectionSummary | undefined {
+  const normalizedQuery = normalizeLabel(query);
+  return sections.find((section) => {
+    const hebrewNumber = section.labelHe.replace(/ .*/, '');
+    return [section.labelEn, section.labelHe, String(section.number), hebrewNumber].some(
+      (label) => normalizeLabel(label) === normalizedQuery,
+    );
+  });
+}
+
+function normalizeLabel(label: string): string {
+  return label
+    .toLowerCase()
+    .replace(/[\s'"`׳״‘’“”\u200E\u200F]/g, '')
+    .replace(/^0+/, '');
+}
