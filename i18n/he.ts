@@ -1,0 +1,115 @@
+import type { englishMessages } from './en';
+import type { HebrewMessages } from './messageTypes';
+
+export const hebrewMessages: HebrewMessages<typeof englishMessages> = {
+  common: {
+    appName: 'נקודות',
+    back: 'חזרה',
+    retry: 'ניסיון נוסף',
+    loading: 'טוען',
+    saveFailed: 'השינוי לא נשמר. יש לפנות מקום בטלפון ולנסות שוב.',
+  },
+  errors: {
+    offline: {
+      title: 'עדיין לא נמצא בטלפון',
+      message: 'כדי לפתוח יש להתחבר לרשת. מה שנפתח פעם אחת נפתח בכל מקום.',
+    },
+    timeout: {
+      title: 'הטעינה מתעכבת',
+      message: 'החיבור איטי. אפשר לנסות שוב בעוד רגע.',
+    },
+    not_found: {
+      title: 'לא נמצא בספרייה',
+      message: 'ייתכן ששמו שונה או שהוסר. יש לחזור ולבחור אותו שוב.',
+    },
+    no_text: {
+      title: 'עדיין אין טקסט',
+      message: 'עדיין אין לחיבור זה מהדורה ברישיון פתוח.',
+    },
+    provider_unavailable: {
+      title: 'הספרייה אינה עונה',
+      message: 'מאגר הספרים אינו זמין כעת. אפשר לנסות שוב בעוד כמה דקות.',
+    },
+    rate_limited: {
+      title: 'הספרייה עמוסה',
+      message: 'רבים לומדים כעת. אפשר לנסות שוב בעוד דקה.',
+    },
+    internal: {
+      title: 'משהו השתבש',
+      message: 'התקלה אצלנו. נא לנסות שוב.',
+    },
+    launch: {
+      title: 'לא ניתן להפעיל את נקודות',
+      message: 'הנתונים השמורים לא נפתחו. יש לפנות מקום בטלפון ולנסות שוב.',
+    },
+  },
+  library: {
+    title: 'ספרייה',
+    books: 'ספרים',
+    continueReading: 'המשך קריאה',
+    paragraphOf: 'פסקה {{number}} מתוך {{total}}',
+    bookCount_one: 'ספר אחד',
+    bookCount_two: 'שני ספרים',
+    bookCount_other: '{{count, number}} ספרים',
+    emptyTitle: 'עדיין אין כאן ספרים',
+    emptyMessage: 'המדף הזה ריק לעת עתה. אפשר לנסות שוב מאוחר יותר.',
+    categoryDescriptions: {
+      tanakh: 'תורה, נביאים, כתובים',
+      mishnah: 'שישה סדרים, 63 מסכתות',
+      talmud: 'בבלי וירושלמי',
+      midrash: 'מדרשי אגדה והלכה',
+      halakhah: 'משנה תורה, שולחן ערוך',
+      kabbalah: 'הזוהר וכתבי האר״י',
+      liturgy: 'סידור, מחזור, הגדה',
+      'jewish-thought': 'אמונה והשקפה',
+      tosefta: 'ברייתות על סדר המשנה',
+      chasidut: 'תורת האדמו״רים',
+      musar: 'מוסר ותיקון המידות',
+      responsa: 'שאלות ותשובות',
+      'second-temple': 'פילון, יוספוס, ספרים חיצוניים',
+      reference: 'מילונים ודקדוק',
+    },
+  },
+  book: {
+    continue: 'המשך מהמקום שבו הפסקתי',
+    start: 'התחלת הלימוד',
+    positionSummary: '{{ref}}, פסקה {{number}}',
+    contents: 'תוכן העניינים',
+    goTo: 'מעבר אל {{unit}}',
+    defaultUnit: 'מספר',
+    go: 'עבור',
+    numberNotFound: 'בספר זה אין ״{{query}}״. יש להקליד מספר בין {{first}} לבין {{last}}.',
+    numberMissing: 'יש להקליד מספר בין {{first}} לבין {{last}}.',
+  },
+  reader: {
+    contents: 'תוכן העניינים',
+    endMarker_one: 'סוף {{section}}. פסקה אחת.',
+    endMarker_two: 'סוף {{section}}. שתי פסקאות.',
+    endMarker_other: 'סוף {{section}}. {{count}} פסקאות.',
+    previous: 'הקודם',
+    next: 'הבא',
+    provider: 'הטקסטים ממאגר ספריא',
+    publicDomain: 'נחלת הכלל',
+    stepOf: '{{number}} מתוך {{total}}',
+    layersUnavailable: 'המפרשים של הסבב הזה עדיין אינם בטלפון.',
+    positionNotSaved: 'מקום הקריאה לא נשמר. יש לפנות מקום בטלפון.',
+    emptyTitle: 'העמוד ריק',
+    emptyMessage: 'אין טקסט בעמוד זה. אפשר לבחור עמוד אחר בתוכן העניינים.',
+  },
+  layers: {
+    base: 'פְּנים',
+    translation: 'תרגום',
+    quotedVerses: 'פסוקים',
+  },
+  cycles: {
+    unnamed: 'סבב {{slot}}',
+    empty: 'ריק',
+    presets: {
+      chumash: 'חומש',
+      gemara: 'גמרא',
+      mishnah: 'משנה',
+      halakhah: 'הלכה',
+      targum: 'תרגום',
+    },
+  },
+};
