@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { HebrewTitle } from '@/components/common/HebrewTitle';
+import { NavigationHeader } from '@/components/common/NavigationHeader';
+import { PageTitle } from '@/components/common/PageTitle';
+import { ResourceView } from '@/components/common/ResourceView';
+import { Screen, ScreenBody } from '@/components/common/Screen';
+import { CatalogList } from '@/components/library/CatalogList';
+import { useLocalization } from '@/context/LanguageContext';
+import { useCatalog } from '@/hooks/useCatalog';
+import { useCategoryPath } from '@/hooks/useCategoryPath';
+
+import { openCatalogEntry, type ScreenProps } from './routes';
+
+export function CategoryScreen({ navigation, route }: ScreenProps<'Category'>): ReactElement {
+  const { categoryId } = route.params;
+  const { localize } = useLocalization();
+  const catalog = useCatalog();
+  const category = catalog.data?.categories.find(({ id }) => id === categoryId);
+  const parentPath = useCategoryPath(category?.parentId ?? undefined);
+  return (
+    <Screen>
+      <NavigationHeader />
+      <ScreenBody>
+        {category && (
+          <PageTitle
+            title={localize(category.titleEn, category.titleHe)}
+            overline={parentPath.join(' · ')}
+            accessory={<HebrewTitle title={category.titleHe} size="screen" />}
+          />
+        )}
+        <ResourceView resource={catalog} skeleton="rows">
+          {(data) => (
+            <CatalogList
+              catalog={data}
+              categoryId={categoryId}
+              onOpenEntry={(entry) => openCatalogEntry(navigation, entry)}
+              onReload={catalog.retry}
+            />
+          )}
+        </ResourceView>
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { ResourceView } from '@/components/common/ResourceView';
+import { Screen, ScreenBody } from '@/components/common/Screen';
+import { StateMessage } from '@/components/common/StateMessage';
+import { PresetBar } from '@/components/reader/PresetBar';
+import { ReaderHeader } from '@/components/reader/ReaderHeader';
+import { ReaderNotice } from '@/components/reader/ReaderNotice';
+import { SectionView } from '@/components/reader/SectionView';
+import { useLocalization } from '@/context/LanguageContext';
+import { useBackInterceptor } from '@/hooks/useBackInterceptor';
+import { useReader } from '@/hooks/useReader';
+
+import type { ScreenProps } from './routes';
+
+export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): ReactElement {
+  const { t } = useLocalization();
+  const reader = useReader(route.params.target);
+  const { state, section, currentStep, runCommand } = reader;
+  const openContents = (): void => navigation.navigate('BookDetail', { bookId: state.bookId });
+
+  useBackInterceptor(!!currentStep && currentStep.layer.kind !== 'base', () =>
+    runCommand({ type: 'baseLayer', paragraphIndex: state.paragraphIndex }),
+  );
+
+  return (
+    <Screen>
+      <ReaderHeader reader={reader} onOpenContents={openContents} />
+      {section.data && currentStep ? (
+        <>
+          <SectionView key={section.data.id} section={section.data} reader={reader} />
+          {section.error && !section.hasActiveLayers && (
+            <ReaderNotice
+              icon="cloud-offline-outline"
+              message={t('reader.layersUnavailable')}
+              action={{ icon: 'refresh-outline', label: t('common.retry'), onPress: section.retry }}
+            />
+          )}
+          {reader.hasPositionSaveFailed && (
+            <ReaderNotice icon="alert-circle-outline" message={t('reader.positionNotSaved')} />
+          )}
+          <PresetBar activeSlot={state.slot} runCommand={runCommand} />
+        </>
+      ) : (
+        <ScreenBody>
+          <ResourceView resource={section} skeleton="paragraphs">
+            {() => (
+              <StateMessage
+                icon="document-outline"
+                title={t('reader.emptyTitle')}
+                message={t('reader.emptyMessage')}
+                action={{ label: t('reader.contents'), onPress: openContents }}
+              />
+            )}
+          </ResourceView>
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook } from '@/context/ThemeContext';
+import { RADIUS, SIZE, SPACING } from '@/theme/layout';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+const BADGE_SIZE = 96;
+const MAX_MESSAGE_WIDTH = 420;
+
+interface StateMessageProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action: { label: string; onPress: () => void };
+}
+
+/** An empty, offline or error state: what happened, and what to do next. */
+export function StateMessage({ icon, title, message, action }: StateMessageProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <View style={styles.badge}>
+        <Icon name={icon} size={44} />
+      </View>
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      <AppText color="mutedText" isCentered>
+        {message}
+      </AppText>
+      <Button {...action} style={styles.button} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, needsOutlines }) => ({
+  container: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: MAX_MESSAGE_WIDTH,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingTop: SPACING.xl,
+    paddingBottom: SPACING.xxxl,
+  },
+  badge: {
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.xs,
+    borderRadius: RADIUS.full,
+    borderWidth: needsOutlines ? SIZE.emphasizedBorder : 0,
+    borderColor: colors.accent,
+    backgroundColor: colors.tint,
+  },
+  button: { marginTop: SPACING.xs },
+}));

@@ -1,0 +1,78 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
+import { RADIUS, SIZE, SPACING } from '@/theme/layout';
+
+import { AppText, getInterfaceTextStyle } from './AppText';
+
+interface TextFieldProps extends Pick<
+  TextInputProps,
+  'placeholder' | 'inputMode' | 'returnKeyType' | 'autoFocus' | 'autoCapitalize'
+> {
+  label: string;
+  value: string;
+  onChangeText: (value: string) => void;
+  onSubmit?: () => void;
+  error?: string;
+  /** A control beside the field, such as its submit button. */
+  accessory?: ReactNode;
+}
+
+export function TextField({ label, error, accessory, onSubmit, ...props }: TextFieldProps): ReactElement {
+  const theme = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  // A line height misplaces the text of a single-line input on iOS.
+  const { fontFamily, fontSize } = getInterfaceTextStyle(theme, 'body', props.value);
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="rowTitle">
+        {label}
+      </AppText>
+      <View style={styles.inputRow}>
+        <TextInput
+          {...props}
+          aria-label={label}
+          allowFontScaling={false}
+          autoCorrect={false}
+          keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+          placeholderTextColor={theme.colors.mutedText}
+          selectionColor={theme.colors.accent}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          onSubmitEditing={onSubmit}
+          style={[styles.input, { fontFamily, fontSize }, (isFocused || !!error) && styles.activeInput]}
+        />
+        {accessory}
+      </View>
+      {error && (
+        <AppText role="alert" variant="label" color="accent">
+          {error}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, direction }) => ({
+  field: { gap: SPACING.xs, marginTop: SPACING.xs },
+  inputRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZE.minButtonHeight,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.field,
+    borderWidth: SIZE.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    textAlign: 'start',
+    writingDirection: direction,
+  },
+  activeInput: { borderColor: colors.accent, borderWidth: SIZE.emphasizedBorder },
+}));

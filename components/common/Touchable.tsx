@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { DISABLED_OPACITY, PRESSED_OPACITY, SIZE } from '@/theme/layout';
+
+export interface CustomAction {
+  /** Unique within one control: iOS identifies a custom action by its label. */
+  label: string;
+  run: () => void;
+}
+
+export interface TouchableProps extends Pick<
+  PressableProps,
+  'role' | 'aria-checked' | 'aria-expanded' | 'onLongPress' | 'onLayout'
+> {
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+  isSelected?: boolean;
+  customActions?: CustomAction[];
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: one labelled accessible element, large enough for a thumb, that shows a press. */
+export function Touchable({
+  label,
+  role = 'button',
+  isDisabled = false,
+  isSelected,
+  customActions = [],
+  style,
+  ...props
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      {...props}
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      accessibilityState={{ selected: isSelected }}
+      accessibilityActions={customActions.map((action) => ({ name: action.label, label: action.label }))}
+      onAccessibilityAction={(event) =>
+        customActions.find((action) => action.label === event.nativeEvent.actionName)?.run()
+      }
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: SIZE.minTarget, minHeight: SIZE.minTarget },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+});

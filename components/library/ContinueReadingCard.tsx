@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/common/Card';
+import { Row } from '@/components/common/Row';
+import { useLocalization } from '@/context/LanguageContext';
+import type { Position } from '@/domain/reader/position';
+
+export function ContinueReadingCard({
+  position,
+  onPress,
+}: {
+  position: Position;
+  onPress: () => void;
+}): ReactElement {
+  const { t, localize } = useLocalization();
+  return (
+    <Card isEmphasized>
+      <Row
+        icon="book-outline"
+        overline={t('library.continueReading')}
+        title={localize(position.ref, position.refHe)}
+        description={t('library.paragraphOf', {
+          number: position.paragraphIndex + 1,
+          total: position.paragraphCount,
+        })}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}

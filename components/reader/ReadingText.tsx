@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { Text, type TextStyle } from 'react-native';
+
+import { DirectionView } from '@/components/common/DirectionView';
+import { useSettings } from '@/context/SettingsContext';
+import { useTheme } from '@/context/ThemeContext';
+import { getDirection } from '@/domain/language';
+import { getFittingFontSize } from '@/domain/text/fontSize';
+import type { RichText } from '@/domain/text/richText';
+import { getScript, splitIntoRuns, type Script, type TextRun } from '@/domain/text/runs';
+import {
+  HEBREW_TYPEFACES,
+  LATIN_TYPEFACE,
+  READING_TYPE,
+  SMALL_PRINT_SCALE,
+  type Typeface,
+  type TypeSize,
+} from '@/theme/typography';
+
+/** Android takes a paragraph's direction from its first strong character, so each one starts with a mark. */
+const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
+
+/** Lines do not break after a hyphen that follows a Hebrew letter unless a zero-width space allows it. */
+const HEBREW_HYPHEN_PATTERN = /[־-]/g;
+
+interface ReadingTextProps {
+  richText: RichText;
+  variant: 'text' | 'commentary';
+  lineWidth: number;
+}
+
+/** A block of a book's text, with the user's typeface and size applied to each script separately. */
+export function ReadingText({ richText, variant, lineWidth }: ReadingTextProps): ReactElement {
+  const { colors, fontScale } = useTheme();
+  const { settings } = useSettings();
+  const direction = getDirection(richText.language);
+  const mainScript = getScript(richText.language);
+  const runs = splitIntoRuns(richText).map(addLineBreakOpportunities);
+
+  function fitType(script: Script, type: TypeSize, factor: number): TypeSize {
+    const text = runs.map((run) => (run.script === script ? run.text : ' ')).join('');
+    const fontSize = getFittingFontSize({
+      text,
+      script,
+      baseSize: type.fontSize,
+      scale: fontScale * factor,
+      lineWidth,
+    });
+    return { fontSize, lineHeight: (fontSize * type.lineHeight) / type.fontSize };
+  }
+  const isHebrewBaseText = variant === 'text' && mainScript === 'hebrew';
+  const hebrewType = isHebrewBaseText ? READING_TYPE.hebrewText : READING_TYPE.hebrewCommentary;
+  const types = {
+    hebrew: fitType('hebrew', hebrewType, settings.heScale),
+    latin: fitType('latin', READING_TYPE.latin, settings.laScale),
+  };
+  const typefaces = { hebrew: HEBREW_TYPEFACES[settings.font], latin: LATIN_TYPEFACE };
+
+  const blockStyle: TextStyle = {
+    color: colors.text,
+    fontFamily: typefaces[mainScript].regular,
+    fontSize: types[mainScript].fontSize,
+    lineHeight: Math.max(types[mainScript].lineHeight, ...runs.map((run) => types[run.script].lineHeight)),
+    textAlign: 'start',
+    writingDirection: direction,
+  };
+  return (
+    <DirectionView direction={direction}>
+      <Text allowFontScaling={false} style={blockStyle}>
+        {DIRECTION_MARKS[direction]}
+        {runs.map((run, index) => (
+          <Text
+            key={index}
+            style={[
+              getRunFont(run, typefaces[run.script], types[run.script].fontSize),
+              run.styles.includes('ketiv') && { color: colors.mutedText },
+            ]}
+          >
+            {run.text}
+          </Text>
+        ))}
+      </Text>
+    </DirectionView>
+  );
+}
+
+function addLineBreakOpportunities(run: TextRun): TextRun {
+  return run.script === 'hebrew'
+    ? { ...run, text: run.text.replace(HEBREW_HYPHEN_PATTERN, '$&\u200B') }
+    : run;
+}
+
+function getRunFont({ styles }: TextRun, typeface: Typeface, fontSize: number): TextStyle {
+  const isItalic = styles.includes('italic');
+  const size = styles.includes('small') ? fontSize * SMALL_PRINT_SCALE : fontSize;
+  if (styles.includes('bold')) {
+    return {
+      fontFamily: (isItalic && typeface.boldItalic) || typeface.bold,
+      fontSize: size * (typeface.boldScale ?? 1),
+    };
+  }
+  return { fontFamily: (isItalic && typeface.italic) || typeface.regular, fontSize: size };
+}

@@ -1,0 +1,70 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { POSITION_DEBOUNCE_MS } from '@/constants/config';
+import { useDatabase, useServices } from '@/context/ServicesContext';
+import type { Position } from '@/domain/reader/position';
+import { writeLaunchSnapshot } from '@/services/storage/launchSnapshot';
+import { writePosition } from '@/services/storage/positions';
+
+import { POSITIONS_QUERY_KEY } from './usePositions';
+
+export type UnsavedPosition = Omit<Position, 'updatedAt'>;
+
+/**
+ * Stores each new `position` after a debounce, and at once when the app leaves the foreground or the
+ * screen loses focus. Returns true while the latest write has failed.
+ */
+export function usePositionSaver(position: UnsavedPosition | undefined): boolean {
+  const { keyValueStore } = useServices();
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const pendingPositionRef = useRef<UnsavedPosition>(undefined);
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const flushPosition = useLatestCallback(async () => {
+    if (!pendingPositionRef.current) return;
+    const savedPosition = { ...pendingPositionRef.current, updatedAt: new Date().toISOString() };
+    pendingPositionRef.current = undefined;
+    void writeLaunchSnapshot(keyValueStore, 'lastPosition', savedPosition);
+    try {
+      await writePosition(database, savedPosition);
+      setHasFailed(false);
+    } catch (error) {
+      console.warn(`position in section ${savedPosition.sectionId} was not written`, error);
+      setHasFailed(true);
+    }
+  });
+
+  useEffect(() => {
+    if (!position) {
+      // The next section is loading and may never arrive, so the last position is stored now.
+      void flushPosition();
+      return;
+    }
+    pendingPositionRef.current = position;
+    const timer = setTimeout(flushPosition, POSITION_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [position, flushPosition]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') void flushPosition();
+    });
+    return () => subscription.remove();
+  }, [flushPosition]);
+
+  // Other screens reread positions only when the Reader leaves, so that they do not render while the user reads.
+  useFocusEffect(
+    useCallback(
+      () => () =>
+        void flushPosition().then(() => queryClient.invalidateQueries({ queryKey: POSITIONS_QUERY_KEY })),
+      [flushPosition, queryClient],
+    ),
+  );
+
+  return hasFailed;
+}

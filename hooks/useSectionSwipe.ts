@@ -1,0 +1,31 @@
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+
+import { useServices } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
+
+import type { RunCommand } from './useReader';
+
+const ACTIVATION_DISTANCE = 24;
+const MAX_VERTICAL_DRIFT = 16;
+const MIN_SWIPE_DISTANCE = 72;
+/** The screen's edges are left to the system's Back gesture. */
+const EDGE_WIDTH = 24;
+
+/** A sideways swipe that turns the section, against the reading direction for the next one. */
+export function useSectionSwipe(runCommand: RunCommand): PanGesture {
+  const { direction } = useTheme();
+  const { haptics } = useServices();
+  return usePanGesture({
+    testID: 'sectionSwipe',
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    failOffsetY: [-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT],
+    hitSlop: { horizontal: -EDGE_WIDTH },
+    maxPointers: 1,
+    onDeactivate({ canceled, translationX }) {
+      if (canceled || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
+      const isForward = direction === 'ltr' ? translationX < 0 : translationX > 0;
+      haptics.playSelection();
+      runCommand({ type: isForward ? 'nextSection' : 'previousSection' });
+    },
+  });
+}
