@@ -14,6 +14,7 @@ use crate::error::{AppError, AppResult};
 use crate::library::links::{Link, LinkKind};
 use crate::library::quotation::{find_quotation_index, list_verse_targets};
 use crate::provider::Priority;
+use crate::text::html::TextKind;
 use crate::text::reference::Address;
 
 #[derive(Default)]
@@ -35,6 +36,10 @@ struct Quotation {
 
 pub async fn get_quoted_verses(state: &AppState, base: &BaseSection<'_>) -> QuotedVerses {
     let mut result = QuotedVerses::default();
+    // Links from one verse to another are parallels and themes, not quotations.
+    if base.book.text_kind() == TextKind::Scripture {
+        return result;
+    }
     let links = list_section_links(state, base, LinkKind::Verse)
         .await
         .unwrap_or_else(|error| {

@@ -1,0 +1,14 @@
+//! Tests through the real middleware and router, each with its own schema and mock provider.
+
+mod background_import;
+mod catalog;
+mod command_line;
+mod commentaries;
+mod contents;
+mod http;
+mod prayer_books;
+mod provider_failures;
+mod quoted_verses;
+mod sections;
+mod support;
+mod versions;
