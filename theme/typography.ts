@@ -19,9 +19,9 @@ export const LATIN_TYPEFACE: Typeface = {
 };
 
 export const HEBREW_TYPEFACES: Record<TypefaceName, Typeface> = {
-  // Ezra SIL has no bold face and iOS does not synthesise one, so Cardo supplies it.
-  ezra: { regular: 'EzraSIL-Regular', bold: 'Cardo-Bold', boldScale: 1.1 },
-  cardo: { regular: 'Cardo-Regular', bold: 'Cardo-Bold' },
+  // Ezra SIL has no bold face, iOS does not synthesise one, and Cardo's bold Hebrew is barely heavier.
+  ezra: { regular: 'EzraSIL-Regular', bold: 'NotoSerif-Bold', boldScale: 1.1 },
+  cardo: { regular: 'Cardo-Regular', bold: 'NotoSerif-Bold' },
   sans: { regular: 'NotoSans-Regular', bold: 'NotoSans-Bold' },
   rashi: { regular: 'NotoRashi-Regular', bold: 'NotoRashi-Bold' },
 };

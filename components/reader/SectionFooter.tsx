@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { useLocalization } from '@/context/LanguageContext';
-import { createStylesHook } from '@/context/ThemeContext';
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import type { Section } from '@/domain/library/types';
 import type { RunCommand } from '@/hooks/useReader';
+import { useIsScreenReaderEnabled } from '@/hooks/useScreenReader';
 import { formatCredits, formatEndMarker } from '@/i18n/formatters';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
@@ -21,6 +22,9 @@ export function SectionFooter({
 }): ReactElement {
   const { t, language } = useLocalization();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
+  // Screen readers order elements by geometry, and one pan past the end marker must reach Next.
+  const isStacked = useIsScreenReaderEnabled() || isLargeText;
   return (
     <View style={styles.footer}>
       <View style={styles.ornament}>
@@ -31,15 +35,19 @@ export function SectionFooter({
       <AppText color="mutedText" isCentered>
         {formatEndMarker(section, language)}
       </AppText>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, !isStacked && styles.buttonRow]}>
         {section.nextSectionId && (
-          <Button label={t('reader.next')} onPress={() => runCommand({ type: 'nextSection' })} />
+          <Button
+            label={t('reader.next')}
+            style={!isStacked && styles.rowButton}
+            onPress={() => runCommand({ type: 'nextSection' })}
+          />
         )}
         {section.previousSectionId && (
           <Button
             label={t('reader.previous')}
             variant="outlined"
-
+            style={!isStacked && styles.rowButton}
             onPress={() => runCommand({ type: 'previousSection' })}
           />
         )}
@@ -60,6 +68,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.accent,
   },
-  // Next stands above Previous: screen readers order by geometry, and one pan past the end marker must reach it.
   buttons: { gap: SPACING.xs },
+  buttonRow: { flexDirection: 'row-reverse' },
+  rowButton: { flex: 1 },
 }));
