@@ -1,0 +1,17 @@
+/** Packages that ship JSX, Flow or ES modules only. */
+const UNTRANSPILED_PACKAGES = ['(@?react-native|@?expo|@react-navigation)', 'standard-navigation'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/conformance/'],
+    modulePathIgnorePatterns: ['<rootDir>/(server|output)/'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+  })),
+};

@@ -1,0 +1,112 @@
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+import { App } from '@/app/App';
+
+import { createPhone } from './fakes/phone';
+
+export async function launchApp(phone = createPhone()) {
+  await render(<App services={phone.services} />);
+  return phone;
+}
+
+export async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function openBook(categoryTitle, bookTitle) {
+  await pressButton(new RegExp(`^${categoryTitle},`));
+  await pressButton(bookTitle);
+}
+
+/** Launches the app and walks to Genesis 1, then waits for the commentaries of all cycles. */
+export async function openGenesis(phone = createPhone()) {
+  await launchApp(phone);
+  await openBook('Tanakh', 'Genesis');
+  await pressButton('Start reading');
+  await screen.findByText(/^End of Genesis 1\./);
+  await waitFor(() =>
+    expect(phone.server.requestPaths.filter((path) => path === '/sections/genesis.1')).toHaveLength(2),
+  );
+  await flushUpdates();
+  return phone;
+}
+
+/** Runs the promise callbacks and zero-delay timers that are already queued. */
+export async function flushUpdates() {
+  await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+}
+
+/** Returns the accessible element of a paragraph, counted from 1. On Android a replaced one precedes it briefly. */
+export function getParagraph(paragraphNumber) {
+  return within(screen.getByTestId(`paragraph-${paragraphNumber - 1}`))
+    .getAllByRole('article')
+    .at(-1);
+}
+
+export function getParagraphLabel(paragraphNumber) {
+  return getParagraph(paragraphNumber).props.accessibilityLabel;
+}
+
+/** Sends the screen reader's activate command in the way that the platform delivers it. */
+export async function activateElement(element) {
+  if (Platform.OS === 'ios') {
+    await fireEvent(element, 'accessibilityTap');
+  } else {
+    expect(element.props.accessibilityActions).toContainEqual({ name: 'activate' });
+    await fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  }
+}
+
+export async function pressCycleChord(paragraphNumber, pressCount = 1) {
+  for (let press = 0; press < pressCount; press += 1) await activateElement(getParagraph(paragraphNumber));
+}
+
+/** Sends Space + dots 1-2: the escape gesture on iOS, and the system's Back wherever the app declines that. */
+export async function pressEscapeChord(phone, paragraphNumber) {
+  const { onAccessibilityEscape } = getParagraph(paragraphNumber).props;
+  if (Platform.OS === 'ios' && onAccessibilityEscape) {
+    await act(onAccessibilityEscape);
+  } else {
+    await act(() => void phone.backListeners.findLast((listener) => listener()));
+  }
+}
+
+/** Returns the label of the element on which the app last put the screen reader's cursor. */
+export function getFocusedLabel() {
+  const [view] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall ?? [];
+  return view?.props.accessibilityLabel ?? view?.props['aria-label'];
+}
+
+export async function moveToBackground(phone) {
+  await act(() => phone.appStateListeners.forEach((listener) => listener('background')));
+}
+
+/** Kills the app, so that nothing more is stored, and launches it again. */
+export async function relaunchApp(phone) {
+  phone.storage.mode = 'unresponsive';
+  await screen.unmount();
+  phone.storage.mode = 'working';
+  jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+  await launchApp(phone);
+}
+
+export async function setConnected(phone, isConnected) {
+  phone.server.mode = isConnected ? 'online' : 'offline';
+  await act(() => phone.networkListeners.forEach((listener) => listener(isConnected)));
+}
+
+/** Lays the Reader out with a 600-point viewport and paragraphs of `paragraphHeight` points. */
+export async function layOutParagraphs(paragraphHeight) {
+  await fireEvent(screen.getByTestId('section'), 'layout', { nativeEvent: { layout: { height: 600 } } });
+  const paragraphs = screen.getAllByTestId(/^paragraph-/);
+  await act(() => {
+    for (const paragraph of paragraphs)
+      paragraph.props.onLayout({ nativeEvent: { layout: { height: paragraphHeight } } });
+  });
+  await act(() => new Promise(requestAnimationFrame));
+}
+
+export async function scrollSection(y) {
+  await fireEvent.scroll(screen.getByTestId('section'), { nativeEvent: { contentOffset: { y } } });
+}
