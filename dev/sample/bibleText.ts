@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
 
+const CODEX_DIRECTORY = join(dirname(require.resolve('morphhb/package.json')), 'wlc');
 const PARAGRAPH_SIGN_TYPES = ['x-pe', 'x-samekh', 'x-reversednun'];
 
 /** Reads one book of the Westminster Leningrad Codex from morphhb, as chapters of verses in provider HTML. */
@@ -38,7 +40,7 @@ export function readBibleBook(osisId: string): string[][] {
       qere = '';
     }
   });
-  parser.write(readFileSync(require.resolve(`morphhb/wlc/${osisId}.xml`), 'utf8')).close();
+  parser.write(readFileSync(join(CODEX_DIRECTORY, `${osisId}.xml`), 'utf8')).close();
   return chapters;
 }
 

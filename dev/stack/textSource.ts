@@ -11,7 +11,8 @@ const HASH_LENGTH = 8;
 
 /** Chooses SEFARIA_BASE_URL, else CORPUS_DIRECTORY, else the sample library. */
 export function getTextSource(): TextSource {
-  const { SEFARIA_BASE_URL: baseUrl, CORPUS_DIRECTORY: directory } = process.env;
+  const baseUrl = process.env.SEFARIA_BASE_URL;
+  const directory = process.env.CORPUS_DIRECTORY;
   if (baseUrl) return { kind: 'provider', baseUrl };
   const corpusDirectory = resolveUserPath(directory || SAMPLE_DIRECTORY);
   if (corpusDirectory !== SAMPLE_DIRECTORY && !existsSync(join(corpusDirectory, 'manifest.json'))) {
