@@ -7,9 +7,10 @@ use super::versions::{Candidate, Language, PinnedVersion};
 use crate::text::slug::create_slug;
 
 /// Words of a version title that do not identify an edition.
-const GENERIC_TITLE_WORDS: [&str; 12] = [
+const GENERIC_TITLE_WORDS: [&str; 13] = [
     "ashkenaz",
     "based",
+    "community",
     "edition",
     "english",
     "haggadah",
@@ -35,41 +36,49 @@ pub fn select_versions<'a>(
     is_prayer_book: bool,
 ) -> Selection<'a> {
     sort_by_preference(&mut candidates, pinned_versions);
-    let (mut hebrew_candidates, mut english_candidates): (Vec<_>, Vec<_>) = candidates
+    let (hebrew_candidates, mut english_candidates): (Vec<_>, Vec<_>) = candidates
         .into_iter()
         .partition(|candidate| candidate.language == Language::Hebrew);
 
-    // Editions of a prayer divide it differently, so a translation fits only its own Hebrew.
-    let requires_same_edition = is_prayer_book && hebrew_candidates.len() > 1;
-    if requires_same_edition {
-        hebrew_candidates.sort_by_cached_key(|hebrew| {
-            let is_translated = english_candidates
-                .iter()
-                .any(|english| is_same_edition(hebrew, english));
-            Reverse((hebrew.is_vowelled(), is_translated))
-        });
+    let hebrew = if is_prayer_book {
+        select_prayer_edition(hebrew_candidates, &mut english_candidates)
     } else {
-        remove_fragments(&mut hebrew_candidates);
-    }
-    let hebrew = hebrew_candidates.into_iter().next();
-
+        select_first_whole(hebrew_candidates)
+    };
     if let Some(hebrew) = &hebrew {
-        english_candidates
-            .retain(|english| !requires_same_edition || is_same_edition(hebrew, english));
         for english in &mut english_candidates {
-            let is_complete = requires_same_edition
-                || pinned_versions
-                    .iter()
-                    .any(|pinned| pinned.is_complete && english.matches(pinned));
+            let is_complete = pinned_versions
+                .iter()
+                .any(|pinned| pinned.is_complete && english.matches(pinned));
             remove_misaligned_segments(english, hebrew, is_complete);
         }
         english_candidates.retain(|english| !english.segments.is_empty());
     }
-    remove_fragments(&mut english_candidates);
     Selection {
         hebrew,
-        english: english_candidates.into_iter().next(),
+        english: select_first_whole(english_candidates),
     }
+}
+
+/// Editions of a prayer divide it differently, so a translation fits only its own Hebrew.
+/// Prefers a Hebrew edition that has a translation, and keeps only the translations that fit it.
+fn select_prayer_edition<'a>(
+    hebrew_candidates: Vec<Candidate<'a>>,
+    english_candidates: &mut Vec<Candidate>,
+) -> Option<Candidate<'a>> {
+    let has_one_edition = hebrew_candidates.len() == 1;
+    let hebrew = hebrew_candidates.into_iter().min_by_key(|hebrew| {
+        let is_translated = english_candidates
+            .iter()
+            .any(|english| is_same_edition(hebrew, english));
+        Reverse((hebrew.is_vowelled(), is_translated))
+    })?;
+    // A translation that names no edition was made from the provider's Hebrew, if there is only one.
+    english_candidates.retain(|english| {
+        is_same_edition(&hebrew, english)
+            || (has_one_edition && list_edition_words(english).is_empty())
+    });
+    Some(hebrew)
 }
 
 /// Orders by original before Hebrew translation, vowels, pinned rank, and the provider's priority.
@@ -91,14 +100,15 @@ fn sort_by_preference(candidates: &mut [Candidate], pinned_versions: &[PinnedVer
     });
 }
 
-/// Removes candidates that have less than half the segments of the fullest one.
-fn remove_fragments(candidates: &mut Vec<Candidate>) {
+/// Returns the first candidate that has at least half the segments of the fullest one.
+fn select_first_whole(candidates: Vec<Candidate>) -> Option<Candidate> {
     let longest = candidates
         .iter()
         .map(|candidate| candidate.segments.len())
-        .max()
-        .unwrap_or(0);
-    candidates.retain(|candidate| candidate.segments.len() * 2 >= longest);
+        .max()?;
+    candidates
+        .into_iter()
+        .find(|candidate| candidate.segments.len() * 2 >= longest)
 }
 
 /// Compares the two versions row by row. A row is a chapter's verses, or the comments on one verse.
@@ -131,14 +141,16 @@ fn measure_rows(candidate: &Candidate) -> HashMap<Vec<u32>, u32> {
 
 /// `The Metsudah siddur, 1981` and `Translation based on the Metsudah linear siddur` are one edition.
 fn is_same_edition(hebrew: &Candidate, english: &Candidate) -> bool {
-    let hebrew_slug = create_slug(&hebrew.version.version_title);
-    let english_slug = create_slug(&english.version.version_title);
-    hebrew_slug
+    let english_words = list_edition_words(english);
+    list_edition_words(hebrew)
+        .iter()
+        .any(|word| english_words.contains(word))
+}
+
+fn list_edition_words(candidate: &Candidate) -> Vec<String> {
+    create_slug(&candidate.version.version_title)
         .split('-')
         .filter(|word| word.len() >= MIN_EDITION_WORD_LENGTH && !GENERIC_TITLE_WORDS.contains(word))
-        .any(|word| {
-            english_slug
-                .split('-')
-                .any(|english_word| english_word == word)
-        })
+        .map(str::to_owned)
+        .collect()
 }

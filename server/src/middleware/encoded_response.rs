@@ -7,22 +7,24 @@ use axum::http::header::{
     ACCEPT_ENCODING, CACHE_CONTROL, CONTENT_ENCODING, CONTENT_LENGTH, ETAG, IF_NONE_MATCH, VARY,
 };
 use axum::http::{HeaderMap, HeaderName, HeaderValue, StatusCode};
-use axum::response::Response;
+use axum::response::{IntoResponse, Response};
 use bytes::Bytes;
 use flate2::Compression;
 use flate2::write::GzEncoder;
 use sha2::{Digest, Sha256};
 
 const ETAG_BYTE_COUNT: usize = 16;
-/// Room for the headers added per request, so that the map is not reallocated.
-const EXTRA_HEADER_CAPACITY: usize = 6;
 
 pub struct EncodedResponse {
-    headers: HeaderMap,
     /// The quoted hash. The ETag is weak, because both encodings share it.
     opaque_tag: String,
-    identity_body: Bytes,
-    gzip_body: Bytes,
+    identity: Representation,
+    gzip: Representation,
+}
+
+struct Representation {
+    headers: HeaderMap,
+    body: Bytes,
 }
 
 impl EncodedResponse {
@@ -39,43 +41,48 @@ impl EncodedResponse {
                 .map_err(std::io::Error::other)?,
         );
         headers.insert(VARY, HeaderValue::from_static("accept-encoding"));
-        headers.reserve(EXTRA_HEADER_CAPACITY);
 
+        let mut gzip_headers = headers.clone();
+        gzip_headers.insert(CONTENT_ENCODING, HeaderValue::from_static("gzip"));
         let mut encoder = GzEncoder::new(Vec::new(), Compression::default());
         encoder.write_all(body)?;
+
         // Copies have no spare capacity, so the cache's weights are exact.
-        let gzip_body = Bytes::copy_from_slice(&encoder.finish()?);
         Ok(Self {
-            headers,
             opaque_tag,
-            identity_body: Bytes::copy_from_slice(body),
-            gzip_body,
+            identity: Representation {
+                headers,
+                body: Bytes::copy_from_slice(body),
+            },
+            gzip: Representation {
+                headers: gzip_headers,
+                body: Bytes::copy_from_slice(&encoder.finish()?),
+            },
         })
     }
 
     pub fn byte_count(&self) -> usize {
-        self.identity_body.len() + self.gzip_body.len()
+        self.identity.body.len() + self.gzip.body.len()
     }
 
     pub fn is_cacheable(&self) -> bool {
-        self.headers
+        self.identity
+            .headers
             .get(CACHE_CONTROL)
             .is_some_and(|value| value.as_bytes().starts_with(b"public"))
     }
 
     pub fn build_response(&self, request_headers: &HeaderMap) -> Response {
-        let mut response = Response::new(Body::empty());
-        *response.headers_mut() = self.headers.clone();
         if self.matches_validator(request_headers) {
-            *response.status_mut() = StatusCode::NOT_MODIFIED;
-        } else if accepts_gzip(request_headers) {
-            response
-                .headers_mut()
-                .insert(CONTENT_ENCODING, HeaderValue::from_static("gzip"));
-            *response.body_mut() = self.gzip_body.clone().into();
-        } else {
-            *response.body_mut() = self.identity_body.clone().into();
+            return (StatusCode::NOT_MODIFIED, self.identity.headers.clone()).into_response();
         }
+        let representation = if accepts_gzip(request_headers) {
+            &self.gzip
+        } else {
+            &self.identity
+        };
+        let mut response = Response::new(Body::from(representation.body.clone()));
+        *response.headers_mut() = representation.headers.clone();
         response
     }
 

@@ -13,7 +13,7 @@ use axum::http::Method;
 use axum::http::header::{ETAG, IF_NONE_MATCH, RETRY_AFTER};
 use axum::middleware::{Next, from_fn};
 use axum::response::{IntoResponse, Response};
-use tower::{Service, ServiceBuilder};
+use tower::{Service, service_fn};
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::cors::{self, CorsLayer};
 
@@ -25,7 +25,8 @@ use crate::services::AppState;
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
 const PREFLIGHT_LIFETIME: Duration = Duration::from_secs(86_400);
 
-/// From the outside in: CORS, response cache, panic handler, timeout, router.
+/// From the outside in: response cache, CORS, panic handler, timeout, router.
+/// The CORS headers are the same for every origin, so they are cached with the response.
 /// There is no request log, so no client address or user agent is recorded.
 pub fn create_service(
     state: AppState,
@@ -36,14 +37,13 @@ pub fn create_service(
 + 'static {
     let router = create_router(state)
         .layer(from_fn(enforce_timeout))
-        .layer(CatchPanicLayer::custom(convert_panic));
+        .layer(CatchPanicLayer::custom(convert_panic))
+        .layer(create_cors_layer());
     let cache = Arc::new(ResponseCache::new(router));
-    ServiceBuilder::new()
-        .layer(create_cors_layer())
-        .service_fn(move |request| {
-            let cache = cache.clone();
-            async move { Ok(cache.handle_request(request).await) }
-        })
+    service_fn(move |request| {
+        let cache = cache.clone();
+        async move { Ok(cache.handle_request(request).await) }
+    })
 }
 
 fn create_cors_layer() -> CorsLayer {

@@ -133,14 +133,8 @@ async fn translation_of_another_edition_is_not_paired(pool: MySqlPool) {
             json!([]),
         ))
         .with_version(build_amidah_version(
-            "hebrew",
-            "Wikisource",
-            json!(["wikisource"]),
-            json!([]),
-        ))
-        .with_version(build_amidah_version(
             "english",
-            "Koren Siddur",
+            "Metsudah Siddur",
             json!(["english"]),
             json!([]),
         ));
@@ -149,5 +143,28 @@ async fn translation_of_another_edition_is_not_paired(pool: MySqlPool) {
     assert_eq!(
         app.get_json(AMIDAH_URI).await["paragraphs"][0]["textEn"],
         Value::Null
+    );
+}
+
+#[sqlx::test]
+async fn translation_that_names_no_edition_pairs_with_the_only_hebrew(pool: MySqlPool) {
+    let book = build_siddur()
+        .with_version(build_amidah_version(
+            "hebrew",
+            "Daat Siddur",
+            json!(["daat"]),
+            json!([]),
+        ))
+        .with_version(build_amidah_version(
+            "english",
+            "Community Translation",
+            json!(["english"]),
+            json!([]),
+        ));
+    let app = TestApp::start(pool, &[book]).await;
+
+    assert_eq!(
+        app.get_json(AMIDAH_URI).await["paragraphs"][0]["textEn"],
+        "english"
     );
 }
