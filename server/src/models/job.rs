@@ -103,9 +103,11 @@ pub async fn release_job(pool: &MySqlPool, job: &Job, delay: Duration) -> sqlx::
     Ok(())
 }
 
-pub async fn delete_job(pool: &MySqlPool, id: u64) -> sqlx::Result<()> {
-    sqlx::query("DELETE FROM import_jobs WHERE id = ?")
-        .bind(id)
+pub async fn delete_job(pool: &MySqlPool, job: &Job) -> sqlx::Result<()> {
+    // `enqueue_job` locks the unique index before the row. Deleting by `id` reverses that order and deadlocks.
+    sqlx::query("DELETE FROM import_jobs WHERE kind = ? AND book_id = ?")
+        .bind(<&str>::from(job.kind))
+        .bind(&job.book_id)
         .execute(pool)
         .await?;
     Ok(())

@@ -6,10 +6,11 @@ use futures_util::future::try_join_all;
 
 use super::AppState;
 use super::paragraphs::BaseSection;
+use super::queue::request_import;
 use crate::error::AppResult;
 use crate::library::links::{Link, LinkKind};
 use crate::library::outline::{Outline, PassageLocation};
-use crate::models::job::{JobKind, JobPriority, enqueue_job};
+use crate::models::job::{JobKind, JobPriority};
 use crate::models::links::{find_links, save_links};
 use crate::provider::Priority;
 
@@ -65,7 +66,7 @@ async fn get_links(
                 LinkKind::Verse => JobKind::VerseLinks,
                 LinkKind::Commentary => JobKind::CommentaryLinks,
             };
-            enqueue_job(&state.pool, job_kind, base.book.id(), JobPriority::Links).await?;
+            request_import(state, job_kind, base.book.id(), JobPriority::Links).await;
         }
         AppResult::Ok(Arc::new(links))
     };

@@ -9,6 +9,7 @@ mod links;
 mod outline;
 mod paragraphs;
 mod passage;
+mod queue;
 pub mod scheduler;
 pub(crate) mod section;
 mod state;

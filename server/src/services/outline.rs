@@ -5,13 +5,14 @@ use std::sync::Arc;
 use futures_util::future::try_join_all;
 
 use super::AppState;
+use super::queue::request_import;
 use crate::error::{AppError, AppResult};
 use crate::library::catalog::{BookRecord, Catalog};
 use crate::library::leaves::{SchemaLeaf, count_segments, list_leaves};
 use crate::library::outline::{Outline, PassageLocation};
 use crate::library::sectioning::list_sections;
 use crate::library::versions::{PinnedVersion, list_candidates, pin_versions};
-use crate::models::job::{JobKind, JobPriority, enqueue_job};
+use crate::models::job::{JobKind, JobPriority};
 use crate::models::outline::{find_outline, save_outline};
 use crate::models::passage::list_empty_passage_ids;
 use crate::provider::types::{IndexRecord, Version};
@@ -33,13 +34,7 @@ pub async fn get_outline(
             None => (import_outline(state, catalog, book, priority).await?, true),
         };
         if needs_import && !outline.sections.is_empty() && matches!(priority, Priority::Reader) {
-            enqueue_job(
-                &state.pool,
-                JobKind::Text,
-                book.id(),
-                JobPriority::OpenedText,
-            )
-            .await?;
+            request_import(state, JobKind::Text, book.id(), JobPriority::OpenedText).await;
         }
         // The shape also counts text in other languages and under other licences.
         let empty_ids = list_empty_passage_ids(&state.pool, book.id()).await?;

@@ -3,12 +3,13 @@
 use std::sync::Arc;
 
 use super::AppState;
+use super::queue::request_import;
 use crate::error::AppResult;
 use crate::library::catalog::BookRecord;
 use crate::library::outline::{Outline, PassageLocation};
 use crate::library::passage::Passage;
 use crate::library::versions::list_candidates;
-use crate::models::job::{JobKind, JobPriority, enqueue_job};
+use crate::models::job::{JobKind, JobPriority};
 use crate::models::passage::{find_passage, save_passage};
 use crate::provider::{Priority, ProviderError};
 
@@ -28,13 +29,7 @@ pub async fn get_passage(
             _ => (import_passage(state, book, outline, location).await?, true),
         };
         if needs_import {
-            enqueue_job(
-                &state.pool,
-                JobKind::Text,
-                book.id(),
-                JobPriority::OpenedText,
-            )
-            .await?;
+            request_import(state, JobKind::Text, book.id(), JobPriority::OpenedText).await;
         }
         AppResult::Ok(Arc::new(passage))
     };

@@ -33,7 +33,7 @@ pub async fn run_next_step(state: &AppState) -> sqlx::Result<bool> {
         return Ok(false);
     };
     match run_step(state, &job).await {
-        Ok(Progress::Finished) => delete_job(&state.pool, job.id).await?,
+        Ok(Progress::Finished) => delete_job(&state.pool, &job).await?,
         Ok(Progress::ContinueAt(next_step)) => {
             job.next_step = next_step as u32;
             job.failure_count = 0;
@@ -44,7 +44,7 @@ pub async fn run_next_step(state: &AppState) -> sqlx::Result<bool> {
             job.failure_count += 1;
             tracing::warn!(%error, kind = ?job.kind, book_id = job.book_id, job.failure_count, "import step failed");
             if job.failure_count >= MAX_FAILURE_COUNT {
-                delete_job(&state.pool, job.id).await?;
+                delete_job(&state.pool, &job).await?;
             } else {
                 release_job(&state.pool, &job, retry_delay).await?;
             }
