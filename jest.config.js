@@ -1,5 +1,10 @@
 /** Packages that ship JSX, Flow or ES modules only. */
-const UNTRANSPILED_PACKAGES = ['(@?react-native|@?expo|@react-navigation)', 'standard-navigation'];
+const UNTRANSPILED_PACKAGES = [
+  '(@?react-native|@?expo|@react-navigation)',
+  'standard-navigation',
+  'fast-check',
+  'pure-rand',
+];
 
 module.exports = {
   testTimeout: 60_000,

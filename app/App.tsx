@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppFrame } from '@/components/common/AppFrame';
+import { ToastHost } from '@/components/common/ToastHost';
 import { CyclesProvider } from '@/context/CyclesContext';
 import { QueryProvider } from '@/context/QueryProvider';
 import { DatabaseContext, ServicesContext, useServices } from '@/context/ServicesContext';
@@ -72,6 +73,7 @@ function Main({ initialTarget }: { initialTarget: ReaderTarget | undefined }): R
   return (
     <AppFrame settings={useSettings().settings}>
       <Navigator initialTarget={initialTarget} />
+      <ToastHost />
     </AppFrame>
   );
 }

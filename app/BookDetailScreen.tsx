@@ -15,7 +15,7 @@ import { openReader, type ScreenProps } from './routes';
 
 export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'>): ReactElement {
   const { bookId } = route.params;
-  const { localize } = useLocalization();
+  const { localizeValue } = useLocalization();
   const contents = useBookContents(bookId);
   const catalog = useCatalog().data;
   const book = contents.data?.book ?? catalog?.books.find(({ id }) => id === bookId);
@@ -26,7 +26,7 @@ export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'
       <ScreenBody>
         {book && (
           <PageTitle
-            title={localize(book.titleEn, book.titleHe)}
+            title={localizeValue(book.titleEn, book.titleHe)}
             overline={categoryPath.join(' · ')}
             accessory={<HebrewTitle title={book.titleHe} size="screen" />}
           />

@@ -14,7 +14,7 @@ import { openCatalogEntry, type ScreenProps } from './routes';
 
 export function CategoryScreen({ navigation, route }: ScreenProps<'Category'>): ReactElement {
   const { categoryId } = route.params;
-  const { localize } = useLocalization();
+  const { localizeValue } = useLocalization();
   const catalog = useCatalog();
   const category = catalog.data?.categories.find(({ id }) => id === categoryId);
   const parentPath = useCategoryPath(category?.parentId ?? undefined);
@@ -24,7 +24,7 @@ export function CategoryScreen({ navigation, route }: ScreenProps<'Category'>): 
       <ScreenBody>
         {category && (
           <PageTitle
-            title={localize(category.titleEn, category.titleHe)}
+            title={localizeValue(category.titleEn, category.titleHe)}
             overline={parentPath.join(' · ')}
             accessory={<HebrewTitle title={category.titleHe} size="screen" />}
           />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Group } from '@/components/common/Group';
+import { IconButton } from '@/components/common/IconButton';
 import { PageTitle } from '@/components/common/PageTitle';
 import { ResourceView } from '@/components/common/ResourceView';
 import { Screen, ScreenBody } from '@/components/common/Screen';
@@ -22,7 +23,16 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
     <Screen>
       <ScreenBody>
         <View style={styles.title}>
-          <PageTitle title={t('library.title')} />
+          <PageTitle
+            title={t('library.title')}
+            accessory={
+              <IconButton
+                icon="settings-outline"
+                label={t('settings.title')}
+                onPress={() => navigation.navigate('Settings')}
+              />
+            }
+          />
         </View>
         {lastPosition && (
           <ContinueReadingCard position={lastPosition} onPress={() => openReader(navigation, lastPosition)} />

@@ -6,8 +6,11 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { PresetBar } from '@/components/reader/PresetBar';
 import { ReaderHeader } from '@/components/reader/ReaderHeader';
 import { ReaderNotice } from '@/components/reader/ReaderNotice';
+import { SectionButtons } from '@/components/reader/SectionButtons';
 import { SectionView } from '@/components/reader/SectionView';
+import { useCycles } from '@/context/CyclesContext';
 import { useLocalization } from '@/context/LanguageContext';
+import { isEmptyCycle, type Slot } from '@/domain/cycles/cycle';
 import { useBackInterceptor } from '@/hooks/useBackInterceptor';
 import { useReader } from '@/hooks/useReader';
 
@@ -15,9 +18,12 @@ import type { ScreenProps } from './routes';
 
 export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): ReactElement {
   const { t } = useLocalization();
+  const { cycles } = useCycles();
   const reader = useReader(route.params.target);
   const { state, section, currentStep, runCommand } = reader;
   const openContents = (): void => navigation.navigate('BookDetail', { bookId: state.bookId });
+
+  const editCycle = (slot: Slot): void => navigation.navigate('CycleEditor', { slot, bookId: state.bookId });
 
   useBackInterceptor(!!currentStep && currentStep.layer.kind !== 'base', () =>
     runCommand({ type: 'baseLayer', paragraphIndex: state.paragraphIndex }),
@@ -25,7 +31,11 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
 
   return (
     <Screen>
-      <ReaderHeader reader={reader} onOpenContents={openContents} />
+      <ReaderHeader
+        reader={reader}
+        onOpenAppearance={() => navigation.navigate('Appearance')}
+        onOpenContents={openContents}
+      />
       {section.data && currentStep ? (
         <>
           <SectionView key={section.data.id} section={section.data} reader={reader} />
@@ -39,7 +49,14 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
           {reader.hasPositionSaveFailed && (
             <ReaderNotice icon="alert-circle-outline" message={t('reader.positionNotSaved')} />
           )}
-          <PresetBar activeSlot={state.slot} runCommand={runCommand} />
+          {isEmptyCycle(cycles[state.slot]) && (
+            <ReaderNotice
+              icon="layers-outline"
+              message={t('reader.emptySlot', { slot: state.slot })}
+              action={{ icon: 'add', label: t('cycles.buildPrompt'), onPress: () => editCycle(state.slot) }}
+            />
+          )}
+          <PresetBar activeSlot={state.slot} runCommand={runCommand} onEditCycle={editCycle} />
         </>
       ) : (
         <ScreenBody>
@@ -53,6 +70,13 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
               />
             )}
           </ResourceView>
+          {reader.outline && (section.error || section.data) && (
+            <SectionButtons
+              adjacentSections={reader.outline}
+              runCommand={runCommand}
+              nextVariant="outlined"
+            />
+          )}
         </ScreenBody>
       )}
     </Screen>

@@ -1,6 +1,8 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Slot } from '@/domain/cycles/cycle';
 import type { CatalogEntry } from '@/domain/library/catalog';
+import type { LicenseKind } from '@/domain/licenses';
 import type { ReaderTarget } from '@/domain/reader/position';
 
 export type RouteParams = {
@@ -8,6 +10,16 @@ export type RouteParams = {
   Category: { categoryId: string };
   BookDetail: { bookId: string };
   Reader: { target: ReaderTarget };
+  Settings: undefined;
+  Appearance: undefined;
+  Typeface: undefined;
+  Language: undefined;
+  About: undefined;
+  License: { kind: LicenseKind; license: string };
+  Cycles: undefined;
+  /** `bookId` is the open book, whose commentators the picker lists first. */
+  CycleEditor: { slot: Slot; bookId?: string };
+  LayerPicker: { slot: Slot; bookId?: string };
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;

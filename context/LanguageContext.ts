@@ -11,14 +11,14 @@ interface Localization {
   language: Language;
   t: Translator;
   /** Chooses between the two languages of a value that the server sends in both. */
-  localize: <Value>(english: Value, hebrew: Value) => Value;
+  localizeValue: <Value>(english: Value, hebrew: Value) => Value;
 }
 
 function createLocalization(language: Language): Localization {
   return {
     language,
     t: getTranslator(language),
-    localize: (english, hebrew) => selectByLanguage(language, english, hebrew),
+    localizeValue: (english, hebrew) => selectByLanguage(language, english, hebrew),
   };
 }
 

@@ -5,9 +5,10 @@ import { fetchBookContents } from '@/services/api/books';
 
 import { useCachedDocument, type Resource } from './useCachedDocument';
 
-export function useBookContents(bookId: string): Resource<BookContents> {
+/** With no `bookId`, nothing is loaded. */
+export function useBookContents(bookId: string | undefined): Resource<BookContents> {
   const { api } = useServices();
-  return useCachedDocument(`contents/${bookId}`, TEXT_MAX_AGE_MS, () => ({
-    fetchBody: () => fetchBookContents(api, bookId),
+  return useCachedDocument(bookId && `contents/${bookId}`, TEXT_MAX_AGE_MS, () => ({
+    fetchBody: () => fetchBookContents(api, bookId ?? ''),
   }));
 }

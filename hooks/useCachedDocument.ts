@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useDatabase } from '@/context/ServicesContext';
 import {
@@ -24,10 +24,10 @@ interface DocumentRequest<Body> {
 
 /**
  * Reads `key` local first. A cached copy is returned without waiting for the network, and is replaced
- * in the background if it is older than `maxAgeMs` or the request is required.
+ * in the background if it is older than `maxAgeMs` or the request is required. With no `key`, nothing is read.
  */
 export function useCachedDocument<Body>(
-  key: string,
+  key: string | undefined,
   maxAgeMs: number,
   getRequest: (cachedBody: Body | undefined) => DocumentRequest<Body>,
 ): Resource<Body> {
@@ -36,7 +36,7 @@ export function useCachedDocument<Body>(
   const cacheQueryKey = ['cachedDocument', key];
   const cacheQuery = useQuery({
     queryKey: cacheQueryKey,
-    queryFn: () => readCachedDocument<Body>(database, key),
+    queryFn: key ? () => readCachedDocument<Body>(database, key) : skipToken,
   });
   const cached = cacheQuery.data;
   const request = getRequest(cached?.body);
@@ -47,6 +47,7 @@ export function useCachedDocument<Body>(
       !cacheQuery.isPending && (!cached || !!request.isRequired || Date.now() - cached.fetchedAt > maxAgeMs),
     staleTime: 0,
     async queryFn() {
+      if (!key) return null;
       const document: CachedDocument<Body> = { body: await request.fetchBody(), fetchedAt: Date.now() };
       queryClient.setQueryData(cacheQueryKey, document);
       // A full disk must not stop the user from reading what has just arrived.

@@ -5,10 +5,10 @@ import { useCatalog } from './useCatalog';
 
 /** Returns the titles of the category with `categoryId` and its ancestors, outermost first. */
 export function useCategoryPath(categoryId: string | undefined): string[] {
-  const { localize } = useLocalization();
+  const { localizeValue } = useLocalization();
   const catalog = useCatalog().data;
   if (!catalog || !categoryId) return [];
   return listCategoryPath(catalog, categoryId).map((category) =>
-    localize(category.titleEn, category.titleHe),
+    localizeValue(category.titleEn, category.titleHe),
   );
 }

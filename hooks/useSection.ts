@@ -3,7 +3,8 @@ import { useCycles } from '@/context/CyclesContext';
 import { useServices } from '@/context/ServicesContext';
 import { listCommentatorIds, type Slot } from '@/domain/cycles/cycle';
 import type { Section } from '@/domain/library/types';
-import { fetchSection } from '@/services/api/sections';
+import type { ApiClient } from '@/services/api/client';
+import { fetchSection, fetchSectionResponse } from '@/services/api/sections';
 
 import { useCachedDocument, type Resource } from './useCachedDocument';
 
@@ -32,7 +33,10 @@ export function useSection(sectionId: string, slot: Slot): SectionResource {
     `section/${sectionId}`,
     TEXT_MAX_AGE_MS,
     (cached) => {
-      const commentatorIds = cached ? allIds : activeIds;
+      if (!cached) return { variant: 'first', fetchBody: () => fetchFirstCopy(api, sectionId, activeIds) };
+      const commentatorIds = includesCommentators(cached, activeIds)
+        ? allIds
+        : [...new Set([...cached.commentatorIds, ...activeIds])];
       return {
         variant: commentatorIds.join(),
         isRequired: !includesCommentators(cached, commentatorIds),
@@ -48,4 +52,14 @@ export function useSection(sectionId: string, slot: Slot): SectionResource {
 
 function includesCommentators(cached: CachedSection | undefined, commentatorIds: string[]): boolean {
   return !!cached && commentatorIds.every((commentatorId) => cached.commentatorIds.includes(commentatorId));
+}
+
+/** With nothing cached, a section that lacks a layer is better than none; its commentators are requested again. */
+async function fetchFirstCopy(
+  api: ApiClient,
+  sectionId: string,
+  commentatorIds: string[],
+): Promise<CachedSection> {
+  const { section, isComplete } = await fetchSectionResponse(api, sectionId, commentatorIds);
+  return { section, commentatorIds: isComplete ? commentatorIds : [] };
 }

@@ -6,7 +6,7 @@ import { useTheme } from '@/context/ThemeContext';
 import type { RunCommand } from './useReader';
 
 const ACTIVATION_DISTANCE = 24;
-const MAX_VERTICAL_DRIFT = 16;
+const MAX_VERTICAL_OFFSET = 16;
 const MIN_SWIPE_DISTANCE = 72;
 /** The screen's edges are left to the system's Back gesture. */
 const EDGE_WIDTH = 24;
@@ -18,7 +18,7 @@ export function useSectionSwipe(runCommand: RunCommand): PanGesture {
   return usePanGesture({
     testID: 'sectionSwipe',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
-    failOffsetY: [-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT],
+    failOffsetY: [-MAX_VERTICAL_OFFSET, MAX_VERTICAL_OFFSET],
     hitSlop: { horizontal: -EDGE_WIDTH },
     maxPointers: 1,
     onDeactivate({ canceled, translationX }) {

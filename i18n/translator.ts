@@ -5,22 +5,29 @@ import { createInstance, type TFunction } from 'i18next';
 
 import type { Language } from '@/domain/language';
 
-import { englishMessages } from './en';
-import { hebrewMessages } from './he';
+import * as messages from './messages';
+
+type EnglishMessages = { [Feature in keyof typeof messages]: (typeof messages)[Feature]['en'] };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof englishMessages };
+    resources: { translation: EnglishMessages };
   }
 }
 
 export type Translator = TFunction;
 
+function collectMessages(language: Language): Record<string, object> {
+  return Object.fromEntries(
+    Object.entries(messages).map(([feature, bilingual]) => [feature, bilingual[language]]),
+  );
+}
+
 const i18n = createInstance();
 void i18n.init({
   lng: 'en',
   initAsync: false,
-  resources: { en: { translation: englishMessages }, he: { translation: hebrewMessages } },
+  resources: { en: { translation: collectMessages('en') }, he: { translation: collectMessages('he') } },
   // Messages are rendered as native text, never as HTML.
   interpolation: { escapeValue: false },
 });

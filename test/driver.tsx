@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { App } from '@/app/App';
 
@@ -62,11 +63,12 @@ export async function pressCycleChord(paragraphNumber, pressCount = 1) {
   for (let press = 0; press < pressCount; press += 1) await activateElement(getParagraph(paragraphNumber));
 }
 
-/** Sends Space + dots 1-2: the escape gesture on iOS, and the system's Back wherever the app declines that. */
+/** Sends Space + dots 1-2: on iOS the escape gesture, which bubbles to the nearest handler, and on Android Back. */
 export async function pressEscapeChord(phone, paragraphNumber) {
-  const { onAccessibilityEscape } = getParagraph(paragraphNumber).props;
-  if (Platform.OS === 'ios' && onAccessibilityEscape) {
-    await act(onAccessibilityEscape);
+  if (Platform.OS === 'ios') {
+    let element = getParagraph(paragraphNumber);
+    while (!element.props.onAccessibilityEscape) element = element.parent;
+    await act(() => void element.props.onAccessibilityEscape());
   } else {
     await act(() => void phone.backListeners.findLast((listener) => listener()));
   }
@@ -109,4 +111,13 @@ export async function layOutParagraphs(paragraphHeight) {
 
 export async function scrollSection(y) {
   await fireEvent.scroll(screen.getByTestId('section'), { nativeEvent: { contentOffset: { y } } });
+}
+
+export async function swipeSection(translationX) {
+  await act(() => {
+    const gesture = createGestureController('sectionSwipe');
+    gesture.begin();
+    gesture.activate({ translationX });
+    gesture.end({ translationX });
+  });
 }

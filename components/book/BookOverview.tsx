@@ -18,13 +18,13 @@ interface BookOverviewProps {
   onBack: () => void;
 }
 
-/** The body of Book Detail: the description, the way back into the book, and its contents. */
+/** The body of Book Detail: the description, the Continue or Start button, and its contents. */
 export function BookOverview({ contents, onOpenTarget, onBack }: BookOverviewProps): ReactElement {
-  const { t, localize } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   const { cycles } = useCycles();
   const { book, sections } = contents;
   const position = usePositions()?.find(({ bookId }) => bookId === book.id);
-  const description = localize(contents.descriptionEn, contents.descriptionHe);
+  const description = localizeValue(contents.descriptionEn, contents.descriptionHe);
   const firstSection = sections[0];
 
   function openSection(section: SectionSummary): void {
@@ -49,7 +49,7 @@ export function BookOverview({ contents, onOpenTarget, onBack }: BookOverviewPro
           <Button label={t('book.continue')} onPress={() => onOpenTarget(position)} />
           <AppText variant="caption" color="mutedText" isCentered>
             {t('book.positionSummary', {
-              ref: localize(position.ref, position.refHe),
+              ref: localizeValue(position.ref, position.refHe),
               number: position.paragraphIndex + 1,
             })}
           </AppText>

@@ -26,11 +26,11 @@ export function SectionGrid({
   currentSectionId,
   onOpenSection,
 }: SectionListProps & { sections: SectionSummary[] }): ReactElement {
-  const { localize } = useLocalization();
+  const { localizeValue } = useLocalization();
   const { fontScale } = useTheme();
   const styles = useStyles();
   const gridWidth = useColumnWidth() - 2 * SIZE.screenMargin;
-  const getLabel = (section: SectionSummary): string => localize(section.labelEn, section.labelHe);
+  const getLabel = (section: SectionSummary): string => localizeValue(section.labelEn, section.labelHe);
 
   if (sections.some((section) => section.number === null)) {
     return (

@@ -17,11 +17,11 @@ export function SectionNumberField({
   unitName,
   onOpenSection,
 }: SectionNumberFieldProps): ReactElement {
-  const { t, localize } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   const [query, setQuery] = useState('');
   const [error, setError] = useState<string>();
   const [first = '', last = ''] = [sections[0], sections.at(-1)].map((section) =>
-    localize(section?.labelEn, section?.labelHe),
+    localizeValue(section?.labelEn, section?.labelHe),
   );
   const hasOnlyDigits = /^\d+$/.test(`${first}${last}`);
 

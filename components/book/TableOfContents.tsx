@@ -20,7 +20,7 @@ export function TableOfContents({
   contents,
   ...listProps
 }: SectionListProps & { contents: BookContents }): ReactElement {
-  const { t, localize } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   const ranges = listSectionRanges(contents);
   const addressableSections = listAddressableSections(contents);
   return (
@@ -28,7 +28,7 @@ export function TableOfContents({
       {addressableSections.length > 0 && (
         <SectionNumberField
           sections={addressableSections}
-          unitName={localize(contents.sectionNameEn, contents.sectionNameHe)}
+          unitName={localizeValue(contents.sectionNameEn, contents.sectionNameHe)}
           onOpenSection={listProps.onOpenSection}
         />
       )}
@@ -42,7 +42,7 @@ export function TableOfContents({
         ranges.map(({ group, sections }, rangeIndex) => {
           const grid = <SectionGrid sections={sections} {...listProps} />;
           const title = group
-            ? localize(group.labelEn, group.labelHe)
+            ? localizeValue(group.labelEn, group.labelHe)
             : rangeIndex === 0 && t('book.contents');
           return (
             <Fragment key={sections[0].id}>{title ? <Group title={title}>{grid}</Group> : grid}</Fragment>
@@ -55,22 +55,22 @@ export function TableOfContents({
 
 /** One range of a long book. It starts expanded if it holds the reading position. */
 function CollapsibleRange({ range, ...listProps }: SectionListProps & { range: SectionRange }): ReactElement {
-  const { localize } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   const { group, sections } = range;
   const [expansionOverride, setExpansionOverride] = useState<boolean>();
   const isExpanded =
     expansionOverride ?? sections.some((section) => section.id === listProps.currentSectionId);
   const endLabels = [sections[0], sections.at(-1)].map((section) =>
-    localize(section?.labelEn, section?.labelHe),
+    localizeValue(section?.labelEn, section?.labelHe),
   );
   const extent = [...new Set(endLabels)].join(' – ');
   return (
     <>
       <Card isEmphasized={isExpanded}>
         <Row
-          title={group ? localize(group.labelEn, group.labelHe) : extent}
+          title={group ? localizeValue(group.labelEn, group.labelHe) : extent}
           description={group && extent}
-          aria-expanded={isExpanded}
+          stateLabel={t(isExpanded ? 'common.expanded' : 'common.collapsed')}
           accessory={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="mutedText" size={20} />}
           onPress={() => setExpansionOverride(!isExpanded)}
         />

@@ -38,6 +38,8 @@ export function AppText({
   };
   return (
     <Text
+      // On iOS, updating a mounted Text posts a layout notification that disturbs VoiceOver; replacing it does not.
+      key={`${color}:${children}`}
       {...props}
       allowFontScaling={false}
       style={[getInterfaceTextStyle(theme, variant, children), layoutStyle, style]}

@@ -1,40 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { SIZE, SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
+import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ScreenHeading } from './ScreenHeading';
+
+const MIN_TITLE_WIDTH = 160;
+const MAX_CENTERED_TITLE_LENGTH = 20;
 
 interface NavigationHeaderProps {
   /** Omitted on a screen whose body starts with a `PageTitle`. */
   title?: string;
   subtitle?: string | null;
   takesFocus?: boolean;
-  action?: ReactNode;
+  actions?: { icon: IconName; label: string; onPress: () => void }[];
 }
 
-/** The bar above a screen's body: Back, an optional centred title and one optional action. */
+/** The bar above a screen's body: Back, an optional centred title and icon buttons. */
 export function NavigationHeader({
   title,
   subtitle,
   takesFocus,
-  action,
+  actions = [],
 }: NavigationHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocalization();
   const { isLargeText } = useTheme();
+  const columnWidth = useColumnWidth();
+  const endWidth = Math.max(1, actions.length) * SIZE.minTarget;
+  // Equal sides centre the title, unless it needs the room.
+  const isCentered =
+    !isLargeText &&
+    columnWidth - 2 * endWidth >= MIN_TITLE_WIDTH &&
+    (title ?? '').length <= MAX_CENTERED_TITLE_LENGTH;
   return (
     <View style={styles.header}>
-      <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      <View style={[styles.side, isCentered && { width: endWidth }]}>
+        <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      </View>
       <View style={styles.titleArea}>
         {title && (
           <ScreenHeading label={[title, subtitle].filter(Boolean).join(', ')} takesFocus={takesFocus}>
-            <AppText variant={isLargeText ? 'label' : 'rowTitle'} isCentered numberOfLines={2}>
+            <AppText variant={isLargeText ? 'label' : 'rowTitle'} isCentered>
               {title}
             </AppText>
             {subtitle && !isLargeText && (
@@ -45,7 +59,11 @@ export function NavigationHeader({
           </ScreenHeading>
         )}
       </View>
-      <View style={styles.action}>{action}</View>
+      <View style={[styles.side, { width: endWidth }]}>
+        {actions.map((action) => (
+          <IconButton key={action.label} {...action} />
+        ))}
+      </View>
     </View>
   );
 }
@@ -62,5 +80,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxs,
   },
   titleArea: { flex: 1 },
-  action: { minWidth: SIZE.minTarget },
+  side: { flexDirection: 'row' },
 });

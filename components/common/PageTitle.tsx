@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '@/theme/layout';
+import { SIZE, SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
 import { ScreenHeading } from './ScreenHeading';
@@ -34,5 +34,5 @@ export function PageTitle({ title, overline, accessory }: PageTitleProps): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, marginBottom: SPACING.xxs },
-  heading: { flex: 1 },
+  heading: { flex: 1, minHeight: SIZE.minTarget, justifyContent: 'center' },
 });

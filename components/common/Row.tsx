@@ -11,12 +11,17 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface RowProps extends Omit<TouchableProps, 'label' | 'style' | 'children'> {
   title: string;
+  /** Starts the label, for a number that is shown in `leading`. */
+  labelPrefix?: string;
   description?: string;
   /** A short line above a larger title. The label reads it after the title. */
   overline?: string;
+  /** Ends the label. The platforms' own words for some states are always English. */
+  stateLabel?: string;
   hebrewTitle?: string;
   icon?: IconName;
   barColor?: string;
+  leading?: ReactNode;
   /** Replaces the chevron. */
   accessory?: ReactNode;
 }
@@ -24,22 +29,27 @@ interface RowProps extends Omit<TouchableProps, 'label' | 'style' | 'children'> 
 /** One accessible element whose label starts with the title, so that a short braille line shows it first. */
 export function Row({
   title,
+  labelPrefix,
   description,
   overline,
+  stateLabel,
   hebrewTitle,
+  leading,
   icon,
   barColor,
   accessory,
   ...props
 }: RowProps): ReactElement {
   const { isLargeText } = useTheme();
+  const name = labelPrefix ? `${labelPrefix} ${title}` : title;
   return (
     <Touchable
       {...props}
-      label={[title, overline, description].filter(Boolean).join(', ')}
+      label={[name, overline, description, stateLabel].filter(Boolean).join(', ')}
       style={styles.row}
     >
       {barColor && <View style={[styles.bar, { backgroundColor: barColor }]} />}
+      {leading}
       {icon && !isLargeText && <Icon name={icon} size={26} />}
       <View style={styles.texts}>
         {overline && (

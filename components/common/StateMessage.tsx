@@ -6,6 +6,7 @@ import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { FocusedMessage } from './FocusedMessage';
 import { Icon, type IconName } from './Icon';
 
 const BADGE_SIZE = 96;
@@ -15,20 +16,29 @@ interface StateMessageProps {
   icon: IconName;
   title: string;
   message: string;
+  /** False where the state appears while the user is typing. */
+  takesFocus?: boolean;
   action: { label: string; onPress: () => void };
 }
 
 /** An empty, offline or error state: what happened, and what to do next. */
-export function StateMessage({ icon, title, message, action }: StateMessageProps): ReactElement {
+export function StateMessage({
+  icon,
+  title,
+  message,
+  action,
+  takesFocus = true,
+}: StateMessageProps): ReactElement {
   const styles = useStyles();
+  const Title = takesFocus ? FocusedMessage : AppText;
   return (
     <View style={styles.container}>
       <View style={styles.badge}>
         <Icon name={icon} size={44} />
       </View>
-      <AppText role="heading" variant="heading" isCentered>
+      <Title role="heading" variant="heading" isCentered>
         {title}
-      </AppText>
+      </Title>
       <AppText color="mutedText" isCentered>
         {message}
       </AppText>

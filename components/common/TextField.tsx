@@ -5,6 +5,7 @@ import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
 import { AppText, getInterfaceTextStyle } from './AppText';
+import { FocusedMessage } from './FocusedMessage';
 
 interface TextFieldProps extends Pick<
   TextInputProps,
@@ -47,9 +48,9 @@ export function TextField({ label, error, accessory, onSubmit, ...props }: TextF
         {accessory}
       </View>
       {error && (
-        <AppText role="alert" variant="label" color="accent">
+        <FocusedMessage role="alert" variant="label" color="accent">
           {error}
-        </AppText>
+        </FocusedMessage>
       )}
     </View>
   );

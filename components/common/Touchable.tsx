@@ -6,13 +6,10 @@ import { DISABLED_OPACITY, PRESSED_OPACITY, SIZE } from '@/theme/layout';
 export interface CustomAction {
   /** Unique within one control: iOS identifies a custom action by its label. */
   label: string;
-  run: () => void;
+  onPress: () => void;
 }
 
-export interface TouchableProps extends Pick<
-  PressableProps,
-  'role' | 'aria-checked' | 'aria-expanded' | 'onLongPress' | 'onLayout'
-> {
+export interface TouchableProps extends Pick<PressableProps, 'role' | 'onLongPress' | 'onLayout'> {
   label: string;
   onPress: () => void;
   isDisabled?: boolean;
@@ -41,7 +38,7 @@ export function Touchable({
       accessibilityState={{ selected: isSelected }}
       accessibilityActions={customActions.map((action) => ({ name: action.label, label: action.label }))}
       onAccessibilityAction={(event) =>
-        customActions.find((action) => action.label === event.nativeEvent.actionName)?.run()
+        customActions.find((action) => action.label === event.nativeEvent.actionName)?.onPress()
       }
       style={({ pressed }) => [
         styles.target,

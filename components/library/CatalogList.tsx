@@ -7,13 +7,13 @@ import { useLocalization } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
 import { countBooksByCategory, listCatalogEntries, type CatalogEntry } from '@/domain/library/catalog';
 import type { Catalog, Category } from '@/domain/library/types';
-import { englishMessages } from '@/i18n/en';
+import { library } from '@/i18n/messages';
 import { getCategoryColor } from '@/theme/categoryColors';
 
-type DescribedCategoryId = keyof typeof englishMessages.library.categoryDescriptions;
+type DescribedCategoryId = keyof typeof library.en.categoryDescriptions;
 
 function hasDescription(categoryId: string): categoryId is DescribedCategoryId {
-  return categoryId in englishMessages.library.categoryDescriptions;
+  return categoryId in library.en.categoryDescriptions;
 }
 
 interface CatalogListProps {
@@ -25,7 +25,7 @@ interface CatalogListProps {
 }
 
 export function CatalogList({ catalog, categoryId, onOpenEntry, onReload }: CatalogListProps): ReactElement {
-  const { t, localize } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   const theme = useTheme();
   const entries = useMemo(() => listCatalogEntries(catalog, categoryId), [catalog, categoryId]);
   const bookCounts = useMemo(() => countBooksByCategory(catalog), [catalog]);
@@ -53,7 +53,7 @@ export function CatalogList({ catalog, categoryId, onOpenEntry, onReload }: Cata
         return (
           <Row
             key={`${entry.kind}:${id}`}
-            title={localize(titleEn, titleHe)}
+            title={localizeValue(titleEn, titleHe)}
             description={entry.kind === 'category' ? describeCategory(entry.category) : undefined}
             hebrewTitle={titleHe}
             barColor={getCategoryColor(theme.name, categoryId ?? id)}

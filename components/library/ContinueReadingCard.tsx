@@ -12,13 +12,13 @@ export function ContinueReadingCard({
   position: Position;
   onPress: () => void;
 }): ReactElement {
-  const { t, localize } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   return (
     <Card isEmphasized>
       <Row
         icon="book-outline"
         overline={t('library.continueReading')}
-        title={localize(position.ref, position.refHe)}
+        title={localizeValue(position.ref, position.refHe)}
         description={t('library.paragraphOf', {
           number: position.paragraphIndex + 1,
           total: position.paragraphCount,

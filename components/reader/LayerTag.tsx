@@ -16,7 +16,7 @@ interface LayerTagProps {
   color: 'commentary' | 'translation' | 'quotedVerses';
 }
 
-/** The name of the layer on show, and one dot for each layer that this paragraph has. */
+/** The name of the displayed layer, and one dot for each layer that this paragraph has. */
 export function LayerTag({ step, steps, color }: LayerTagProps): ReactElement {
   const { t, language } = useLocalization();
   const dotColor = useTheme().colors[color];

@@ -6,13 +6,13 @@ import type { Language } from '@/domain/language';
 import { RADIUS } from '@/theme/layout';
 
 /** How long a replaced element stays mounted on Android, so that focus can move before it disappears. */
-const FOCUS_HANDOVER_MS = 250;
+const UNMOUNT_DELAY_MS = 250;
 
 /** TalkBack's click. On iOS a listed action would become a visible custom action that no gesture triggers. */
 const ACTIVATE_ACTIONS = Platform.select({ android: [{ name: 'activate' }], default: [] });
 
 interface TargetContent {
-  /** Identifies the step on show. */
+  /** Identifies the displayed step. */
   stepKey: string;
   label: string;
   language: Language;
@@ -77,7 +77,7 @@ function useReplacedContent(content: TargetContent): TargetContent | undefined {
   }
   useEffect(() => {
     if (!replaced) return;
-    const timer = setTimeout(() => setHistory((latest) => ({ current: latest.current })), FOCUS_HANDOVER_MS);
+    const timer = setTimeout(() => setHistory((latest) => ({ current: latest.current })), UNMOUNT_DELAY_MS);
     return () => clearTimeout(timer);
   }, [replaced]);
   return replaced;

@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { useLocalization } from '@/context/LanguageContext';
+import { getLayerKey } from '@/domain/cycles/cycle';
 import { getStepText, type CycleStep, type CycleSteps } from '@/domain/cycles/steps';
+import { stripMarks, stripRichTextMarks, type MarkOptions } from '@/domain/hebrew/marks';
 import type { Paragraph } from '@/domain/library/types';
 import type { RegisterParagraph } from '@/hooks/useParagraphFocus';
 import type { RunCommand } from '@/hooks/useReader';
@@ -16,6 +18,7 @@ interface ParagraphViewProps {
   paragraph: Paragraph;
   steps: CycleSteps;
   step: CycleStep;
+  marks: MarkOptions;
   runCommand: RunCommand;
   registerParagraph: RegisterParagraph;
   onHeightChange: (paragraphIndex: number, height: number) => void;
@@ -25,14 +28,17 @@ interface ParagraphViewProps {
 export const ParagraphView = memo(function ParagraphView({
   paragraph,
   steps,
-  step,
+  step: sourceStep,
+  marks,
   runCommand,
   registerParagraph,
   onHeightChange,
 }: ParagraphViewProps): ReactElement {
-  const { localize } = useLocalization();
+  const { localizeValue } = useLocalization();
   const paragraphIndex = paragraph.index;
-  const heading = localize(paragraph.headingEn, paragraph.headingHe);
+  const step = { ...sourceStep, blocks: sourceStep.blocks.map((block) => stripRichTextMarks(block, marks)) };
+  const stepKey = `${getLayerKey(step.layer)}:${step.commentIndex}`;
+  const heading = localizeValue(paragraph.headingEn, paragraph.headingHe);
   return (
     <View
       testID={`paragraph-${paragraphIndex}`}
@@ -41,13 +47,14 @@ export const ParagraphView = memo(function ParagraphView({
     >
       {heading && (
         <AppText role="heading" variant="rowTitle" color="accent" isCentered style={styles.heading}>
-          {heading}
+          {stripMarks(heading, marks)}
         </AppText>
       )}
       <View>
-        <ParagraphPrint number={paragraph.number} step={step} steps={steps} />
+        {/* Replaced for each step, because on iOS an update of a mounted Text would disturb VoiceOver. */}
+        <ParagraphPrint key={stepKey} number={paragraph.number} step={step} steps={steps} />
         <ParagraphTarget
-          stepKey={`${step.layerIndex}:${step.commentIndex}`}
+          stepKey={stepKey}
           label={getStepText(step)}
           language={step.blocks[0]?.language ?? 'he'}
           onActivate={() => runCommand({ type: 'nextLayer', paragraphIndex })}

@@ -1,77 +1,126 @@
-import { memo, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
+import { DirectionView } from '@/components/common/DirectionView';
+import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { useCycles } from '@/context/CyclesContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
-import { createStylesHook } from '@/context/ThemeContext';
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { isEmptyCycle, SLOTS, type Slot } from '@/domain/cycles/cycle';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
 import type { RunCommand } from '@/hooks/useReader';
 import { formatCycleName } from '@/i18n/formatters';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
-const MAX_NAME_WIDTH = 170;
+const MAX_NAME_WIDTH = 160;
 
 interface PresetBarProps {
   activeSlot: Slot;
   runCommand: RunCommand;
+  onEditCycle: (slot: Slot) => void;
 }
 
-export const PresetBar = memo(function PresetBar({ activeSlot, runCommand }: PresetBarProps): ReactElement {
-  const { language } = useLocalization();
+export function PresetBar({ activeSlot, runCommand, onEditCycle }: PresetBarProps): ReactElement {
+  const { t, language } = useLocalization();
+  const { direction } = useTheme();
   const { cycles } = useCycles();
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const viewportWidth = useColumnWidth() - SIZE.minTarget - SPACING.md;
 
   function selectSlot(slot: Slot): void {
     haptics.playSelection();
     runCommand({ type: 'selectSlot', slot });
   }
 
+  function centerSlot({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, layout.x + (layout.width - viewportWidth) / 2),
+      animated: false,
+    });
+  }
+
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.slots}>
-        {SLOTS.map((slot) => {
-          const isActive = slot === activeSlot;
-          const isEmpty = isEmptyCycle(cycles[slot]);
-          const name = formatCycleName(cycles[slot], language);
-          return (
-            <Touchable
-              key={slot}
-              role="button"
-              label={`${slot} ${name}`}
-              isSelected={isActive}
-              onPress={() => selectSlot(slot)}
-              style={[styles.slot, isEmpty && styles.emptySlot, isActive && styles.activeSlot]}
-            >
-              {/* On iOS a visible Text that changes would interrupt the braille line. */}
-              <View aria-hidden style={styles.slotLabel}>
-                <AppText variant="rowTitle" color={isActive ? 'onAccent' : isEmpty ? 'mutedText' : 'text'}>
-                  {String(slot)}
-                </AppText>
-                {isActive && (
-                  <AppText color="onAccent" numberOfLines={1} style={styles.name}>
-                    {name}
-                  </AppText>
-                )}
-              </View>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+      <View style={styles.column}>
+        {/* Scroll offsets in a right-to-left layout differ by platform, so the row is reversed instead. */}
+        <DirectionView direction="ltr" style={styles.viewport}>
+          <ScrollView
+            ref={scrollViewRef}
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.slots}
+          >
+            {SLOTS.map((slot) => {
+              const isActive = slot === activeSlot;
+              const isEmpty = isEmptyCycle(cycles[slot]);
+              const name = formatCycleName(cycles[slot], language);
+              return (
+                <Touchable
+                  key={slot}
+                  role="button"
+                  label={`${slot} ${name}`}
+                  isSelected={isActive}
+                  customActions={[{ label: t('cycles.edit', { slot }), onPress: () => onEditCycle(slot) }]}
+                  onPress={() => selectSlot(slot)}
+                  onLongPress={() => onEditCycle(slot)}
+                  onLayout={(event) => isActive && centerSlot(event)}
+                  style={[styles.slot, isEmpty && styles.emptySlot, isActive && styles.activeSlot]}
+                >
+                  <DirectionView aria-hidden direction={direction} style={styles.slotLabel}>
+                    <AppText
+                      variant="rowTitle"
+                      color={isActive ? 'onAccent' : isEmpty ? 'mutedText' : 'text'}
+                    >
+                      {String(slot)}
+                    </AppText>
+                    {isActive && (
+                      <AppText color="onAccent" numberOfLines={1} style={styles.name}>
+                        {name}
+                      </AppText>
+                    )}
+                  </DirectionView>
+                </Touchable>
+              );
+            })}
+          </ScrollView>
+        </DirectionView>
+        <IconButton
+          icon="create-outline"
+          variant="outlined"
+          label={t('cycles.edit', { slot: activeSlot })}
+          onPress={() => onEditCycle(activeSlot)}
+        />
+      </View>
     </View>
   );
-});
+}
 
-const useStyles = createStylesHook(({ colors }) => ({
-  bar: { borderTopWidth: SIZE.border, borderColor: colors.border, backgroundColor: colors.surface },
+const useStyles = createStylesHook(({ colors, direction }) => ({
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: SIZE.border,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  column: {
+    width: '100%',
+    maxWidth: SIZE.maxColumnWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingEnd: SPACING.md,
+  },
+  viewport: { flex: 1 },
   slots: {
     flexGrow: 1,
-    justifyContent: 'center',
+    flexDirection: direction === 'rtl' ? 'row-reverse' : 'row',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
@@ -84,7 +133,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
   },
   emptySlot: { borderStyle: 'dashed' },
-  activeSlot: { paddingHorizontal: SPACING.md, borderColor: colors.accent, backgroundColor: colors.accent },
+  activeSlot: {
+    paddingHorizontal: SPACING.md,
+    borderStyle: 'solid',
+    borderColor: colors.accent,
+    backgroundColor: colors.accent,
+  },
   slotLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { maxWidth: MAX_NAME_WIDTH },
 }));

@@ -13,7 +13,7 @@ interface ReaderNoticeProps {
   action?: { icon: IconName; label: string; onPress: () => void };
 }
 
-/** A quiet line above the preset bar. Unlike a toast it is not announced, so it never covers the braille line. */
+/** A status line above the preset bar. Unlike a toast it is not announced, so it never covers the braille line. */
 export function ReaderNotice({ icon, message, action }: ReaderNoticeProps): ReactElement {
   const styles = useStyles();
   return (

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { useLocalization } from '@/context/LanguageContext';
-import { createStylesHook, useTheme } from '@/context/ThemeContext';
+import { createStylesHook } from '@/context/ThemeContext';
 import type { Section } from '@/domain/library/types';
 import type { RunCommand } from '@/hooks/useReader';
-import { useIsScreenReaderEnabled } from '@/hooks/useScreenReader';
 import { formatCredits, formatEndMarker } from '@/i18n/formatters';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
+
+import { SectionButtons } from './SectionButtons';
 
 const ORNAMENT_DOT_SIZE = 7;
 
@@ -20,11 +20,8 @@ export function SectionFooter({
   section: Section;
   runCommand: RunCommand;
 }): ReactElement {
-  const { t, language } = useLocalization();
+  const { language } = useLocalization();
   const styles = useStyles();
-  const { isLargeText } = useTheme();
-  // Screen readers order elements by geometry, and one pan past the end marker must reach Next.
-  const isStacked = useIsScreenReaderEnabled() || isLargeText;
   return (
     <View style={styles.footer}>
       <View style={styles.ornament}>
@@ -35,23 +32,7 @@ export function SectionFooter({
       <AppText color="mutedText" isCentered>
         {formatEndMarker(section, language)}
       </AppText>
-      <View style={[styles.buttons, !isStacked && styles.buttonRow]}>
-        {section.nextSectionId && (
-          <Button
-            label={t('reader.next')}
-            style={!isStacked && styles.rowButton}
-            onPress={() => runCommand({ type: 'nextSection' })}
-          />
-        )}
-        {section.previousSectionId && (
-          <Button
-            label={t('reader.previous')}
-            variant="outlined"
-            style={!isStacked && styles.rowButton}
-            onPress={() => runCommand({ type: 'previousSection' })}
-          />
-        )}
-      </View>
+      <SectionButtons adjacentSections={section} runCommand={runCommand} nextVariant="filled" />
       <AppText variant="caption" color="mutedText" isCentered>
         {formatCredits(section, language).join('\n')}
       </AppText>
@@ -68,7 +49,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.accent,
   },
-  buttons: { gap: SPACING.xs },
-  buttonRow: { flexDirection: 'row-reverse' },
-  rowButton: { flex: 1 },
 }));

@@ -28,7 +28,8 @@ export function SectionView({ section, reader }: { section: Section; reader: Rea
     <ScrollView
       ref={scrollViewRef}
       testID="section"
-      scrollEventThrottle={50}
+      // With a higher value Android drops events, the last one included, and the offset goes stale.
+      scrollEventThrottle={16}
       onScroll={handleScroll}
       onLayout={handleViewportLayout}
       contentContainerStyle={styles.content}
@@ -44,6 +45,7 @@ export function SectionView({ section, reader }: { section: Section; reader: Rea
                   paragraph={paragraph}
                   steps={steps}
                   step={resolveStep(steps, state.cursors[index])}
+                  marks={reader.marks}
                   runCommand={runCommand}
                   registerParagraph={registerParagraph}
                   onHeightChange={setParagraphHeight}

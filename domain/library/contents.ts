@@ -1,4 +1,4 @@
-import type { BookContents, SectionGroup, SectionSummary } from './types';
+import type { BookContents, Section, SectionGroup, SectionSummary } from './types';
 
 /** Above this many sections the contents are shown as collapsed ranges. */
 const MAX_EXPANDED_SECTION_COUNT = 180;
@@ -9,6 +9,26 @@ const UNGROUPED_RANGE_SIZE = 50;
 export interface SectionRange {
   group: SectionGroup | undefined;
   sections: [SectionSummary, ...SectionSummary[]];
+}
+
+export type AdjacentSections = Pick<Section, 'previousSectionId' | 'nextSectionId'>;
+
+/** What is known of a section without its text. */
+export type SectionOutline = AdjacentSections & Pick<Section, 'ref' | 'refHe'>;
+
+export function findSectionOutline(
+  { sections }: BookContents,
+  sectionId: string,
+): SectionOutline | undefined {
+  const index = sections.findIndex((section) => section.id === sectionId);
+  const section = sections[index];
+  return (
+    section && {
+      ...section,
+      previousSectionId: sections[index - 1]?.id ?? null,
+      nextSectionId: sections[index + 1]?.id ?? null,
+    }
+  );
 }
 
 export function isCollapsedContents(contents: BookContents): boolean {

@@ -8,7 +8,7 @@ export type BookContents = Schemas['BookContents'];
 export type Catalog = Schemas['Catalog'];
 export type Category = Schemas['Category'];
 export type Comment = Schemas['Comment'];
-export type Commentary = Schemas['Commentary'];
+
 export type Commentator = Schemas['Commentator'];
 export type Edition = Schemas['Edition'];
 export type Paragraph = Schemas['Paragraph'];

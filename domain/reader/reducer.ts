@@ -6,7 +6,7 @@ import {
   type CycleSteps,
   type StepCursor,
 } from '@/domain/cycles/steps';
-import type { Section } from '@/domain/library/types';
+import type { AdjacentSections } from '@/domain/library/contents';
 
 import type { ReaderTarget } from './position';
 
@@ -30,8 +30,7 @@ export interface ReaderState {
 
 export interface ReaderContext {
   cycles: CyclesBySlot;
-  /** Undefined while the section is loading or has failed to load. */
-  section: Section | undefined;
+  adjacentSections: AdjacentSections | undefined;
   paragraphSteps: readonly CycleSteps[];
 }
 
@@ -60,9 +59,9 @@ export function reduceReaderState(
     case 'selectSlot':
       return command.slot === state.slot ? state : requestFocus(state, { slot: command.slot, cursors: {} });
     case 'nextSection':
-      return turnSection(state, context.section?.nextSectionId);
+      return navigateToSection(state, context.adjacentSections?.nextSectionId);
     case 'previousSection':
-      return turnSection(state, context.section?.previousSectionId);
+      return navigateToSection(state, context.adjacentSections?.previousSectionId);
   }
 }
 
@@ -80,7 +79,7 @@ function changeLayer(
   });
 }
 
-function turnSection(state: ReaderState, sectionId: string | null | undefined): ReaderState {
+function navigateToSection(state: ReaderState, sectionId: string | null | undefined): ReaderState {
   return sectionId ? requestFocus(state, { sectionId, paragraphIndex: 0, cursors: {} }) : state;
 }
 

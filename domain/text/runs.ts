@@ -16,8 +16,8 @@ const HEBREW_CHARACTERS = '\\u0591-\\u05F4\\uFB1D-\\uFB4F';
 const LATIN_CHARACTERS = '0-9A-Za-z\\u00C0-\\u024F\\u1E00-\\u1EFF';
 const HEBREW_PATTERN = new RegExp(`[${HEBREW_CHARACTERS}]`);
 
-/** Matches from the first to the last character of a stretch in the script that is foreign to the language. */
-const FOREIGN_STRETCH_PATTERNS: Record<Language, RegExp> = {
+/** Matches from the first to the last character of a range in the script that is foreign to the language. */
+const FOREIGN_RANGE_PATTERNS: Record<Language, RegExp> = {
   he: new RegExp(`[${LATIN_CHARACTERS}](?:[^${HEBREW_CHARACTERS}]*[${LATIN_CHARACTERS}])?`, 'g'),
   en: new RegExp(`[${HEBREW_CHARACTERS}](?:[^${LATIN_CHARACTERS}]*[${HEBREW_CHARACTERS}])?`, 'g'),
 };
@@ -34,7 +34,7 @@ export function getScript(language: Language): Script {
 export function splitIntoRuns({ text, spans, language }: RichText): TextRun[] {
   const mainScript = getScript(language);
   const foreignScript = mainScript === 'hebrew' ? 'latin' : 'hebrew';
-  const foreignRanges = Array.from(text.matchAll(FOREIGN_STRETCH_PATTERNS[language]), (match) => ({
+  const foreignRanges = Array.from(text.matchAll(FOREIGN_RANGE_PATTERNS[language]), (match) => ({
     start: match.index,
     end: match.index + match[0].length,
   }));

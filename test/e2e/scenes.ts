@@ -43,10 +43,10 @@ export class AppDriver {
   }
 
   /** Presses the control whose label is `name`, or starts with it and a comma. */
-  async press(name: string | BilingualName, role: 'button' | 'radio' | 'switch' = 'button'): Promise<void> {
+  async press(name: string | BilingualName): Promise<void> {
     const label = typeof name === 'string' ? name : selectByLanguage(this.language, ...name);
     const pattern = new RegExp(`^${RegExp.escape(label)}($|,)`);
-    await this.page.getByRole(role, { name: pattern }).first().click();
+    await this.page.getByRole('button', { name: pattern }).first().click();
   }
 
   async openBook(book: keyof typeof PATHS): Promise<void> {
@@ -63,6 +63,15 @@ export class AppDriver {
     const paragraph = this.page.getByRole('article').nth(paragraphNumber - 1);
     for (let press = 0; press < pressCount; press += 1)
       await paragraph.click({ position: { x: 100, y: 12 } });
+  }
+
+  async openSettings(...pageTitles: string[]): Promise<void> {
+    for (const title of [this.t('settings.title'), ...pageTitles]) await this.press(title);
+  }
+
+  async editCycle(slot: number): Promise<void> {
+    await this.openSettings(this.t('cycles.title'));
+    await this.page.getByRole('button', { name: new RegExp(`^${slot} `) }).click();
   }
 
   async waitForHeading(name: string): Promise<void> {
@@ -117,5 +126,37 @@ export const SCENES: Record<string, (app: AppDriver) => Promise<void>> = {
     await app.page.route('**/sections/*', (route) => route.abort());
     await app.press(CHAPTER_ONE);
     await app.waitForHeading(app.t('errors.offline.title'));
+  },
+  async 'reader-empty-slot'(app) {
+    await app.startReading('orachChayim');
+    await app.press(`9 ${app.t('cycles.empty')}`);
+  },
+  settings: (app) => app.openSettings(),
+  appearance: (app) => app.openSettings(app.t('settings.appearance')),
+  async 'appearance-end'(app) {
+    await app.openSettings(app.t('settings.appearance'));
+    await app.page
+      .getByRole('button', { name: app.t('settings.themes.highContrast') })
+      .scrollIntoViewIfNeeded();
+  },
+  typeface: (app) => app.openSettings(app.t('settings.appearance'), app.t('settings.typeface')),
+  language: (app) => app.openSettings(app.t('settings.language')),
+  about: (app) => app.openSettings(app.t('about.title')),
+  license: (app) => app.openSettings(app.t('about.title'), 'OFL-1.1'),
+  cycles: (app) => app.openSettings(app.t('cycles.title')),
+  async 'cycle-editor'(app) {
+    await app.editCycle(2);
+    await app.press(app.t('cycles.deleteLayer', { name: selectByLanguage(app.language, 'Ran', 'ר״ן') }));
+  },
+  async 'cycle-editor-end'(app) {
+    await app.editCycle(1);
+    await app.press(app.t('layers.translation'));
+    await app.page.getByRole('button', { name: app.t('cycles.clear') }).scrollIntoViewIfNeeded();
+  },
+  'cycle-editor-empty': (app) => app.editCycle(6),
+  async 'layer-picker'(app) {
+    await app.startReading('genesis');
+    await app.press(app.t('cycles.edit', { slot: 1 }));
+    await app.press(app.t('cycles.addLayer'));
   },
 };

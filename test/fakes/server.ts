@@ -10,6 +10,7 @@ export function createFakeServer(library) {
     /** One of `online`, `offline` and `unresponsive`, or an error code with which every request is refused. */
     mode: 'online',
     requestPaths: [],
+    responseHeaders: {},
   };
 
   function findBody({ url, params }) {
@@ -33,7 +34,7 @@ export function createFakeServer(library) {
     if (server.mode === 'offline') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     const body = findBody(config);
     if (server.mode === 'online' && body)
-      return { status: 200, headers: {}, config, data: JSON.stringify(body) };
+      return { status: 200, headers: server.responseHeaders, config, data: JSON.stringify(body) };
     const data = JSON.stringify({
       code: server.mode === 'online' ? 'not_found' : server.mode,
       message: 'refused',

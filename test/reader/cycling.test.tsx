@@ -106,6 +106,14 @@ it('returns to the base text when the slot changes in mid-cycle', async () => {
   expect(getParagraphLabel(3)).toBe('פסקה 3');
 });
 
+it('renders each paragraph once, although the commentaries of other cycles arrive later', async () => {
+  const renderPrint = jest.spyOn(paragraphPrint, 'ParagraphPrint');
+
+  await openGenesis();
+
+  expect(renderPrint).toHaveBeenCalledTimes(14);
+});
+
 describe.each([14, 299])('a layer change in a section of %i paragraphs', (paragraphCount) => {
   async function openSection() {
     const phone = createPhone();

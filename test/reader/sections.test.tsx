@@ -1,16 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { getFocusedLabel, openGenesis, pressButton, pressCycleChord } from '../driver';
-
-async function swipeSection(translationX) {
-  await act(() => {
-    const gesture = createGestureController('sectionSwipe');
-    gesture.begin();
-    gesture.activate({ translationX });
-    gesture.end({ translationX });
-  });
-}
+import { getFocusedLabel, openGenesis, pressButton, pressCycleChord, swipeSection } from '../driver';
 
 it('opens the next section with the Next button while a screen reader is on', async () => {
   await openGenesis();

@@ -1,11 +1,13 @@
 import { Command } from 'commander';
 
+import { addMarkCommands } from './markCommands';
 import { addReaderCommands } from './readerCommands';
 
 const program = new Command('inspect').description(
   "Runs the app's own domain and API code against the server at API_URL.",
 );
 addReaderCommands(program);
+addMarkCommands(program);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);

@@ -1,0 +1,28 @@
+import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewInstance, type ViewStyle } from 'react-native';
+
+import { useServices } from '@/context/ServicesContext';
+
+import { AppText } from './AppText';
+
+interface FocusedMessageProps extends Omit<ComponentProps<typeof AppText>, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A text that takes the screen reader's cursor when it appears or changes, so that a braille reader meets it. */
+export function FocusedMessage({ role = 'note', style, ...textProps }: FocusedMessageProps): ReactElement {
+  const { screenReader } = useServices();
+  const viewRef = useRef<ViewInstance>(null);
+  const message = textProps.children;
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => {
+      if (viewRef.current && screenReader.isEnabled.getValue()) screenReader.setFocus(viewRef.current);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [message, screenReader]);
+  return (
+    <View ref={viewRef} accessible role={role} aria-label={message} style={style}>
+      <AppText aria-hidden {...textProps} />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { NavigationHeader } from './NavigationHeader';
+import { Screen, ScreenBody } from './Screen';
+
+interface PageProps {
+  title: string;
+  /** Pinned between the header and the scrolling body. */
+  top?: ReactNode;
+  /** Pinned under the scrolling body. */
+  bottom?: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen with Back, a centred title and a scrolling body. */
+export function Page({ title, top, bottom, children }: PageProps): ReactElement {
+  return (
+    <Screen>
+      <NavigationHeader title={title} />
+      {top}
+      <ScreenBody>{children}</ScreenBody>
+      {bottom}
+    </Screen>
+  );
+}

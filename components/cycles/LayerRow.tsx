@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/common/IconButton';
+import { NameField } from '@/components/common/NameField';
+import { NumberBadge } from '@/components/common/NumberBadge';
+import { Row } from '@/components/common/Row';
+import { useLocalization } from '@/context/LanguageContext';
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
+import type { Cycle, Layer } from '@/domain/cycles/cycle';
+import { canMoveLayer, moveLayer, renameLayer } from '@/domain/cycles/editing';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { formatDefaultLayerName, formatLayerName } from '@/i18n/formatters';
+import { SPACING } from '@/theme/layout';
+
+/** In a narrower column the three buttons go under the name. */
+const MIN_SINGLE_LINE_WIDTH = 360;
+
+interface LayerRowProps {
+  cycle: Cycle;
+  layer: Layer;
+  layerIndex: number;
+  onChange: (cycle: Cycle) => void;
+  onDelete: () => void;
+}
+
+/** A layer in the Cycle Editor. Pressing it opens its name field; each button is also a custom action. */
+export function LayerRow({ cycle, layer, layerIndex, onChange, onDelete }: LayerRowProps): ReactElement {
+  const { t, language } = useLocalization();
+  const { isLargeText } = useTheme();
+  const styles = useStyles();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const isSingleLine = useColumnWidth() >= MIN_SINGLE_LINE_WIDTH && !isLargeText;
+  const name = formatLayerName(layer, language);
+  const defaultName = formatDefaultLayerName(layer, language);
+
+  const allActions = [
+    {
+      icon: 'arrow-up',
+      label: t('cycles.moveUp', { name }),
+      isDisabled: !canMoveLayer(cycle, layerIndex, -1),
+      onPress: () => onChange(moveLayer(cycle, layerIndex, -1)),
+    },
+    {
+      icon: 'arrow-down',
+      label: t('cycles.moveDown', { name }),
+      isDisabled: !canMoveLayer(cycle, layerIndex, 1),
+      onPress: () => onChange(moveLayer(cycle, layerIndex, 1)),
+    },
+    { icon: 'trash-outline', label: t('cycles.deleteLayer', { name }), isDisabled: false, onPress: onDelete },
+  ] as const;
+  const actions = layer.kind === 'base' ? [] : allActions;
+
+  return (
+    <View>
+      <View style={isSingleLine && styles.singleLine}>
+        <View style={isSingleLine && styles.name}>
+          <Row
+            title={name}
+            description={name === defaultName ? t(`cycles.layerDescriptions.${layer.kind}`) : defaultName}
+            stateLabel={`${t('cycles.layerNumber', { number: layerIndex + 1, total: cycle.layers.length })}, ${t('cycles.renameLayer')}`}
+            leading={!isLargeText && <NumberBadge number={layerIndex + 1} />}
+            accessory={false}
+            customActions={actions.filter((action) => !action.isDisabled)}
+            onPress={() => setIsRenaming(!isRenaming)}
+          />
+        </View>
+        <View style={styles.buttons}>
+          {actions.map((action) => (
+            <IconButton key={action.icon} {...action} />
+          ))}
+        </View>
+      </View>
+      {isRenaming && (
+        <View style={styles.field}>
+          <NameField
+            autoFocus
+            label={t('cycles.layerName')}
+            placeholder={defaultName}
+            name={layer.name}
+            onChange={(newName) => onChange(renameLayer(cycle, layerIndex, newName))}
+            onSubmit={() => setIsRenaming(false)}
+            accessory={
+              <IconButton
+                icon="checkmark"
+                variant="filled"
+                label={t('cycles.done')}
+                onPress={() => setIsRenaming(false)}
+              />
+            }
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(() => ({
+  singleLine: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end', marginEnd: -SPACING.sm },
+  field: { paddingBottom: SPACING.md },
+}));

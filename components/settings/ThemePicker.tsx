@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { Touchable } from '@/components/common/Touchable';
+import { useLocalization } from '@/context/LanguageContext';
+import { createStylesHook } from '@/context/ThemeContext';
+import { THEME_NAMES, type ThemeName } from '@/domain/settings/settings';
+import { PALETTES } from '@/theme/colors';
+import { RADIUS, SIZE, SPACING } from '@/theme/layout';
+import { HEBREW_TYPEFACES } from '@/theme/typography';
+
+const RING_WIDTH = 3;
+
+interface ThemePickerProps {
+  selectedName: ThemeName;
+  onSelect: (name: ThemeName) => void;
+}
+
+export function ThemePicker({ selectedName, onSelect }: ThemePickerProps): ReactElement {
+  const { t } = useLocalization();
+  const styles = useStyles();
+  return (
+    <View style={styles.swatches}>
+      {THEME_NAMES.map((name) => (
+        <Touchable
+          key={name}
+          role="button"
+          label={`${t(`settings.themes.${name}`)}, ${t('settings.theme')}`}
+          isSelected={name === selectedName}
+          onPress={() => onSelect(name)}
+          style={[styles.ring, name === selectedName && styles.selectedRing]}
+        >
+          <View style={[styles.swatch, { backgroundColor: PALETTES[name].background }]}>
+            <Text
+              aria-hidden
+              allowFontScaling={false}
+              style={[styles.letters, { color: PALETTES[name].text }]}
+            >
+              אב
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  swatches: { flexDirection: 'row', gap: SPACING.xxs },
+  ring: {
+    flex: 1,
+    padding: 2,
+    borderRadius: RADIUS.field + 5,
+    borderWidth: RING_WIDTH,
+    borderColor: colors.background,
+  },
+  selectedRing: { borderColor: colors.accent },
+  swatch: {
+    height: SIZE.minTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+    borderWidth: SIZE.border,
+    borderColor: colors.mutedText,
+  },
+  letters: { fontFamily: HEBREW_TYPEFACES.ezra.bold, fontSize: 20 },
+}));

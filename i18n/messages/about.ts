@@ -1,0 +1,40 @@
+import { defineMessages } from '../defineMessages';
+
+export const about = defineMessages({
+  en: {
+    title: 'About',
+    description: 'Privacy and licences',
+    version: 'Version {{version}}',
+    privacy: 'Your privacy',
+    privacyPromise:
+      'Nekudot has no accounts, no analytics and no tracking. Your cycles, settings and places stay on your phone. The app contacts only our own server, to fetch texts, and sends nothing that identifies you.',
+    texts: 'Texts',
+    textsCredit:
+      'The texts and the links between them come from Sefaria. Each edition is in the public domain or under CC0, CC BY, CC BY-SA or CC BY-NC, and is named with its licence at the end of every section. The links are under CC BY.',
+    fonts: 'Typefaces',
+    fontCount_one: '1 typeface',
+    fontCount_other: '{{count}} typefaces',
+    libraries: 'Software libraries',
+    libraryCount_one: '1 library',
+    libraryCount_other: '{{count}} libraries',
+  },
+  he: {
+    title: 'אודות',
+    description: 'פרטיות ורישיונות',
+    version: 'גרסה {{version}}',
+    privacy: 'הפרטיות שלך',
+    privacyPromise:
+      'בנקודות אין חשבונות, אין איסוף נתונים ואין מעקב. הסבבים, ההגדרות ומקומות הקריאה נשארים בטלפון. האפליקציה פונה רק לשרת שלנו, כדי להביא ספרים, ואינה שולחת שום פרט מזהה.',
+    texts: 'הספרים',
+    textsCredit:
+      'הספרים והקישורים שביניהם לקוחים ממאגר ספריא. כל מהדורה היא נחלת הכלל או ברישיון CC0, CC BY, CC BY-SA או CC BY-NC, והרישיון מצוין בסוף כל עמוד. הקישורים הם ברישיון CC BY.',
+    fonts: 'גופנים',
+    fontCount_one: 'גופן אחד',
+    fontCount_two: 'שני גופנים',
+    fontCount_other: '{{count}} גופנים',
+    libraries: 'ספריות תוכנה',
+    libraryCount_one: 'ספרייה אחת',
+    libraryCount_two: 'שתי ספריות',
+    libraryCount_other: '{{count}} ספריות',
+  },
+});

@@ -1,0 +1,9 @@
+export { about } from './about';
+export { book } from './book';
+export { common } from './common';
+export { cycles } from './cycles';
+export { errors } from './errors';
+export { layers } from './layers';
+export { library } from './library';
+export { reader } from './reader';
+export { settings } from './settings';

@@ -1,0 +1,37 @@
+import { defineMessages } from '../defineMessages';
+
+export const reader = defineMessages({
+  en: {
+    contents: 'Table of contents',
+    endMarker_one: 'End of {{section}}. 1 paragraph.',
+    endMarker_other: 'End of {{section}}. {{count}} paragraphs.',
+    previous: 'Previous',
+    next: 'Next',
+    provider: 'Texts from Sefaria',
+    publicDomain: 'Public domain',
+    stepOf: '{{number}} of {{total}}',
+    layersUnavailable: 'This cycle’s commentaries are not on your phone yet.',
+    positionNotSaved: 'Your place could not be saved. Free some space on your phone.',
+    emptyTitle: 'Nothing on this page',
+    emptyMessage: 'This page has no text. Choose another from the contents.',
+    appearance: 'Text and appearance',
+    emptySlot: 'Slot {{slot}} is empty. Build a cycle for it.',
+  },
+  he: {
+    contents: 'תוכן העניינים',
+    endMarker_one: 'סוף {{section}}. פסקה אחת.',
+    endMarker_two: 'סוף {{section}}. שתי פסקאות.',
+    endMarker_other: 'סוף {{section}}. {{count}} פסקאות.',
+    previous: 'הקודם',
+    next: 'הבא',
+    provider: 'הטקסטים ממאגר ספריא',
+    publicDomain: 'נחלת הכלל',
+    stepOf: '{{number}} מתוך {{total}}',
+    layersUnavailable: 'המפרשים של הסבב הזה עדיין אינם בטלפון.',
+    positionNotSaved: 'מקום הקריאה לא נשמר. יש לפנות מקום בטלפון.',
+    emptyTitle: 'העמוד ריק',
+    emptyMessage: 'אין טקסט בעמוד זה. אפשר לבחור עמוד אחר בתוכן העניינים.',
+    appearance: 'טקסט ומראה',
+    emptySlot: 'סבב {{slot}} ריק. אפשר לבנות אותו כעת.',
+  },
+});

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
+
+import { buildParagraph } from '../builders';
+import {
+  getParagraphLabel,
+  launchApp,
+  layOutParagraphs,
+  openBook,
+  openGenesis,
+  pressButton,
+  pressCycleChord,
+  relaunchApp,
+  scrollSection,
+} from '../driver';
+import { createPhone } from '../fakes/phone';
+
+const HIDDEN = { includeHiddenElements: true };
+
+async function changeAppearance(...buttonNames) {
+  await pressButton('Text and appearance');
+  for (const name of buttonNames) await pressButton(name);
+  await pressButton('Back');
+}
+
+it('stays on paragraph 7 when the text size goes from 1× to 4×', async () => {
+  await openGenesis(createPhone({ isScreenReaderEnabled: false }));
+  await layOutParagraphs(100);
+  await scrollSection(600);
+
+  await changeAppearance(...Array(8).fill(/^Hebrew larger/));
+  await layOutParagraphs(400);
+  await pressButton('Back');
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 2400, animated: false });
+  expect(await screen.findByText('Genesis 1, paragraph 7')).toBeOnTheScreen();
+});
+
+it('multiplies the system size by the factor of each script inside one paragraph', async () => {
+  const phone = createPhone({ fontScale: 1.2 });
+  phone.server.library.sections['genesis.1'].paragraphs = [buildParagraph(0, { textHe: 'שלום peace' })];
+  await openGenesis(phone);
+
+  await changeAppearance(/^Hebrew larger/);
+
+  expect(screen.getByText('שלום', HIDDEN)).toHaveStyle({ fontSize: 36 });
+  expect(screen.getByText('peace', HIDDEN)).toHaveStyle({ fontSize: 18 * 1.2 });
+});
+
+it('sets Hebrew in the chosen typeface', async () => {
+  await openGenesis();
+
+  await changeAppearance(/^Typeface/, 'Rashi script', 'Back');
+
+  expect(screen.getAllByText('פסקה', HIDDEN)[0]).toHaveStyle({ fontFamily: 'NotoRashi-Regular' });
+});
+
+it('keeps a theme after a relaunch', async () => {
+  const phone = await launchApp();
+  await pressButton('Settings');
+  await pressButton(/^Text and appearance/);
+  await pressButton(/^High contrast/);
+
+  await relaunchApp(phone);
+
+  expect(await screen.findByText('Books')).toHaveStyle({ color: '#FFE94D' });
+});
+
+it('makes Hebrew the translation layer when the text language is English', async () => {
+  await launchApp();
+  for (const name of ['Settings', /^Language/, 'English, Main text', 'Back', 'Back']) await pressButton(name);
+  await openBook('Tanakh', 'Genesis');
+  await pressButton('Start reading');
+  await screen.findByText(/^End of/);
+
+  await pressCycleChord(1);
+
+  expect([1, 2].map(getParagraphLabel)).toEqual(['פסקה 1', 'Paragraph 2']);
+});
+
+it('reports a setting that could not be saved', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const phone = await openGenesis();
+  await pressButton('Text and appearance');
+  phone.storage.mode = 'full';
+
+  await pressButton(/^Dark/);
+
+  expect(await screen.findByText(/^That change was not saved/)).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
+});

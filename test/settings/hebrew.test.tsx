@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+
+import { flushUpdates, launchApp, pressButton, swipeSection } from '../driver';
+import { createPhone } from '../fakes/phone';
+import { listRenderedText } from '../renderedText';
+
+const LICENSE_NAME_PATTERN =
+  /CC0(-1\.0)?|CC BY(-SA|-NC)?|\b(MIT|ISC|0BSD|OFL-1\.1|BSD-\d-Clause|Apache-2\.0)\b/g;
+const GENESIS = [/^תנ״ך,/, 'בראשית'];
+const READER = [...GENESIS, 'התחלת הלימוד', '1 חומש'];
+const CYCLE_EDITOR = [...READER, 'עריכת סבב 1'];
+const APPEARANCE = ['הגדרות', /^טקסט ומראה/];
+
+/** The buttons that lead to each screen. The previews show a translation, which is content. */
+const PATHS = {
+  'Library, Category and Book Detail': [/^הלכה,/, 'אורח חיים', /^א – נ/, 'עבור'],
+  Reader: [...READER, '9 ריק'],
+  'Cycle Editor': [...CYCLE_EDITOR, 'מחיקת רש״י', /^תרגום,/],
+  'layer picker': [...CYCLE_EDITOR, 'הוספת שכבה'],
+  Cycles: ['הגדרות', /^סבבים/],
+  'Appearance and Typeface': [...APPEARANCE, /^כתב/],
+  Language: ['הגדרות', /^שפה/],
+  About: ['הגדרות', /^אודות/],
+};
+const PREVIEW_TRANSLATION = 'And God said: ‘Let there be light.’';
+
+function listLatinText() {
+  return listRenderedText()
+    .filter((text) => text !== PREVIEW_TRANSLATION)
+    .filter((text) => /[A-Za-z]/.test(text.replace(LICENSE_NAME_PATTERN, '')));
+}
+
+async function openHebrewScreen(path) {
+  const phone = await launchApp(createPhone({ language: 'he' }));
+  for (const name of path) await pressButton(name);
+  await flushUpdates();
+  return phone;
+}
+
+it.each(Object.entries(PATHS))('shows no Latin letter on %s', async (_screenName, path) => {
+  await openHebrewScreen(path);
+
+  expect(listLatinText()).toEqual([]);
+});
+
+it('shows no Latin letter in a failure', async () => {
+  const phone = await openHebrewScreen(READER);
+  phone.server.mode = 'provider_unavailable';
+
+  await pressButton('הבא');
+  await screen.findByRole('button', { name: 'ניסיון נוסף' });
+
+  expect(listLatinText()).toEqual([]);
+});
+
+it('opens the next section on a swipe to the right, and counts its paragraphs in the dual', async () => {
+  await openHebrewScreen(READER);
+
+  await swipeSection(120);
+
+  expect(await screen.findByText('סוף בראשית ב. שתי פסקאות.')).toBeOnTheScreen();
+});
+
+it('switches to a right-to-left Hebrew interface with no restart', async () => {
+  await launchApp();
+  await pressButton('Settings');
+  await pressButton(/^Language/);
+
+  await pressButton('עברית, Menus and buttons');
+
+  expect(screen.getByText('הטקסט העיקרי')).toHaveStyle({ writingDirection: 'rtl' });
+});
