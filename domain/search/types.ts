@@ -1,0 +1,35 @@
+import type { Catalog } from '@/domain/library/types';
+
+/** The body of `GET /aliases`. Only `domain/search/` reads its other fields. */
+export interface AliasCatalog {
+  /** False while the server is still gathering records; such a body should be fetched again soon. */
+  isComplete: boolean;
+}
+
+/** A name that the user gave to a book or to one of its sections. */
+export interface ExtraName {
+  bookId: string;
+  sectionId?: string;
+  name: string;
+}
+
+export interface NameSources {
+  /** The library as the user arranged it. A book that is absent here is never a result. */
+  catalog: Catalog;
+  aliases: AliasCatalog | undefined;
+  extraNames: readonly ExtraName[];
+}
+
+export interface SectionReference {
+  id: string;
+  ref: string;
+  refHe: string;
+}
+
+export interface NameSearchResult {
+  bookId: string;
+  /** Null if the query names the whole book, or an address that cannot be resolved. */
+  section: SectionReference | null;
+  /** True if the query has an address that the book is known not to have. */
+  isAddressOutOfRange: boolean;
+}
