@@ -1,0 +1,7 @@
+export const RITES = ['ashkenaz', 'sefard', 'ari', 'mizrach'] as const;
+
+export type Rite = (typeof RITES)[number];
+
+export type PrayerMenuItem = { id: string; labelEn: string; labelHe: string } & (
+  { kind: 'menu'; items: PrayerMenuItem[] } | { kind: 'section'; sectionId: string }
+);
