@@ -19,6 +19,8 @@ pub struct Link {
     pub target_book_title: String,
     /// A segment, a range or a whole section.
     pub target_reference: String,
+    /// The provider types the link as a comment or a Targum.
+    pub is_comment: bool,
 }
 
 impl LinkKind {
@@ -42,6 +44,7 @@ impl LinkKind {
             .into_iter()
             .filter(|record| self.accepts(record))
             .map(|record| Link {
+                is_comment: matches!(record.link_type.as_deref(), Some("commentary" | "targum")),
                 anchor_references: record.anchor_references,
                 target_book_title: record.index_title,
                 target_reference: record.reference,
@@ -50,13 +53,10 @@ impl LinkKind {
     }
 
     /// Quotations are almost never typed `quotation`, so the category selects them.
-    /// A commentary's link to the verse that it explains is not a quotation.
     fn accepts(self, record: &LinkRecord) -> bool {
-        let is_in_category = record
+        record
             .category
             .as_deref()
-            .is_some_and(|name| self.categories().contains(&name));
-        let is_comment = matches!(record.link_type.as_deref(), Some("commentary" | "targum"));
-        is_in_category && !(self == Self::Verse && is_comment)
+            .is_some_and(|name| self.categories().contains(&name))
     }
 }

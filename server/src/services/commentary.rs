@@ -165,10 +165,7 @@ fn attach_by_address(base: &BaseSection, book: &BookRecord, outline: &Outline) -
             Attachment {
                 paragraph_index,
                 leaf_index,
-                range: AddressRange {
-                    start: address.clone(),
-                    end: address.clone(),
-                },
+                range: get_attachment_range(paragraph, base.paragraphs.get(paragraph_index + 1)),
             }
         })
     };
@@ -177,6 +174,21 @@ fn attach_by_address(base: &BaseSection, book: &BookRecord, outline: &Outline) -
         .enumerate()
         .filter_map(attach_paragraph)
         .collect()
+}
+
+/// Returns the address of a paragraph, extended over the segments after it that the base text lacks.
+fn get_attachment_range(paragraph: &BaseParagraph, next: Option<&BaseParagraph>) -> AddressRange {
+    let address = &paragraph.segment.address;
+    let parent = &address[..address.len().saturating_sub(1)];
+    let end_number = next
+        .filter(|next| std::ptr::eq(next.leaf, paragraph.leaf))
+        .and_then(|next| next.segment.address.split_last())
+        .filter(|(_, next_parent)| *next_parent == parent)
+        .map_or(u32::MAX, |(next_number, _)| next_number - 1);
+    AddressRange {
+        start: address.clone(),
+        end: [parent, &[end_number]].concat(),
+    }
 }
 
 fn list_path_keys(leaf: &Leaf) -> Vec<String> {

@@ -46,10 +46,14 @@ pub async fn get_quoted_verses(state: &AppState, base: &BaseSection<'_>) -> Quot
             result.errors.push(error);
             Vec::new()
         });
-    let mut loads = Vec::new();
-    for link in links.iter().flat_map(|links| links.iter()) {
-        loads.push(load_quotation(state, base, link));
-    }
+    // A commentary's link to the verse that it explains is not a quotation.
+    let is_commentary = !base.catalog.list_base_books(base.book).is_empty();
+    let loads: Vec<_> = links
+        .iter()
+        .flat_map(|links| links.iter())
+        .filter(|link| !(is_commentary && link.is_comment))
+        .map(|link| load_quotation(state, base, link))
+        .collect();
     let mut quotations = Vec::new();
     for outcome in join_all(loads).await {
         match outcome {

@@ -72,6 +72,17 @@ async fn comment_follows_its_verse_past_an_empty_segment(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn comment_on_a_missing_verse_goes_with_the_preceding_one(pool: MySqlPool) {
+    let genesis = build_tanakh_book("Genesis", "בראשית").with_hebrew(json!([["", "verse 1:2"]]));
+    let app = TestApp::start(pool, &[genesis, build_rashi_on_genesis()]).await;
+
+    assert_eq!(
+        list_comments(&app, "/sections/genesis.1?commentators=rashi").await,
+        json!([[0, 0, "rashi 1:3:1"]])
+    );
+}
+
+#[sqlx::test]
 async fn attaches_a_talmud_commentary_by_side_and_line(pool: MySqlPool) {
     let schema = build_leaf("Tosafot on Berakhot", &["Daf", "Line", "Comment"]);
     let tosafot = BookFixture::new("Tosafot on Berakhot", "תוספות", "Talmud", schema)
