@@ -1,0 +1,56 @@
+import { formatPunctuatedNumeral } from './punctuatedNumeral';
+import { BOOKS } from './tables/books.generated';
+import { getTableValue } from './tables/lookup';
+import type { ScheduleBook } from './tables/types';
+import type { TextRange } from './textRange';
+import type { PortionBoundary, PortionPart } from './types';
+
+const SIDE_NAMES_HE: Record<string, string> = { a: ' ע״א', b: ' ע״ב' };
+
+export function getScheduleBook(title: string): ScheduleBook {
+  return getTableValue(BOOKS, title);
+}
+
+export function buildPart({ title, start, end }: TextRange): PortionPart {
+  const book = getScheduleBook(title);
+  // "7-8:1" would read as a range within one section, so its start is written as 7:1.
+  const fullStart = start.length < end.length ? [...start, '1'] : start;
+  const isOpenEnded = end.length < start.length;
+  // A reference cannot say "to the end of the section", so it then names whole sections.
+  const refStart = fullStart.slice(0, end.length);
+  const spanEn = isOpenEnded
+    ? `${start.join(':')} to the end of ${end.join(':')}`
+    : formatSpan(fullStart, end, '–');
+  const spanHe = isOpenEnded
+    ? `${toHebrewAddress(start).join(':')} עד סוף ${toHebrewAddress(end).join(':')}`
+    : formatSpan(toHebrewAddress(fullStart), toHebrewAddress(end), '–');
+  return {
+    bookId: book.nodeId.replace(/\..*/, ''),
+    ref: `${title} ${formatSpan(refStart, end, '-')}`,
+    labelEn: `${book.nameEn} ${spanEn}`,
+    labelHe: `${book.nameHe} ${spanHe}`,
+    categoryId: book.categoryId,
+    start: buildBoundary(book, start),
+    end: buildBoundary(book, end),
+  };
+}
+
+function buildBoundary({ nodeId, sectionDepth }: ScheduleBook, address: string[]): PortionBoundary {
+  return {
+    sectionId: [nodeId, ...address.slice(0, sectionDepth)].join('.'),
+    segmentNumber: address.length > sectionDepth ? Number(address[sectionDepth]) : null,
+  };
+}
+
+/** Omits from `end` the leading levels that it shares with `start`, as the provider does. */
+function formatSpan(start: string[], end: string[], separator: string): string {
+  const firstDifferentIndex = start.findIndex((level, index) => level !== end[index]);
+  if (firstDifferentIndex === -1) return start.join(':');
+  return `${start.join(':')}${separator}${end.slice(firstDifferentIndex).join(':')}`;
+}
+
+function toHebrewAddress(address: string[]): string[] {
+  return address.map(
+    (level) => formatPunctuatedNumeral(parseInt(level, 10)) + (SIDE_NAMES_HE[level.slice(-1)] ?? ''),
+  );
+}
