@@ -36,9 +36,10 @@ interface BrailleExport {
 
 /**
  * A binding holds about 100 double-sided sheets. A volume with this many pages ends before the next section
- * or, inside a long section, before the next paragraph.
+ * or, inside a long section, before the next paragraph. That count is odd, so that the page in progress is the
+ * back of a sheet.
  */
-const VOLUME_PAGE_THRESHOLDS = { section: 160, paragraph: 190 };
+const VOLUME_PAGE_THRESHOLDS = { section: 160, paragraph: 189 };
 
 /** A heading needs a blank line, its own line and a line of text. */
 const HEADING_LINE_COUNT = 3;

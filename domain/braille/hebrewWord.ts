@@ -47,7 +47,7 @@ function joinDigraph(first: Cluster, second: Cluster, chart: CompiledChart): Clu
   const letter = chart.digraphs.get(first.letter + second.letter);
   if (!letter || first.hasDagesh || second.hasDagesh) return undefined;
   const vowels = first.vowels + second.vowels;
-  if (vowels && !chart.markedLetters.has(letter + vowels)) return undefined;
+  if (vowels && !chart.markedLetters.get(letter)?.has(vowels)) return undefined;
   return { letter, marks: first.marks + second.marks, vowels, hasDagesh: false };
 }
 
@@ -81,12 +81,13 @@ interface LetterCells {
 }
 
 function translateConsonant({ letter, marks, hasDagesh }: Cluster, chart: CompiledChart): LetterCells {
-  const dageshCells = hasDagesh ? chart.markedLetters.get(letter + DAGESH) : undefined;
+  const cellsByMark = chart.markedLetters.get(letter);
+  const dageshCells = hasDagesh ? cellsByMark?.get(DAGESH) : undefined;
   if (dageshCells) return { cells: dageshCells, remainingMarks: marks };
   const prefix = hasDagesh ? chart.dageshPrefix : '';
-  for (let index = 0; index < marks.length; index += 1) {
+  for (let index = 0; cellsByMark && index < marks.length; index += 1) {
     const mark = marks.charAt(index);
-    const markedCells = chart.markedLetters.get(letter + mark);
+    const markedCells = cellsByMark.get(mark);
     if (markedCells) return { cells: prefix + markedCells, remainingMarks: marks.replace(mark, '') };
   }
   return { cells: prefix + (chart.letters.get(letter) ?? ''), remainingMarks: marks };
@@ -127,10 +128,11 @@ export function translateHebrewWord(word: string, chart: CompiledChart): string 
     else letter = translateConsonant(cluster, chart);
     cells += letter.cells;
 
+    const unpointedLetter = next && isUnpointed(next) ? next.letter : undefined;
     vowelLetterCells = undefined;
     for (let markIndex = 0; markIndex < letter.remainingMarks.length; markIndex += 1) {
       const mark = letter.remainingMarks.charAt(markIndex);
-      const pairCells = next && isUnpointed(next) ? chart.vowelLetters.get(mark + next.letter) : undefined;
+      const pairCells = unpointedLetter && chart.vowelLetters.get(mark)?.get(unpointedLetter);
       if (pairCells && !vowelLetterCells) vowelLetterCells = pairCells;
       else cells += chart.marks.get(mark) ?? '';
       wordFinalCells += chart.wordFinalMarks.get(mark) ?? '';

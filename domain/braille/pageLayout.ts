@@ -46,9 +46,11 @@ export function createPageLayout(
 
   function writeCells(source: string, alignment: Alignment): void {
     const cells = source.replace(/ {2,}/g, ' ').trim();
+    const hasRoomForIndent = findLineEnd(cells, 0, cellsPerLine - PARAGRAPH_INDENT) > 0;
+    const firstLineIndent = alignment === 'indented' && hasRoomForIndent ? PARAGRAPH_INDENT : 0;
     let start = 0;
     while (start < cells.length) {
-      const indent = alignment === 'indented' && start === 0 ? PARAGRAPH_INDENT : 0;
+      const indent = start === 0 ? firstLineIndent : 0;
       const isLastLine = rows.length === linesPerPage - 1;
       const width = cellsPerLine - indent - (isLastLine ? formatPageNumber().length + PAGE_NUMBER_GAP : 0);
       let end = findLineEnd(cells, start, width);

@@ -1,4 +1,4 @@
-import { RAFE } from './charts/marks';
+import { DAGESH, RAFE, SHEVA } from './charts/marks';
 import { LATIN_WORD_CHARACTERS } from './latinWord';
 
 export interface Token {
@@ -9,14 +9,21 @@ export interface Token {
 const HEBREW_LETTERS = '\\u05D0-\\u05EA\\u05F0-\\u05F2';
 const HEBREW_MARKS = '\\u0591-\\u05BD\\u05BF\\u05C1\\u05C2\\u05C4\\u05C5\\u05C7';
 const GERSHAYIM = '\u05F4';
-const VARIKA = '\uFB1E';
+
+/** The variant forms that Unicode does not decompose. */
+const VARIANT_FORMS = new Map([
+  ['\u05C8', SHEVA], // emphasised sheva
+  ['\u05C9', DAGESH], // emphasised dagesh
+  ['\u05EF', 'ייי'], // yod triangle
+  ['\uFB1E', RAFE], // varika
+]);
 
 /** Controls, the soft hyphen, joiners, directional marks, variation selectors and the byte order mark. */
 const INVISIBLE_PATTERN =
   /[^\t-\r -~\u00A0-\uFFFF]|[\u00AD\u034F\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE00-\uFE0F\uFEFF]/g;
 
-/** Accented Latin and Greek letters, and Hebrew presentation forms. */
-const COMPOSED_PATTERN = /[\u00C0-\u024F\u0386-\u03CE\u1E00-\u1FFC\uFB1D-\uFB4F]/g;
+/** Accented Latin and Greek letters, and Hebrew variant and presentation forms. */
+const COMPOSED_PATTERN = /[\u00C0-\u024F\u0386-\u03CE\u05C8\u05C9\u05EF\u1E00-\u1FFC\uFB1D-\uFB4F]/g;
 
 /** A quotation mark or two apostrophes between Hebrew letters. */
 const ASCII_GERSHAYIM_PATTERN = new RegExp(
@@ -36,14 +43,17 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 
-const PLAIN_ASCII_PATTERN = /^[!-~]*$/;
+const HEBREW_WORD_PATTERN = new RegExp(`^[${HEBREW_LETTERS}${HEBREW_MARKS}]+$`);
+
+/** Matches any character but ASCII and standard Hebrew, and the ASCII quotation marks. */
+const UNNORMALIZED_PATTERN = /[^!#-&(-~\u0591-\u05C7\u05D0-\u05EA]/;
 
 /** Decomposes one character at a time, because normalising a whole word would reorder its Hebrew marks. */
 function normalizeWord(word: string): string {
-  if (PLAIN_ASCII_PATTERN.test(word)) return word;
+  if (!UNNORMALIZED_PATTERN.test(word)) return word;
   return word
     .replace(INVISIBLE_PATTERN, '')
-    .replace(COMPOSED_PATTERN, (character) => (character === VARIKA ? RAFE : character.normalize('NFKD')))
+    .replace(COMPOSED_PATTERN, (character) => VARIANT_FORMS.get(character) ?? character.normalize('NFKD'))
     .replace(ASCII_GERSHAYIM_PATTERN, `$1${GERSHAYIM}`);
 }
 
@@ -55,6 +65,7 @@ function getTokenKind(match: RegExpExecArray): Token['kind'] {
 
 /** Splits `word` into runs of letters, numbers and single symbols. */
 export function tokenizeWord(word: string): Token[] {
+  if (HEBREW_WORD_PATTERN.test(word)) return [{ kind: 'hebrew', text: word }];
   const text = normalizeWord(word);
   const tokens: Token[] = [];
   for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {

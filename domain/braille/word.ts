@@ -24,30 +24,38 @@ function translateUnlistedCharacter(character: string, chart: CompiledChart): st
   return translateTokens(tokenizeWord(decomposed.replace(/ /g, '')), chart, 'outside');
 }
 
+function translateToken(
+  { kind, text }: Token,
+  tokens: readonly Token[],
+  index: number,
+  chart: CompiledChart,
+): string {
+  switch (kind) {
+    case 'hebrew':
+      return translateHebrewWord(text, chart);
+    case 'latin':
+      return translateLatinWord(text);
+    case 'number':
+      return translateNumber(text);
+    case 'symbol':
+      return translateSymbol(text, tokens, index) ?? translateUnlistedCharacter(text, chart);
+  }
+}
+
 /** Translates the `tokens` of one word, which is the text between two spaces. */
 export function translateTokens(
   tokens: readonly Token[],
   chart: CompiledChart,
   passagePosition: PassagePosition,
 ): string {
-  function translateToken({ kind, text }: Token, index: number): string {
-    switch (kind) {
-      case 'hebrew':
-        return translateHebrewWord(text, chart);
-      case 'latin':
-        return translateLatinWord(passagePosition === 'outside' ? text : text.toLowerCase());
-      case 'number':
-        return translateNumber(text);
-      case 'symbol':
-        return translateSymbol(text, tokens, index) ?? translateUnlistedCharacter(text, chart);
-    }
-  }
-
   const passageStartIndex =
     passagePosition === 'first' ? tokens.findIndex(({ kind }) => kind === 'latin') : -1;
   let cells = '';
   tokens.forEach((token, index) => {
-    const tokenCells = translateToken(token, index);
+    const isInPassage = passagePosition !== 'outside' && token.kind === 'latin';
+    const tokenCells = isInPassage
+      ? translateLatinWord(token.text.toLowerCase())
+      : translateToken(token, tokens, index, chart);
     if (index === passageStartIndex) {
       cells += CAPITAL_PASSAGE;
     } else if (tokens[index - 1]?.kind === 'number' && DIGIT_CELLS.has(tokenCells.charAt(0))) {

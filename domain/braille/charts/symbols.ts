@@ -79,6 +79,7 @@ const UEB_SYMBOLS = {
   '→': '56-1256-135',
   '◌': '56-1246-123456',
   ';': '23',
+  '\uFFFD': '46-126-56-236-46-345', // a letter that the source has lost, written as [?]
 };
 
 const HEBREW_PUNCTUATION = {
