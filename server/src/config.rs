@@ -2,6 +2,7 @@
 
 use std::net::IpAddr;
 use std::num::NonZeroU32;
+use std::path::PathBuf;
 
 use clap::{Args, Parser, Subcommand};
 use reqwest::Url;
@@ -47,6 +48,9 @@ pub struct ServeConfig {
     /// When to refresh the catalogue: a cron expression with seconds, in UTC
     #[arg(long, env = "CATALOG_REFRESH_SCHEDULE", default_value = "0 17 3 * * *")]
     pub catalog_refresh_schedule: String,
+    /// Directory of the files that the server writes, shared by all instances
+    #[arg(long, env = "DATA_DIRECTORY", default_value = "server/data")]
+    pub data_directory: PathBuf,
     #[command(flatten)]
     pub provider: ProviderConfig,
 }

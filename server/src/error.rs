@@ -26,6 +26,8 @@ pub enum AppError {
     NoText { reference: String },
     #[error(transparent)]
     Provider(Arc<ProviderError>),
+    #[error("provider failed during the import of {reference:?}")]
+    IncompleteImport { reference: String },
     #[error("request timed out after {timeout_seconds} s")]
     RequestTimeout { timeout_seconds: u64 },
     #[error("database query failed: {0}")]
@@ -54,6 +56,9 @@ impl AppError {
                 }
                 _ => (StatusCode::BAD_GATEWAY, ErrorCode::ProviderUnavailable),
             },
+            Self::IncompleteImport { .. } => {
+                (StatusCode::BAD_GATEWAY, ErrorCode::ProviderUnavailable)
+            }
             Self::RequestTimeout { .. } => {
                 (StatusCode::GATEWAY_TIMEOUT, ErrorCode::ProviderUnavailable)
             }
@@ -109,6 +114,12 @@ impl From<sqlx::Error> for AppError {
             }
             _ => Self::Database(Arc::new(error)),
         }
+    }
+}
+
+impl From<std::io::Error> for AppError {
+    fn from(error: std::io::Error) -> Self {
+        Self::Internal(format!("I/O operation failed: {error}"))
     }
 }
 

@@ -7,7 +7,7 @@ use axum::serve::ListenerExt;
 use clap::Parser;
 use nekudot_server::config::{Cli, Command, ServeConfig};
 use nekudot_server::models::database;
-use nekudot_server::services::{AppState, scheduler, worker};
+use nekudot_server::services::{AppState, download, scheduler, worker};
 use nekudot_server::{middleware, routes};
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
@@ -48,7 +48,7 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
 
 async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
     let pool = database::open_pool(&config.database.database_url).await?;
-    let state = AppState::new(pool, &config.provider)?;
+    let state = AppState::new(pool, &config.provider, &config.data_directory)?;
     let listener = TcpListener::bind((config.host, config.port))
         .await
         .with_context(|| format!("cannot listen on {}:{}", config.host, config.port))?;
@@ -58,6 +58,7 @@ async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
     let mut scheduler =
         scheduler::start_scheduler(&state, &config.catalog_refresh_schedule).await?;
     let worker = tokio::spawn(worker::run_worker(state.clone()));
+    let download_worker = tokio::spawn(download::worker::run_worker(state.clone()));
 
     tracing::info!("listening on http://{}", listener.local_addr()?);
     let listener = listener.tap_io(|stream| {
@@ -79,5 +80,6 @@ async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
 
     // An interrupted job is claimed again when its lease ends.
     worker.abort();
+    download_worker.abort();
     Ok(scheduler.shutdown().await?)
 }

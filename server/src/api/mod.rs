@@ -2,11 +2,13 @@
 
 mod catalog;
 mod contents;
+mod download;
 mod section;
 mod status;
 
 pub use catalog::{Book, Catalog, Category, Commentator};
 pub use contents::{BookContents, SectionGroup, SectionSummary};
+pub use download::{DownloadFile, DownloadManifest, DownloadStatus};
 pub use section::{
     BilingualText, Comment, Commentary, Edition, Paragraph, QuotedVerse, Section, TextSpan,
     TextStyle,

@@ -10,7 +10,9 @@ use std::time::Duration;
 
 use axum::extract::Request;
 use axum::http::Method;
-use axum::http::header::{ETAG, IF_NONE_MATCH, RETRY_AFTER};
+use axum::http::header::{
+    ACCEPT_RANGES, CONTENT_RANGE, ETAG, IF_NONE_MATCH, IF_RANGE, RANGE, RETRY_AFTER,
+};
 use axum::middleware::{Next, from_fn};
 use axum::response::{IntoResponse, Response};
 use tower::{Service, service_fn};
@@ -50,8 +52,8 @@ fn create_cors_layer() -> CorsLayer {
     CorsLayer::new()
         .allow_origin(cors::Any)
         .allow_methods([Method::GET, Method::HEAD])
-        .allow_headers([IF_NONE_MATCH])
-        .expose_headers([ETAG, RETRY_AFTER])
+        .allow_headers([IF_NONE_MATCH, IF_RANGE, RANGE])
+        .expose_headers([ACCEPT_RANGES, CONTENT_RANGE, ETAG, RETRY_AFTER])
         .max_age(PREFLIGHT_LIFETIME)
 }
 

@@ -1,6 +1,7 @@
 //! Answers repeated GET requests from memory, before routing.
 //!
-//! A handler opts in with `Cache-Control: public`. Every successful GET gains an ETag and gzip.
+//! A handler opts in with `Cache-Control: public`. Every successful GET gains an ETag and gzip,
+//! except that a response with its own ETag, such as a file, is streamed unchanged.
 
 use std::sync::Arc;
 use std::time::Duration;
@@ -8,6 +9,7 @@ use std::time::Duration;
 use axum::Router;
 use axum::body::to_bytes;
 use axum::extract::Request;
+use axum::http::header::ETAG;
 use axum::http::{Method, StatusCode};
 use axum::response::{IntoResponse, Response};
 use moka::policy::EvictionPolicy;
@@ -67,7 +69,7 @@ impl ResponseCache {
         let request_headers = request.headers().clone();
 
         let Ok(response) = self.router.clone().oneshot(request).await;
-        if !is_get || response.status() != StatusCode::OK {
+        if !is_get || response.status() != StatusCode::OK || response.headers().contains_key(ETAG) {
             return Ok(response);
         }
         let (parts, body) = response.into_parts();

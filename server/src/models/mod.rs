@@ -2,6 +2,8 @@
 
 pub(crate) mod catalog;
 pub mod database;
+pub(crate) mod download_file;
+pub(crate) mod download_job;
 pub(crate) mod job;
 pub(crate) mod links;
 pub(crate) mod outline;

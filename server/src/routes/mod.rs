@@ -1,6 +1,7 @@
 //! HTTP handlers. Each parses its request and calls one service.
 
 mod books;
+mod downloads;
 mod health;
 mod sections;
 
@@ -43,6 +44,8 @@ fn register_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(books::get_catalog))
         .routes(routes!(books::get_book_contents))
         .routes(routes!(sections::get_section))
+        .routes(routes!(downloads::get_download_status))
+        .routes(routes!(downloads::get_download_file))
 }
 
 async fn reject_unknown_route(uri: Uri) -> AppError {

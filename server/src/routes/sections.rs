@@ -12,9 +12,9 @@ use crate::services::{AppState, section};
 const MAX_COMMENTATOR_COUNT: usize = 270;
 
 #[derive(Deserialize)]
-pub struct SectionQuery {
+pub struct CommentatorQuery {
     #[serde(default)]
-    commentators: String,
+    pub(super) commentators: String,
 }
 
 /// Get a section with its translation, its quoted verses and the named commentaries.
@@ -43,12 +43,12 @@ pub struct SectionQuery {
 pub async fn get_section(
     State(state): State<AppState>,
     path: Result<Path<String>, PathRejection>,
-    query: Result<Query<SectionQuery>, QueryRejection>,
+    query: Result<Query<CommentatorQuery>, QueryRejection>,
 ) -> AppResult<(CacheHeader, Json<Section>)> {
     let (Path(id), Query(query)) = (path?, query?);
     let commentator_ids = parse_commentator_ids(&query.commentators)?;
     let loaded = section::get_section(&state, &id, &commentator_ids).await?;
-    let cache_header = if loaded.is_complete {
+    let cache_header = if loaded.layer_error.is_none() {
         CACHEABLE
     } else {
         UNCACHEABLE
@@ -56,7 +56,7 @@ pub async fn get_section(
     Ok((cache_header, Json(loaded.section)))
 }
 
-fn parse_commentator_ids(list: &str) -> AppResult<Vec<&str>> {
+pub(super) fn parse_commentator_ids(list: &str) -> AppResult<Vec<&str>> {
     let ids: Vec<&str> = list
         .split(',')
         .map(str::trim)

@@ -79,7 +79,7 @@ async fn run_catalog_step(state: &AppState) -> AppResult<Progress> {
 }
 
 /// Imports the first leaf from `first_index` that has missing or stale passages.
-async fn run_text_step(
+pub async fn run_text_step(
     state: &AppState,
     catalog: &Catalog,
     book: &BookRecord,

@@ -3,6 +3,7 @@
 pub(crate) mod catalog;
 mod commentary;
 pub(crate) mod contents;
+pub mod download;
 pub(crate) mod health;
 mod import_steps;
 mod links;

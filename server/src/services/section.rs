@@ -16,8 +16,8 @@ use crate::provider::Priority;
 
 pub struct LoadedSection {
     pub section: Section,
-    /// False if a failure left out a commentary or a quoted verse.
-    pub is_complete: bool,
+    /// The first failure that left out a commentary or a quoted verse.
+    pub layer_error: Option<AppError>,
 }
 
 /// Fails only if the base text is unavailable. Ids in `commentator_ids` that do not apply are ignored.
@@ -96,7 +96,7 @@ pub async fn get_section(
     };
     Ok(LoadedSection {
         section,
-        is_complete: errors.is_empty(),
+        layer_error: errors.into_iter().next(),
     })
 }
 

@@ -1,8 +1,10 @@
+use std::path::Path;
 use std::sync::Arc;
 use std::time::Duration;
 
 use moka::future::Cache;
 use sqlx::MySqlPool;
+use tokio::sync::Notify;
 
 use crate::config::{License, ProviderConfig};
 use crate::library::catalog::Catalog;
@@ -21,6 +23,9 @@ const MAX_CACHED_LINK_COUNT: u64 = 20_000;
 #[derive(Clone)]
 pub struct AppState {
     pub(super) pool: MySqlPool,
+    pub(super) data_directory: Arc<Path>,
+    /// Wakes the download worker when this instance queues a build.
+    pub(super) download_job_signal: Arc<Notify>,
     pub(super) provider: Arc<ProviderClient>,
     pub(super) allowed_licenses: Arc<[License]>,
     pub(super) catalog_cache: Cache<(), Arc<Catalog>>,
@@ -30,9 +35,15 @@ pub struct AppState {
 }
 
 impl AppState {
-    pub fn new(pool: MySqlPool, config: &ProviderConfig) -> anyhow::Result<Self> {
+    pub fn new(
+        pool: MySqlPool,
+        config: &ProviderConfig,
+        data_directory: &Path,
+    ) -> anyhow::Result<Self> {
         Ok(Self {
             pool,
+            data_directory: data_directory.into(),
+            download_job_signal: Arc::default(),
             provider: Arc::new(ProviderClient::new(config)?),
             allowed_licenses: config.allowed_licenses.as_slice().into(),
             catalog_cache: Cache::builder().time_to_live(CACHE_LIFETIME).build(),

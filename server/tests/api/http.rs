@@ -139,7 +139,7 @@ async fn any_origin_can_read_the_etag(pool: MySqlPool) {
     assert_eq!(response.headers["access-control-allow-origin"], "*");
     assert_eq!(
         response.headers["access-control-expose-headers"],
-        "etag,retry-after"
+        "accept-ranges,content-range,etag,retry-after"
     );
 }
 

@@ -5,6 +5,8 @@ mod catalog;
 mod command_line;
 mod commentaries;
 mod contents;
+mod download_builds;
+mod download_files;
 mod http;
 mod prayer_books;
 mod provider_failures;

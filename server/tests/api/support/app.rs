@@ -8,6 +8,7 @@ use nekudot_server::middleware::create_service;
 use nekudot_server::services::{AppState, worker};
 use serde_json::Value;
 use sqlx::MySqlPool;
+use tempfile::TempDir;
 use tower::ServiceExt;
 use tower::util::BoxCloneSyncService;
 use wiremock::matchers::path_regex;
@@ -23,6 +24,7 @@ pub struct TestApp {
     pub pool: MySqlPool,
     pub provider: MockServer,
     pub state: AppState,
+    pub data_directory: TempDir,
     config: ProviderConfig,
     service: Service,
 }
@@ -50,7 +52,7 @@ impl TestApp {
             timeout_ms: 30_000,
             allowed_licenses: License::value_variants().to_vec(),
         };
-        Self::create_instance(pool, provider, config)
+        Self::create_instance(pool, provider, config, TempDir::new().unwrap())
     }
 
     /// Returns a new instance on the same database and provider, with empty memory caches.
@@ -60,7 +62,7 @@ impl TestApp {
 
     pub fn restart_with(mut self, change_config: impl FnOnce(&mut ProviderConfig)) -> Self {
         change_config(&mut self.config);
-        Self::create_instance(self.pool, self.provider, self.config)
+        Self::create_instance(self.pool, self.provider, self.config, self.data_directory)
     }
 
     pub async fn send_request(&self, request: Request<Body>) -> TestResponse {
@@ -140,13 +142,19 @@ impl TestApp {
             .count()
     }
 
-    fn create_instance(pool: MySqlPool, provider: MockServer, config: ProviderConfig) -> Self {
-        let state = AppState::new(pool.clone(), &config).unwrap();
+    fn create_instance(
+        pool: MySqlPool,
+        provider: MockServer,
+        config: ProviderConfig,
+        data_directory: TempDir,
+    ) -> Self {
+        let state = AppState::new(pool.clone(), &config, data_directory.path()).unwrap();
         let service = BoxCloneSyncService::new(create_service(state.clone()));
         Self {
             pool,
             provider,
             state,
+            data_directory,
             config,
             service,
         }

@@ -1,5 +1,6 @@
 mod app;
 mod book;
+pub mod download;
 pub mod library;
 mod provider;
 
