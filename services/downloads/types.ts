@@ -2,9 +2,11 @@ import type { BookContents, Section } from '@/domain/library/types';
 import type { Observable } from '@/services/device/observable';
 
 /** `preparing`: the server is building the files. `waiting`: the device is offline, which uses no retry. */
-export type DownloadState = 'preparing' | 'queued' | 'downloading' | 'waiting' | 'paused' | 'complete' | 'failed';
+export type DownloadState =
+  'preparing' | 'queued' | 'downloading' | 'waiting' | 'paused' | 'complete' | 'failed';
 
-export type DownloadFailure = 'network' | 'diskFull' | 'corruptFile' | 'rangeUnsupported' | 'noText' | 'server';
+export type DownloadFailure =
+  'network' | 'diskFull' | 'corruptFile' | 'rangeUnsupported' | 'noText' | 'server';
 
 export interface BookDownload {
   bookId: string;
