@@ -38,15 +38,19 @@ function joinAlternatives(terms: readonly string[]): string {
   return `(${terms.map((term) => `"${term}"`).join(' OR ')})`;
 }
 
-/** A phrase cannot contain `OR`, so in a phrase any prefix letters are accepted, in any order. */
+/** Accepts any prefix letters in any order, because an FTS5 phrase cannot contain `OR`. */
 function buildPhraseExpression(phrase: Phrase): string {
-  if (phrase.length === 1) return joinAlternatives(phrase.flatMap(listWordForms).map(encodeWord));
   return phrase.map((word) => `"${encodeWord(word)}"${acceptsPrefixes(word) ? '*' : ''}`).join(' + ');
 }
 
 /** Returns the operand of `MATCH` for `query`, restricted to `bookKeys` if they are given. */
 export function buildMatchExpression(query: WordQuery, bookKeys: readonly number[] | undefined): string {
-  const conditions = [...new Set(query.map(buildPhraseExpression))];
+  const words = query.flat();
+  // Looking up every form is exact but slow for each word. Several words together leave few false candidates.
+  const conditions =
+    words.length === 1
+      ? [joinAlternatives(words.flatMap(listWordForms).map(encodeWord))]
+      : [...new Set(query.map(buildPhraseExpression))];
   if (bookKeys) conditions.push(joinAlternatives(bookKeys.map(encodeBookKey)));
   return conditions.join(' AND ');
 }

@@ -44,7 +44,7 @@ export interface WordStore {
   addSection(section: NewSection): Promise<void>;
   /**
    * Lists every matching document by tier, then book rank, then reading order. The list may include a document
-   * in which a word of a phrase follows prefix letters that do not form a prefix.
+   * in which one of several words follows prefix letters that do not form a prefix.
    */
   findDocuments(filter: DocumentFilter): Promise<DocumentLocation[]>;
 }
