@@ -17,7 +17,7 @@ export const EXPORT_FORMATS = ['brf', 'pef'] as const;
 
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];
 
-export interface BrailleExportOptions extends FileMetadata {
+interface BrailleExportOptions extends FileMetadata {
   format: ExportFormat;
   chartName: ChartName;
   marks: MarkOptions;

@@ -5,7 +5,7 @@ import { describe, it } from 'node:test';
 
 import { readCommandOutput } from '@/dev/stack/commands';
 import { getSharedCorpusDirectory } from '@/dev/stack/environment';
-import { createBrailleExport, DEFAULT_PAGE_SIZE, type BrailleExportOptions } from '@/domain/braille/export';
+import { createBrailleExport, DEFAULT_PAGE_SIZE } from '@/domain/braille/export';
 import { UNKNOWN_SYMBOL } from '@/domain/braille/indicators';
 import { BASE_LAYER, QUOTED_VERSES_LAYER, TRANSLATION_LAYER } from '@/domain/cycles/cycle';
 import type { Section } from '@/domain/library/types';
@@ -15,26 +15,23 @@ import { extractBodyCells, parseBrfPages, parsePefPages } from './brailleFiles';
 import { fetchSections } from './support/api';
 import { booksWithText } from './support/corpus';
 
-function exportPef(
-  title: string,
-  sections: Section[],
-  overrides: Partial<BrailleExportOptions> = {},
-): string {
+const LAYERS = [BASE_LAYER, TRANSLATION_LAYER, QUOTED_VERSES_LAYER];
+
+function exportPef(title: string, sections: Section[]): string {
   const brailleExport = createBrailleExport({
     ...DEFAULT_PAGE_SIZE,
     format: 'pef',
     chartName: 'ihbc-cantillated',
     marks: { vowelMode: 'full', showDots: true },
     textLang: 'he',
-    layers: [BASE_LAYER, TRANSLATION_LAYER, QUOTED_VERSES_LAYER],
+    layers: LAYERS,
     formatLayerName: (layer) => formatLayerName(layer, 'en'),
     title,
     identifier: title,
     language: 'he',
-    ...overrides,
   });
   for (const section of sections) brailleExport.addSection(section, section.refHe);
-  return brailleExport.finish(sections.flatMap((section) => formatCredits(section, 'en')));
+  return brailleExport.finish(sections.flatMap((section) => formatCredits(section, LAYERS, 'en')));
 }
 
 function assertValidPef(file: string): void {

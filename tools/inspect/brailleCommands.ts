@@ -7,7 +7,6 @@ import {
   EXPORT_FORMATS,
   type ExportFormat,
 } from '@/domain/braille/export';
-import { omitUnusedSources } from '@/domain/braille/sources';
 import { createTranslator } from '@/domain/braille/translate';
 import { BASE_LAYER } from '@/domain/cycles/cycle';
 import { findBookByRef } from '@/domain/library/catalog';
@@ -72,7 +71,7 @@ async function exportBraille(ref: string, { format }: { format: ExportFormat }):
   for (const summary of sections) {
     const section = await fetchSection(api, summary.id, []);
     brailleExport.addSection(section, section.ref);
-    creditLines.push(...formatCredits(omitUnusedSources(section, [BASE_LAYER], 'he'), 'en'));
+    creditLines.push(...formatCredits(section, [BASE_LAYER], 'en'));
   }
   process.stdout.write(brailleExport.finish(creditLines));
 }
