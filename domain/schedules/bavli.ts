@@ -4,7 +4,7 @@ import { getScheduleBook } from './parts';
 import { formatPunctuatedNumeral } from './punctuatedNumeral';
 import type { Assignment, Schedule } from './schedule';
 import { SHEKALIM_SPANS, TRACTATES } from './tables/bavli.generated';
-import { getTableValue, locateCycleUnit } from './tables/lookup';
+import { getTableItem, locateCycleUnit } from './tables/lookup';
 import type { Tractate } from './tables/types';
 import { mergeRanges, parseSpan, type TextRange } from './textRange';
 
@@ -39,10 +39,10 @@ function countDapim(tractate: Tractate): number {
 
 function getSideRange({ title, firstSideNumber }: Tractate, sideNumber: number): TextRange {
   if (title === SHEKALIM_TITLE) {
-    return parseSpan(title, getTableValue(SHEKALIM_SPANS, sideNumber - firstSideNumber));
+    return parseSpan(title, getTableItem(SHEKALIM_SPANS, sideNumber - firstSideNumber));
   }
   const mishnahSpans = MISHNAH_SPANS_BY_DAF[title];
-  if (mishnahSpans) return parseSpan(title, getTableValue(mishnahSpans, getDaf(sideNumber)));
+  if (mishnahSpans) return parseSpan(title, getTableItem(mishnahSpans, getDaf(sideNumber)));
   const side = formatSide(sideNumber);
   // Nazir 33b holds only Tosafot, on the Gemara of 33a, and the provider has no such section.
   return parseSpan(title, title === 'Nazir' && side === '33b' ? '33a' : side);

@@ -3,7 +3,7 @@ import { FRIDAY, getWeekday } from './dayNumbers';
 import { getHebrewDate } from './hebrewCalendar';
 import { countStudyDays, STUDY_DAYS_PER_WEEK, type Assignment, type Schedule } from './schedule';
 import { KITZUR_SPANS, MISHNAH_BERURAH_SPANS } from './tables/halakhah.generated';
-import { getTableValue } from './tables/lookup';
+import { getTableItem } from './tables/lookup';
 import { mergeRanges, parseSpan, type TextRange } from './textRange';
 
 /** The schedule counts the se'ifim of this book, on which the Mishnah Berurah comments. */
@@ -20,7 +20,7 @@ const ESTIMATED_REVIEW_REMARK = { en: 'review, estimated', he: 'חזרה, משו
 function getPageRange(position: number): TextRange {
   const pageIndex = position % ESTIMATED_CYCLE_PAGE_COUNT;
   const publishedPageCount = MISHNAH_BERURAH_SPANS.length;
-  const span = getTableValue(MISHNAH_BERURAH_SPANS, Math.min(pageIndex, publishedPageCount - 1));
+  const span = getTableItem(MISHNAH_BERURAH_SPANS, Math.min(pageIndex, publishedPageCount - 1));
   const range = parseSpan(ORACH_CHAYIM_TITLE, span);
   if (pageIndex < publishedPageCount) return range;
 

@@ -1,6 +1,5 @@
 import { formatPunctuatedNumeral } from './punctuatedNumeral';
 import { BOOKS } from './tables/books.generated';
-import { getTableValue } from './tables/lookup';
 import type { ScheduleBook } from './tables/types';
 import type { TextRange } from './textRange';
 import type { PortionBoundary, PortionPart } from './types';
@@ -8,7 +7,9 @@ import type { PortionBoundary, PortionPart } from './types';
 const SIDE_NAMES_HE: Record<string, string> = { a: ' ע״א', b: ' ע״ב' };
 
 export function getScheduleBook(title: string): ScheduleBook {
-  return getTableValue(BOOKS, title);
+  const book = BOOKS[title];
+  if (!book) throw new RangeError(`BOOKS has no entry for title "${title}"`);
+  return book;
 }
 
 export function buildPart({ title, start, end }: TextRange): PortionPart {

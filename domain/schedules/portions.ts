@@ -11,7 +11,7 @@ import { DAF_HAYOMI_BHALACHA, KITZUR_YOMI } from './halakhah';
 import { buildPart } from './parts';
 import type { Assignment, Schedule } from './schedule';
 import { HAFTARAH, WEEKLY_PORTION } from './shabbat';
-import { getTableValue } from './tables/lookup';
+import { getTableItem } from './tables/lookup';
 import { DAILY_PSALMS, TANAKH_929, TANAKH_YOMI } from './tanakh';
 import type { TextRange } from './textRange';
 import type { Portion, PortionOptions, PortionPart, ScheduleId } from './types';
@@ -99,7 +99,7 @@ function buildPortion(scheduleId: ScheduleId, date: string, assignment: Assignme
 function buildAliyot(ranges: readonly TextRange[]): PortionPart[] {
   return ranges.map((range, index) => {
     const part = buildPart(range);
-    const name = index === ranges.length - 1 ? MAFTIR_NAME : getTableValue(ALIYAH_NAMES, index);
+    const name = index === ranges.length - 1 ? MAFTIR_NAME : getTableItem(ALIYAH_NAMES, index);
     return { ...part, labelEn: `${name.en}: ${part.labelEn}`, labelHe: `${name.he}: ${part.labelHe}` };
   });
 }

@@ -1,5 +1,5 @@
 import { DAYS_PER_WEEK } from './dayNumbers';
-import { getTableValue, locateCycleUnit } from './tables/lookup';
+import { getTableItem, locateCycleUnit } from './tables/lookup';
 import type { Volume } from './tables/types';
 import { parseSpan, type TextRange } from './textRange';
 import type { PortionOptions } from './types';
@@ -34,7 +34,7 @@ export function getCycleUnit(
   position: number,
 ): TextRange & { unitIndex: number } {
   const { item, unitIndex } = locateCycleUnit(volumes, (volume) => volume.spans.length, position);
-  return { ...parseSpan(item.title, getTableValue(item.spans, unitIndex)), unitIndex };
+  return { ...parseSpan(item.title, getTableItem(item.spans, unitIndex)), unitIndex };
 }
 
 /** Counts the days from Sunday to Thursday among the first `dayCount` days, starting on a Sunday. */

@@ -2,7 +2,7 @@ import { MIN_DATE } from './dates';
 import { DAYS_PER_WEEK, FRIDAY, getWeekday, parseDayNumber } from './dayNumbers';
 import { getHebrewDate, getHebrewYear, getNewYearDayNumber } from './hebrewCalendar';
 import { countStudyDays, getCycleUnit, type Schedule } from './schedule';
-import { findYearEntry, getTableValue } from './tables/lookup';
+import { findYearEntry, getTableItem } from './tables/lookup';
 import { SEDARIM, SEDER_DAYS, TANAKH_VOLUMES } from './tables/tanakh.generated';
 import { mergeRanges, parseCitation, parseSpan } from './textRange';
 
@@ -51,7 +51,7 @@ export const DAILY_PSALMS: Schedule = {
   findAssignment({ dayNumber }) {
     const { day, monthLength } = getHebrewDate(dayNumber);
     // The last day of a 29-day month also takes the psalms of day 30.
-    const spans = day === monthLength ? PSALM_SPANS.slice(day - 1) : [getTableValue(PSALM_SPANS, day - 1)];
+    const spans = day === monthLength ? PSALM_SPANS.slice(day - 1) : [getTableItem(PSALM_SPANS, day - 1)];
     return { ranges: mergeRanges(spans.map((span) => parseSpan('Psalms', span))) };
   },
 };

@@ -15,7 +15,7 @@ import type { BookRegistry, Collection } from './books';
 import { extractUrlSpan, listDays } from './hebcal';
 import { groupVolumes } from './tableBuilders';
 
-const BAVLI_SIDE_COUNT = 5407;
+const BAVLI_SIDE_COUNT = 5406;
 const MISHNAH_CYCLE_DAY_COUNT = 2096;
 
 /** Side 2a. */
@@ -37,6 +37,9 @@ const LAST_HALAKHOT: Record<string, string> = {
   Makkot: '3:13',
   Niddah: '4:7',
 };
+
+/** The two dapim that hebcal's map of the Jerusalem Talmud lacks. */
+const UNMAPPED_DAF_STARTS: Record<string, string> = { 'Peah 10': '2:1:1', 'Niddah 13': '4:6:1' };
 
 function listAmudYomiDays(): HDate[] {
   return listDays(new HDate(dirshuAmudYomiStart), BAVLI_SIDE_COUNT);
@@ -68,21 +71,19 @@ export function buildMishnahVolumes(registry: BookRegistry): Volume[] {
   return groupVolumes(mishnayot.map(({ k, v }) => ({ title: registry.registerBook('mishnah', k), span: v })));
 }
 
-/** Returns the start and end of side a of `daf`, which is all that hebcal maps, or nothing for a gap. */
-function findFirstSide(name: string, daf: number): string[] {
+/** Returns the start and end of side a of `daf`, which is all that hebcal maps. */
+function getFirstSide(name: string, daf: number): string[] {
   const url = new YerushalmiYomiEvent(new HDate(vilna.startAbs), { name, blatt: daf, ed: 'vilna' }).url();
-  return url ? extractUrlSpan(url).split('-') : [];
+  const span = url ? extractUrlSpan(url) : UNMAPPED_DAF_STARTS[`${name} ${daf}`];
+  if (!span) throw new Error(`hebcal has no address for Jerusalem Talmud ${name} ${daf}`);
+  return span.split('-');
 }
 
-/** A daf runs to the segment in which the next starts. One that hebcal lacks starts where its last side ends. */
+/** A daf runs to the segment in which the next one starts, and the last daf to the end of the tractate. */
 function buildYerushalmiSpans(name: string, dafCount: number): string[] {
-  const firstSides = Array.from({ length: dafCount }, (_, index) => findFirstSide(name, index + 1));
+  const firstSides = Array.from({ length: dafCount }, (_, index) => getFirstSide(name, index + 1));
   const lastHalakhah = LAST_HALAKHOT[name] ?? firstSides.flat().at(-1)?.replace(/:\d+$/, '');
-  return firstSides.map((_, index) => {
-    const start = firstSides[index]?.[0] ?? firstSides.slice(0, index).flat().at(-1);
-    const end = firstSides.slice(index + 1).flat()[0] ?? lastHalakhah;
-    return `${start}-${end}`;
-  });
+  return firstSides.map(([start], index) => `${start}-${firstSides[index + 1]?.[0] ?? lastHalakhah}`);
 }
 
 export function buildYerushalmiVolumes(registry: BookRegistry): Volume[] {

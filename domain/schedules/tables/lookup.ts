@@ -26,12 +26,9 @@ export function findYearEntry<Entry>(
   return entries[pattern?.[unitIndex] ?? -1];
 }
 
-/** Returns `table[key]`, which the generated tables guarantee to exist. */
-export function getTableValue<Key extends string | number, Value>(
-  table: Readonly<Partial<Record<Key, Value>>>,
-  key: Key,
-): Value {
-  const value = table[key];
-  if (value === undefined) throw new RangeError(`schedule table has no entry for key ${key}`);
-  return value;
+/** Returns `table[index]`, which the tables guarantee to exist. */
+export function getTableItem<Item>(table: Readonly<Record<number, Item>>, index: number): Item {
+  const item = table[index];
+  if (item === undefined) throw new RangeError(`schedule table has no item at index ${index}`);
+  return item;
 }
