@@ -1,30 +1,24 @@
 // The file format of downloads, which docs/downloads.md specifies.
 import { DecodeUTF8, Inflate } from 'fflate';
 
-import type { Comment, Paragraph, QuotedVerse, Section, TextSpan } from '@/domain/library/types';
+import type { TextSpan } from '@/domain/library/types';
 
 export const HEADER_BYTE_COUNT = 8;
 export const CONTENTS_KEY = '@contents';
 
 const SIGNATURE = 'NKD1';
 const SLICE_BYTE_COUNT = 8 * 1024;
+const TABLE_NAMES = ['paragraphs', 'quotedVerses', 'comments'];
 
-/** By key: the block's offset from the end of the index, and its byte count. */
-export type BlockIndex = Record<string, [offset: number, byteCount: number]>;
+/** By key: the block's offset from the end of the index, its byte count, and the document's index in it. */
+export type BlockIndex = Record<string, [offset: number, byteCount: number, documentIndex: number]>;
 
-type Commentary = Section['commentaries'][number];
+type Fields = Record<string, unknown>;
+type Column = [tableName: string, fieldName: string, values: unknown[]];
 type PackedSpan = [gap: number, length: number, style: TextSpan['style']];
-type SpanField = 'spansHe' | 'spansEn';
-type Packed<Text> = Omit<Text, SpanField> & Record<SpanField, PackedSpan[]>;
 
-export interface PackedSection extends Omit<Section, 'paragraphs' | 'quotedVerses'> {
-  paragraphs: Packed<Paragraph>[];
-  quotedVerses: Packed<QuotedVerse>[];
-}
-
-export interface PackedCommentary extends Omit<Commentary, 'comments'> {
-  comments: Packed<Comment>[];
-}
+/** In place of each table, a document has its row count. The columns hold the rows of all documents in order. */
+export type Block = [documents: Fields[], ...columns: Column[]];
 
 /** Returns the byte count of the index, which follows `header`. */
 export function parseHeader(header: Uint8Array): number {
@@ -48,22 +42,29 @@ export function* inflateBlock(block: Uint8Array): Generator<string> {
   }
 }
 
-export function unpackSection(section: PackedSection, commentaries: PackedCommentary[]): Section {
-  return {
-    ...section,
-    paragraphs: section.paragraphs.map(unpackText),
-    quotedVerses: section.quotedVerses.map(unpackText),
-    commentaries: commentaries.map((commentary) => ({
-      ...commentary,
-      comments: commentary.comments.map(unpackText),
-    })),
-  };
+/** Returns the document at `documentIndex` as the API serves it. */
+export function unpackDocument([documents, ...columns]: Block, documentIndex: number): unknown {
+  const document = { ...documents[documentIndex] };
+  for (const tableName of TABLE_NAMES.filter((name) => name in document)) {
+    const firstRowIndex = documents
+      .slice(0, documentIndex)
+      .reduce((sum, other) => sum + Number(other[tableName]), 0);
+    const tableColumns = columns.filter(([name]) => name === tableName);
+    document[tableName] = Array.from({ length: Number(document[tableName]) }, (_, index) =>
+      unpackRow(tableColumns, firstRowIndex + index),
+    );
+  }
+  return document;
 }
 
-function unpackText<Text extends Record<SpanField, PackedSpan[]>>(
-  text: Text,
-): Omit<Text, SpanField> & Record<SpanField, TextSpan[]> {
-  return { ...text, spansHe: unpackSpans(text.spansHe), spansEn: unpackSpans(text.spansEn) };
+function unpackRow(columns: Column[], rowIndex: number): Fields {
+  const row: Fields = {};
+  for (const [, fieldName, values] of columns) {
+    const value = values[rowIndex];
+    row[fieldName] =
+      fieldName === 'spansHe' || fieldName === 'spansEn' ? unpackSpans(value as PackedSpan[]) : value;
+  }
+  return row;
 }
 
 function unpackSpans(packedSpans: PackedSpan[]): TextSpan[] {

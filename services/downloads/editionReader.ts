@@ -3,37 +3,40 @@ import {
   HEADER_BYTE_COUNT,
   inflateBlock,
   parseHeader,
-  unpackSection,
+  unpackDocument,
+  type Block,
   type BlockIndex,
-  type PackedCommentary,
-  type PackedSection,
 } from '@/domain/downloads/blockFormat';
 import { findFile, listMissingCommentatorIds, type DownloadManifest } from '@/domain/downloads/manifest';
-import type { BookContents } from '@/domain/library/types';
+import type { BookContents, Section } from '@/domain/library/types';
 
 import type { DownloadedSection, FileStore } from './types';
 
 /** Enough for one book with all the commentaries of several cycles. */
-const MAX_CACHED_INDEX_COUNT = 32;
+const MAX_OPEN_FILE_COUNT = 16;
 /** Decoding releases the JavaScript thread once it has held it this long. */
 export const YIELD_INTERVAL_MS = 15;
 
-interface FileIndex {
-  blocks: BlockIndex;
+type Commentary = Section['commentaries'][number];
+
+interface OpenFile {
+  index: BlockIndex;
   firstBlockOffset: number;
+  /** The next section is usually in the same block. */
+  lastBlock?: { offset: number; block: Block };
 }
 
-/** Reads single blocks from the files of an installed edition. */
+/** Reads single documents from the files of an installed edition. */
 export class EditionReader {
   private readonly fileStore: FileStore;
-  private readonly indexesBySha256 = new Map<string, FileIndex>();
+  private readonly openFilesBySha256 = new Map<string, OpenFile>();
 
   constructor(fileStore: FileStore) {
     this.fileStore = fileStore;
   }
 
   readContents(edition: DownloadManifest): Promise<BookContents | undefined> {
-    return this.readBlock<BookContents>(edition, null, CONTENTS_KEY);
+    return this.readDocument<BookContents>(edition, null, CONTENTS_KEY);
   }
 
   async readSection(
@@ -41,53 +44,55 @@ export class EditionReader {
     sectionId: string,
     commentatorIds: readonly string[],
   ): Promise<DownloadedSection | undefined> {
-    const section = await this.readBlock<PackedSection>(edition, null, sectionId);
+    const section = await this.readDocument<Section>(edition, null, sectionId);
     if (!section) return undefined;
-    const commentaries: PackedCommentary[] = [];
+    const commentaries: Commentary[] = [];
     for (const commentatorId of new Set(commentatorIds)) {
-      const commentary = await this.readBlock<PackedCommentary>(edition, commentatorId, sectionId);
+      const commentary = await this.readDocument<Commentary>(edition, commentatorId, sectionId);
       if (commentary) commentaries.push(commentary);
     }
     return {
-      section: unpackSection(section, commentaries),
+      section: { ...section, commentaries },
       missingCommentatorIds: listMissingCommentatorIds(edition, commentatorIds),
     };
   }
 
-  private async readBlock<Body>(
+  private async readDocument<Body>(
     edition: DownloadManifest,
     commentatorId: string | null,
     key: string,
   ): Promise<Body | undefined> {
-    const file = findFile(edition, commentatorId);
-    if (!file) return undefined;
-    const { blocks, firstBlockOffset } = await this.getIndex(file.sha256);
-    const location = blocks[key];
+    const sha256 = findFile(edition, commentatorId)?.sha256;
+    if (!sha256) return undefined;
+    const file = await this.openFile(sha256);
+    const location = file.index[key];
     if (!location) return undefined;
-    const [offset, byteCount] = location;
-    return decodeBlock<Body>(
-      await this.fileStore.readBytes(file.sha256, firstBlockOffset + offset, byteCount),
-    );
+    const [offset, byteCount, documentIndex] = location;
+    if (file.lastBlock?.offset !== offset) {
+      const bytes = await this.fileStore.readBytes(sha256, file.firstBlockOffset + offset, byteCount);
+      file.lastBlock = { offset, block: await decodeJson<Block>(bytes) };
+    }
+    return unpackDocument(file.lastBlock.block, documentIndex) as Body;
   }
 
-  private async getIndex(sha256: string): Promise<FileIndex> {
-    const cachedIndex = this.indexesBySha256.get(sha256);
-    if (cachedIndex) return cachedIndex;
+  private async openFile(sha256: string): Promise<OpenFile> {
+    const cachedFile = this.openFilesBySha256.get(sha256);
+    if (cachedFile) return cachedFile;
     const byteCount = parseHeader(await this.fileStore.readBytes(sha256, 0, HEADER_BYTE_COUNT));
-    const blocks = await decodeBlock<BlockIndex>(
+    const index = await decodeJson<BlockIndex>(
       await this.fileStore.readBytes(sha256, HEADER_BYTE_COUNT, byteCount),
     );
-    const index = { blocks, firstBlockOffset: HEADER_BYTE_COUNT + byteCount };
-    if (this.indexesBySha256.size >= MAX_CACHED_INDEX_COUNT) this.indexesBySha256.clear();
-    this.indexesBySha256.set(sha256, index);
-    return index;
+    const file = { index, firstBlockOffset: HEADER_BYTE_COUNT + byteCount };
+    if (this.openFilesBySha256.size >= MAX_OPEN_FILE_COUNT) this.openFilesBySha256.clear();
+    this.openFilesBySha256.set(sha256, file);
+    return file;
   }
 }
 
-async function decodeBlock<Body>(block: Uint8Array): Promise<Body> {
+async function decodeJson<Body>(bytes: Uint8Array): Promise<Body> {
   const parts: string[] = [];
   let resumedAt = Date.now();
-  for (const part of inflateBlock(block)) {
+  for (const part of inflateBlock(bytes)) {
     parts.push(part);
     if (Date.now() - resumedAt < YIELD_INTERVAL_MS) continue;
     await new Promise((resolve) => setTimeout(resolve, 0));

@@ -6,8 +6,8 @@ import { downloadsTable } from '@/services/storage/downloadsSchema';
 
 import type { FileStore } from './types';
 
-/** Keeps a statement below SQLite's limit on parameters. */
-const ROWS_PER_STATEMENT = 500;
+/** Keeps a statement below SQLite's limit on parameters, and its JavaScript work short. */
+const ROWS_PER_STATEMENT = 200;
 
 export type DownloadRecord = typeof downloadsTable.$inferSelect;
 
@@ -32,11 +32,16 @@ export class RecordStore {
   }
 
   async loadRecords(): Promise<void> {
-    const records = await this.database
-      .select()
-      .from(downloadsTable)
-      .orderBy(sql`rowid`);
-    this.setRecords(records);
+    let page: DownloadRecord[];
+    do {
+      page = await this.database
+        .select()
+        .from(downloadsTable)
+        .orderBy(sql`rowid`)
+        .limit(ROWS_PER_STATEMENT)
+        .offset(this.recordsByBookId.size);
+      for (const record of page) this.recordsByBookId.set(record.bookId, record);
+    } while (page.length === ROWS_PER_STATEMENT);
   }
 
   addListener(listener: () => void): void {

@@ -4,6 +4,7 @@ import { deflateRawSync } from 'node:zlib';
 import { DownloadError } from '@/services/downloads/errors';
 
 const CHUNK_BYTE_COUNT = 64;
+const DOCUMENTS_PER_BLOCK = 4;
 
 function computeSha256(bytes) {
   return createHash('sha256').update(bytes).digest('hex');
@@ -42,16 +43,36 @@ function packSpans(key, value) {
   ]);
 }
 
-/** Encodes `[key, document]` pairs as the server does. */
+function encodeBlock(documents) {
+  const summaries = documents.map((document) => ({ ...document }));
+  const columns = [];
+  for (const tableName of ['paragraphs', 'quotedVerses', 'comments']) {
+    const rows = JSON.parse(
+      JSON.stringify(
+        documents.flatMap((document) => document[tableName] ?? []),
+        packSpans,
+      ),
+    );
+    for (const fieldName of Object.keys(rows[0] ?? {}))
+      columns.push([tableName, fieldName, rows.map((row) => row[fieldName])]);
+    for (const summary of summaries) summary[tableName] = summary[tableName]?.length;
+  }
+  return deflateRawSync(JSON.stringify([summaries, ...columns]));
+}
+
+/** Encodes `[key, document]` pairs in the format of docs/downloads.md. */
 function encodeFile(entries) {
   const index = {};
+  const blocks = [];
   let offset = 0;
-  const blocks = entries.map(([key, document]) => {
-    const block = deflateRawSync(JSON.stringify(document, packSpans));
-    index[key] = [offset, block.length];
+  for (let start = 0; start < entries.length; start += DOCUMENTS_PER_BLOCK) {
+    const blockEntries = entries.slice(start, start + DOCUMENTS_PER_BLOCK);
+    const block = encodeBlock(blockEntries.map(([, document]) => document));
+    for (const [documentIndex, [key]] of blockEntries.entries())
+      index[key] = [offset, block.length, documentIndex];
+    blocks.push(block);
     offset += block.length;
-    return block;
-  });
+  }
   const indexBlock = deflateRawSync(JSON.stringify(index));
   const header = Buffer.from('NKD1    ');
   header.writeUInt32LE(indexBlock.length, 4);
@@ -63,8 +84,8 @@ function listFileEntries(library, bookId, commentatorId) {
   const sections = contents.sections.map(({ id }) => library.sections[id]);
   if (commentatorId === null) {
     return [
-      ['@contents', contents],
       ...sections.map((section) => [section.id, { ...section, commentaries: [] }]),
+      ['@contents', contents],
     ];
   }
   return sections.flatMap(({ id, commentaries }) =>

@@ -6,70 +6,126 @@ use std::io::{self, Write};
 use flate2::Compression;
 use flate2::write::DeflateEncoder;
 use serde::Serialize;
-use serde_json::{Value, json};
+use serde_json::{Map, Value, json};
 
 use crate::api::{TextSpan, TextStyle};
 
 const SIGNATURE: &[u8; 4] = b"NKD1";
-const SPAN_FIELDS: [&str; 2] = ["spansHe", "spansEn"];
 /// No section id contains `@`.
 pub const CONTENTS_KEY: &str = "@contents";
+/// A block ends once its JSON reaches this size. Larger blocks compress better and open more slowly.
+const BLOCK_BYTE_COUNT: usize = 128 * 1024;
+/// A column of this size is worth a Huffman table of its own.
+const LARGE_COLUMN_BYTE_COUNT: usize = 2000;
+const TABLE_NAMES: [&str; 3] = ["paragraphs", "quotedVerses", "comments"];
+const SPAN_FIELDS: [&str; 2] = ["spansHe", "spansEn"];
 
-/// Equal blocks added in equal order give equal bytes, so unchanged text keeps its hash.
+/// Equal documents added in equal order give equal bytes, so unchanged text keeps its hash.
 #[derive(Default)]
 pub struct BlockFileWriter {
-    /// The offset in `blocks` and the byte count of each block.
-    index: BTreeMap<String, (usize, usize)>,
-    blocks: Vec<u8>,
+    /// By key: the block's offset in `bytes`, its byte count, and the document's index in it.
+    index: BTreeMap<String, (usize, usize, usize)>,
+    bytes: Vec<u8>,
+    open_block: Block,
+}
+
+/// Consecutive documents. Their rows are stored by column, so that each language compresses on its own.
+#[derive(Default)]
+struct Block {
+    keys: Vec<String>,
+    documents: Vec<Value>,
+    /// By table name and field name.
+    columns: BTreeMap<(&'static str, String), Vec<Value>>,
+    json_byte_count: usize,
 }
 
 impl BlockFileWriter {
-    pub fn add_block(&mut self, key: &str, document: &impl Serialize) -> io::Result<()> {
-        let mut value = serde_json::to_value(document)?;
-        pack_span_fields(&mut value)?;
-        let block = compress_json(&value)?;
-        self.index
-            .insert(key.to_owned(), (self.blocks.len(), block.len()));
-        self.blocks.extend(block);
+    pub fn add_document(&mut self, key: &str, document: &impl Serialize) -> io::Result<()> {
+        self.open_block
+            .add_document(key, serde_json::to_value(document)?)?;
+        if self.open_block.json_byte_count >= BLOCK_BYTE_COUNT {
+            self.close_block()?;
+        }
         Ok(())
     }
 
-    pub fn into_bytes(self) -> io::Result<Vec<u8>> {
-        let index = compress_json(&self.index)?;
+    /// Makes the next document start a new block.
+    pub fn close_block(&mut self) -> io::Result<()> {
+        let block = std::mem::take(&mut self.open_block);
+        if block.keys.is_empty() {
+            return Ok(());
+        }
+        let compressed = block.compress()?;
+        for (document_index, key) in block.keys.into_iter().enumerate() {
+            self.index
+                .insert(key, (self.bytes.len(), compressed.len(), document_index));
+        }
+        self.bytes.extend(compressed);
+        Ok(())
+    }
+
+    pub fn into_bytes(mut self) -> io::Result<Vec<u8>> {
+        self.close_block()?;
+        let mut encoder = create_encoder();
+        encoder.write_all(&serde_json::to_vec(&self.index)?)?;
+        let index = encoder.finish()?;
         let index_byte_count = u32::try_from(index.len()).map_err(io::Error::other)?;
         Ok([
             &SIGNATURE[..],
             &index_byte_count.to_le_bytes(),
             &index,
-            &self.blocks,
+            &self.bytes,
         ]
         .concat())
     }
 }
 
-fn compress_json(document: &impl Serialize) -> io::Result<Vec<u8>> {
-    let mut encoder = DeflateEncoder::new(Vec::new(), Compression::best());
-    encoder.write_all(&serde_json::to_vec(document)?)?;
-    encoder.finish()
-}
-
-fn pack_span_fields(value: &mut Value) -> serde_json::Result<()> {
-    match value {
-        Value::Array(items) => items.iter_mut().try_for_each(pack_span_fields),
-        Value::Object(fields) => fields.iter_mut().try_for_each(|(name, field)| {
-            if !SPAN_FIELDS.contains(&name.as_str()) {
-                return pack_span_fields(field);
+impl Block {
+    /// Moves the rows of each table of `document` to the columns, and leaves their count in its place.
+    fn add_document(&mut self, key: &str, mut document: Value) -> serde_json::Result<()> {
+        for table_name in TABLE_NAMES {
+            let Some(table) = document.get_mut(table_name) else {
+                continue;
+            };
+            let rows: Vec<Map<String, Value>> = serde_json::from_value(table.take())?;
+            *table = rows.len().into();
+            for (field_name, mut value) in rows.into_iter().flatten() {
+                if SPAN_FIELDS.contains(&field_name.as_str()) {
+                    value = json!(pack_spans(serde_json::from_value(value)?));
+                }
+                self.json_byte_count += value.to_string().len();
+                let column = self.columns.entry((table_name, field_name));
+                column.or_default().push(value);
             }
-            let spans: Vec<TextSpan> = serde_json::from_value(field.take())?;
-            *field = json!(pack_spans(&spans));
-            Ok(())
-        }),
-        _ => Ok(()),
+        }
+        self.json_byte_count += document.to_string().len();
+        self.keys.push(key.to_owned());
+        self.documents.push(document);
+        Ok(())
+    }
+
+    /// Writes the JSON array `[documents, column, column, ...]`.
+    fn compress(&self) -> io::Result<Vec<u8>> {
+        let mut encoder = create_encoder();
+        write!(encoder, "[{}", serde_json::to_string(&self.documents)?)?;
+        for ((table_name, field_name), values) in &self.columns {
+            let column = serde_json::to_string(&(table_name, field_name, values))?;
+            write!(encoder, ",{column}")?;
+            if column.len() >= LARGE_COLUMN_BYTE_COUNT {
+                encoder.flush()?;
+            }
+        }
+        write!(encoder, "]")?;
+        encoder.finish()
     }
 }
 
+fn create_encoder() -> DeflateEncoder<Vec<u8>> {
+    DeflateEncoder::new(Vec::new(), Compression::best())
+}
+
 /// Small repeating numbers compress far better than absolute offsets.
-fn pack_spans(spans: &[TextSpan]) -> Vec<(i64, u32, TextStyle)> {
+fn pack_spans(spans: Vec<TextSpan>) -> Vec<(i64, u32, TextStyle)> {
     let mut previous_end = 0;
     let mut packed = Vec::new();
     for span in spans {
@@ -86,16 +142,30 @@ mod tests {
 
     #[test]
     fn overlapping_span_has_a_negative_gap() {
-        let mut value = json!({ "paragraphs": [{ "spansEn": [
+        let spans = json!([
             { "start": 2, "end": 10, "style": "bold" },
             { "start": 4, "end": 7, "style": "italic" },
-        ] }] });
+        ]);
 
-        pack_span_fields(&mut value).unwrap();
+        let packed = pack_spans(serde_json::from_value(spans).unwrap());
 
         assert_eq!(
-            value["paragraphs"][0]["spansEn"],
-            json!([[2, 8, "bold"], [-6, 3, "italic"]])
+            packed,
+            [(2, 8, TextStyle::Bold), (-6, 3, TextStyle::Italic)]
         );
+    }
+
+    #[test]
+    fn block_ends_once_it_reaches_its_size() {
+        let mut writer = BlockFileWriter::default();
+        let document = json!({ "paragraphs": [{ "textEn": "a".repeat(BLOCK_BYTE_COUNT / 2) }] });
+
+        for key in ["1", "2", "3"] {
+            writer.add_document(key, &document).unwrap();
+        }
+        writer.close_block().unwrap();
+
+        let document_indexes: Vec<usize> = writer.index.values().map(|entry| entry.2).collect();
+        assert_eq!(document_indexes, [0, 1, 0]);
     }
 }

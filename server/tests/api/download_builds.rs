@@ -6,7 +6,7 @@ use sqlx::MySqlPool;
 use wiremock::ResponseTemplate;
 
 use crate::support::download::{
-    RASHI_URI, TEXT_URI, build_files, read_block, request_file, run_builds, start_app,
+    RASHI_URI, TEXT_URI, build_files, read_document, request_file, run_builds, start_app,
 };
 use crate::support::library::{
     build_berakhot, build_genesis, build_rashi_on_genesis, build_tanakh_book, build_tractate,
@@ -55,7 +55,7 @@ async fn text_file_holds_the_section_that_the_api_serves(pool: MySqlPool) {
     let files = build_files(&app, "/books/berakhot/download").await;
 
     assert_eq!(
-        read_block(&app, &files[0], "berakhot.2b").await,
+        read_document(&app, &files[0], "berakhot.2b").await,
         app.get_json("/sections/berakhot.2b").await
     );
 }
@@ -67,7 +67,7 @@ async fn commentary_file_holds_the_commentary_that_the_api_serves(pool: MySqlPoo
     let files = build_files(&app, RASHI_URI).await;
 
     assert_eq!(
-        read_block(&app, &files[1], "genesis.1").await,
+        read_document(&app, &files[1], "genesis.1").await,
         app.get_json("/sections/genesis.1?commentators=rashi").await["commentaries"][0]
     );
 }
@@ -156,7 +156,7 @@ async fn stale_edition_is_rebuilt_from_the_corrected_text(pool: MySqlPool) {
 
     let files = build_files(&app, TEXT_URI).await;
 
-    let section = read_block(&app, &files[0], "genesis.1").await;
+    let section = read_document(&app, &files[0], "genesis.1").await;
     assert_eq!(section["paragraphs"][0]["textHe"], "corrected");
 }
 

@@ -32,7 +32,8 @@ pub async fn build_edition(state: &AppState, job: &DownloadJob) -> AppResult<()>
     let outline = load_nonempty_outline(state, &catalog, book).await?;
 
     let mut text_writer = BlockFileWriter::default();
-    text_writer.add_block(CONTENTS_KEY, &build_contents(&catalog, book, &outline))?;
+    text_writer.add_document(CONTENTS_KEY, &build_contents(&catalog, book, &outline))?;
+    text_writer.close_block()?;
     let mut writers = Writers::new();
     for commentator_id in &job.commentator_ids {
         writers.insert(commentator_id.clone(), BlockFileWriter::default());
@@ -41,9 +42,9 @@ pub async fn build_edition(state: &AppState, job: &DownloadJob) -> AppResult<()>
         let mut section = load_section(state, job, &outline, index).await?;
         for commentary in std::mem::take(&mut section.commentaries) {
             let writer = writers.entry(commentary.commentator_id.clone());
-            writer.or_default().add_block(&section.id, &commentary)?;
+            writer.or_default().add_document(&section.id, &commentary)?;
         }
-        text_writer.add_block(&section.id, &section)?;
+        text_writer.add_document(&section.id, &section)?;
     }
     writers.insert(TEXT_FILE_ID.to_owned(), text_writer);
     publish_files(state, book, writers).await
