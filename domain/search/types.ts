@@ -1,9 +1,19 @@
 import type { Catalog } from '@/domain/library/types';
 
+export interface BookAliases {
+  id: string;
+  titleEn: string;
+  titleHe: string;
+  variants?: string[];
+  units: string;
+  headings?: string;
+}
+
 /** The body of `GET /aliases`. Only `domain/search/` reads its other fields. */
 export interface AliasCatalog {
   /** False while the server is still gathering records; such a body should be fetched again soon. */
   isComplete: boolean;
+  books: BookAliases[];
 }
 
 /** A name that the user gave to a book or to one of its sections. */
