@@ -6,10 +6,9 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { AppFrame } from '@/components/common/AppFrame';
 import { ToastHost } from '@/components/common/ToastHost';
-import { CyclesProvider } from '@/context/CyclesContext';
 import { QueryProvider } from '@/context/QueryProvider';
-import { DatabaseContext, ServicesContext, useServices } from '@/context/ServicesContext';
-import { SettingsProvider, useSettings } from '@/context/SettingsContext';
+import { ServicesContext, useServices } from '@/context/ServicesContext';
+import { useSettings } from '@/context/SettingsContext';
 import { getLatestPosition, type ReaderTarget } from '@/domain/reader/position';
 import { parseSettings } from '@/domain/settings/settings';
 import { useLaunch } from '@/hooks/useLaunch';
@@ -18,6 +17,7 @@ import { FONT_ASSETS } from '@/theme/fontAssets';
 
 import { LaunchScreen } from './LaunchScreen';
 import { Navigator } from './Navigator';
+import { UserDataProvider } from './UserDataProvider';
 
 void preventAutoHideAsync();
 
@@ -54,18 +54,14 @@ function Launcher(): ReactElement | null {
       </AppFrame>
     );
   }
-  const { database, settings, cycles, lastPosition } = userData.data;
+  const { lastPosition } = userData.data;
   const initialTarget = snapshot.isReaderOpen
     ? getLatestPosition(lastPosition, snapshot.lastPosition)
     : undefined;
   return (
-    <DatabaseContext value={database}>
-      <SettingsProvider initialSettings={settings}>
-        <CyclesProvider initialCycles={cycles}>
-          <Main initialTarget={initialTarget} />
-        </CyclesProvider>
-      </SettingsProvider>
-    </DatabaseContext>
+    <UserDataProvider userData={userData.data}>
+      <Main initialTarget={initialTarget} />
+    </UserDataProvider>
   );
 }
 

@@ -1,34 +1,53 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { BookOverview } from '@/components/book/BookOverview';
+import { BookmarkList } from '@/components/bookmarks/BookmarkList';
 import { HebrewTitle } from '@/components/common/HebrewTitle';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { PageTitle } from '@/components/common/PageTitle';
 import { ResourceView } from '@/components/common/ResourceView';
 import { Screen, ScreenBody } from '@/components/common/Screen';
+import { UndoBar } from '@/components/common/UndoBar';
+import { useSaveReporter } from '@/components/common/useSaveReporter';
+import { DownloadCard } from '@/components/downloads/DownloadCard';
 import { useLocalization } from '@/context/LanguageContext';
+import type { Bookmark } from '@/domain/reader/bookmark';
 import { useBookContents } from '@/hooks/useBookContents';
+import { useBookmarks } from '@/hooks/useBookmarks';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useCategoryPath } from '@/hooks/useCategoryPath';
+import { useTargetFactory } from '@/hooks/useTargetFactory';
+import { isOfflineError } from '@/services/api/client';
 
-import { openReader, type ScreenProps } from './routes';
+import { openReader, openSectionMenu, type ScreenProps } from './routes';
 
 export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'>): ReactElement {
   const { bookId } = route.params;
-  const { localizeValue } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   const contents = useBookContents(bookId);
-  const catalog = useCatalog().data;
-  const book = contents.data?.book ?? catalog?.books.find(({ id }) => id === bookId);
+  const listedBook = useCatalog().data?.books.find(({ id }) => id === bookId);
+  const book = listedBook ?? contents.data?.book;
   const categoryPath = useCategoryPath(book?.categoryId);
+  const { createTarget } = useTargetFactory();
+  const { findBookmark, removeBookmark, restoreBookmark } = useBookmarks();
+  const reportSave = useSaveReporter();
+  const [deletedBookmark, setDeletedBookmark] = useState<Bookmark>();
+  const openMenu = (): void =>
+    navigation.navigate('ItemMenu', { item: { targetKind: 'book', targetId: bookId }, isItemOpen: true });
+
   return (
     <Screen>
-      <NavigationHeader />
+      <NavigationHeader
+        actions={
+          listedBook && [{ icon: 'ellipsis-horizontal', label: t('arrangement.menu'), onPress: openMenu }]
+        }
+      />
       <ScreenBody>
         {book && (
           <PageTitle
             title={localizeValue(book.titleEn, book.titleHe)}
             overline={categoryPath.join(' · ')}
-            accessory={<HebrewTitle title={book.titleHe} size="screen" />}
+            accessory={<HebrewTitle title={book.titleHe} besideTitle={book.titleEn} size="screen" />}
           />
         )}
         <ResourceView resource={contents} skeleton="tiles">
@@ -36,11 +55,31 @@ export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'
             <BookOverview
               contents={data}
               onOpenTarget={(target) => openReader(navigation, target)}
+              onOpenSectionMenu={(section) => openSectionMenu(navigation, section)}
               onBack={navigation.goBack}
-            />
+            >
+              <DownloadCard bookId={bookId} />
+              <BookmarkList
+                bookId={bookId}
+                onOpen={({ sectionId, paragraphIndex }) =>
+                  openReader(navigation, createTarget(bookId, { sectionId, paragraphIndex }))
+                }
+                onEdit={(location) => navigation.navigate('Bookmark', { location })}
+                onDelete={(bookmark) =>
+                  reportSave(removeBookmark(bookmark.id).then(() => setDeletedBookmark(bookmark)))
+                }
+              />
+            </BookOverview>
           )}
         </ResourceView>
+        {!contents.data && isOfflineError(contents.error) && <DownloadCard bookId={bookId} />}
       </ScreenBody>
+      {deletedBookmark && !findBookmark(deletedBookmark.sectionId, deletedBookmark.paragraphIndex) && (
+        <UndoBar
+          message={t('bookmarks.deleted')}
+          onUndo={() => reportSave(restoreBookmark(deletedBookmark))}
+        />
+      )}
     </Screen>
   );
 }

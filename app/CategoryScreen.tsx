@@ -10,23 +10,35 @@ import { useLocalization } from '@/context/LanguageContext';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useCategoryPath } from '@/hooks/useCategoryPath';
 
-import { openCatalogEntry, type ScreenProps } from './routes';
+import { openCatalogEntry, openEntryMenu, type ScreenProps } from './routes';
 
 export function CategoryScreen({ navigation, route }: ScreenProps<'Category'>): ReactElement {
   const { categoryId } = route.params;
-  const { localizeValue } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   const catalog = useCatalog();
   const category = catalog.data?.categories.find(({ id }) => id === categoryId);
   const parentPath = useCategoryPath(category?.parentId ?? undefined);
   return (
     <Screen>
-      <NavigationHeader />
+      <NavigationHeader
+        actions={[
+          {
+            icon: 'ellipsis-horizontal',
+            label: t('arrangement.menu'),
+            onPress: () =>
+              navigation.navigate('ItemMenu', {
+                item: { targetKind: 'category', targetId: categoryId },
+                isItemOpen: true,
+              }),
+          },
+        ]}
+      />
       <ScreenBody>
         {category && (
           <PageTitle
             title={localizeValue(category.titleEn, category.titleHe)}
             overline={parentPath.join(' · ')}
-            accessory={<HebrewTitle title={category.titleHe} size="screen" />}
+            accessory={<HebrewTitle title={category.titleHe} besideTitle={category.titleEn} size="screen" />}
           />
         )}
         <ResourceView resource={catalog} skeleton="rows">
@@ -35,6 +47,7 @@ export function CategoryScreen({ navigation, route }: ScreenProps<'Category'>): 
               catalog={data}
               categoryId={categoryId}
               onOpenEntry={(entry) => openCatalogEntry(navigation, entry)}
+              onOpenMenu={(entry) => openEntryMenu(navigation, entry)}
               onReload={catalog.retry}
             />
           )}

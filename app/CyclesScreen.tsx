@@ -2,14 +2,12 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { CardBlock } from '@/components/common/CardBlock';
 import { Group } from '@/components/common/Group';
 import { Icon } from '@/components/common/Icon';
-import { Note } from '@/components/common/Note';
 import { NumberBadge } from '@/components/common/NumberBadge';
 import { Page } from '@/components/common/Page';
 import { Row } from '@/components/common/Row';
-import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { SegmentedCard } from '@/components/common/SegmentedCard';
 import { useSettingsEditor } from '@/components/settings/useSettingsEditor';
 import { useCycles } from '@/context/CyclesContext';
 import { useLocalization } from '@/context/LanguageContext';
@@ -28,20 +26,14 @@ export function CyclesScreen({ navigation }: ScreenProps<'Cycles'>): ReactElemen
   return (
     <Page title={t('cycles.title')}>
       <AppText color="mutedText">{t('cycles.introduction')}</AppText>
-      <Group title={t('cycles.granularity')}>
-        <Card>
-          <CardBlock>
-            <SegmentedControl
-              label={t('cycles.granularity')}
-              values={GRANULARITIES}
-              selectedValue={granularity}
-              formatValue={(value) => t(`cycles.granularities.${value}`)}
-              onSelect={(value) => changeSettings({ granularity: value })}
-            />
-            <Note>{t(`cycles.granularityDescriptions.${granularity}`)}</Note>
-          </CardBlock>
-        </Card>
-      </Group>
+      <SegmentedCard
+        label={t('cycles.granularity')}
+        values={GRANULARITIES}
+        selectedValue={granularity}
+        formatValue={(value) => t(`cycles.granularities.${value}`)}
+        onSelect={(value) => changeSettings({ granularity: value })}
+        note={t(`cycles.granularityDescriptions.${granularity}`)}
+      />
       <Group title={t('cycles.slots')}>
         <Card>
           {SLOTS.map((slot) => {

@@ -6,19 +6,30 @@ import { IconButton } from '@/components/common/IconButton';
 import { PageTitle } from '@/components/common/PageTitle';
 import { ResourceView } from '@/components/common/ResourceView';
 import { Screen, ScreenBody } from '@/components/common/Screen';
+import { DailyCard } from '@/components/daily/DailyCard';
 import { CatalogList } from '@/components/library/CatalogList';
 import { ContinueReadingCard } from '@/components/library/ContinueReadingCard';
+import { SearchButton } from '@/components/search/SearchButton';
 import { useLocalization } from '@/context/LanguageContext';
+import { useAliasPrefetch } from '@/hooks/useAliases';
 import { useCatalog } from '@/hooks/useCatalog';
+import { usePortionPrefetch } from '@/hooks/usePortionPrefetch';
 import { usePositions } from '@/hooks/usePositions';
 import { SPACING } from '@/theme/layout';
 
-import { openCatalogEntry, openReader, type ScreenProps } from './routes';
+import { openCatalogEntry, openEntryMenu, openReader, type ScreenProps } from './routes';
+import { useDisplaySetupOffer } from './useDisplaySetupOffer';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const { t } = useLocalization();
   const catalog = useCatalog();
-  const lastPosition = usePositions()?.[0];
+  useDisplaySetupOffer(navigation);
+  useAliasPrefetch();
+  usePortionPrefetch();
+  // A book that the user has removed is not offered.
+  const lastPosition = usePositions()?.find(
+    ({ bookId }) => catalog.data?.books.some(({ id }) => id === bookId) ?? true,
+  );
   return (
     <Screen>
       <ScreenBody>
@@ -34,9 +45,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
             }
           />
         </View>
+        <SearchButton onPress={() => navigation.navigate('Search')} />
         {lastPosition && (
           <ContinueReadingCard position={lastPosition} onPress={() => openReader(navigation, lastPosition)} />
         )}
+        <DailyCard onPress={() => navigation.navigate('Daily')} />
         <ResourceView resource={catalog} skeleton="rows">
           {(data) => (
             <Group title={t('library.books')}>
@@ -44,6 +57,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
                 catalog={data}
                 categoryId={null}
                 onOpenEntry={(entry) => openCatalogEntry(navigation, entry)}
+                onOpenMenu={(entry) => openEntryMenu(navigation, entry)}
                 onReload={catalog.retry}
               />
             </Group>

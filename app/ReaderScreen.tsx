@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ResourceView } from '@/components/common/ResourceView';
 import { Screen, ScreenBody } from '@/components/common/Screen';
 import { StateMessage } from '@/components/common/StateMessage';
+import { DownloadCard } from '@/components/downloads/DownloadCard';
 import { PresetBar } from '@/components/reader/PresetBar';
 import { ReaderHeader } from '@/components/reader/ReaderHeader';
 import { ReaderNotice } from '@/components/reader/ReaderNotice';
@@ -13,6 +14,7 @@ import { useLocalization } from '@/context/LanguageContext';
 import { isEmptyCycle, type Slot } from '@/domain/cycles/cycle';
 import { useBackInterceptor } from '@/hooks/useBackInterceptor';
 import { useReader } from '@/hooks/useReader';
+import { isOfflineError } from '@/services/api/client';
 
 import type { ScreenProps } from './routes';
 
@@ -20,12 +22,12 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
   const { t } = useLocalization();
   const { cycles } = useCycles();
   const reader = useReader(route.params.target);
-  const { state, section, currentStep, runCommand } = reader;
+  const { state, section, currentStep, position, runCommand } = reader;
   const openContents = (): void => navigation.navigate('BookDetail', { bookId: state.bookId });
 
   const editCycle = (slot: Slot): void => navigation.navigate('CycleEditor', { slot, bookId: state.bookId });
 
-  useBackInterceptor(!!currentStep && currentStep.layer.kind !== 'base', () =>
+  useBackInterceptor(!!currentStep && (currentStep.layerIndex > 0 || !!state.status), () =>
     runCommand({ type: 'baseLayer', paragraphIndex: state.paragraphIndex }),
   );
 
@@ -33,17 +35,26 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
     <Screen>
       <ReaderHeader
         reader={reader}
-        onOpenAppearance={() => navigation.navigate('Appearance')}
+        onOpenMenu={() => position && navigation.navigate('ReaderMenu', { position })}
         onOpenContents={openContents}
       />
       {section.data && currentStep ? (
         <>
-          <SectionView key={section.data.id} section={section.data} reader={reader} />
-          {section.error && !section.hasActiveLayers && (
+          <SectionView
+            key={section.data.id}
+            section={section.data}
+            reader={reader}
+            onGoToParagraph={() => position && navigation.navigate('GoToParagraph', { position })}
+          />
+          {section.lacksActiveLayers && (
             <ReaderNotice
               icon="cloud-offline-outline"
               message={t('reader.layersUnavailable')}
-              action={{ icon: 'refresh-outline', label: t('common.retry'), onPress: section.retry }}
+              action={
+                section.error
+                  ? { icon: 'refresh-outline', label: t('common.retry'), onPress: section.retry }
+                  : undefined
+              }
             />
           )}
           {reader.hasPositionSaveFailed && (
@@ -70,6 +81,7 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
               />
             )}
           </ResourceView>
+          {isOfflineError(section.error) && <DownloadCard bookId={state.bookId} />}
           {reader.outline && (section.error || section.data) && (
             <SectionButtons
               adjacentSections={reader.outline}

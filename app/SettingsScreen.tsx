@@ -28,6 +28,34 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             description={t('settings.appearanceDescription')}
             onPress={() => navigation.navigate('Appearance')}
           />
+          <Row
+            icon="calendar-outline"
+            title={t('daily.settings')}
+            description={t('daily.settingsDescription')}
+            onPress={() => navigation.navigate('DailySettings')}
+          />
+        </Card>
+      </Group>
+      <Group title={t('braille.group')}>
+        <Card>
+          <Row
+            icon="apps-outline"
+            title={t('braille.title')}
+            description={t('braille.description')}
+            onPress={() => navigation.navigate('Braille')}
+          />
+          <Row
+            icon="flash-outline"
+            title={t('keys.shortcuts')}
+            description={t('keys.shortcutsDescription')}
+            onPress={() => navigation.navigate('Shortcuts')}
+          />
+          <Row
+            icon="keypad-outline"
+            title={t('keys.title')}
+            description={t('keys.description')}
+            onPress={() => navigation.navigate('Keys')}
+          />
         </Card>
       </Group>
       <Group title={t('settings.general')}>
@@ -40,6 +68,18 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
               text: t(`settings.languages.${textLang}`),
             })}
             onPress={() => navigation.navigate('Language')}
+          />
+          <Row
+            icon="cloud-download-outline"
+            title={t('downloads.storage')}
+            description={t('downloads.storageDescription')}
+            onPress={() => navigation.navigate('Storage')}
+          />
+          <Row
+            icon="arrow-undo-outline"
+            title={t('arrangement.restore')}
+            description={t('arrangement.restoreDescription')}
+            onPress={() => navigation.navigate('RestoreArrangement')}
           />
           <Row
             icon="information-circle-outline"

@@ -1,9 +1,14 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { MenuItem } from '@/components/arrangement/menuItem';
 import type { Slot } from '@/domain/cycles/cycle';
+import type { AppCommand } from '@/domain/keys/keyBinding';
 import type { CatalogEntry } from '@/domain/library/catalog';
+import type { SectionSummary } from '@/domain/library/types';
 import type { LicenseKind } from '@/domain/licenses';
-import type { ReaderTarget } from '@/domain/reader/position';
+import type { BookmarkLocation } from '@/domain/reader/bookmark';
+import type { ReaderTarget, UnsavedPosition } from '@/domain/reader/position';
+import type { Portion } from '@/domain/schedules/types';
 
 export type RouteParams = {
   Library: undefined;
@@ -17,6 +22,30 @@ export type RouteParams = {
   About: undefined;
   License: { kind: LicenseKind; license: string };
   Cycles: undefined;
+  Search: { bookId: string } | undefined;
+  Daily: undefined;
+  DailySettings: undefined;
+  Portion: { portion: Portion };
+  PrayerBook: { path: string[] };
+
+  Bookmark: { location: BookmarkLocation };
+  Storage: undefined;
+  /** `isItemOpen` means that the item's own screen is underneath, and closes when the item is removed. */
+  ItemMenu: { item: MenuItem; isItemOpen?: boolean };
+  Rename: { item: MenuItem };
+  Move: { item: MenuItem };
+  ArrangeSections: { bookId: string };
+  RestoreArrangement: undefined;
+
+  Braille: undefined;
+  DisplaySetup: undefined;
+  Shortcuts: { invalidLink: string } | undefined;
+  Keys: undefined;
+  KeyCapture: { command: AppCommand };
+  ReaderMenu: { position: UnsavedPosition };
+  GoToParagraph: { position: UnsavedPosition };
+  Export: { bookId: string; sectionId?: string; slot?: Slot };
+
   /** `bookId` is the open book, whose commentators the picker lists first. */
   CycleEditor: { slot: Slot; bookId?: string };
   LayerPicker: { slot: Slot; bookId?: string };
@@ -35,6 +64,15 @@ export function openCatalogEntry(navigation: Navigation, entry: CatalogEntry): v
 }
 
 /** Returns to the Reader if it is already in the stack, so that there is never more than one. */
-export function openReader(navigation: Navigation, target: ReaderTarget): void {
+export function openReader(navigation: Pick<Navigation, 'navigate'>, target: ReaderTarget): void {
   navigation.navigate('Reader', { target: { ...target } }, { pop: true });
+}
+
+export function openEntryMenu(navigation: Navigation, entry: CatalogEntry): void {
+  const targetId = entry.kind === 'book' ? entry.book.id : entry.category.id;
+  navigation.navigate('ItemMenu', { item: { targetKind: entry.kind, targetId } });
+}
+
+export function openSectionMenu(navigation: Navigation, { id, bookId }: SectionSummary): void {
+  navigation.navigate('ItemMenu', { item: { targetKind: 'section', targetId: id, bookId } });
 }

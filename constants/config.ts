@@ -10,3 +10,8 @@ export const POSITION_DEBOUNCE_MS = 500;
 /** A cached document older than this is still shown at once, and is refreshed in the background. */
 export const CATALOG_MAX_AGE_MS = DAY_MS;
 export const TEXT_MAX_AGE_MS = 7 * DAY_MS;
+
+/** A portion that comes round again after this long starts from its beginning. Daily Psalms returns within a month. */
+export const PORTION_POSITION_MAX_AGE_MS = 21 * DAY_MS;
+
+export const DOWNLOADS_DIRECTORY_NAME = 'downloads';

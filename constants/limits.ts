@@ -2,3 +2,4 @@ export const MAX_NAME_LENGTH = 200;
 export const MAX_LAYER_COUNT = 30;
 export const MIN_TEXT_SCALE = 1;
 export const MAX_TEXT_SCALE = 4;
+export const MAX_CACHE_BYTES = 100_000_000;

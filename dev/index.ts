@@ -1,19 +1,27 @@
 import '@expo/metro-runtime';
 
+import { App } from '@/app/App';
+import { DOWNLOADS_DIRECTORY_NAME } from '@/constants/config';
+import { createPhoneServices } from '@/services/phoneServices';
+import type { Services } from '@/services/services';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { App } from '@/app/App';
-import { createPhoneServices } from '@/services/phoneServices';
-import type { Services } from '@/services/services';
-
 import { escapeKeyBackButton } from './standIns/backButton';
+import { browserBrailleDisplay } from './standIns/brailleDisplay';
+import { downloadFileSharer } from './standIns/fileSharer';
+import { createBrowserFileStore } from './standIns/fileStore';
 import { queryFontScale } from './standIns/fontScale';
 import { browserScreenReader } from './standIns/screenReader';
+import { createMemoryWordStore } from './standIns/wordStore';
 
 const services: Services = {
   ...createPhoneServices(process.env.EXPO_PUBLIC_API_URL),
   backButton: escapeKeyBackButton,
+  brailleDisplay: browserBrailleDisplay,
+  fileSharer: downloadFileSharer,
+  fileStore: createBrowserFileStore(DOWNLOADS_DIRECTORY_NAME),
+  wordStore: createMemoryWordStore(),
   fontScale: queryFontScale,
   screenReader: browserScreenReader,
 };

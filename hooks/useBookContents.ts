@@ -1,14 +1,26 @@
+import { useMemo } from 'react';
+
 import { TEXT_MAX_AGE_MS } from '@/constants/config';
+import { useArrangement } from '@/context/ArrangementContext';
 import { useServices } from '@/context/ServicesContext';
+import { arrangeContents } from '@/domain/library/arrangement';
 import type { BookContents } from '@/domain/library/types';
 import { fetchBookContents } from '@/services/api/books';
+import { getContentsCacheKey } from '@/services/library/contents';
 
 import { useCachedDocument, type Resource } from './useCachedDocument';
+import { useDownloadedDocument } from './useDownloadedDocument';
 
-/** With no `bookId`, nothing is loaded. */
+/** Returns a book's contents as the user has arranged them. With no `bookId`, nothing is loaded. */
 export function useBookContents(bookId: string | undefined): Resource<BookContents> {
   const { api } = useServices();
-  return useCachedDocument(bookId && `contents/${bookId}`, TEXT_MAX_AGE_MS, () => ({
+  const { edits } = useArrangement();
+  const key = bookId && getContentsCacheKey(bookId);
+  const downloaded = useDownloadedDocument(bookId, key, '', (manager) => manager.readContents(bookId ?? ''));
+  const cached = useCachedDocument(key, TEXT_MAX_AGE_MS, () => ({
+    isSuspended: !downloaded.isAbsent,
     fetchBody: () => fetchBookContents(api, bookId ?? ''),
   }));
+  const contents = downloaded.body ?? cached.data;
+  return { ...cached, data: useMemo(() => contents && arrangeContents(contents, edits), [contents, edits]) };
 }

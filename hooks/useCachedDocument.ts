@@ -19,6 +19,8 @@ interface DocumentRequest<Body> {
   variant?: string;
   /** True if the cached document lacks something that this request would add. */
   isRequired?: boolean;
+  /** True while a downloaded book supplies the document, so that the server is not asked. */
+  isSuspended?: boolean;
   fetchBody: () => Promise<Body>;
 }
 
@@ -44,7 +46,9 @@ export function useCachedDocument<Body>(
   const fetchQuery = useQuery({
     queryKey: ['fetchedDocument', key, request.variant],
     enabled: () =>
-      !cacheQuery.isPending && (!cached || !!request.isRequired || Date.now() - cached.fetchedAt > maxAgeMs),
+      !cacheQuery.isPending &&
+      !request.isSuspended &&
+      (!cached || !!request.isRequired || Date.now() - cached.fetchedAt > maxAgeMs),
     staleTime: 0,
     async queryFn() {
       if (!key) return null;

@@ -1,15 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import type { CyclesBySlot } from '@/domain/cycles/cycle';
+import type { LibraryEdit } from '@/domain/library/arrangement';
 import type { Position } from '@/domain/reader/position';
 import type { StoredSettings } from '@/domain/settings/settings';
+import { openDownloadManager } from '@/services/downloads/manager';
+import type { DownloadManager } from '@/services/downloads/types';
 import type { Services } from '@/services/services';
 import { readCycles } from '@/services/storage/cycles';
 import { openDatabase, type Database } from '@/services/storage/database';
 import { readLaunchSnapshot, type LaunchSnapshot } from '@/services/storage/launchSnapshot';
+import { readLibraryEdits } from '@/services/storage/libraryEdits';
 import { readPositions } from '@/services/storage/positions';
 import { readSettings } from '@/services/storage/settings';
+import type { WordSearch } from '@/services/wordSearch/types';
+import { openWordSearch } from '@/services/wordSearch/wordSearch';
 
 import type { Resource } from './useCachedDocument';
 
@@ -17,6 +24,9 @@ export interface UserData {
   database: Database;
   settings: StoredSettings;
   cycles: CyclesBySlot;
+  edits: LibraryEdit[];
+  downloads: DownloadManager;
+  wordSearch: WordSearch;
   lastPosition: Position | undefined;
 }
 
@@ -27,12 +37,15 @@ interface Launch {
 
 async function loadUserData(services: Services): Promise<UserData> {
   const database = await openDatabase(await services.openSqlConnection());
-  const [settings, cycles, positions] = await Promise.all([
+  const [settings, cycles, edits, positions] = await Promise.all([
     readSettings(database),
     readCycles(database),
+    readLibraryEdits(database),
     readPositions(database),
   ]);
-  return { database, settings, cycles, lastPosition: positions[0] };
+  const downloads = await openDownloadManager({ ...services, database });
+  const wordSearch = openWordSearch({ store: services.wordStore, downloads });
+  return { database, settings, cycles, edits, downloads, wordSearch, lastPosition: positions[0] };
 }
 
 /** Reads the launch snapshot and opens the database, in parallel and once per launch. */
@@ -43,10 +56,18 @@ export function useLaunch(): Launch {
     queryFn: () => readLaunchSnapshot(services.keyValueStore),
   });
   const userDataQuery = useQuery({ queryKey: ['userData'], queryFn: () => loadUserData(services) });
+  const userData = userDataQuery.data;
+  useEffect(
+    () => () => {
+      userData?.wordSearch.dispose();
+      userData?.downloads.dispose();
+    },
+    [userData],
+  );
   return {
     snapshot: snapshotQuery.data,
     userData: {
-      data: userDataQuery.data,
+      data: userData,
       error: userDataQuery.error,
       retry: () => void userDataQuery.refetch(),
     },

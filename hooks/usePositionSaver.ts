@@ -6,13 +6,11 @@ import useLatestCallback from 'use-latest-callback';
 
 import { POSITION_DEBOUNCE_MS } from '@/constants/config';
 import { useDatabase, useServices } from '@/context/ServicesContext';
-import type { Position } from '@/domain/reader/position';
+import type { UnsavedPosition } from '@/domain/reader/position';
 import { writeLaunchSnapshot } from '@/services/storage/launchSnapshot';
 import { writePosition } from '@/services/storage/positions';
 
 import { POSITIONS_QUERY_KEY } from './usePositions';
-
-export type UnsavedPosition = Omit<Position, 'updatedAt'>;
 
 /**
  * Stores each new `position` after a debounce, and at once when the app leaves the foreground or the
@@ -40,11 +38,11 @@ export function usePositionSaver(position: UnsavedPosition | undefined): boolean
   });
 
   useEffect(() => {
-    if (!position) {
-      // The next section is loading and may never arrive, so the last position is stored now.
+    // The last position is stored at once if another book or portion opens, or a section that may never arrive.
+    const pending = pendingPositionRef.current;
+    if (position?.bookId !== pending?.bookId || position?.portion?.key !== pending?.portion?.key)
       void flushPosition();
-      return;
-    }
+    if (!position) return;
     pendingPositionRef.current = position;
     const timer = setTimeout(flushPosition, POSITION_DEBOUNCE_MS);
     return () => clearTimeout(timer);

@@ -5,53 +5,61 @@ import { listCommentatorIds, type Slot } from '@/domain/cycles/cycle';
 import type { Section } from '@/domain/library/types';
 import type { ApiClient } from '@/services/api/client';
 import { fetchSection, fetchSectionResponse } from '@/services/api/sections';
+import { getSectionCacheKey, includesCommentators, type CachedSection } from '@/services/library/sections';
 
 import { useCachedDocument, type Resource } from './useCachedDocument';
-
-interface CachedSection {
-  section: Section;
-  /** The commentators that were requested, including those with no comment on this section. */
-  commentatorIds: string[];
-}
+import { useDownloadedDocument } from './useDownloadedDocument';
 
 export interface SectionResource extends Resource<Section> {
-  /** False while a commentary of the active cycle has not been fetched. */
-  hasActiveLayers: boolean;
+  /** True if a commentary of the active cycle is not on the phone and is not about to arrive. */
+  lacksActiveLayers: boolean;
 }
 
 /**
- * Loads a section with the commentaries of the cycle in `slot`. Those of the other cycles follow in the
- * background, so that changing slot needs no network and works offline.
+ * Loads a section from its downloaded book, else the cache, else the server. The commentaries of the cycle
+ * in `slot` come first and those of the other cycles follow, so that changing slot needs no network.
  */
-export function useSection(sectionId: string, slot: Slot): SectionResource {
+export function useSection(bookId: string, sectionId: string | undefined, slot: Slot): SectionResource {
   const { api } = useServices();
   const { cycles } = useCycles();
   const activeIds = listCommentatorIds([cycles[slot]]);
   const allIds = listCommentatorIds(Object.values(cycles));
+  const key = sectionId && getSectionCacheKey(sectionId);
+  const id = sectionId ?? '';
 
-  const { data, error, retry } = useCachedDocument<CachedSection>(
-    `section/${sectionId}`,
-    TEXT_MAX_AGE_MS,
-    (cached) => {
-      if (!cached) return { variant: 'first', fetchBody: () => fetchFirstCopy(api, sectionId, activeIds) };
-      const commentatorIds = includesCommentators(cached, activeIds)
-        ? allIds
-        : [...new Set([...cached.commentatorIds, ...activeIds])];
-      return {
-        variant: commentatorIds.join(),
-        isRequired: !includesCommentators(cached, commentatorIds),
-        fetchBody: async () => ({
-          section: await fetchSection(api, sectionId, commentatorIds),
-          commentatorIds,
-        }),
-      };
-    },
+  const downloaded = useDownloadedDocument(bookId, key, allIds.join(), (manager) =>
+    manager.readSection(id, allIds),
   );
-  return { data: data?.section, error, retry, hasActiveLayers: includesCommentators(data, activeIds) };
-}
+  const { data, error, retry } = useCachedDocument<CachedSection>(key, TEXT_MAX_AGE_MS, (cached) => {
+    const isSuspended = !downloaded.isAbsent;
+    if (!cached)
+      return { variant: 'first', isSuspended, fetchBody: () => fetchFirstCopy(api, id, activeIds) };
+    const commentatorIds = includesCommentators(cached, activeIds)
+      ? allIds
+      : [...new Set([...cached.commentatorIds, ...activeIds])];
+    return {
+      variant: commentatorIds.join(),
+      isSuspended,
+      isRequired: !includesCommentators(cached, commentatorIds),
+      fetchBody: async () => ({ section: await fetchSection(api, id, commentatorIds), commentatorIds }),
+    };
+  });
 
-function includesCommentators(cached: CachedSection | undefined, commentatorIds: string[]): boolean {
-  return !!cached && commentatorIds.every((commentatorId) => cached.commentatorIds.includes(commentatorId));
+  if (downloaded.body) {
+    const { section, missingCommentatorIds } = downloaded.body;
+    return {
+      data: section,
+      error: null,
+      retry,
+      lacksActiveLayers: activeIds.some((activeId) => missingCommentatorIds.includes(activeId)),
+    };
+  }
+  return {
+    data: data?.section,
+    error,
+    retry,
+    lacksActiveLayers: !!error && !includesCommentators(data, activeIds),
+  };
 }
 
 /** With nothing cached, a section that lacks a layer is better than none; its commentators are requested again. */

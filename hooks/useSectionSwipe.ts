@@ -2,6 +2,8 @@ import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 
 import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
+import type { Direction } from '@/domain/language';
+import type { ReaderCommand } from '@/domain/reader/reducer';
 
 import type { RunCommand } from './useReader';
 
@@ -11,7 +13,12 @@ const MIN_SWIPE_DISTANCE = 72;
 /** The screen's edges are left to the system's Back gesture. */
 const EDGE_WIDTH = 24;
 
-/** A sideways swipe that turns the section, against the reading direction for the next one. */
+/** The next section lies against the interface's reading direction. */
+export function getSwipeCommand(swipeDirection: 'left' | 'right', direction: Direction): ReaderCommand {
+  return { type: (swipeDirection === 'left') === (direction === 'ltr') ? 'nextSection' : 'previousSection' };
+}
+
+/** A sideways swipe that turns the section when no screen reader is on. */
 export function useSectionSwipe(runCommand: RunCommand): PanGesture {
   const { direction } = useTheme();
   const { haptics } = useServices();
@@ -23,9 +30,9 @@ export function useSectionSwipe(runCommand: RunCommand): PanGesture {
     maxPointers: 1,
     onDeactivate({ canceled, translationX }) {
       if (canceled || Math.abs(translationX) < MIN_SWIPE_DISTANCE) return;
-      const isForward = direction === 'ltr' ? translationX < 0 : translationX > 0;
+
       haptics.playSelection();
-      runCommand({ type: isForward ? 'nextSection' : 'previousSection' });
+      runCommand(getSwipeCommand(translationX < 0 ? 'left' : 'right', direction));
     },
   });
 }

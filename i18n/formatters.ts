@@ -1,8 +1,11 @@
 import { isEmptyCycle, type Cycle, type Layer } from '@/domain/cycles/cycle';
+import type { CycleStep } from '@/domain/cycles/steps';
 import { selectByLanguage, type Language } from '@/domain/language';
 import type { Edition, Section } from '@/domain/library/types';
 
 import { getTranslator } from './translator';
+
+const MAX_PREFIX_NAME_LENGTH = 5;
 
 export function formatDefaultLayerName(layer: Layer, language: Language): string {
   return layer.kind === 'commentary'
@@ -38,21 +41,44 @@ function formatEdition(edition: Edition, language: Language): string {
   return title ? `${title} · ${license}` : license;
 }
 
-/** Returns one line per source of the section's texts, with its edition and licence, then the provider. */
-export function formatCredits(section: Section, language: Language): string[] {
-  const t = getTranslator(language);
-  const sources = [
-    { name: undefined, ...section },
-    ...section.commentaries.map((commentary) => ({
-      name: selectByLanguage(language, commentary.nameEn, commentary.nameHe),
-      ...commentary,
-    })),
-    ...section.quotedVerses.map((verse) => ({ name: t('layers.quotedVerses'), ...verse })),
-  ];
-  const lines = sources.flatMap(({ name, editionHe, editionEn }) =>
-    [editionHe, editionEn]
-      .filter((edition) => edition !== null)
-      .map((edition) => [name, formatEdition(edition, language)].filter(Boolean).join(': ')),
-  );
-  return [...new Set(lines), t('reader.provider')];
+/** Lists the editions that `layer` draws on. The base text can fall back to either language. */
+function listLayerEditions(section: Section, layer: Layer): Pick<Section, 'editionHe' | 'editionEn'>[] {
+  switch (layer.kind) {
+    case 'base':
+      return [section];
+    case 'translation':
+      return [];
+    case 'quotedVerses':
+      return section.quotedVerses;
+    case 'commentary':
+      return section.commentaries.filter(({ commentatorId }) => commentatorId === layer.commentator.id);
+  }
+}
+
+/** Returns one line per edition that `layers` draw on in `section`, with its licence, and then the provider. */
+export function formatCredits(section: Section, layers: readonly Layer[], language: Language): string[] {
+  const lines = layers.flatMap((layer) => {
+    const prefix = layer.kind === 'base' ? '' : `${formatDefaultLayerName(layer, language)}: `;
+    return listLayerEditions(section, layer)
+      .flatMap(({ editionHe, editionEn }) => [editionHe, editionEn])
+      .flatMap((edition) => (edition ? prefix + formatEdition(edition, language) : []));
+  });
+  return [...new Set(lines), getTranslator(language)('reader.provider')];
+}
+
+/** Returns the layer's name, and which of its comments or verses this is if it has several. */
+export function formatStepName(step: CycleStep, language: Language): string {
+  const name = formatLayerName(step.layer, language);
+  if (step.commentCount === 1) return name;
+  return `${name} ${getTranslator(language)('reader.stepOf', { number: step.commentIndex + 1, total: step.commentCount })}`;
+}
+
+/** Returns a short start for a paragraph's label: `7` on the text, `Rashi 7` on a layer, `Rashi 7.2` on one of its comments. */
+export function formatLabelPrefix(step: CycleStep, paragraphNumber: number, language: Language): string {
+  if (step.layer.kind === 'base') return String(paragraphNumber);
+  const shortName = Array.from(formatLayerName(step.layer, language))
+    .slice(0, MAX_PREFIX_NAME_LENGTH)
+    .join('')
+    .trim();
+  return `${shortName} ${paragraphNumber}${step.commentCount > 1 ? `.${step.commentIndex + 1}` : ''}`;
 }

@@ -1,14 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { DATABASE_NAME, DOWNLOADS_DIRECTORY_NAME } from '@/constants/config';
+
 import { createApiClient } from './api/client';
 import { systemBackButton } from './device/backButton';
+import { systemBrailleDisplay } from './device/brailleDisplay';
+import { systemFileSharer } from './device/fileSharer';
 import { systemFontScale } from './device/fontScale';
 import { systemHaptics } from './device/haptics';
+import { systemLinks } from './device/links';
 import { createSystemNetworkMonitor } from './device/network';
 import { createSystemScreenReader } from './device/screenReader';
 import { getSystemPreferences } from './device/systemPreferences';
+import { createExpoFileStore } from './downloads/expoFileStore';
+import { expoTransport } from './downloads/expoTransport';
 import type { Services } from './services';
 import { openExpoSqlConnection } from './storage/expoSqlConnection';
+import { createFtsWordStore, WORD_INDEX_DATABASE_NAME } from './wordSearch/ftsWordStore';
 
 export function createPhoneServices(apiUrl: string | undefined): Services {
   if (!apiUrl) {
@@ -16,13 +24,19 @@ export function createPhoneServices(apiUrl: string | undefined): Services {
   }
   return {
     api: createApiClient(apiUrl),
-    openSqlConnection: openExpoSqlConnection,
+    openSqlConnection: () => openExpoSqlConnection(DATABASE_NAME),
+    wordStore: createFtsWordStore(() => openExpoSqlConnection(WORD_INDEX_DATABASE_NAME)),
+    transport: expoTransport,
+    fileStore: createExpoFileStore(DOWNLOADS_DIRECTORY_NAME),
     keyValueStore: AsyncStorage,
     systemPreferences: getSystemPreferences(),
     fontScale: systemFontScale,
     screenReader: createSystemScreenReader(),
     backButton: systemBackButton,
     haptics: systemHaptics,
+    brailleDisplay: systemBrailleDisplay,
+    links: systemLinks,
+    fileSharer: systemFileSharer,
     network: createSystemNetworkMonitor(),
   };
 }

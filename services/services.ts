@@ -2,22 +2,33 @@ import type { SystemPreferences } from '@/domain/settings/settings';
 
 import type { ApiClient } from './api/client';
 import type { BackButton } from './device/backButton';
+import type { BrailleDisplay } from './device/brailleDisplay';
+import type { FileSharer } from './device/fileSharer';
 import type { Haptics } from './device/haptics';
+import type { LinkSource } from './device/links';
 import type { NetworkMonitor } from './device/network';
 import type { Observable } from './device/observable';
 import type { ScreenReader } from './device/screenReader';
+import type { FileStore, Transport } from './downloads/types';
 import type { SqlConnection } from './storage/database';
 import type { KeyValueStore } from './storage/launchSnapshot';
+import type { WordStore } from './wordSearch/wordStore';
 
 /** All of the app's I/O. An entry point creates these and passes them to `<App>`. */
 export interface Services {
   api: ApiClient;
   openSqlConnection(): Promise<SqlConnection>;
   keyValueStore: KeyValueStore;
+  wordStore: WordStore;
+  transport: Transport;
+  fileStore: FileStore;
   systemPreferences: SystemPreferences;
   fontScale: Observable<number>;
   screenReader: ScreenReader;
   backButton: BackButton;
   haptics: Haptics;
   network: NetworkMonitor;
+  brailleDisplay: BrailleDisplay;
+  links: LinkSource;
+  fileSharer: FileSharer;
 }

@@ -8,11 +8,17 @@ import { createPhone } from './fakes/phone';
 
 export async function launchApp(phone = createPhone()) {
   await render(<App services={phone.services} />);
+  if (phone.isSetupDue) await pressButton(/^(Skip|דילוג)$/);
+  phone.isSetupDue = false;
   return phone;
 }
 
 export async function pressButton(name) {
   await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressButtons(...names) {
+  for (const name of names) await pressButton(name);
 }
 
 export async function openBook(categoryTitle, bookTitle) {
@@ -120,4 +126,35 @@ export async function swipeSection(translationX) {
     gesture.activate({ translationX });
     gesture.end({ translationX });
   });
+}
+
+export async function runCustomAction(element, label) {
+  const { name } = element.props.accessibilityActions.find((action) => action.label === label);
+  await fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName: name } });
+}
+
+export async function pressKey(phone, code, modifiers = {}) {
+  await act(() => [...phone.keyListeners].forEach((listener) => listener({ code, ...modifiers })));
+}
+
+export async function openLink(phone, url) {
+  await act(() => phone.linkListeners.forEach((listener) => listener({ url })));
+}
+
+/** Reports that the screen reader's cursor has landed on a paragraph. */
+export async function moveCursor(paragraphNumber) {
+  const nativeId = getParagraph(paragraphNumber).props.nativeID;
+  await fireEvent(screen.getByTestId('readerView'), 'elementFocus', { nativeEvent: { nativeId } });
+}
+
+export async function typeText(label, text) {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function downloadGenesis(phone = createPhone()) {
+  await launchApp(phone);
+  await openBook('Tanakh', 'Genesis');
+  await pressButton(/^Download,/);
+  await screen.findByLabelText(/^On your phone/);
+  return phone;
 }

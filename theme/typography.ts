@@ -41,6 +41,7 @@ export const INTERFACE_TYPE = {
   title: { fontSize: 32, lineHeight: 40, weight: 'bold', maxScale: 1.25 },
   heading: { fontSize: 21, lineHeight: 28, weight: 'bold', maxScale: 1.7 },
   rowTitle: { fontSize: 17, lineHeight: 22, weight: 'bold', maxScale: 2 },
+  barTitle: { fontSize: 17, lineHeight: 22, weight: 'bold', maxScale: 1.3 },
   body: { fontSize: 16, lineHeight: 24, weight: 'regular', maxScale: 2 },
   strong: { fontSize: 16, lineHeight: 24, weight: 'bold', maxScale: 2 },
   caption: { fontSize: 14, lineHeight: 19, weight: 'regular', maxScale: 2 },

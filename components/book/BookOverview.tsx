@@ -1,36 +1,43 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { StateMessage } from '@/components/common/StateMessage';
-import { useCycles } from '@/context/CyclesContext';
 import { useLocalization } from '@/context/LanguageContext';
-import { getInitialSlot } from '@/domain/cycles/defaultCycles';
 import type { BookContents, SectionSummary } from '@/domain/library/types';
-import { createSectionTarget, type ReaderTarget } from '@/domain/reader/position';
+import type { ReaderTarget } from '@/domain/reader/position';
 import { usePositions } from '@/hooks/usePositions';
+import { useRefFormatter } from '@/hooks/useRefFormatter';
+import { useTargetFactory } from '@/hooks/useTargetFactory';
 
 import { TableOfContents } from './TableOfContents';
 
 interface BookOverviewProps {
   contents: BookContents;
   onOpenTarget: (target: ReaderTarget) => void;
+  onOpenSectionMenu: (section: SectionSummary) => void;
   onBack: () => void;
+  /** Shown between the main button and the contents. */
+  children: ReactNode;
 }
 
-/** The body of Book Detail: the description, the Continue or Start button, and its contents. */
-export function BookOverview({ contents, onOpenTarget, onBack }: BookOverviewProps): ReactElement {
+/** The body of Book Detail: the description, the Continue or Start button, and the contents. */
+export function BookOverview({
+  contents,
+  onOpenTarget,
+  onOpenSectionMenu,
+  onBack,
+  children,
+}: BookOverviewProps): ReactElement {
   const { t, localizeValue } = useLocalization();
-  const { cycles } = useCycles();
+  const { createTarget } = useTargetFactory();
+  const formatRef = useRefFormatter();
   const { book, sections } = contents;
   const position = usePositions()?.find(({ bookId }) => bookId === book.id);
   const description = localizeValue(contents.descriptionEn, contents.descriptionHe);
   const firstSection = sections[0];
-
-  function openSection(section: SectionSummary): void {
-    const slot = position?.slot ?? getInitialSlot(book.categoryId, cycles);
-    onOpenTarget(createSectionTarget(book.id, section.id, slot));
-  }
+  const openSection = ({ id }: SectionSummary): void =>
+    onOpenTarget(createTarget(book.id, { sectionId: id }));
 
   if (!firstSection) {
     return (
@@ -48,10 +55,7 @@ export function BookOverview({ contents, onOpenTarget, onBack }: BookOverviewPro
         <>
           <Button label={t('book.continue')} onPress={() => onOpenTarget(position)} />
           <AppText variant="caption" color="mutedText" isCentered>
-            {t('book.positionSummary', {
-              ref: localizeValue(position.ref, position.refHe),
-              number: position.paragraphIndex + 1,
-            })}
+            {t('book.positionSummary', { ref: formatRef(position), number: position.paragraphIndex + 1 })}
           </AppText>
         </>
       ) : (
@@ -60,10 +64,12 @@ export function BookOverview({ contents, onOpenTarget, onBack }: BookOverviewPro
           <Button label={t('book.start')} onPress={() => openSection(firstSection)} />
         </>
       )}
+      {children}
       <TableOfContents
         contents={contents}
         currentSectionId={position?.sectionId}
         onOpenSection={openSection}
+        onOpenMenu={onOpenSectionMenu}
       />
     </>
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
-import { Touchable } from '@/components/common/Touchable';
+import { Touchable, type TouchableProps } from '@/components/common/Touchable';
 import { useLocalization } from '@/context/LanguageContext';
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import type { SectionSummary } from '@/domain/library/types';
@@ -12,12 +12,14 @@ import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 import { INTERFACE_TYPE } from '@/theme/typography';
 
+const MAX_TILE_LABEL_LENGTH = 8;
 const MIN_TILE_WIDTH = 58;
 const TILE_WIDTH_PER_CHARACTER = 11;
 
 export interface SectionListProps {
   currentSectionId: string | undefined;
   onOpenSection: (section: SectionSummary) => void;
+  onOpenMenu?: (section: SectionSummary) => void;
 }
 
 /** Numbered sections as a grid of tiles; if any section has a name instead, all of them as rows. */
@@ -25,14 +27,25 @@ export function SectionGrid({
   sections,
   currentSectionId,
   onOpenSection,
+  onOpenMenu,
 }: SectionListProps & { sections: SectionSummary[] }): ReactElement {
-  const { localizeValue } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   const { fontScale } = useTheme();
   const styles = useStyles();
   const gridWidth = useColumnWidth() - 2 * SIZE.screenMargin;
   const getLabel = (section: SectionSummary): string => localizeValue(section.labelEn, section.labelHe);
 
-  if (sections.some((section) => section.number === null)) {
+  const getMenuProps = (
+    section: SectionSummary,
+  ): Pick<TouchableProps, 'onLongPress' | 'customActions'> | undefined =>
+    onOpenMenu && {
+      onLongPress: () => onOpenMenu(section),
+      customActions: [{ label: t('arrangement.menu'), onPress: () => onOpenMenu(section) }],
+    };
+
+  if (
+    sections.some((section) => section.number === null || getLabel(section).length > MAX_TILE_LABEL_LENGTH)
+  ) {
     return (
       <Card>
         {sections.map((section) => (
@@ -43,6 +56,7 @@ export function SectionGrid({
             icon={section.id === currentSectionId ? 'book-outline' : undefined}
             isSelected={section.id === currentSectionId}
             onPress={() => onOpenSection(section)}
+            {...getMenuProps(section)}
           />
         ))}
       </Card>
@@ -68,6 +82,7 @@ export function SectionGrid({
             label={getLabel(section)}
             isSelected={isCurrent}
             onPress={() => onOpenSection(section)}
+            {...getMenuProps(section)}
             style={[styles.tile, tileSize, isCurrent && styles.currentTile]}
           >
             <AppText

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/common/IconButton';
 import { TextField } from '@/components/common/TextField';
 import { useLocalization } from '@/context/LanguageContext';
+import { useTheme } from '@/context/ThemeContext';
 import { findSectionByNumber } from '@/domain/library/contents';
 import type { SectionSummary } from '@/domain/library/types';
 
@@ -18,6 +19,7 @@ export function SectionNumberField({
   onOpenSection,
 }: SectionNumberFieldProps): ReactElement {
   const { t, localizeValue } = useLocalization();
+  const { isLargeText } = useTheme();
   const [query, setQuery] = useState('');
   const [error, setError] = useState<string>();
   const [first = '', last = ''] = [sections[0], sections.at(-1)].map((section) =>
@@ -40,7 +42,7 @@ export function SectionNumberField({
     <TextField
       label={t('book.goTo', { unit: unitName?.toLowerCase() ?? t('book.defaultUnit') })}
       value={query}
-      placeholder={`${first} – ${last}`}
+      placeholder={isLargeText ? last : `${first} – ${last}`}
       inputMode={hasOnlyDigits ? 'numeric' : 'text'}
       autoCapitalize="none"
       returnKeyType="go"

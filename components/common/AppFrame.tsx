@@ -1,20 +1,28 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
+import { BrailleOutputContext } from '@/context/BrailleOutputContext';
 import { LanguageContext } from '@/context/LanguageContext';
 import { ThemeProvider, useTheme } from '@/context/ThemeContext';
 import type { Settings } from '@/domain/settings/settings';
 
 import { DirectionView } from './DirectionView';
 
-/** Applies the interface language and theme of `settings` to its children and to the system's bars. */
+/** Applies the interface language, theme and braille output of `settings` to its children and to the system's bars. */
 export function AppFrame({ settings, children }: { settings: Settings; children: ReactNode }): ReactElement {
+  const { hebrewOutput, brailleChart } = settings;
+  const brailleOutput = useMemo(
+    () => ({ mode: hebrewOutput, chartName: brailleChart }),
+    [hebrewOutput, brailleChart],
+  );
   return (
     <LanguageContext value={settings.uiLang}>
       <ThemeProvider name={settings.theme}>
-        <ThemedRoot>{children}</ThemedRoot>
+        <BrailleOutputContext value={brailleOutput}>
+          <ThemedRoot>{children}</ThemedRoot>
+        </BrailleOutputContext>
       </ThemeProvider>
     </LanguageContext>
   );

@@ -3,6 +3,7 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { containsHebrew } from '@/domain/text/runs';
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import type { ColorPalette } from '@/theme/colors';
 import type { Theme } from '@/theme/theme';
 import { HEBREW_TYPEFACES, INTERFACE_TYPE, LATIN_TYPEFACE, type TextVariant } from '@/theme/typography';
@@ -31,6 +32,7 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const theme = useTheme();
+  const label = useAccessibleLabel()(children);
   const layoutStyle: TextStyle = {
     color: theme.colors[color],
     textAlign: isCentered ? 'center' : 'start',
@@ -40,6 +42,7 @@ export function AppText({
     <Text
       // On iOS, updating a mounted Text posts a layout notification that disturbs VoiceOver; replacing it does not.
       key={`${color}:${children}`}
+      aria-label={label === children ? undefined : label}
       {...props}
       allowFontScaling={false}
       style={[getInterfaceTextStyle(theme, variant, children), layoutStyle, style]}

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react
 import { View, type StyleProp, type ViewInstance, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 
 import { AppText } from './AppText';
 
@@ -12,6 +13,7 @@ interface FocusedMessageProps extends Omit<ComponentProps<typeof AppText>, 'styl
 /** A text that takes the screen reader's cursor when it appears or changes, so that a braille reader meets it. */
 export function FocusedMessage({ role = 'note', style, ...textProps }: FocusedMessageProps): ReactElement {
   const { screenReader } = useServices();
+  const formatLabel = useAccessibleLabel();
   const viewRef = useRef<ViewInstance>(null);
   const message = textProps.children;
   useEffect(() => {
@@ -21,7 +23,7 @@ export function FocusedMessage({ role = 'note', style, ...textProps }: FocusedMe
     return () => cancelAnimationFrame(frame);
   }, [message, screenReader]);
   return (
-    <View ref={viewRef} accessible role={role} aria-label={message} style={style}>
+    <View ref={viewRef} accessible role={role} aria-label={formatLabel(message)} style={style}>
       <AppText aria-hidden {...textProps} />
     </View>
   );

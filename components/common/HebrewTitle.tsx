@@ -8,12 +8,20 @@ import { HEBREW_TYPEFACES } from '@/theme/typography';
 /** A longer title would crowd the English one that it accompanies. */
 const MAX_TITLE_LENGTH = 14;
 
+interface HebrewTitleProps {
+  title: string;
+  /** The title that this one accompanies. A name that the user gave is the same in both languages. */
+  besideTitle: string;
+  size: 'row' | 'screen';
+}
+
 /** The Hebrew name shown as decoration beside an English title, where there is room for it. */
-export function HebrewTitle({ title, size }: { title: string; size: 'row' | 'screen' }): ReactElement | null {
+export function HebrewTitle({ title, besideTitle, size }: HebrewTitleProps): ReactElement | null {
   const { language } = useLocalization();
   const { isLargeText } = useTheme();
   const styles = useStyles();
-  if (language === 'he' || isLargeText || title.length > MAX_TITLE_LENGTH) return null;
+  if (language === 'he' || isLargeText || title === besideTitle || title.length > MAX_TITLE_LENGTH)
+    return null;
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles.title, styles[size]]}>
       {title}

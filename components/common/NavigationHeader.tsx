@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '@/context/LanguageContext';
@@ -8,7 +8,6 @@ import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { SIZE, SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
-import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { ScreenHeading } from './ScreenHeading';
 
@@ -20,7 +19,7 @@ interface NavigationHeaderProps {
   title?: string;
   subtitle?: string | null;
   takesFocus?: boolean;
-  actions?: { icon: IconName; label: string; onPress: () => void }[];
+  actions?: ComponentProps<typeof IconButton>[];
 }
 
 /** The bar above a screen's body: Back, an optional centred title and icon buttons. */
@@ -48,7 +47,7 @@ export function NavigationHeader({
       <View style={styles.titleArea}>
         {title && (
           <ScreenHeading label={[title, subtitle].filter(Boolean).join(', ')} takesFocus={takesFocus}>
-            <AppText variant={isLargeText ? 'label' : 'rowTitle'} isCentered>
+            <AppText variant="barTitle" isCentered>
               {title}
             </AppText>
             {subtitle && !isLargeText && (

@@ -5,6 +5,8 @@ import { Screen, ScreenBody } from './Screen';
 
 interface PageProps {
   title: string;
+  /** False if the body puts the screen reader's cursor somewhere itself. */
+  takesFocus?: boolean;
   /** Pinned between the header and the scrolling body. */
   top?: ReactNode;
   /** Pinned under the scrolling body. */
@@ -13,10 +15,10 @@ interface PageProps {
 }
 
 /** A screen with Back, a centred title and a scrolling body. */
-export function Page({ title, top, bottom, children }: PageProps): ReactElement {
+export function Page({ title, takesFocus, top, bottom, children }: PageProps): ReactElement {
   return (
     <Screen>
-      <NavigationHeader title={title} />
+      <NavigationHeader title={title} takesFocus={takesFocus} />
       {top}
       <ScreenBody>{children}</ScreenBody>
       {bottom}

@@ -64,7 +64,7 @@ export function Row({
           </AppText>
         )}
       </View>
-      {hebrewTitle && <HebrewTitle title={hebrewTitle} size="row" />}
+      {hebrewTitle && <HebrewTitle title={hebrewTitle} besideTitle={title} size="row" />}
       {accessory ?? (!isLargeText && <Icon name="chevron-forward" color="mutedText" size={20} />)}
     </Touchable>
   );

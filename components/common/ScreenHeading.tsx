@@ -2,6 +2,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewInstance, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { useTransitionEnd } from '@/hooks/useTransitionEnd';
 
 interface ScreenHeadingProps {
@@ -20,6 +21,7 @@ export function ScreenHeading({
   children,
 }: ScreenHeadingProps): ReactElement {
   const { screenReader } = useServices();
+  const formatLabel = useAccessibleLabel();
   const viewRef = useRef<ViewInstance>(null);
   const hasAppearedRef = useRef(false);
   useTransitionEnd(() => {
@@ -28,7 +30,7 @@ export function ScreenHeading({
     if (shouldFocus && viewRef.current) screenReader.setFocus(viewRef.current);
   });
   return (
-    <View ref={viewRef} accessible role="heading" aria-label={label} style={style}>
+    <View ref={viewRef} accessible role="heading" aria-label={formatLabel(label)} style={style}>
       <View aria-hidden>{children}</View>
     </View>
   );

@@ -7,7 +7,7 @@ import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-interface SegmentedControlProps<Value extends string> {
+export interface SegmentedControlProps<Value extends string> {
   /** Names the choice, after the option in each segment's label. */
   label: string;
   values: readonly Value[];

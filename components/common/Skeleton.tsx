@@ -3,6 +3,7 @@ import { View, type DimensionValue } from 'react-native';
 
 import { useLocalization } from '@/context/LanguageContext';
 import { createStylesHook } from '@/context/ThemeContext';
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
 import { Card } from './Card';
@@ -16,8 +17,14 @@ const TILE_COUNT = 20;
 export function Skeleton({ shape }: { shape: SkeletonShape }): ReactElement {
   const { t } = useLocalization();
   const styles = useStyles();
+  const formatLabel = useAccessibleLabel();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.container}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={formatLabel(t('common.loading'))}
+      style={styles.container}
+    >
       {shape === 'rows' && (
         <Card>
           {LINE_WIDTHS.map((width, index) => (

@@ -12,13 +12,19 @@ import { Icon, type IconName } from './Icon';
 const BADGE_SIZE = 96;
 const MAX_MESSAGE_WIDTH = 420;
 
+export interface StateAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface StateMessageProps {
   icon: IconName;
   title: string;
   message: string;
   /** False where the state appears while the user is typing. */
   takesFocus?: boolean;
-  action: { label: string; onPress: () => void };
+  action: StateAction;
+  secondaryAction?: StateAction;
 }
 
 /** An empty, offline or error state: what happened, and what to do next. */
@@ -27,6 +33,7 @@ export function StateMessage({
   title,
   message,
   action,
+  secondaryAction,
   takesFocus = true,
 }: StateMessageProps): ReactElement {
   const styles = useStyles();
@@ -43,6 +50,7 @@ export function StateMessage({
         {message}
       </AppText>
       <Button {...action} style={styles.button} />
+      {secondaryAction && <Button {...secondaryAction} variant="outlined" />}
     </View>
   );
 }

@@ -2,10 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { SIZE, SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
 import { Note } from './Note';
+
+/** Hexadecimal opacities that keep the track distinct from both the thumb and the surface in every theme. */
+const TRACK_ALPHA = { on: '73', off: '40' };
 
 interface SwitchRowProps {
   title: string;
@@ -16,7 +20,8 @@ interface SwitchRowProps {
 
 export function SwitchRow({ title, description, isOn, onChange }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
-  const thumbColor = isOn ? colors.onAccent : colors.surface;
+  const formatLabel = useAccessibleLabel();
+  const thumbColor = isOn ? colors.accent : colors.mutedText;
   // A DOM renderer takes the thumb's colour in the on state from a prop of its own, which native views ignore.
   const thumbProps = { thumbColor, activeThumbColor: thumbColor };
   return (
@@ -27,12 +32,12 @@ export function SwitchRow({ title, description, isOn, onChange }: SwitchRowProps
       </View>
       <Switch
         {...thumbProps}
-        aria-label={[title, description].filter(Boolean).join(', ')}
+        aria-label={formatLabel([title, description].filter(Boolean).join(', '))}
         value={isOn}
         onValueChange={onChange}
         hitSlop={SPACING.sm}
-        trackColor={{ true: colors.accent, false: colors.mutedText }}
-        ios_backgroundColor={colors.mutedText}
+        trackColor={{ true: colors.accent + TRACK_ALPHA.on, false: colors.mutedText + TRACK_ALPHA.off }}
+        ios_backgroundColor={colors.mutedText + TRACK_ALPHA.off}
       />
     </View>
   );

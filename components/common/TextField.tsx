@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
 import { AppText, getInterfaceTextStyle } from './AppText';
@@ -22,6 +23,7 @@ interface TextFieldProps extends Pick<
 
 export function TextField({ label, error, accessory, onSubmit, ...props }: TextFieldProps): ReactElement {
   const theme = useTheme();
+  const formatLabel = useAccessibleLabel();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   // A line height misplaces the text of a single-line input on iOS.
@@ -34,7 +36,7 @@ export function TextField({ label, error, accessory, onSubmit, ...props }: TextF
       <View style={styles.inputRow}>
         <TextInput
           {...props}
-          aria-label={label}
+          aria-label={formatLabel(label)}
           allowFontScaling={false}
           autoCorrect={false}
           keyboardAppearance={theme.isDark ? 'dark' : 'light'}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { DISABLED_OPACITY, PRESSED_OPACITY, SIZE } from '@/theme/layout';
 
 export interface CustomAction {
@@ -12,6 +13,8 @@ export interface CustomAction {
 export interface TouchableProps extends Pick<PressableProps, 'role' | 'onLongPress' | 'onLayout'> {
   label: string;
   onPress: () => void;
+  /** Starts the label, and is not converted to the user's braille output mode. */
+  verbatimLabelPrefix?: string;
   isDisabled?: boolean;
   isSelected?: boolean;
   customActions?: CustomAction[];
@@ -22,6 +25,7 @@ export interface TouchableProps extends Pick<PressableProps, 'role' | 'onLongPre
 /** The base of every control: one labelled accessible element, large enough for a thumb, that shows a press. */
 export function Touchable({
   label,
+  verbatimLabelPrefix,
   role = 'button',
   isDisabled = false,
   isSelected,
@@ -29,14 +33,18 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
+  const formatLabel = useAccessibleLabel();
   return (
     <Pressable
       {...props}
       role={role}
-      aria-label={label}
+      aria-label={verbatimLabelPrefix ? `${verbatimLabelPrefix} ${formatLabel(label)}` : formatLabel(label)}
       disabled={isDisabled}
       accessibilityState={{ selected: isSelected }}
-      accessibilityActions={customActions.map((action) => ({ name: action.label, label: action.label }))}
+      accessibilityActions={customActions.map((action) => ({
+        name: action.label,
+        label: formatLabel(action.label),
+      }))}
       onAccessibilityAction={(event) =>
         customActions.find((action) => action.label === event.nativeEvent.actionName)?.onPress()
       }

@@ -1,20 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ActionRow } from '@/components/common/ActionRow';
 import { IconButton } from '@/components/common/IconButton';
 import { NameField } from '@/components/common/NameField';
 import { NumberBadge } from '@/components/common/NumberBadge';
-import { Row } from '@/components/common/Row';
 import { useLocalization } from '@/context/LanguageContext';
-import { createStylesHook, useTheme } from '@/context/ThemeContext';
+import { useTheme } from '@/context/ThemeContext';
 import type { Cycle, Layer } from '@/domain/cycles/cycle';
 import { canMoveLayer, moveLayer, renameLayer } from '@/domain/cycles/editing';
-import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { formatDefaultLayerName, formatLayerName } from '@/i18n/formatters';
 import { SPACING } from '@/theme/layout';
-
-/** In a narrower column the three buttons go under the name. */
-const MIN_SINGLE_LINE_WIDTH = 360;
 
 interface LayerRowProps {
   cycle: Cycle;
@@ -24,13 +20,11 @@ interface LayerRowProps {
   onDelete: () => void;
 }
 
-/** A layer in the Cycle Editor. Pressing it opens its name field; each button is also a custom action. */
+/** A layer in the Cycle Editor. Pressing it opens its name field. */
 export function LayerRow({ cycle, layer, layerIndex, onChange, onDelete }: LayerRowProps): ReactElement {
   const { t, language } = useLocalization();
   const { isLargeText } = useTheme();
-  const styles = useStyles();
   const [isRenaming, setIsRenaming] = useState(false);
-  const isSingleLine = useColumnWidth() >= MIN_SINGLE_LINE_WIDTH && !isLargeText;
   const name = formatLayerName(layer, language);
   const defaultName = formatDefaultLayerName(layer, language);
 
@@ -53,24 +47,15 @@ export function LayerRow({ cycle, layer, layerIndex, onChange, onDelete }: Layer
 
   return (
     <View>
-      <View style={isSingleLine && styles.singleLine}>
-        <View style={isSingleLine && styles.name}>
-          <Row
-            title={name}
-            description={name === defaultName ? t(`cycles.layerDescriptions.${layer.kind}`) : defaultName}
-            stateLabel={`${t('cycles.layerNumber', { number: layerIndex + 1, total: cycle.layers.length })}, ${t('cycles.renameLayer')}`}
-            leading={!isLargeText && <NumberBadge number={layerIndex + 1} />}
-            accessory={false}
-            customActions={actions.filter((action) => !action.isDisabled)}
-            onPress={() => setIsRenaming(!isRenaming)}
-          />
-        </View>
-        <View style={styles.buttons}>
-          {actions.map((action) => (
-            <IconButton key={action.icon} {...action} />
-          ))}
-        </View>
-      </View>
+      <ActionRow
+        title={name}
+        description={name === defaultName ? t(`cycles.layerDescriptions.${layer.kind}`) : defaultName}
+        stateLabel={`${t('cycles.layerNumber', { number: layerIndex + 1, total: cycle.layers.length })}, ${t('cycles.renameLayer')}`}
+        leading={!isLargeText && <NumberBadge number={layerIndex + 1} />}
+        actions={actions}
+        onPress={() => setIsRenaming(!isRenaming)}
+      />
+
       {isRenaming && (
         <View style={styles.field}>
           <NameField
@@ -95,9 +80,4 @@ export function LayerRow({ cycle, layer, layerIndex, onChange, onDelete }: Layer
   );
 }
 
-const useStyles = createStylesHook(() => ({
-  singleLine: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
-  buttons: { flexDirection: 'row', justifyContent: 'flex-end', marginEnd: -SPACING.sm },
-  field: { paddingBottom: SPACING.md },
-}));
+const styles = StyleSheet.create({ field: { paddingBottom: SPACING.md } });

@@ -21,10 +21,17 @@ interface CatalogListProps {
   /** `null` lists the top-level categories. */
   categoryId: string | null;
   onOpenEntry: (entry: CatalogEntry) => void;
+  onOpenMenu: (entry: CatalogEntry) => void;
   onReload: () => void;
 }
 
-export function CatalogList({ catalog, categoryId, onOpenEntry, onReload }: CatalogListProps): ReactElement {
+export function CatalogList({
+  catalog,
+  categoryId,
+  onOpenEntry,
+  onOpenMenu,
+  onReload,
+}: CatalogListProps): ReactElement {
   const { t, localizeValue } = useLocalization();
   const theme = useTheme();
   const entries = useMemo(() => listCatalogEntries(catalog, categoryId), [catalog, categoryId]);
@@ -57,7 +64,9 @@ export function CatalogList({ catalog, categoryId, onOpenEntry, onReload }: Cata
             description={entry.kind === 'category' ? describeCategory(entry.category) : undefined}
             hebrewTitle={titleHe}
             barColor={getCategoryColor(theme.name, categoryId ?? id)}
+            customActions={[{ label: t('arrangement.menu'), onPress: () => onOpenMenu(entry) }]}
             onPress={() => onOpenEntry(entry)}
+            onLongPress={() => onOpenMenu(entry)}
           />
         );
       })}

@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { useLocalization } from '@/context/LanguageContext';
 import type { Position } from '@/domain/reader/position';
+import { useRefFormatter } from '@/hooks/useRefFormatter';
 
 export function ContinueReadingCard({
   position,
@@ -12,13 +13,14 @@ export function ContinueReadingCard({
   position: Position;
   onPress: () => void;
 }): ReactElement {
-  const { t, localizeValue } = useLocalization();
+  const { t } = useLocalization();
+  const formatRef = useRefFormatter();
   return (
     <Card isEmphasized>
       <Row
         icon="book-outline"
         overline={t('library.continueReading')}
-        title={localizeValue(position.ref, position.refHe)}
+        title={formatRef(position)}
         description={t('library.paragraphOf', {
           number: position.paragraphIndex + 1,
           total: position.paragraphCount,

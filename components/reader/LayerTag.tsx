@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { useLocalization } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { CycleStep, CycleSteps } from '@/domain/cycles/steps';
-import { formatLayerName } from '@/i18n/formatters';
+import { formatStepName } from '@/i18n/formatters';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
 const DOT_SIZE = 7;
@@ -18,15 +18,13 @@ interface LayerTagProps {
 
 /** The name of the displayed layer, and one dot for each layer that this paragraph has. */
 export function LayerTag({ step, steps, color }: LayerTagProps): ReactElement {
-  const { t, language } = useLocalization();
+  const { language } = useLocalization();
   const dotColor = useTheme().colors[color];
   const layerIndexes = [...new Set(steps.map(({ layerIndex }) => layerIndex))];
-  const name = formatLayerName(step.layer, language);
-  const progress = t('reader.stepOf', { number: step.commentIndex + 1, total: step.commentCount });
   return (
     <View style={styles.tag}>
       <AppText variant="label" color={color} style={styles.name}>
-        {step.commentCount > 1 ? `${name} · ${progress}` : name}
+        {formatStepName(step, language)}
       </AppText>
       <View style={styles.dots}>
         {layerIndexes.map((layerIndex) => (

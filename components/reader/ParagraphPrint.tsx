@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { DirectionView } from '@/components/common/DirectionView';
+import { Icon } from '@/components/common/Icon';
 import { useSettings } from '@/context/SettingsContext';
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import type { CycleStep, CycleSteps } from '@/domain/cycles/steps';
@@ -23,10 +24,11 @@ interface ParagraphPrintProps {
   number: number;
   step: CycleStep;
   steps: CycleSteps;
+  isBookmarked: boolean;
 }
 
 /** What a sighted reader sees of a paragraph. It is hidden from screen readers, which get a label instead. */
-export function ParagraphPrint({ number, step, steps }: ParagraphPrintProps): ReactElement {
+export function ParagraphPrint({ number, step, steps, isBookmarked }: ParagraphPrintProps): ReactElement {
   const theme = useTheme();
   const { heScale, laScale } = useSettings().settings;
   const styles = useStyles();
@@ -47,10 +49,16 @@ export function ParagraphPrint({ number, step, steps }: ParagraphPrintProps): Re
         kind !== 'base' && [styles.layerCard, { borderStartColor: theme.colors[kind] }],
       ]}
     >
-      <View style={hasGutter && [styles.gutter, kind === 'base' && styles[`${language}BaseGutter`]]}>
+      <View
+        style={[
+          styles.number,
+          hasGutter && [styles.gutter, kind === 'base' && styles[`${language}BaseGutter`]],
+        ]}
+      >
         <AppText variant="caption" color="mutedText" style={{ writingDirection: getDirection(language) }}>
           {language === 'he' ? formatHebrewNumeral(number) : String(number)}
         </AppText>
+        {isBookmarked && <Icon name="bookmark" size={14} />}
       </View>
       <View style={[styles.blocks, hasGutter && styles.blocksBesideGutter]}>
         {kind !== 'base' && (
@@ -85,6 +93,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.surface,
   },
+  number: { alignItems: 'flex-start' },
   gutter: { minWidth: GUTTER_WIDTH, paddingEnd: SPACING.xxs },
   heBaseGutter: { paddingTop: SPACING.sm },
   enBaseGutter: { paddingTop: SPACING.xxs },

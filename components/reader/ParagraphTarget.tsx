@@ -5,6 +5,8 @@ import { createStylesHook } from '@/context/ThemeContext';
 import type { Language } from '@/domain/language';
 import { RADIUS } from '@/theme/layout';
 
+import { PARAGRAPH_ACTIONS, type LabelledAction, type ParagraphAction } from './paragraphActions';
+
 /** How long a replaced element stays mounted on Android, so that focus can move before it disappears. */
 const UNMOUNT_DELAY_MS = 250;
 
@@ -19,9 +21,11 @@ interface TargetContent {
 }
 
 interface ParagraphTargetProps extends TargetContent {
-  onActivate: () => void;
-  /** Undefined on the base layer, so that the escape gesture reaches the navigation stack. */
-  onEscape: (() => void) | undefined;
+  nativeId: string;
+  customActions: readonly LabelledAction[];
+  /** False on the base layer, so that the escape gesture reaches the navigation stack. */
+  canEscape: boolean;
+  onAction: (action: ParagraphAction | 'nextLayer') => void;
   onMount: (view: HostInstance) => void;
 }
 
@@ -33,12 +37,15 @@ interface ParagraphTargetProps extends TargetContent {
  * gets a new element, and the old one is unmounted after the new one has been focused.
  */
 export function ParagraphTarget({
-  onActivate,
-  onEscape,
+  nativeId,
+  customActions,
+  canEscape,
+  onAction,
   onMount,
   ...content
 }: ParagraphTargetProps): ReactElement {
   const styles = useStyles();
+  const actions = [...ACTIVATE_ACTIONS, ...customActions];
   const replacedContent = useReplacedContent(content);
   const contents = replacedContent ? [replacedContent, content] : [content];
   return (
@@ -53,11 +60,14 @@ export function ParagraphTarget({
           role="article"
           aria-label={label}
           accessibilityLanguage={language}
-          accessibilityActions={ACTIVATE_ACTIONS}
-          onPress={onActivate}
-          onAccessibilityTap={onActivate}
-          onAccessibilityAction={onActivate}
-          onAccessibilityEscape={onEscape}
+          nativeID={nativeId}
+          accessibilityActions={actions}
+          onPress={() => onAction('nextLayer')}
+          onAccessibilityTap={() => onAction('nextLayer')}
+          onAccessibilityAction={({ nativeEvent }) =>
+            onAction(PARAGRAPH_ACTIONS.find((name) => name === nativeEvent.actionName) ?? 'nextLayer')
+          }
+          onAccessibilityEscape={canEscape ? () => onAction('baseLayer') : undefined}
           android_disableSound
           style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
         />

@@ -3,14 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { useLocalization } from '@/context/LanguageContext';
+import { useSettings } from '@/context/SettingsContext';
 import { getLayerKey } from '@/domain/cycles/cycle';
 import { getStepText, type CycleStep, type CycleSteps } from '@/domain/cycles/steps';
 import { stripMarks, stripRichTextMarks, type MarkOptions } from '@/domain/hebrew/marks';
 import type { Paragraph } from '@/domain/library/types';
-import type { RegisterParagraph } from '@/hooks/useParagraphFocus';
-import type { RunCommand } from '@/hooks/useReader';
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
+import { getParagraphNativeId, type RegisterParagraph } from '@/hooks/useParagraphFocus';
+import { formatLabelPrefix } from '@/i18n/formatters';
 import { SPACING } from '@/theme/layout';
 
+import type { LabelledAction, RunParagraphAction } from './paragraphActions';
 import { ParagraphPrint } from './ParagraphPrint';
 import { ParagraphTarget } from './ParagraphTarget';
 
@@ -19,7 +22,12 @@ interface ParagraphViewProps {
   steps: CycleSteps;
   step: CycleStep;
   marks: MarkOptions;
-  runCommand: RunCommand;
+  /** Replaces the label, but not the print. */
+  statusText: string | undefined;
+  isBookmarked: boolean;
+  isPortionEnd: boolean;
+  customActions: readonly LabelledAction[];
+  runAction: RunParagraphAction;
   registerParagraph: RegisterParagraph;
   onHeightChange: (paragraphIndex: number, height: number) => void;
 }
@@ -30,14 +38,22 @@ export const ParagraphView = memo(function ParagraphView({
   steps,
   step: sourceStep,
   marks,
-  runCommand,
+  statusText,
+  isBookmarked,
+  isPortionEnd,
+  customActions,
+  runAction,
   registerParagraph,
   onHeightChange,
 }: ParagraphViewProps): ReactElement {
-  const { localizeValue } = useLocalization();
+  const { t, language, localizeValue } = useLocalization();
+  const { showLabelPrefix } = useSettings().settings;
+  const formatLabel = useAccessibleLabel();
   const paragraphIndex = paragraph.index;
   const step = { ...sourceStep, blocks: sourceStep.blocks.map((block) => stripRichTextMarks(block, marks)) };
   const stepKey = `${getLayerKey(step.layer)}:${step.commentIndex}`;
+  const textLanguage = step.blocks[0]?.language ?? language;
+  const prefix = showLabelPrefix ? `${formatLabelPrefix(step, paragraph.number, textLanguage)} ` : '';
   const heading = localizeValue(paragraph.headingEn, paragraph.headingHe);
   return (
     <View
@@ -46,22 +62,42 @@ export const ParagraphView = memo(function ParagraphView({
       onLayout={(event) => onHeightChange(paragraphIndex, event.nativeEvent.layout.height)}
     >
       {heading && (
-        <AppText role="heading" variant="rowTitle" color="accent" isCentered style={styles.heading}>
+        <AppText
+          accessible
+          role="heading"
+          variant="rowTitle"
+          color="accent"
+          isCentered
+          style={styles.heading}
+        >
           {stripMarks(heading, marks)}
         </AppText>
       )}
       <View>
         {/* Replaced for each step, because on iOS an update of a mounted Text would disturb VoiceOver. */}
-        <ParagraphPrint key={stepKey} number={paragraph.number} step={step} steps={steps} />
+        <ParagraphPrint
+          key={stepKey}
+          number={paragraph.number}
+          step={step}
+          steps={steps}
+          isBookmarked={isBookmarked}
+        />
         <ParagraphTarget
-          stepKey={stepKey}
-          label={getStepText(step)}
-          language={step.blocks[0]?.language ?? 'he'}
-          onActivate={() => runCommand({ type: 'nextLayer', paragraphIndex })}
-          onEscape={step.layerIndex > 0 ? () => runCommand({ type: 'baseLayer', paragraphIndex }) : undefined}
+          nativeId={getParagraphNativeId(paragraphIndex)}
+          stepKey={statusText ?? stepKey}
+          label={formatLabel(statusText ?? prefix + getStepText(step))}
+          language={statusText ? language : textLanguage}
+          customActions={customActions}
+          canEscape={step.layerIndex > 0 || !!statusText}
+          onAction={(action) => runAction(action, paragraphIndex)}
           onMount={(view) => registerParagraph(paragraphIndex, view)}
         />
       </View>
+      {isPortionEnd && (
+        <AppText accessible variant="label" color="accent" isCentered style={styles.heading}>
+          {t('daily.portionEnd')}
+        </AppText>
+      )}
     </View>
   );
 });

@@ -9,8 +9,10 @@ import { Touchable } from '@/components/common/Touchable';
 import { useCycles } from '@/context/CyclesContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
+import { useSettings } from '@/context/SettingsContext';
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { isEmptyCycle, SLOTS, type Slot } from '@/domain/cycles/cycle';
+import { fitPresetLabel } from '@/domain/display/presetLabel';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import type { RunCommand } from '@/hooks/useReader';
 import { formatCycleName } from '@/i18n/formatters';
@@ -28,6 +30,7 @@ export function PresetBar({ activeSlot, runCommand, onEditCycle }: PresetBarProp
   const { t, language } = useLocalization();
   const { direction } = useTheme();
   const { cycles } = useCycles();
+  const { cellCount } = useSettings().settings;
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
@@ -65,7 +68,7 @@ export function PresetBar({ activeSlot, runCommand, onEditCycle }: PresetBarProp
                 <Touchable
                   key={slot}
                   role="button"
-                  label={`${slot} ${name}`}
+                  label={fitPresetLabel(`${slot} ${name}`, cellCount)}
                   isSelected={isActive}
                   customActions={[{ label: t('cycles.edit', { slot }), onPress: () => onEditCycle(slot) }]}
                   onPress={() => selectSlot(slot)}

@@ -6,11 +6,11 @@ import type { Reader } from '@/hooks/useReader';
 
 interface ReaderHeaderProps {
   reader: Reader;
-  onOpenAppearance: () => void;
+  onOpenMenu: () => void;
   onOpenContents: () => void;
 }
 
-export function ReaderHeader({ reader, onOpenAppearance, onOpenContents }: ReaderHeaderProps): ReactElement {
+export function ReaderHeader({ reader, onOpenMenu, onOpenContents }: ReaderHeaderProps): ReactElement {
   const { t, localizeValue } = useLocalization();
   const section = reader.section.data;
   return (
@@ -19,8 +19,13 @@ export function ReaderHeader({ reader, onOpenAppearance, onOpenContents }: Reade
       subtitle={localizeValue(section?.groupLabelEn, section?.groupLabelHe)}
       takesFocus={!section}
       actions={[
-        { icon: 'text-outline', label: t('reader.appearance'), onPress: onOpenAppearance },
         { icon: 'list-outline', label: t('reader.contents'), onPress: onOpenContents },
+        {
+          icon: 'ellipsis-horizontal',
+          label: t('reader.menu'),
+          onPress: onOpenMenu,
+          isDisabled: !reader.position,
+        },
       ]}
     />
   );

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { createStylesHook } from '@/context/ThemeContext';
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { SIZE, SPACING } from '@/theme/layout';
 
 interface ReaderNoticeProps {
@@ -16,10 +17,11 @@ interface ReaderNoticeProps {
 /** A status line above the preset bar. Unlike a toast it is not announced, so it never covers the braille line. */
 export function ReaderNotice({ icon, message, action }: ReaderNoticeProps): ReactElement {
   const styles = useStyles();
+  const formatLabel = useAccessibleLabel();
   return (
     <View style={styles.notice}>
       <Icon name={icon} size={20} />
-      <View accessible role="note" aria-label={message} style={styles.message}>
+      <View accessible role="note" aria-label={formatLabel(message)} style={styles.message}>
         <AppText aria-hidden variant="caption">
           {message}
         </AppText>

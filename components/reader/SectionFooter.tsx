@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { useLocalization } from '@/context/LanguageContext';
 import { createStylesHook } from '@/context/ThemeContext';
+import type { Layer } from '@/domain/cycles/cycle';
 import type { Section } from '@/domain/library/types';
 import type { RunCommand } from '@/hooks/useReader';
 import { formatCredits, formatEndMarker } from '@/i18n/formatters';
@@ -13,13 +14,13 @@ import { SectionButtons } from './SectionButtons';
 
 const ORNAMENT_DOT_SIZE = 7;
 
-export function SectionFooter({
-  section,
-  runCommand,
-}: {
+interface SectionFooterProps {
   section: Section;
+  layers: readonly Layer[];
   runCommand: RunCommand;
-}): ReactElement {
+}
+
+export function SectionFooter({ section, layers, runCommand }: SectionFooterProps): ReactElement {
   const { language } = useLocalization();
   const styles = useStyles();
   return (
@@ -29,12 +30,12 @@ export function SectionFooter({
         <View style={styles.ornamentDot} />
         <View style={styles.ornamentDot} />
       </View>
-      <AppText color="mutedText" isCentered>
+      <AppText accessible color="mutedText" isCentered>
         {formatEndMarker(section, language)}
       </AppText>
       <SectionButtons adjacentSections={section} runCommand={runCommand} nextVariant="filled" />
-      <AppText variant="caption" color="mutedText" isCentered>
-        {formatCredits(section, language).join('\n')}
+      <AppText accessible variant="caption" color="mutedText" isCentered>
+        {formatCredits(section, layers, language).join('\n')}
       </AppText>
     </View>
   );

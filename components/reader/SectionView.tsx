@@ -1,28 +1,72 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
+import { useCycles } from '@/context/CyclesContext';
+import { useLocalization } from '@/context/LanguageContext';
+import { useServices } from '@/context/ServicesContext';
+import { useTheme } from '@/context/ThemeContext';
 import { resolveStep } from '@/domain/cycles/steps';
 import type { Section } from '@/domain/library/types';
+import { findPortionEndIndex } from '@/domain/reader/portion';
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
+import { useBookmarks } from '@/hooks/useBookmarks';
 import { useParagraphFocus } from '@/hooks/useParagraphFocus';
 import { useParagraphScroll } from '@/hooks/useParagraphScroll';
 import type { Reader } from '@/hooks/useReader';
-import { useSectionSwipe } from '@/hooks/useSectionSwipe';
+import { getSwipeCommand, useSectionSwipe } from '@/hooks/useSectionSwipe';
 import { SIZE } from '@/theme/layout';
 
+import { formatParagraphStatus } from './formatParagraphStatus';
+import { useLabelledActions, type RunParagraphAction } from './paragraphActions';
 import { ParagraphView } from './ParagraphView';
 import { SectionFooter } from './SectionFooter';
 
+interface SectionViewProps {
+  section: Section;
+  reader: Reader;
+  onGoToParagraph: () => void;
+}
+
 /** One whole section. It is not virtualised, because a screen reader cannot pan to an unmounted row. */
-export function SectionView({ section, reader }: { section: Section; reader: Reader }): ReactElement {
-  const { state, paragraphSteps, runCommand } = reader;
+export function SectionView({ section, reader, onGoToParagraph }: SectionViewProps): ReactElement {
+  const { state, paragraphSteps, position, runCommand } = reader;
+  const { t, language } = useLocalization();
+  const { direction } = useTheme();
+  const { cycles } = useCycles();
+  const { ReaderView } = useServices().brailleDisplay;
+  const { findBookmark, addBookmark } = useBookmarks();
+  const formatLabel = useAccessibleLabel();
   const { scrollViewRef, handleScroll, handleViewportLayout, setParagraphHeight } = useParagraphScroll(
     state.paragraphIndex,
     state.focusRequestCount,
     runCommand,
   );
-  const registerParagraph = useParagraphFocus(state.paragraphIndex, state.focusRequestCount);
+  const { registerParagraph, handleElementFocus } = useParagraphFocus(
+    state.paragraphIndex,
+    state.focusRequestCount,
+    runCommand,
+  );
+  const customActions = useLabelledActions();
   const swipeGesture = useSectionSwipe(runCommand);
+  const portionEndIndex = findPortionEndIndex(section, state.portion);
+  const statusText = formatParagraphStatus(reader, cycles[state.slot], language);
+
+  const runAction = useLatestCallback<RunParagraphAction>((action, paragraphIndex) => {
+    if (action === 'goToParagraph') {
+      onGoToParagraph();
+    } else if (action === 'whereAmI') {
+      runCommand({ type: 'showStatus', paragraphIndex, status: 'location' });
+    } else if (action !== 'bookmark') {
+      runCommand({ type: action, paragraphIndex });
+    } else if (position) {
+      addBookmark({ ...position, paragraphIndex }).then(
+        () => runCommand({ type: 'showStatus', paragraphIndex, status: 'bookmarked' }),
+        () => runCommand({ type: 'showStatus', paragraphIndex, status: 'bookmarkFailed' }),
+      );
+    }
+  });
 
   return (
     <ScrollView
@@ -36,24 +80,40 @@ export function SectionView({ section, reader }: { section: Section; reader: Rea
     >
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <View collapsable={false} style={styles.column}>
-          {section.paragraphs.map((paragraph, index) => {
-            const steps = paragraphSteps[index];
-            return (
-              steps && (
-                <ParagraphView
-                  key={paragraph.id}
-                  paragraph={paragraph}
-                  steps={steps}
-                  step={resolveStep(steps, state.cursors[index])}
-                  marks={reader.marks}
-                  runCommand={runCommand}
-                  registerParagraph={registerParagraph}
-                  onHeightChange={setParagraphHeight}
-                />
-              )
-            );
-          })}
-          <SectionFooter section={section} runCommand={runCommand} />
+          <ReaderView
+            testID="readerView"
+            rotorName={formatLabel(t('cycles.title'))}
+            onElementFocus={({ nativeEvent }) => handleElementFocus(nativeEvent.nativeId)}
+            onPageSwipe={({ nativeEvent }) => runCommand(getSwipeCommand(nativeEvent.direction, direction))}
+            onRotorStep={({ nativeEvent }) => runCommand({ type: `${nativeEvent.direction}Cycle` })}
+          >
+            {section.paragraphs.map((paragraph, index) => {
+              const steps = paragraphSteps[index];
+              return (
+                steps && (
+                  <ParagraphView
+                    key={paragraph.id}
+                    paragraph={paragraph}
+                    steps={steps}
+                    step={resolveStep(steps, state.cursors[index])}
+                    marks={reader.marks}
+                    statusText={index === state.paragraphIndex ? statusText : undefined}
+                    isPortionEnd={index === portionEndIndex}
+                    isBookmarked={!!findBookmark(section.id, index)}
+                    customActions={customActions}
+                    runAction={runAction}
+                    registerParagraph={registerParagraph}
+                    onHeightChange={setParagraphHeight}
+                  />
+                )
+              );
+            })}
+            <SectionFooter
+              section={{ ...section, ...reader.outline }}
+              layers={cycles[state.slot].layers}
+              runCommand={runCommand}
+            />
+          </ReaderView>
         </View>
       </GestureDetector>
     </ScrollView>

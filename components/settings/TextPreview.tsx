@@ -1,66 +1,65 @@
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ReadingText } from '@/components/reader/ReadingText';
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
-import { createStylesHook } from '@/context/ThemeContext';
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { stripRichTextMarks } from '@/domain/hebrew/marks';
 import { getOtherLanguage } from '@/domain/language';
 import { getPreferredRichText } from '@/domain/text/richText';
+import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
-import { SAMPLE_VERSE } from './sampleVerse';
+import { SAMPLE_VERSE, SAMPLE_WORD } from './sampleVerse';
 
-const MAX_HEIGHT = 156;
-const MAX_WINDOW_FRACTION = 0.24;
+const MIN_HEIGHT = 124;
+/** The width that the sample verse needs at 1×. */
+const VERSE_WIDTH = 240;
 
-/** A verse and its translation as the Reader shows them. Its height is fixed, so the controls under it never move. */
+/** A text and its translation as the Reader shows them. The sample shortens as it grows, so the controls stay put. */
 export function TextPreview(): ReactElement {
   const { t } = useLocalization();
   const { settings } = useSettings();
+  const { fontScale } = useTheme();
+  const formatLabel = useAccessibleLabel();
   const styles = useStyles();
   const width = useColumnWidth() - 2 * SIZE.screenMargin;
-  const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * MAX_WINDOW_FRACTION);
+  const lineWidth = width - 2 * SPACING.md;
+  const scale = fontScale * Math.max(settings.heScale, settings.laScale);
+  const fitsVerse = scale <= Math.min(1.25, lineWidth / VERSE_WIDTH);
   const blocks = [settings.textLang, getOtherLanguage(settings.textLang)].map((language) =>
-    stripRichTextMarks(getPreferredRichText(SAMPLE_VERSE, language), settings),
+    stripRichTextMarks(getPreferredRichText(fitsVerse ? SAMPLE_VERSE : SAMPLE_WORD, language), settings),
   );
   return (
-    <View style={[styles.card, { width, height }]}>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <View accessible role="figure" aria-label={`${t('settings.preview')}: ${blocks[0]?.text}`}>
-          <View aria-hidden testID="textPreview" style={styles.blocks}>
-            {blocks.map((block) => (
-              <ReadingText
-                key={block.language}
-                richText={block}
-                variant="text"
-                lineWidth={width - 2 * SPACING.md}
-              />
-            ))}
-          </View>
-        </View>
-      </ScrollView>
+    <View
+      accessible
+      role="figure"
+      aria-label={formatLabel(`${t('settings.preview')}: ${blocks[0]?.text}`)}
+      style={[styles.card, { width }]}
+    >
+      <View aria-hidden style={fitsVerse ? styles.lines : styles.words}>
+        {blocks.map((block) => (
+          <ReadingText key={block.language} richText={block} variant="text" lineWidth={lineWidth} />
+        ))}
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
   card: {
+    minHeight: MIN_HEIGHT,
     alignSelf: 'center',
-    overflow: 'hidden',
+    justifyContent: 'center',
     marginBottom: SPACING.xs,
+    paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.card,
     borderWidth: SIZE.border,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
-  },
-  blocks: { gap: SPACING.xxs },
+  lines: { gap: SPACING.xxs },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-around' },
 }));

@@ -1,5 +1,8 @@
 import type { Book, Catalog, Category } from './types';
 
+/** The `categoryId` of a book that the user has moved to the top level. */
+export const ROOT_CATEGORY_ID = '';
+
 export type CatalogEntry = { kind: 'category'; category: Category } | { kind: 'book'; book: Book };
 
 /** Returns the categories and books directly under `categoryId` (`null` for the root), in display order. */
@@ -8,7 +11,7 @@ export function listCatalogEntries(catalog: Catalog, categoryId: string | null):
     .filter((category) => category.parentId === categoryId)
     .map((category): CatalogEntry => ({ kind: 'category', category }));
   const books = catalog.books
-    .filter((book) => book.categoryId === categoryId)
+    .filter((book) => book.categoryId === (categoryId ?? ROOT_CATEGORY_ID))
     .map((book): CatalogEntry => ({ kind: 'book', book }));
   return [...categories, ...books].sort((first, second) => getOrder(first) - getOrder(second));
 }
@@ -48,4 +51,11 @@ export function findBookByRef(catalog: Catalog, ref: string): Book | undefined {
     .filter((book) => ref.toLowerCase().startsWith(book.titleEn.toLowerCase()))
     .filter((book) => /^($|[ ,])/.test(ref.slice(book.titleEn.length)))
     .sort((first, second) => second.titleEn.length - first.titleEn.length)[0];
+}
+
+/** Returns the ids of the books in the category with `categoryId` and in its subcategories, in display order. */
+export function listBookIdsInCategory(catalog: Catalog, categoryId: string): string[] {
+  return listCatalogEntries(catalog, categoryId).flatMap((entry) =>
+    entry.kind === 'book' ? entry.book.id : listBookIdsInCategory(catalog, entry.category.id),
+  );
 }

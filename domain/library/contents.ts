@@ -24,7 +24,8 @@ export function findSectionOutline(
   const section = sections[index];
   return (
     section && {
-      ...section,
+      ref: section.ref,
+      refHe: section.refHe,
       previousSectionId: sections[index - 1]?.id ?? null,
       nextSectionId: sections[index + 1]?.id ?? null,
     }
@@ -78,4 +79,9 @@ function normalizeLabel(label: string): string {
     .toLowerCase()
     .replace(/[\s'"`׳״‘’“”\u200E\u200F]/g, '')
     .replace(/^0+/, '');
+}
+
+/** A section's id is that of its book, a dot and its address. */
+export function getSectionBookId(sectionId: string): string {
+  return sectionId.replace(/\..*/, '');
 }

@@ -1,8 +1,18 @@
 import { z } from 'zod';
 
-import { slotSchema, type Slot } from '@/domain/cycles/cycle';
+import { slotSchema } from '@/domain/cycles/cycle';
+import { formatHebrewNumeral } from '@/domain/hebrew/numerals';
 
 const indexSchema = z.int().nonnegative();
+
+/** The daily portion in which the user is reading, and where it ends. */
+const portionMarkSchema = z.object({
+  key: z.string(),
+  endSectionId: z.string(),
+  endSegmentNumber: indexSchema.nullable(),
+});
+
+export type PortionMark = z.infer<typeof portionMarkSchema>;
 
 export const positionSchema = z.object({
   bookId: z.string(),
@@ -15,19 +25,35 @@ export const positionSchema = z.object({
   ref: z.string(),
   refHe: z.string(),
   paragraphCount: indexSchema,
+  portion: portionMarkSchema.nullable(),
   updatedAt: z.iso.datetime(),
 });
 
 export type Position = z.infer<typeof positionSchema>;
 
-/** The part of a position that the Reader needs in order to open there. */
-export type ReaderTarget = Omit<Position, 'ref' | 'refHe' | 'paragraphCount' | 'updatedAt'>;
+export type UnsavedPosition = Omit<Position, 'updatedAt'>;
 
-export function createSectionTarget(bookId: string, sectionId: string, slot: Slot): ReaderTarget {
-  return { bookId, sectionId, slot, paragraphIndex: 0, layerIndex: 0, commentIndex: 0 };
+/** The part of a position that the Reader needs in order to open there. */
+export interface ReaderTarget extends Pick<
+  Position,
+  'bookId' | 'slot' | 'paragraphIndex' | 'layerIndex' | 'commentIndex'
+> {
+  /** Absent for the first section of the book. */
+  sectionId?: string;
+  /** The provider's number of the paragraph, for a caller that cannot know its index. It overrides `paragraphIndex`. */
+  segmentNumber?: number;
+  portion?: PortionMark | null;
 }
 
 /** Prefers the stored position, unless its copy is newer: the app can be killed between the two writes. */
 export function getLatestPosition(stored: Position | undefined, copy: Position | null): Position | undefined {
   return copy && (!stored || copy.updatedAt > stored.updatedAt) ? copy : stored;
+}
+
+/** Returns the index of the paragraph whose number, in digits or Hebrew letters, is `query`. */
+export function findParagraphIndex(query: string, paragraphCount: number): number | undefined {
+  const numeral = query.replace(/[^א-ת]/g, '');
+  return Array.from({ length: paragraphCount }, (_, index) => index).find(
+    (index) => index + 1 === Number(query) || formatHebrewNumeral(index + 1) === numeral,
+  );
 }

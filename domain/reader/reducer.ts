@@ -1,4 +1,5 @@
 import { getLayerKey, type CyclesBySlot, type Slot } from '@/domain/cycles/cycle';
+import { resolveSlot } from '@/domain/cycles/slots';
 import {
   getAdjacentStep,
   getStepCursor,
@@ -6,24 +7,40 @@ import {
   type CycleSteps,
   type StepCursor,
 } from '@/domain/cycles/steps';
+import type { CycleCommand } from '@/domain/keys/keyBinding';
 import type { AdjacentSections } from '@/domain/library/contents';
+import type { Section } from '@/domain/library/types';
 
-import type { ReaderTarget } from './position';
+import { findSegmentIndex } from './portion';
+import type { PortionMark, ReaderTarget } from './position';
 
-/** Every input to the Reader (tap, chord, custom action, swipe, button) becomes one of these. */
+/** What the current paragraph's label can say in place of its text, since the Reader never announces. */
+export type ParagraphStatus = 'location' | 'bookmarked' | 'bookmarkFailed';
+
+type LayerCommand = { type: 'nextLayer' | 'previousLayer' | 'baseLayer'; paragraphIndex: number };
+
+/** Every input to the Reader (tap, chord, custom action, rotor, key, link, swipe) becomes one of these. */
 export type ReaderCommand =
+  | LayerCommand
+  | CycleCommand
   | { type: 'open'; target: ReaderTarget }
-  | { type: 'nextLayer' | 'baseLayer' | 'observeParagraph'; paragraphIndex: number }
-  | { type: 'selectSlot'; slot: Slot }
+  | { type: 'observeParagraph'; paragraphIndex: number }
+  | { type: 'showStatus'; paragraphIndex: number; status: ParagraphStatus }
   | { type: 'nextSection' | 'previousSection' };
 
 export interface ReaderState {
   bookId: string;
-  sectionId: string;
+  /** Undefined for the first section of the book. */
+  sectionId: string | undefined;
   slot: Slot;
   paragraphIndex: number;
+  /** Stands for `paragraphIndex` until the section has loaded. */
+  segmentNumber: number | undefined;
+  portion: PortionMark | null;
   /** The step that each paragraph shows, by paragraph index. A missing entry is the base text. */
   cursors: Readonly<Record<number, StepCursor>>;
+  /** Lasts until the next command. */
+  status: ParagraphStatus | null;
   /** Incremented whenever the current paragraph must be scrolled into view and focused. */
   focusRequestCount: number;
 }
@@ -35,10 +52,39 @@ export interface ReaderContext {
 }
 
 export function createReaderState(target: ReaderTarget, cycles: CyclesBySlot): ReaderState {
-  const { bookId, sectionId, slot, paragraphIndex, layerIndex, commentIndex } = target;
+  const {
+    bookId,
+    sectionId,
+    slot,
+    paragraphIndex,
+    layerIndex,
+    commentIndex,
+    segmentNumber,
+    portion = null,
+  } = target;
   const layer = cycles[slot].layers[layerIndex];
   const cursors = layer ? { [paragraphIndex]: { layerKey: getLayerKey(layer), commentIndex } } : {};
-  return { bookId, sectionId, slot, paragraphIndex, cursors, focusRequestCount: 0 };
+  return {
+    bookId,
+    sectionId,
+    slot,
+    paragraphIndex,
+    segmentNumber,
+    portion,
+    cursors,
+    status: null,
+    focusRequestCount: 0,
+  };
+}
+
+/** Makes the location of `state` a paragraph that `section` has. A newer edition can have fewer than a stored position expects. */
+export function resolveLocation(state: ReaderState, section: Section | undefined): ReaderState {
+  if (!section) return state;
+  const lastIndex = Math.max(0, section.paragraphs.length - 1);
+  if (state.segmentNumber === undefined && state.paragraphIndex <= lastIndex) return state;
+  const paragraphIndex =
+    state.segmentNumber === undefined ? lastIndex : findSegmentIndex(section, state.segmentNumber);
+  return { ...state, paragraphIndex, segmentNumber: undefined };
 }
 
 export function reduceReaderState(
@@ -52,12 +98,17 @@ export function reduceReaderState(
     case 'observeParagraph':
       return command.paragraphIndex === state.paragraphIndex
         ? state
-        : { ...state, paragraphIndex: command.paragraphIndex };
+        : { ...state, paragraphIndex: command.paragraphIndex, status: null };
+    case 'showStatus':
+      return requestFocus(state, { paragraphIndex: command.paragraphIndex, status: command.status });
     case 'nextLayer':
+    case 'previousLayer':
     case 'baseLayer':
       return changeLayer(state, command, context.paragraphSteps[command.paragraphIndex]);
     case 'selectSlot':
-      return command.slot === state.slot ? state : requestFocus(state, { slot: command.slot, cursors: {} });
+    case 'nextCycle':
+    case 'previousCycle':
+      return selectSlot(state, resolveSlot(command, state.slot, context.cycles));
     case 'nextSection':
       return navigateToSection(state, context.adjacentSections?.nextSectionId);
     case 'previousSection':
@@ -67,22 +118,31 @@ export function reduceReaderState(
 
 function changeLayer(
   state: ReaderState,
-  { type, paragraphIndex }: Extract<ReaderCommand, { paragraphIndex: number }>,
+  { type, paragraphIndex }: LayerCommand,
   steps: CycleSteps | undefined,
 ): ReaderState {
   if (!steps) return state;
+  // The first press after a status brings the text back.
+  if (state.status && paragraphIndex === state.paragraphIndex) return requestFocus(state, {});
   const currentStep = resolveStep(steps, state.cursors[paragraphIndex]);
-  const step = type === 'baseLayer' ? steps[0] : getAdjacentStep(steps, currentStep, 1);
+  const step =
+    type === 'baseLayer' ? steps[0] : getAdjacentStep(steps, currentStep, type === 'nextLayer' ? 1 : -1);
   return requestFocus(state, {
     paragraphIndex,
     cursors: { ...state.cursors, [paragraphIndex]: getStepCursor(step) },
   });
 }
 
+function selectSlot(state: ReaderState, slot: Slot): ReaderState {
+  return slot === state.slot ? state : requestFocus(state, { slot, cursors: {} });
+}
+
 function navigateToSection(state: ReaderState, sectionId: string | null | undefined): ReaderState {
-  return sectionId ? requestFocus(state, { sectionId, paragraphIndex: 0, cursors: {} }) : state;
+  return sectionId
+    ? requestFocus(state, { sectionId, paragraphIndex: 0, segmentNumber: undefined, cursors: {} })
+    : state;
 }
 
 function requestFocus(state: ReaderState, changes: Partial<ReaderState>): ReaderState {
-  return { ...state, ...changes, focusRequestCount: state.focusRequestCount + 1 };
+  return { ...state, status: null, ...changes, focusRequestCount: state.focusRequestCount + 1 };
 }

@@ -11,6 +11,11 @@ export const common = defineMessages({
     expanded: 'expanded',
     collapsed: 'collapsed',
     tooLong: 'Use at most {{limit}} characters.',
+    cancel: 'Cancel',
+    save: 'Save',
+    discard: 'Discard',
+    unsaved: 'This is not saved yet. Save it or discard it.',
+    nameRequired: 'Enter a name.',
   },
   he: {
     appName: 'נקודות',
@@ -22,5 +27,10 @@ export const common = defineMessages({
     expanded: 'פתוח',
     collapsed: 'סגור',
     tooLong: 'אפשר להקליד עד {{limit}} תווים.',
+    cancel: 'ביטול',
+    save: 'שמירה',
+    discard: 'יציאה בלי לשמור',
+    unsaved: 'השינוי עדיין לא נשמר. אפשר לשמור, או לצאת בלי לשמור.',
+    nameRequired: 'יש להקליד שם.',
   },
 });

@@ -1,9 +1,17 @@
 export { about } from './about';
+export { arrangement } from './arrangement';
 export { book } from './book';
+export { bookmarks } from './bookmarks';
+export { braille } from './braille';
+export { brailleExport } from './brailleExport';
 export { common } from './common';
 export { cycles } from './cycles';
+export { daily } from './daily';
+export { downloads } from './downloads';
 export { errors } from './errors';
+export { keys } from './keys';
 export { layers } from './layers';
 export { library } from './library';
 export { reader } from './reader';
+export { search } from './search';
 export { settings } from './settings';

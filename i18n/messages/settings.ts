@@ -18,8 +18,8 @@ export const settings = defineMessages({
     typefaces: { ezra: 'Classic', cardo: 'Scholarly', sans: 'Modern', rashi: 'Rashi script' },
     size: 'Size',
     sizeNote: 'These multiply your phone’s text size, up to the size at which a word still fits the line.',
-    smaller: '{{name}} smaller',
-    larger: '{{name}} larger',
+    smaller: '{{name}}: less',
+    larger: '{{name}}: more',
     theme: 'Theme',
     themes: {
       light: 'Light',

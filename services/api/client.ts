@@ -37,3 +37,7 @@ function getErrorCode(error: AxiosError<Partial<ApiError> | null>): RequestError
   if (error.response) return error.response.data?.code ?? 'internal';
   return error.code === AxiosError.ERR_BAD_RESPONSE ? 'internal' : 'offline';
 }
+
+export function isOfflineError(error: Error | null): boolean {
+  return error instanceof RequestError && error.code === 'offline';
+}

@@ -1,11 +1,9 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { DATABASE_NAME } from '@/constants/config';
-
 import type { SqlConnection } from './database';
 
-export async function openExpoSqlConnection(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(DATABASE_NAME);
+export async function openExpoSqlConnection(name: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(name);
   await database.execAsync('PRAGMA journal_mode = WAL');
   return {
     executeScript: (sql) => database.execAsync(sql),

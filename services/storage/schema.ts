@@ -25,7 +25,40 @@ export const positionsTable = sqliteTable('positions', {
   ref: text('ref').notNull(),
   refHe: text('ref_he').notNull(),
   paragraphCount: integer('paragraph_count').notNull(),
+  portion: text('portion', { mode: 'json' }),
   updatedAt: text('updated_at').notNull(),
+});
+
+export const portionPositionsTable = sqliteTable('portion_positions', {
+  key: text('key').primaryKey(),
+  position: text('position', { mode: 'json' }).notNull(),
+  updatedAt: text('updated_at').notNull(),
+});
+
+export const keyBindingsTable = sqliteTable('key_bindings', {
+  keyName: text('key_name').primaryKey(),
+  command: text('command', { mode: 'json' }).notNull(),
+});
+
+export const bookmarksTable = sqliteTable('bookmarks', {
+  /** The section id and the paragraph index, so that a paragraph has at most one bookmark. */
+  id: text('id').primaryKey(),
+  bookId: text('book_id').notNull(),
+  sectionId: text('section_id').notNull(),
+  paragraphIndex: integer('paragraph_index').notNull(),
+  ref: text('ref').notNull(),
+  refHe: text('ref_he').notNull(),
+  label: text('label').notNull(),
+  createdAt: text('created_at').notNull(),
+});
+
+/** An append-only log that is replayed, in the order of `id`, over the provider's catalogue and contents. */
+export const libraryEditsTable = sqliteTable('library_edits', {
+  id: integer('id').primaryKey({ autoIncrement: true }),
+  targetKind: text('target_kind').notNull(),
+  targetId: text('target_id').notNull(),
+  action: text('action').notNull(),
+  value: text('value'),
 });
 
 /** Server responses. A migration that accompanies a change of their shape must empty this table. */

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildParagraph } from '../builders';
-import { openGenesis, pressButton } from '../driver';
+import { openGenesis, pressButton, pressButtons } from '../driver';
 import { createPhone } from '../fakes/phone';
 import { listRenderedText } from '../renderedText';
 
@@ -24,7 +24,7 @@ function listRenderedMarks() {
 
 it('acceptance check 5: plain mode renders no mark but those that the dots switch governs', async () => {
   await openVowelledVerse();
-  await pressButton('Text and appearance');
+  await pressButtons('More', /^Text and appearance/);
 
   await pressButton(/^Plain/);
   await pressButton('Back');
@@ -34,7 +34,7 @@ it('acceptance check 5: plain mode renders no mark but those that the dots switc
 
 it('acceptance check 5: plain mode with the dots off renders no mark at all', async () => {
   await openVowelledVerse();
-  await pressButton('Text and appearance');
+  await pressButtons('More', /^Text and appearance/);
 
   await pressButton(/^Plain/);
   await fireEvent(screen.getByRole('switch'), 'valueChange', false);

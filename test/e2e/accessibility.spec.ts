@@ -1,7 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
-import { AppDriver, SCENES } from './scenes';
+import { AppDriver } from './AppDriver';
+import { SCENES } from './scenes';
 
 test.describe.configure({ mode: 'parallel' });
 

@@ -1,10 +1,12 @@
 import { expect, test } from '@playwright/test';
 
-import { AppDriver } from './scenes';
+import { AppDriver } from './AppDriver';
 
 test.beforeEach(async ({ page }) => {
   await page.goto('/?screenReader');
-  await new AppDriver(page, 'en').startReading('berakhot');
+  const app = new AppDriver(page, 'en');
+  await app.press('Skip');
+  await app.startReading('berakhot');
 });
 
 test('Berakhot 2a cycles through Rashi, Tosafot, quoted verses and the translation', async ({ page }) => {
@@ -16,7 +18,7 @@ test('Berakhot 2a cycles through Rashi, Tosafot, quoted verses and the translati
   await app.cycleParagraph(1);
   await expect(paragraph).toContainText('Tosafot');
   await app.cycleParagraph(1);
-  await expect(paragraph).toContainText('Quoted verses · 1 of');
+  await expect(paragraph).toContainText('Quoted verses 1 of');
   const verseCount = Number(/1 of (\d+)/.exec(await paragraph.innerText())[1]);
   await app.cycleParagraph(1, verseCount);
   await expect(paragraph).toContainText('Translation');

@@ -1,83 +1,8 @@
-import type { Page } from '@playwright/test';
+import { selectByLanguage } from '@/domain/language';
 
-import { selectByLanguage, type Language } from '@/domain/language';
-import { getTranslator } from '@/i18n/translator';
+import { PATHS, type AppDriver } from './AppDriver';
 
 const CHAPTER_ONE = ['1', 'א'] as const;
-const PATHS = {
-  genesis: [
-    ['Tanakh', 'תנ"ך'],
-    ['Torah', 'תורה'],
-    ['Genesis', 'בראשית'],
-  ],
-  psalms: [
-    ['Tanakh', 'תנ"ך'],
-    ['Writings', 'כתובים'],
-    ['Psalms', 'תהילים'],
-  ],
-  berakhot: [
-    ['Talmud', 'תלמוד'],
-    ['Bavli', 'בבלי'],
-    ['Seder Zeraim', 'סדר זרעים'],
-    ['Berakhot', 'ברכות'],
-  ],
-  orachChayim: [
-    ['Halakhah', 'הלכה'],
-    ['Shulchan Arukh', 'שולחן ערוך'],
-    ['Shulchan Arukh, Orach Chayim', 'שולחן ערוך, אורח חיים'],
-  ],
-} as const;
-
-type BilingualName = readonly [english: string, hebrew: string];
-
-/** Drives the preview as a user would, in either interface language. */
-export class AppDriver {
-  readonly page: Page;
-  readonly language: Language;
-  readonly t: ReturnType<typeof getTranslator>;
-
-  constructor(page: Page, language: Language) {
-    this.page = page;
-    this.language = language;
-    this.t = getTranslator(language);
-  }
-
-  /** Presses the control whose label is `name`, or starts with it and a comma. */
-  async press(name: string | BilingualName): Promise<void> {
-    const label = typeof name === 'string' ? name : selectByLanguage(this.language, ...name);
-    const pattern = new RegExp(`^${RegExp.escape(label)}($|,)`);
-    await this.page.getByRole('button', { name: pattern }).first().click();
-  }
-
-  async openBook(book: keyof typeof PATHS): Promise<void> {
-    for (const name of PATHS[book]) await this.press(name);
-  }
-
-  async startReading(book: keyof typeof PATHS): Promise<void> {
-    await this.openBook(book);
-    await this.press(this.t('book.start'));
-    await this.page.getByRole('article').first().waitFor();
-  }
-
-  async cycleParagraph(paragraphNumber: number, pressCount = 1): Promise<void> {
-    const paragraph = this.page.getByRole('article').nth(paragraphNumber - 1);
-    for (let press = 0; press < pressCount; press += 1)
-      await paragraph.click({ position: { x: 100, y: 12 } });
-  }
-
-  async openSettings(...pageTitles: string[]): Promise<void> {
-    for (const title of [this.t('settings.title'), ...pageTitles]) await this.press(title);
-  }
-
-  async editCycle(slot: number): Promise<void> {
-    await this.openSettings(this.t('cycles.title'));
-    await this.page.getByRole('button', { name: new RegExp(`^${slot} `) }).click();
-  }
-
-  async waitForHeading(name: string): Promise<void> {
-    await this.page.getByRole('heading', { name }).first().waitFor();
-  }
-}
 
 /** Each screen and state, as the steps that reach it from Library. Screenshots and accessibility checks share them. */
 export const SCENES: Record<string, (app: AppDriver) => Promise<void>> = {
@@ -130,6 +55,73 @@ export const SCENES: Record<string, (app: AppDriver) => Promise<void>> = {
   async 'reader-empty-slot'(app) {
     await app.startReading('orachChayim');
     await app.press(`9 ${app.t('cycles.empty')}`);
+  },
+  async 'reader-menu'(app) {
+    await app.startReading('genesis');
+    await app.press(app.t('reader.menu'));
+  },
+  'go-to-paragraph': (app) => app.openReaderMenu(app.t('reader.actions.goToParagraph'), app.t('book.go')),
+  bookmark: (app) => app.openReaderMenu(app.t('reader.actions.bookmark')),
+  export: (app) => app.openReaderMenu(app.t('brailleExport.title')),
+  async 'book-downloading'(app) {
+    await app.openReaderMenu(app.t('reader.actions.bookmark'), app.t('common.save'));
+    await app.page.getByRole('article').first().waitFor();
+    await app.press(app.t('common.back'));
+    await app.page.route('**/downloads/*', () => {});
+    await app.press(app.t('downloads.download'));
+    await app.page.getByText(app.t('downloads.states.downloading'), { exact: true }).waitFor();
+  },
+  'book-menu': (app) => app.openBookMenu(),
+  rename: (app) => app.openBookMenu(app.t('arrangement.rename')),
+  move: (app) => app.openBookMenu(app.t('arrangement.move')),
+  remove: (app) => app.openBookMenu(app.t('arrangement.remove')),
+  'arrange-sections': (app) => app.openBookMenu(app.t('arrangement.sections')),
+  restore: (app) => app.openSettings(app.t('arrangement.restore')),
+  async storage(app) {
+    await app.downloadGenesis();
+    await app.openSettings(app.t('downloads.storage'));
+  },
+  'search-empty': (app) => app.press(app.t('search.title')),
+  async search(app) {
+    await app.search(app.t('search.examples.daf'));
+    await app.waitForHeading(app.t('search.goTo'));
+  },
+  async 'search-words'(app) {
+    await app.downloadGenesis();
+    await app.search('יהי אור');
+    await app.page
+      .getByRole('button', { name: /:(3|ג),/ })
+      .first()
+      .scrollIntoViewIfNeeded();
+  },
+  daily: (app) => app.press(app.t('daily.title')),
+  async portion(app) {
+    await app.press(app.t('daily.title'));
+    await app.page.getByRole('button', { name: /Weekly Portion$|פרשת השבוע$/ }).click();
+  },
+  'daily-settings': (app) => app.openSettings(app.t('daily.settings')),
+  async 'prayer-book'(app) {
+    await app.press(app.t('daily.title'));
+    await app.press(app.t('daily.prayerBook'));
+    await app.page.getByRole('progressbar').waitFor({ state: 'detached' });
+  },
+  braille: (app) => app.openSettings(app.t('braille.title')),
+  async 'display-setup'(app) {
+    await app.page.goto(`${app.page.url()}${app.page.url().includes('?') ? '&' : '?'}screenReader`);
+    await app.waitForHeading(app.t('braille.setupTitle'));
+  },
+  shortcuts: (app) => app.openSettings(app.t('keys.shortcuts')),
+  async keys(app) {
+    await app.openSettings(app.t('keys.title'), app.t('reader.actions.nextCycle'));
+    await app.waitForHeading(app.t('keys.pressNow'));
+    await app.page.keyboard.press('Control+KeyM');
+    await app.waitForHeading(app.t('keys.assigned'));
+  },
+  async 'key-conflict'(app) {
+    await app.openSettings(app.t('keys.title'), app.t('reader.actions.nextCycle'));
+    await app.waitForHeading(app.t('keys.pressNow'));
+    await app.page.keyboard.press('Digit3');
+    await app.waitForHeading(app.t('keys.conflict', { key: '3' }));
   },
   settings: (app) => app.openSettings(),
   appearance: (app) => app.openSettings(app.t('settings.appearance')),

@@ -14,6 +14,7 @@ import {
 const BOOKS = [
   { id: 'genesis', titleEn: 'Genesis', titleHe: 'בראשית', categoryId: 'tanakh', sectionCount: 2 },
   { id: 'psalms', titleEn: 'Psalms', titleHe: 'תהילים', categoryId: 'tanakh', sectionCount: 150 },
+  { id: 'berakhot', titleEn: 'Berakhot', titleHe: 'ברכות', categoryId: 'talmud', sectionCount: 2 },
   {
     id: 'orach-chayim',
     titleEn: 'Orach Chayim',
@@ -36,7 +37,7 @@ function buildBookSections({ id, titleEn, titleHe, sectionCount }) {
 }
 
 /**
- * Three books whose sections have 14 paragraphs. In Genesis 1, paragraph 3 has two comments of Rashi and
+ * Four books whose sections have 14 paragraphs. In Genesis 1, paragraph 3 has two comments of Rashi and
  * one of Onkelos. Genesis 2 has two paragraphs.
  */
 export function createLibrary() {
@@ -45,6 +46,7 @@ export function createLibrary() {
       categories: [
         buildCategory(),
         buildCategory({ id: 'halakhah', titleEn: 'Halakhah', titleHe: 'הלכה', order: 1 }),
+        buildCategory({ id: 'talmud', titleEn: 'Talmud', titleHe: 'תלמוד', order: 2 }),
       ],
       books: BOOKS.map(({ sectionCount, ...book }, order) => buildBook({ ...book, order })),
       commentators: [

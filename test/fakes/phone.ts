@@ -1,8 +1,12 @@
-import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Linking } from 'react-native';
 
 import { systemBackButton } from '@/services/device/backButton';
+import { systemBrailleDisplay } from '@/services/device/brailleDisplay';
+import { systemLinks } from '@/services/device/links';
 import { createSystemScreenReader } from '@/services/device/screenReader';
+import { createFtsWordStore } from '@/services/wordSearch/ftsWordStore';
 
+import { createFakeDownloads } from './downloads';
 import { createLibrary } from './library';
 import { createFakeServer } from './server';
 import { createFakeStorage } from './storage';
@@ -16,33 +20,56 @@ function captureListeners(emitter) {
   return listeners;
 }
 
-/** A phone with a fresh install. The screen reader and Back adapters are the production ones. */
+function addListener(listeners, listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** A phone with a fresh install. The screen reader, Back and link adapters and the Reader's native view are the production ones. */
 export function createPhone({ language = 'en', isScreenReaderEnabled = true, fontScale = 1 } = {}) {
   const server = createFakeServer(createLibrary());
   const storage = createFakeStorage();
+  const downloads = createFakeDownloads(server);
   const networkListeners = new Set();
+  const keyListeners = new Set();
+  const sharedFiles = [];
+  const pairedDeviceNames = [];
+  const wordConnection = createFakeStorage().connection;
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(isScreenReaderEnabled);
   return {
     server,
     storage,
+    downloads,
     networkListeners,
+    keyListeners,
+    sharedFiles,
+    pairedDeviceNames,
+    /** Whether the next launch offers the display set-up. */
+    isSetupDue: isScreenReaderEnabled,
+    linkListeners: captureListeners(Linking),
     appStateListeners: captureListeners(AppState),
     backListeners: captureListeners(BackHandler),
     services: {
       api: server.api,
       openSqlConnection: async () => storage.connection,
       keyValueStore: storage.keyValueStore,
-      systemPreferences: { language, prefersDarkTheme: false },
+      systemPreferences: { language, prefersDarkTheme: false, isIsrael: false },
       fontScale: { getValue: () => fontScale, subscribe: () => () => {} },
       screenReader: createSystemScreenReader(),
       backButton: systemBackButton,
       haptics: { playSelection: () => {} },
-      network: {
-        subscribe(listener) {
-          networkListeners.add(listener);
-          return () => networkListeners.delete(listener);
-        },
+      network: { subscribe: (listener) => addListener(networkListeners, listener) },
+      brailleDisplay: {
+        ...systemBrailleDisplay,
+        addKeyListener: (listener) => addListener(keyListeners, listener),
+        listPairedDeviceNames: async () => ({ status: 'listed', names: pairedDeviceNames }),
       },
+      links: systemLinks,
+      fileSharer: { shareFile: async (file) => void sharedFiles.push(file) },
+      transport: downloads.transport,
+      fileStore: downloads.fileStore,
+      wordStore: createFtsWordStore(async () => wordConnection),
     },
   };
 }

@@ -2,6 +2,8 @@ import { AxiosError } from 'axios';
 
 import { createApiClient } from '@/services/api/client';
 
+import { buildAliasCatalog } from './aliases';
+
 /** Answers the app's real API client from `library`, in place of the network. */
 export function createFakeServer(library) {
   const server = {
@@ -15,6 +17,7 @@ export function createFakeServer(library) {
 
   function findBody({ url, params }) {
     const [, resource, id] = url.split('/');
+    if (resource === 'aliases') return buildAliasCatalog(library.catalog, library.contents);
     if (resource === 'books') return id ? library.contents[id] : library.catalog;
     const section = library.sections[id];
     const commentatorIds = params.commentators?.split(',') ?? [];

@@ -70,7 +70,7 @@ it('shows the empty state for a book with no sections', async () => {
 });
 
 it('starts on Retry after the database failed to open', async () => {
-  const phone = createPhone();
+  const phone = createPhone({ isScreenReaderEnabled: false });
   phone.storage.mode = 'broken';
   await launchApp(phone);
   await screen.findByRole('heading', { name: 'Nekudot could not start' });

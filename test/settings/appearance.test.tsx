@@ -9,6 +9,7 @@ import {
   openBook,
   openGenesis,
   pressButton,
+  pressButtons,
   pressCycleChord,
   relaunchApp,
   scrollSection,
@@ -18,8 +19,8 @@ import { createPhone } from '../fakes/phone';
 const HIDDEN = { includeHiddenElements: true };
 
 async function changeAppearance(...buttonNames) {
-  await pressButton('Text and appearance');
-  for (const name of buttonNames) await pressButton(name);
+  await pressButtons('More', /^Text and appearance/);
+  await pressButtons(...buttonNames);
   await pressButton('Back');
 }
 
@@ -28,7 +29,7 @@ it('stays on paragraph 7 when the text size goes from 1× to 4×', async () => {
   await layOutParagraphs(100);
   await scrollSection(600);
 
-  await changeAppearance(...Array(8).fill(/^Hebrew larger/));
+  await changeAppearance(...Array(8).fill(/^Hebrew: more/));
   await layOutParagraphs(400);
   await pressButton('Back');
 
@@ -41,7 +42,7 @@ it('multiplies the system size by the factor of each script inside one paragraph
   phone.server.library.sections['genesis.1'].paragraphs = [buildParagraph(0, { textHe: 'שלום peace' })];
   await openGenesis(phone);
 
-  await changeAppearance(/^Hebrew larger/);
+  await changeAppearance(/^Hebrew: more/);
 
   expect(screen.getByText('שלום', HIDDEN)).toHaveStyle({ fontSize: 36 });
   expect(screen.getByText('peace', HIDDEN)).toHaveStyle({ fontSize: 18 * 1.2 });
@@ -68,7 +69,7 @@ it('keeps a theme after a relaunch', async () => {
 
 it('makes Hebrew the translation layer when the text language is English', async () => {
   await launchApp();
-  for (const name of ['Settings', /^Language/, 'English, Main text', 'Back', 'Back']) await pressButton(name);
+  await pressButtons('Settings', /^Language/, 'English, Main text', 'Back', 'Back');
   await openBook('Tanakh', 'Genesis');
   await pressButton('Start reading');
   await screen.findByText(/^End of/);
@@ -81,7 +82,7 @@ it('makes Hebrew the translation layer when the text language is English', async
 it('reports a setting that could not be saved', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   const phone = await openGenesis();
-  await pressButton('Text and appearance');
+  await pressButtons('More', /^Text and appearance/);
   phone.storage.mode = 'full';
 
   await pressButton(/^Dark/);

@@ -6,6 +6,7 @@ import {
   launchApp,
   openGenesis,
   pressButton,
+  pressButtons,
   pressCycleChord,
   relaunchApp,
 } from '../driver';
@@ -28,7 +29,7 @@ const listCommentatorNames = () => listButtonTitles(/^(Abarbanel|Onkelos|Ramban|
 it('builds a cycle in an empty slot and reads with it', async () => {
   await openGenesis();
   await pressButton('6 Empty');
-  for (const name of ['Build a cycle', 'Add a layer', 'Ramban', 'Back']) await pressButton(name);
+  await pressButtons('Build a cycle', 'Add a layer', 'Ramban', 'Back');
   await flushUpdates();
 
   await pressCycleChord(3);
@@ -40,7 +41,7 @@ it('says so when a new commentary cannot be fetched', async () => {
   const phone = await openEditor();
   phone.server.mode = 'offline';
 
-  for (const name of ['Add a layer', 'Ramban', 'Back']) await pressButton(name);
+  await pressButtons('Add a layer', 'Ramban', 'Back');
 
   expect(await screen.findByLabelText(/commentaries are not on your phone yet/)).toBeOnTheScreen();
 });
@@ -108,11 +109,11 @@ it('refuses a name over the limit and names the limit', async () => {
 
 it('keeps the name and the overrides after a relaunch', async () => {
   const phone = await launchApp();
-  for (const name of ['Settings', /^Cycles/, /^1 Chumash/, /^Text only/, /^Stop/]) await pressButton(name);
+  await pressButtons('Settings', /^Cycles/, /^1 Chumash/, /^Text only/, /^Stop/);
   await fireEvent.changeText(screen.getByLabelText('Name'), 'Shnayim Mikra');
 
   await relaunchApp(phone);
-  for (const name of ['Settings', /^Cycles/, /^1 Shnayim Mikra/]) await pressButton(name);
+  await pressButtons('Settings', /^Cycles/, /^1 Shnayim Mikra/);
 
   expect(
     screen.getAllByRole('button', { selected: true }).map((button) => button.props.accessibilityLabel),
@@ -123,7 +124,7 @@ it('returns a paragraph to the text when its layer is deleted', async () => {
   await openGenesis();
   await pressCycleChord(3);
 
-  for (const name of ['Edit cycle 1', 'Delete Rashi', 'Back']) await pressButton(name);
+  await pressButtons('Edit cycle 1', 'Delete Rashi', 'Back');
 
   expect(getParagraphLabel(3)).toBe('פסקה 3');
 });
@@ -132,14 +133,14 @@ it('keeps a paragraph on its layer when the layers are reordered', async () => {
   await openGenesis();
   await pressCycleChord(3, 2);
 
-  for (const name of ['Edit cycle 1', 'Move Translation up', 'Back']) await pressButton(name);
+  await pressButtons('Edit cycle 1', 'Move Translation up', 'Back');
 
   expect(getParagraphLabel(3)).toBe('Paragraph 3');
 });
 
 it('shows one comment a press at single granularity', async () => {
   await openGenesis();
-  for (const name of [
+  await pressButtons(
     'Back',
     'Back',
     'Back',
@@ -149,9 +150,7 @@ it('shows one comment a press at single granularity', async () => {
     'Back',
     'Back',
     /Continue reading/,
-  ]) {
-    await pressButton(name);
-  }
+  );
   await screen.findByText(/^End of/);
 
   await pressCycleChord(3, 2);

@@ -6,6 +6,8 @@ import { listRenderedText } from '../renderedText';
 
 const LICENSE_NAME_PATTERN =
   /CC0(-1\.0)?|CC BY(-SA|-NC)?|\b(MIT|ISC|0BSD|OFL-1\.1|BSD-\d-Clause|Apache-2\.0)\b/g;
+/** Format names, links, and the sample word in Braille ASCII. */
+const FORMAT_PATTERN = /BRF|PEF|nekudot:\/\/\S+|^\S+ תווים חלופיים/g;
 const GENESIS = [/^תנ״ך,/, 'בראשית'];
 const READER = [...GENESIS, 'התחלת הלימוד', '1 חומש'];
 const CYCLE_EDITOR = [...READER, 'עריכת סבב 1'];
@@ -21,13 +23,30 @@ const PATHS = {
   'Appearance and Typeface': [...APPEARANCE, /^כתב/],
   Language: ['הגדרות', /^שפה/],
   About: ['הגדרות', /^אודות/],
+  'Braille display': ['הגדרות', /^צג ברייל/],
+  Shortcuts: ['הגדרות', /^קיצורי דרך/],
+  'Assigned keys and key capture': ['הגדרות', /^מקשים אישיים/, 'הסבב הבא'],
+  'Reader menu': [...READER, 'עוד'],
+  'Go to paragraph': [...READER, 'עוד', 'מעבר לפסקה', 'עבור'],
+  Bookmark: [...READER, 'עוד', /^סימנייה/],
+  Export: [...READER, 'עוד', /^ייצוא/],
+  'book menu': [...GENESIS, /^הורדה/, 'תפריט'],
+  Rename: [...GENESIS, 'תפריט', 'שינוי שם'],
+  Move: [...GENESIS, 'תפריט', 'העברה'],
+  'Arrange chapters and their menu': [...GENESIS, 'תפריט', 'סידור הפרקים', 'ב', 'הסרה'],
+  Storage: ['הגדרות', /^אחסון/],
+  Restore: ['הגדרות', /^שחזור/],
+  Search: [/^חיפוש/, /^מקץ/],
+  'Daily and Portion': [/^לימוד יומי/, /, פרשת השבוע$/],
+  'Schedules and rite': [/^לימוד יומי/, 'סדרי לימוד ונוסח'],
+  'Prayer Book': [/^לימוד יומי/, /^סידור/],
 };
 const PREVIEW_TRANSLATION = 'And God said: ‘Let there be light.’';
 
 function listLatinText() {
   return listRenderedText()
     .filter((text) => text !== PREVIEW_TRANSLATION)
-    .filter((text) => /[A-Za-z]/.test(text.replace(LICENSE_NAME_PATTERN, '')));
+    .filter((text) => /[A-Za-z]/.test(text.replace(LICENSE_NAME_PATTERN, '').replace(FORMAT_PATTERN, '')));
 }
 
 async function openHebrewScreen(path) {

@@ -11,6 +11,7 @@ import { createTranslator } from '@/domain/braille/translate';
 import { BASE_LAYER } from '@/domain/cycles/cycle';
 import { findBookByRef } from '@/domain/library/catalog';
 import type { SectionSummary } from '@/domain/library/types';
+import { bracketInstructions } from '@/domain/text/instructions';
 import { formatCredits, formatLayerName } from '@/i18n/formatters';
 import { fetchBookContents, fetchCatalog } from '@/services/api/books';
 import { fetchSection } from '@/services/api/sections';
@@ -70,7 +71,7 @@ async function exportBraille(ref: string, { format }: { format: ExportFormat }):
   const creditLines: string[] = [];
   for (const summary of sections) {
     const section = await fetchSection(api, summary.id, []);
-    brailleExport.addSection(section, section.ref);
+    brailleExport.addSection(bracketInstructions(section), section.ref);
     creditLines.push(...formatCredits(section, [BASE_LAYER], 'en'));
   }
   process.stdout.write(brailleExport.finish(creditLines));

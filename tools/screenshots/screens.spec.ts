@@ -2,7 +2,8 @@ import { test } from '@playwright/test';
 
 import type { Language } from '@/domain/language';
 import type { ThemeName } from '@/domain/settings/settings';
-import { AppDriver, SCENES } from '@/test/e2e/scenes';
+import { AppDriver } from '@/test/e2e/AppDriver';
+import { SCENES } from '@/test/e2e/scenes';
 
 interface Variant {
   language: Language;

@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Group } from '@/components/common/Group';
+import { Note } from '@/components/common/Note';
+import { ResourceView } from '@/components/common/ResourceView';
+import { Screen, ScreenBody } from '@/components/common/Screen';
+import { DownloadCard } from '@/components/downloads/DownloadCard';
+import { NameResults } from '@/components/search/NameResults';
+import { SearchField } from '@/components/search/SearchField';
+import { SearchSuggestions } from '@/components/search/SearchSuggestions';
+import { WordResults } from '@/components/search/WordResults';
+import { useSettingsEditor } from '@/components/settings/useSettingsEditor';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { useCycles } from '@/context/CyclesContext';
+import { useDownloads } from '@/context/DownloadsContext';
+import { useLocalization } from '@/context/LanguageContext';
+import { locateLayer } from '@/domain/reader/locateLayer';
+import type { ReaderTarget } from '@/domain/reader/position';
+import type { NameSearchResult } from '@/domain/search/types';
+import { useBookTitleFormatter } from '@/hooks/useBookTitleFormatter';
+import { useNameSearch } from '@/hooks/useNameSearch';
+import { useTargetFactory } from '@/hooks/useTargetFactory';
+import type { WordHit } from '@/services/wordSearch/types';
+
+import { openReader, type ScreenProps } from './routes';
+
+const MAX_RECENT_COUNT = 6;
+
+/** Searches names and words across the library, or with `bookId` only the words of that book. */
+export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): ReactElement {
+  const bookId = route.params?.bookId;
+  const { t } = useLocalization();
+  const { cycles } = useCycles();
+  const [{ recentSearches, textLang }, changeSettings] = useSettingsEditor();
+  const { createTarget, createResumeTarget } = useTargetFactory();
+  const formatBookTitle = useBookTitleFormatter();
+  const isBookReadable = useDownloads((downloads) => !!bookId && !!downloads[bookId]?.isReadable);
+  const [text, setText] = useState('');
+  const isTooLong = text.length > MAX_NAME_LENGTH;
+  const query = isTooLong ? '' : text.trim();
+  const names = useNameSearch(bookId ? '' : query);
+
+  function openTarget(target: ReaderTarget): void {
+    changeSettings({ recentSearches: [...new Set([query, ...recentSearches])].slice(0, MAX_RECENT_COUNT) });
+    openReader(navigation, target);
+  }
+
+  function openNameResult({ bookId: resultBookId, section }: NameSearchResult): void {
+    openTarget(
+      section ? createTarget(resultBookId, { sectionId: section.id }) : createResumeTarget(resultBookId),
+    );
+  }
+
+  function openWordHit({ bookId: hitBookId, sectionId, paragraphIndex, source }: WordHit): void {
+    const target = createTarget(hitBookId, { sectionId, paragraphIndex });
+    const textLayerKey = source.language === textLang ? 'base' : 'translation';
+    const layerKey = source.kind === 'commentary' ? `commentary:${source.commentatorId}` : textLayerKey;
+    const commentIndex = source.kind === 'commentary' ? source.commentIndex : 0;
+    openTarget({ ...target, ...locateLayer(cycles, target.slot, layerKey), commentIndex });
+  }
+
+  return (
+    <Screen>
+      <SearchField
+        label={t(bookId ? 'search.inBook' : 'search.placeholder')}
+        query={text}
+        onChange={setText}
+      />
+      <ScreenBody>
+        {isTooLong && (
+          <AppText role="alert" variant="label" color="accent">
+            {t('common.tooLong', { limit: MAX_NAME_LENGTH })}
+          </AppText>
+        )}
+        {bookId && (
+          <Group title={formatBookTitle(bookId)}>
+            {isBookReadable ? <Note>{t('search.inBookNote')}</Note> : <DownloadCard bookId={bookId} />}
+          </Group>
+        )}
+        {!bookId && query === '' && <SearchSuggestions onSelect={setText} />}
+        {!bookId && query !== '' && (
+          <ResourceView resource={names} skeleton="rows">
+            {(results) =>
+              results.length > 0 ? (
+                <NameResults results={results} onOpen={openNameResult} />
+              ) : (
+                <Group title={t('library.books')}>
+                  <Note>{t('search.noNames')}</Note>
+                </Group>
+              )
+            }
+          </ResourceView>
+        )}
+        {query !== '' && <WordResults query={query} bookId={bookId} onOpen={openWordHit} />}
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+
+import { ActionRow } from '@/components/common/ActionRow';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Group } from '@/components/common/Group';
+import { InfoRow } from '@/components/common/InfoRow';
+import { Note } from '@/components/common/Note';
+import { Page } from '@/components/common/Page';
+import { StateMessage } from '@/components/common/StateMessage';
+import { useSaveReporter } from '@/components/common/useSaveReporter';
+import { useDownloadFormatter } from '@/components/downloads/useDownloadFormatter';
+import { MAX_CACHE_BYTES } from '@/constants/limits';
+import { useDownloadManager, useDownloads } from '@/context/DownloadsContext';
+import { useLocalization } from '@/context/LanguageContext';
+import { useDatabase } from '@/context/ServicesContext';
+import { useBookTitleFormatter } from '@/hooks/useBookTitleFormatter';
+import { measureCacheBytes } from '@/services/storage/cachedDocuments';
+
+import type { ScreenProps } from './routes';
+
+export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElement {
+  const { t } = useLocalization();
+  const database = useDatabase();
+  const manager = useDownloadManager();
+  const downloads = Object.values(useDownloads((all) => all));
+  const cacheBytes = useQuery({
+    queryKey: ['cacheBytes'],
+    queryFn: () => measureCacheBytes(database),
+    staleTime: 0,
+  }).data;
+  const formatBookTitle = useBookTitleFormatter();
+  const { formatSize } = useDownloadFormatter();
+  const reportSave = useSaveReporter();
+  const [bookIdsToRemove, setBookIdsToRemove] = useState<string[]>();
+  const unfinishedBookIds = downloads.filter(({ isReadable }) => !isReadable).map(({ bookId }) => bookId);
+  const totalBytes = downloads.reduce((sum, download) => sum + download.downloadedBytes, 0);
+
+  function removeDownloads(bookIds: string[]): void {
+    reportSave(Promise.all(bookIds.map((bookId) => manager.removeDownload(bookId))));
+    setBookIdsToRemove(undefined);
+  }
+
+  if (bookIdsToRemove) {
+    return (
+      <Page title={t('downloads.storage')}>
+        <StateMessage
+          icon="trash-outline"
+          title={t('downloads.removeQuestion', {
+            count: bookIdsToRemove.length,
+            title: formatBookTitle(bookIdsToRemove[0] ?? ''),
+          })}
+          message={t('downloads.removeMessage')}
+          action={{ label: t('arrangement.remove'), onPress: () => removeDownloads(bookIdsToRemove) }}
+          secondaryAction={{ label: t('common.cancel'), onPress: () => setBookIdsToRemove(undefined) }}
+        />
+      </Page>
+    );
+  }
+  return (
+    <Page title={t('downloads.storage')}>
+      <Card>
+        <InfoRow title={t('downloads.books')} description={formatSize(totalBytes)} />
+        <InfoRow title={t('downloads.cache')} description={formatSize(cacheBytes ?? 0)} />
+      </Card>
+      <Note>{t('downloads.cacheNote', { limit: formatSize(MAX_CACHE_BYTES) })}</Note>
+      {downloads.length === 0 ? (
+        <StateMessage
+          icon="cloud-download-outline"
+          title={t('downloads.emptyTitle')}
+          message={t('downloads.emptyMessage')}
+          takesFocus={false}
+          action={{ label: t('library.title'), onPress: () => navigation.popTo('Library') }}
+        />
+      ) : (
+        <Group title={t('downloads.books')}>
+          {unfinishedBookIds.length > 1 && (
+            <Button
+              label={t('downloads.stopAll')}
+              variant="outlined"
+              onPress={() => setBookIdsToRemove(unfinishedBookIds)}
+            />
+          )}
+          <Card>
+            {downloads.map(({ bookId, state, downloadedBytes }) => {
+              const title = formatBookTitle(bookId);
+              return (
+                <ActionRow
+                  key={bookId}
+                  title={title}
+                  description={
+                    state === 'complete' ? formatSize(downloadedBytes) : t(`downloads.states.${state}`)
+                  }
+                  actions={[
+                    {
+                      icon: 'trash-outline',
+                      label: t('downloads.remove', { title }),
+                      onPress: () => setBookIdsToRemove([bookId]),
+                    },
+                  ]}
+                  onPress={() => navigation.push('BookDetail', { bookId })}
+                />
+              );
+            })}
+          </Card>
+        </Group>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import { useLocalization } from '@/context/LanguageContext';
+import type { BookDownload } from '@/services/downloads/types';
+
+const BYTES_PER_MEGABYTE = 1_000_000;
+const MIN_DISPLAYED_MEGABYTES = 0.1;
+
+function formatMegabytes(byteCount: number): string {
+  return (byteCount === 0 ? 0 : Math.max(MIN_DISPLAYED_MEGABYTES, byteCount / BYTES_PER_MEGABYTE)).toFixed(1);
+}
+
+interface DownloadFormatter {
+  formatSize: (byteCount: number) => string;
+  /** Empty until the size of the download is known. */
+  formatProgress: (download: BookDownload) => string;
+}
+
+export function useDownloadFormatter(): DownloadFormatter {
+  const { t } = useLocalization();
+  const formatSize = (byteCount: number): string => t('downloads.size', { size: formatMegabytes(byteCount) });
+  return {
+    formatSize,
+    formatProgress({ state, downloadedBytes, totalBytes }) {
+      if (totalBytes === 0) return '';
+      if (state === 'complete') return formatSize(totalBytes);
+      return t('reader.stepOf', { number: formatMegabytes(downloadedBytes), total: formatSize(totalBytes) });
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import type { Cycle } from '@/domain/cycles/cycle';
+import { selectByLanguage, type Language } from '@/domain/language';
+import type { Reader } from '@/hooks/useReader';
+import { formatCycleName, formatStepName } from '@/i18n/formatters';
+import { getTranslator } from '@/i18n/translator';
+
+/** Returns what the current paragraph's label says in place of its text, if anything. */
+export function formatParagraphStatus(
+  { state, section, outline, currentStep }: Reader,
+  cycle: Cycle,
+  language: Language,
+): string | undefined {
+  if (!state.status || !section.data || !currentStep) return undefined;
+  const t = getTranslator(language);
+  if (state.status !== 'location') return t(`reader.${state.status}`);
+  return [
+    formatStepName(currentStep, language),
+    selectByLanguage(language, outline?.ref, outline?.refHe),
+    t('library.paragraphOf', { number: state.paragraphIndex + 1, total: section.data.paragraphs.length }),
+    `${cycle.slot} ${formatCycleName(cycle, language)}`,
+  ].join(', ');
+}

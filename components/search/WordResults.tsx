@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Group } from '@/components/common/Group';
+import { Note } from '@/components/common/Note';
+import { Touchable } from '@/components/common/Touchable';
+import { ReadingText } from '@/components/reader/ReadingText';
+import { useLocalization } from '@/context/LanguageContext';
+import { useSettings } from '@/context/SettingsContext';
+import { stripRichTextMarks } from '@/domain/hebrew/marks';
+import { formatHebrewNumeral } from '@/domain/hebrew/numerals';
+import { getBookMarkOptions } from '@/domain/settings/settings';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useRefFormatter } from '@/hooks/useRefFormatter';
+import { useWordHits } from '@/hooks/useWordHits';
+import type { WordHit } from '@/services/wordSearch/types';
+import { SIZE, SPACING } from '@/theme/layout';
+
+interface WordResultsProps {
+  query: string;
+  bookId: string | undefined;
+  onOpen: (hit: WordHit) => void;
+}
+
+export function WordResults({ query, bookId, onOpen }: WordResultsProps): ReactElement {
+  const { t } = useLocalization();
+  const { hits, hasDownloads, isIndexing, hasFailed, showMore } = useWordHits(query, bookId);
+  return (
+    <Group title={t('search.inText')}>
+      {!hasDownloads && <Note>{t(bookId ? 'search.downloadBook' : 'search.downloadBooks')}</Note>}
+      {hasDownloads && hasFailed && <Note>{t('search.failed')}</Note>}
+      {hasDownloads && !hasFailed && isIndexing && <Note>{t('search.indexing')}</Note>}
+      {hasDownloads && !isIndexing && hits?.length === 0 && <Note>{t('search.noWords')}</Note>}
+      {hasDownloads && !!hits?.length && (
+        <Card>
+          {hits.map((hit) => (
+            <WordHitRow
+              key={`${hit.sectionId}:${hit.paragraphIndex}:${JSON.stringify(hit.source)}`}
+              hit={hit}
+              onPress={() => onOpen(hit)}
+            />
+          ))}
+        </Card>
+      )}
+      {showMore && <Button label={t('search.more')} variant="outlined" onPress={showMore} />}
+    </Group>
+  );
+}
+
+function WordHitRow({ hit, onPress }: { hit: WordHit; onPress: () => void }): ReactElement {
+  const { localizeValue } = useLocalization();
+  const { settings } = useSettings();
+  const formatRef = useRefFormatter();
+  const lineWidth = useColumnWidth() - 2 * (SIZE.screenMargin + SPACING.md);
+  const context = stripRichTextMarks(hit.context, getBookMarkOptions(settings, hit.bookId));
+  const commentator = hit.source.kind === 'commentary' && localizeValue(hit.source.nameEn, hit.source.nameHe);
+  const reference = [
+    `${formatRef(hit)}:${localizeValue(String(hit.paragraphNumber), formatHebrewNumeral(hit.paragraphNumber))}`,
+    commentator,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Touchable role="button" label={`${reference}, ${context.text}`} onPress={onPress} style={styles.row}>
+      <AppText variant="label" color="accent">
+        {reference}
+      </AppText>
+      <View aria-hidden>
+        <ReadingText richText={context} variant="commentary" lineWidth={lineWidth} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xxs, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,28 @@
+import { buildParagraph, buildSection } from '@/test/builders';
+
+import { bracketInstructions } from './instructions';
+
+function bracketText(textEn, spansEn, categoryId = 'liturgy.siddur') {
+  const section = buildSection({ categoryId, paragraphs: [buildParagraph(0, { textEn, spansEn })] });
+  return bracketInstructions(section).paragraphs[0];
+}
+
+const buildSpan = (start, end, style = 'small') => ({ start, end, style });
+
+it('brackets an instruction and moves the spans after it', () => {
+  expect(bracketText('Bow: Blessed', [buildSpan(0, 4), buildSpan(5, 12, 'bold')])).toMatchObject({
+    textEn: '[Bow:] Blessed',
+    spansEn: [buildSpan(0, 6), buildSpan(7, 14, 'bold')],
+  });
+});
+
+it.each([
+  ['small letters inside a word', 'LORD', buildSpan(1, 4)],
+  ['an instruction in parentheses', '(Bow)', buildSpan(0, 5)],
+])('leaves %s alone', (_description, text, span) => {
+  expect(bracketText(text, [span]).textEn).toBe(text);
+});
+
+it('leaves small print outside a prayer book alone', () => {
+  expect(bracketText('Gloss', [buildSpan(0, 5)], 'halakhah').textEn).toBe('Gloss');
+});

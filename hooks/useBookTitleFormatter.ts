@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+
+import { useLocalization } from '@/context/LanguageContext';
+
+import { useCatalog, useProviderCatalog } from './useCatalog';
+
+/** Returns a function that gives a book's title: the user's, or the provider's for a book that was removed. */
+export function useBookTitleFormatter(): (bookId: string) => string {
+  const { localizeValue } = useLocalization();
+  const providerBooks = useProviderCatalog().data?.books;
+  const arrangedBooks = useCatalog().data?.books;
+  const booksById = useMemo(
+    () => new Map([...(providerBooks ?? []), ...(arrangedBooks ?? [])].map((book) => [book.id, book])),
+    [providerBooks, arrangedBooks],
+  );
+  return (bookId) => {
+    const book = booksById.get(bookId);
+    return book ? localizeValue(book.titleEn, book.titleHe) : bookId;
+  };
+}

@@ -1,0 +1,28 @@
+import { useCycles } from '@/context/CyclesContext';
+import { getInitialSlot } from '@/domain/cycles/defaultCycles';
+import type { ReaderTarget } from '@/domain/reader/position';
+
+import { useProviderCatalog } from './useCatalog';
+import { usePositions } from './usePositions';
+
+interface TargetFactory {
+  /** Opens the book at `location`, on the slot that the book last used or that suits it. */
+  createTarget: (bookId: string, location: Partial<ReaderTarget>) => ReaderTarget;
+  /** Opens the book where the user left off, or at its start. */
+  createResumeTarget: (bookId: string) => ReaderTarget;
+}
+
+export function useTargetFactory(): TargetFactory {
+  const { cycles } = useCycles();
+  const positions = usePositions();
+  const catalog = useProviderCatalog().data;
+  const findPosition = (bookId: string): ReaderTarget | undefined =>
+    positions?.find((position) => position.bookId === bookId);
+
+  function createTarget(bookId: string, location: Partial<ReaderTarget>): ReaderTarget {
+    const categoryId = catalog?.books.find(({ id }) => id === bookId)?.categoryId ?? '';
+    const slot = findPosition(bookId)?.slot ?? getInitialSlot(categoryId, cycles);
+    return { bookId, slot, paragraphIndex: 0, layerIndex: 0, commentIndex: 0, ...location };
+  }
+  return { createTarget, createResumeTarget: (bookId) => findPosition(bookId) ?? createTarget(bookId, {}) };
+}

@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+
+import type { KeyPress } from '@/domain/keys/keyBinding';
+import {
+  addKeyListener,
+  listPairedDeviceNames,
+  ReaderView,
+  type ReaderViewProps,
+} from '@/modules/reader-accessibility';
+
+import type { Unsubscribe } from './observable';
+
+/** What reaches the app from a braille display and its screen reader, beyond what React Native exposes. */
+export interface BrailleDisplay {
+  ReaderView: ComponentType<ReaderViewProps>;
+  addKeyListener(listener: (key: KeyPress) => void): Unsubscribe;
+  listPairedDeviceNames: typeof listPairedDeviceNames;
+}
+
+export const systemBrailleDisplay: BrailleDisplay = { ReaderView, addKeyListener, listPairedDeviceNames };

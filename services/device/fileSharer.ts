@@ -1,0 +1,23 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export interface SharedFile {
+  name: string;
+  mimeType: string;
+  content: string;
+}
+
+export interface FileSharer {
+  /** Opens the system's share sheet for `file`. */
+  shareFile(file: SharedFile): Promise<void>;
+}
+
+export const systemFileSharer: FileSharer = {
+  async shareFile({ name, mimeType, content }) {
+    // The receiving app may read the file after the sheet has closed, so the system is left to purge it.
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    await file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+};

@@ -1,0 +1,66 @@
+import type { Section } from '@/domain/library/types';
+import type { ApiClient } from '@/services/api/client';
+import { fetchSection } from '@/services/api/sections';
+import type { DownloadManager } from '@/services/downloads/types';
+import { readCachedDocument, writeCachedDocument } from '@/services/storage/cachedDocuments';
+import type { Database } from '@/services/storage/database';
+
+export interface SectionSources {
+  api: ApiClient;
+  database: Database;
+  downloads: DownloadManager;
+}
+
+export interface CachedSection {
+  section: Section;
+  /** The commentators that were requested, including those with no comment on this section. */
+  commentatorIds: string[];
+}
+
+export function getSectionCacheKey(sectionId: string): string {
+  return `section/${sectionId}`;
+}
+
+export function includesCommentators(
+  cached: CachedSection | undefined,
+  commentatorIds: readonly string[],
+): boolean {
+  return !!cached && commentatorIds.every((commentatorId) => cached.commentatorIds.includes(commentatorId));
+}
+
+async function findLocalSection(
+  { database, downloads }: SectionSources,
+  sectionId: string,
+  commentatorIds: string[],
+): Promise<Section | undefined> {
+  const downloaded = await downloads.readSection(sectionId, commentatorIds);
+  if (downloaded?.missingCommentatorIds.length === 0) return downloaded.section;
+  const cached = (await readCachedDocument<CachedSection>(database, getSectionCacheKey(sectionId)))?.body;
+  return includesCommentators(cached, commentatorIds) ? cached?.section : undefined;
+}
+
+/** Returns a section with all of `commentatorIds`: from a downloaded book, else the cache, else the server. */
+export async function loadSection(
+  sources: SectionSources,
+  sectionId: string,
+  commentatorIds: string[],
+): Promise<Section> {
+  return (
+    (await findLocalSection(sources, sectionId, commentatorIds)) ??
+    fetchSection(sources.api, sectionId, commentatorIds)
+  );
+}
+
+/** Caches a section with all of `commentatorIds`, unless it is on the phone already. */
+export async function prefetchSection(
+  sources: SectionSources,
+  sectionId: string,
+  commentatorIds: string[],
+): Promise<void> {
+  if (await findLocalSection(sources, sectionId, commentatorIds)) return;
+  const body: CachedSection = {
+    section: await fetchSection(sources.api, sectionId, commentatorIds),
+    commentatorIds,
+  };
+  await writeCachedDocument(sources.database, getSectionCacheKey(sectionId), { body, fetchedAt: Date.now() });
+}

@@ -1,0 +1,163 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { buildBook, buildContents, buildParagraphs, buildSection, buildSectionSummary } from '../builders';
+import {
+  getFocusedLabel,
+  getParagraphLabel,
+  launchApp,
+  pressButton,
+  pressButtons,
+  pressCycleChord,
+  setConnected,
+} from '../driver';
+import { createPhone } from '../fakes/phone';
+
+/** 2 Shevat 5787. Daily Psalms is Psalms 10–17, and Daf Yomi is Temurah 14. */
+const SUNDAY = new Date(2027, 0, 10, 9);
+/** 26 Shevat, on which Daily Psalms is the second half of Psalms 119, from verse 97. */
+const PSALM_119_DAY = new Date(2027, 1, 3, 9);
+
+async function openDaily(now, phone = createPhone()) {
+  jest.useFakeTimers({
+    now,
+    advanceTimers: true,
+    doNotFake: [
+      'setTimeout',
+      'clearTimeout',
+      'requestAnimationFrame',
+      'cancelAnimationFrame',
+      'nextTick',
+      'setImmediate',
+      'queueMicrotask',
+    ],
+  });
+  await launchApp(phone);
+  await pressButton(/^Daily learning/);
+  return phone;
+}
+
+async function pinDailyPsalms() {
+  await pressButton('Schedules and rite');
+  await fireEvent(screen.getByLabelText('Daily Psalms'), 'valueChange', true);
+  await pressButton('Back');
+}
+
+it('shows the Hebrew and the civil date, and the next day on request', async () => {
+  await openDaily(SUNDAY);
+
+  await pressButton('Next day');
+
+  expect(screen.getByLabelText('Monday, 3 Shevat 5787, 11 January 2027')).toBeOnTheScreen();
+});
+
+it('follows midnight', async () => {
+  await openDaily(new Date(2027, 0, 10, 23, 59, 30));
+
+  await act(() => jest.advanceTimersByTime(60_000));
+
+  expect(screen.getByLabelText(/11 January 2027$/)).toBeOnTheScreen();
+});
+
+it('offers the next portion on a day that has none', async () => {
+  await openDaily(new Date(2027, 0, 9, 9));
+
+  expect(
+    screen.getByRole('button', { name: /^No portion on this day, 929 · Next: .*, on 10 January 2027$/ }),
+  ).toBeOnTheScreen();
+});
+
+it('lists the aliyot of the weekly portion', async () => {
+  await openDaily(SUNDAY);
+
+  await pressButton('Bo, Weekly Portion');
+
+  expect(screen.getAllByRole('button', { name: /aliyah:/ })).toHaveLength(7);
+});
+
+it('opens a portion at its first paragraph', async () => {
+  const phone = createPhone();
+  phone.server.library.sections['psalms.119'].paragraphs = buildParagraphs(176);
+  await openDaily(PSALM_119_DAY, phone);
+
+  await pressButton(/Daily Psalms$/);
+
+  await waitFor(() => expect(getFocusedLabel()).toBe('פסקה 97'));
+});
+
+it('marks where a portion ends', async () => {
+  await openDaily(SUNDAY);
+  await pressButton(/Daily Psalms$/);
+  await pressButtons(...Array(6).fill('Next'));
+  await screen.findByText(/^End of Psalms 16/);
+  expect(screen.queryByText('End of this portion.')).toBeNull();
+
+  await pressButton('Next');
+
+  expect(await screen.findByText('End of this portion.')).toBeOnTheScreen();
+});
+
+it('resumes a portion after other reading in the same book', async () => {
+  await openDaily(SUNDAY);
+  await pressButtons(/Daily Psalms$/, 'Next');
+  await screen.findByText(/^End of Psalms 11/);
+  await pressCycleChord(5);
+  await pressButtons('Table of contents', '90');
+  await screen.findByText(/^End of Psalms 90/);
+
+  await pressButtons('Back', /Daily Psalms$/);
+
+  await screen.findByText(/^End of Psalms 11/);
+  expect(getParagraphLabel(5)).toBe('Paragraph 5');
+});
+
+it("shows the first pinned portion on Library's card", async () => {
+  await openDaily(SUNDAY);
+
+  await pinDailyPsalms();
+  await pressButton('Back');
+
+  expect(
+    screen.getByRole('button', { name: /^Daily learning, Daily Psalms: Psalms 10.17$/ }),
+  ).toBeOnTheScreen();
+});
+
+it('opens a pinned portion of the coming week offline', async () => {
+  const phone = await openDaily(SUNDAY);
+  await pinDailyPsalms();
+  await waitFor(() => expect(phone.server.requestPaths).toContain('/sections/psalms.54'));
+  await setConnected(phone, false);
+
+  await pressButtons(...Array(6).fill('Next day'), /Daily Psalms$/);
+
+  expect(await screen.findByText(/^End of Psalms 44/)).toBeOnTheScreen();
+});
+
+it('opens the prayer book of the chosen rite through its menus', async () => {
+  const phone = createPhone();
+  const bookId = 'siddur-sefard';
+  const names = {
+    id: `${bookId}.hodu`,
+    bookId,
+    ref: 'Siddur Sefard, Weekday Shacharit, Hodu',
+    labelEn: 'Hodu',
+  };
+  phone.server.library.sections[names.id] = buildSection(names);
+  phone.server.library.contents[bookId] = buildContents({
+    book: buildBook({ id: bookId, titleEn: 'Siddur Sefard' }),
+    groups: [{ level1: 1, labelEn: 'Weekday Shacharit', labelHe: 'שחרית' }],
+    sections: [buildSectionSummary(1, { ...names, number: null })],
+  });
+  await openDaily(SUNDAY, phone);
+
+  await pressButtons(
+    'Schedules and rite',
+    'Nusach Sefard',
+    'Back',
+    /^Prayer Book/,
+    'Weekday',
+    'Morning',
+    'Hodu',
+  );
+
+  expect(await screen.findByText(/^End of Siddur Sefard, Weekday Shacharit, Hodu/)).toBeOnTheScreen();
+});
