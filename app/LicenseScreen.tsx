@@ -15,7 +15,7 @@ export function LicenseScreen({ route }: ScreenProps<'License'>): ReactElement {
   const { kind, license } = route.params;
   return (
     <Page title={license}>
-      <DirectionView direction="ltr" tabIndex={0}>
+      <DirectionView direction="ltr">
         <Card>
           {listLicenseNotices(kind, license).map(({ names, text }) => (
             <CardBlock key={names.join()}>

@@ -61,7 +61,7 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
   return (
     <Page title={t('downloads.storage')}>
       <Card>
-        <InfoRow title={t('downloads.books')} description={formatSize(totalBytes)} />
+        <InfoRow title={t('downloads.total')} description={formatSize(totalBytes)} />
         <InfoRow title={t('downloads.cache')} description={formatSize(cacheBytes ?? 0)} />
       </Card>
       <Note>{t('downloads.cacheNote', { limit: formatSize(MAX_CACHE_BYTES) })}</Note>

@@ -15,11 +15,10 @@ const SAMPLE_WORD = 'בְּרֵאשִׁית';
 export function HebrewOutputCard(): ReactElement {
   const { t } = useLocalization();
   const [{ hebrewOutput, brailleChart }, changeSettings] = useSettingsEditor();
+  const sampleCells = translateToCells(SAMPLE_WORD, brailleChart);
   return (
     <Group title={t('braille.hebrewOutput')}>
-      <Note>
-        {t('braille.sampleNote', { cellCount: translateToCells(SAMPLE_WORD, brailleChart).length })}
-      </Note>
+      <Note>{t('braille.sampleNote', { cells: sampleCells, cellCount: sampleCells.length })}</Note>
       <Card>
         {HEBREW_OUTPUT_MODES.map((mode) => (
           <OptionRow

@@ -1,8 +1,10 @@
 import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewInstance, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '@/context/ServicesContext';
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
+import { useTransitionEnd } from '@/hooks/useTransitionEnd';
 
 import { AppText } from './AppText';
 
@@ -16,12 +18,14 @@ export function FocusedMessage({ role = 'note', style, ...textProps }: FocusedMe
   const formatLabel = useAccessibleLabel();
   const viewRef = useRef<ViewInstance>(null);
   const message = textProps.children;
+  const focusMessage = useLatestCallback(() => {
+    if (viewRef.current && screenReader.isEnabled.getValue()) screenReader.setFocus(viewRef.current);
+  });
   useEffect(() => {
-    const frame = requestAnimationFrame(() => {
-      if (viewRef.current && screenReader.isEnabled.getValue()) screenReader.setFocus(viewRef.current);
-    });
+    const frame = requestAnimationFrame(focusMessage);
     return () => cancelAnimationFrame(frame);
-  }, [message, screenReader]);
+  }, [message, focusMessage]);
+  useTransitionEnd(focusMessage);
   return (
     <View ref={viewRef} accessible role={role} aria-label={formatLabel(message)} style={style}>
       <AppText aria-hidden {...textProps} />

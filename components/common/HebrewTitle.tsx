@@ -6,7 +6,7 @@ import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { HEBREW_TYPEFACES } from '@/theme/typography';
 
 /** A longer title would crowd the English one that it accompanies. */
-const MAX_TITLE_LENGTH = 14;
+const MAX_TITLE_LENGTH = 12;
 
 interface HebrewTitleProps {
   title: string;

@@ -5,9 +5,10 @@ import { useTheme } from '@/context/ThemeContext';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
+import { DecoratedTouchable } from './DecoratedTouchable';
 import { HebrewTitle } from './HebrewTitle';
 import { Icon, type IconName } from './Icon';
-import { Touchable, type TouchableProps } from './Touchable';
+import type { TouchableProps } from './Touchable';
 
 interface RowProps extends Omit<TouchableProps, 'label' | 'style' | 'children'> {
   title: string;
@@ -43,7 +44,7 @@ export function Row({
   const { isLargeText } = useTheme();
   const name = labelPrefix ? `${labelPrefix} ${title}` : title;
   return (
-    <Touchable
+    <DecoratedTouchable
       {...props}
       label={[name, overline, description, stateLabel].filter(Boolean).join(', ')}
       style={styles.row}
@@ -66,7 +67,7 @@ export function Row({
       </View>
       {hebrewTitle && <HebrewTitle title={hebrewTitle} besideTitle={title} size="row" />}
       {accessory ?? (!isLargeText && <Icon name="chevron-forward" color="mutedText" size={20} />)}
-    </Touchable>
+    </DecoratedTouchable>
   );
 }
 

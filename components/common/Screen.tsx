@@ -33,7 +33,7 @@ export function ScreenBody({ children }: { children: ReactNode }): ReactElement 
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
       <View style={[styles.column, { paddingBottom: insets.bottom + SPACING.xl }]}>{children}</View>
     </ScrollView>
   );

@@ -32,7 +32,9 @@ export function SwitchRow({ title, description, isOn, onChange }: SwitchRowProps
       </View>
       <Switch
         {...thumbProps}
-        aria-label={formatLabel([title, description].filter(Boolean).join(', '))}
+        accessible
+        // Unlike View, Switch does not translate `aria-label` for the native side.
+        accessibilityLabel={formatLabel([title, description].filter(Boolean).join(', '))}
         value={isOn}
         onValueChange={onChange}
         hitSlop={SPACING.sm}

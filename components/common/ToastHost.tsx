@@ -12,9 +12,9 @@ import { Icon } from './Icon';
 const VISIBILITY_MS = 8000;
 
 /** Reports a failure outside the Reader, on screen and to the screen reader. */
-export function showErrorToast(message: string): void {
+export function showErrorToast(message: string, accessibleMessage: string): void {
   Toast.show({ type: 'error', text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibility(accessibleMessage);
 }
 
 export function hideToast(): void {

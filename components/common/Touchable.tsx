@@ -10,7 +10,10 @@ export interface CustomAction {
   onPress: () => void;
 }
 
-export interface TouchableProps extends Pick<PressableProps, 'role' | 'onLongPress' | 'onLayout'> {
+export interface TouchableProps extends Pick<
+  PressableProps,
+  'role' | 'onLongPress' | 'onPressIn' | 'onPressOut' | 'onLayout'
+> {
   label: string;
   onPress: () => void;
   /** Starts the label, and is not converted to the user's braille output mode. */
@@ -19,7 +22,7 @@ export interface TouchableProps extends Pick<PressableProps, 'role' | 'onLongPre
   isSelected?: boolean;
   customActions?: CustomAction[];
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The base of every control: one labelled accessible element, large enough for a thumb, that shows a press. */

@@ -5,7 +5,8 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 const MIN_DISPLAYED_MEGABYTES = 0.1;
 
 function formatMegabytes(byteCount: number): string {
-  return (byteCount === 0 ? 0 : Math.max(MIN_DISPLAYED_MEGABYTES, byteCount / BYTES_PER_MEGABYTE)).toFixed(1);
+  const megabytes = byteCount === 0 ? 0 : Math.max(MIN_DISPLAYED_MEGABYTES, byteCount / BYTES_PER_MEGABYTE);
+  return String(Number(megabytes.toFixed(1)));
 }
 
 interface DownloadFormatter {

@@ -25,7 +25,8 @@ const HEBREW_HYPHEN_PATTERN = /[־-]/g;
 
 interface ReadingTextProps {
   richText: RichText;
-  variant: 'text' | 'commentary';
+  /** An `excerpt` is a search hit, whose bold words are the matches. */
+  variant: 'text' | 'commentary' | 'excerpt';
   lineWidth: number;
 }
 
@@ -74,6 +75,7 @@ export function ReadingText({ richText, variant, lineWidth }: ReadingTextProps):
             style={[
               getRunFont(run, typefaces[run.script], types[run.script].fontSize),
               run.styles.includes('ketiv') && { color: colors.mutedText },
+              variant === 'excerpt' && run.styles.includes('bold') && { color: colors.accent },
             ]}
           >
             {run.text}

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Group } from '@/components/common/Group';
 import { Row } from '@/components/common/Row';
@@ -14,6 +15,9 @@ import { getCategoryColor } from '@/theme/categoryColors';
 /** Enough to tell the Bavli from the Yerushalmi, and a text from its commentaries. */
 const PATH_LENGTH = 2;
 
+/** A longer list would push the hits in the text out of sight. */
+const INITIAL_RESULT_COUNT = 5;
+
 interface NameResultsProps {
   results: NameSearchResult[];
   onOpen: (result: NameSearchResult) => void;
@@ -25,6 +29,7 @@ export function NameResults({ results, onOpen }: NameResultsProps): ReactElement
   const theme = useTheme();
   const catalog = useCatalog().data;
   const formatRef = useRefFormatter();
+  const [isExpanded, setIsExpanded] = useState(false);
   const goToResult = results[0]?.section ? results[0] : undefined;
   const otherResults = results.filter((result) => result !== goToResult);
 
@@ -61,7 +66,12 @@ export function NameResults({ results, onOpen }: NameResultsProps): ReactElement
       )}
       {otherResults.length > 0 && (
         <Group title={t('library.books')}>
-          <Card>{otherResults.map(renderResult)}</Card>
+          <Card>
+            {(isExpanded ? otherResults : otherResults.slice(0, INITIAL_RESULT_COUNT)).map(renderResult)}
+          </Card>
+          {!isExpanded && otherResults.length > INITIAL_RESULT_COUNT && (
+            <Button label={t('search.moreBooks')} variant="outlined" onPress={() => setIsExpanded(true)} />
+          )}
         </Group>
       )}
     </>

@@ -28,7 +28,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
       <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
       <View style={styles.field}>
         <TextInput
-          accessibilityLabel="Text input field"
+          role="searchbox"
           autoFocus
           aria-label={formatLabel(label)}
           placeholder={theme.isLargeText ? t('search.title') : label}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { DecoratedTouchable } from '@/components/common/DecoratedTouchable';
 import { Group } from '@/components/common/Group';
 import { Note } from '@/components/common/Note';
-import { Touchable } from '@/components/common/Touchable';
 import { ReadingText } from '@/components/reader/ReadingText';
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
@@ -64,14 +64,12 @@ function WordHitRow({ hit, onPress }: { hit: WordHit; onPress: () => void }): Re
     .filter(Boolean)
     .join(' · ');
   return (
-    <Touchable role="button" label={`${reference}, ${context.text}`} onPress={onPress} style={styles.row}>
+    <DecoratedTouchable label={`${reference}, ${context.text}`} onPress={onPress} style={styles.row}>
       <AppText variant="label" color="accent">
         {reference}
       </AppText>
-      <View aria-hidden>
-        <ReadingText richText={context} variant="commentary" lineWidth={lineWidth} />
-      </View>
-    </Touchable>
+      <ReadingText richText={context} variant="excerpt" lineWidth={lineWidth} />
+    </DecoratedTouchable>
   );
 }
 

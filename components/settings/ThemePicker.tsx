@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
-import { Touchable } from '@/components/common/Touchable';
+import { DecoratedTouchable } from '@/components/common/DecoratedTouchable';
 import { useLocalization } from '@/context/LanguageContext';
 import { createStylesHook } from '@/context/ThemeContext';
 import { THEME_NAMES, type ThemeName } from '@/domain/settings/settings';
@@ -22,24 +22,20 @@ export function ThemePicker({ selectedName, onSelect }: ThemePickerProps): React
   return (
     <View style={styles.swatches}>
       {THEME_NAMES.map((name) => (
-        <Touchable
-          key={name}
-          role="button"
-          label={`${t(`settings.themes.${name}`)}, ${t('settings.theme')}`}
-          isSelected={name === selectedName}
-          onPress={() => onSelect(name)}
-          style={[styles.ring, name === selectedName && styles.selectedRing]}
-        >
-          <View style={[styles.swatch, { backgroundColor: PALETTES[name].background }]}>
-            <Text
-              aria-hidden
-              allowFontScaling={false}
-              style={[styles.letters, { color: PALETTES[name].text }]}
-            >
-              אב
-            </Text>
-          </View>
-        </Touchable>
+        <View key={name} style={styles.option}>
+          <DecoratedTouchable
+            label={`${t(`settings.themes.${name}`)}, ${t('settings.theme')}`}
+            isSelected={name === selectedName}
+            onPress={() => onSelect(name)}
+            style={[styles.ring, name === selectedName && styles.selectedRing]}
+          >
+            <View style={[styles.swatch, { backgroundColor: PALETTES[name].background }]}>
+              <Text allowFontScaling={false} style={[styles.letters, { color: PALETTES[name].text }]}>
+                אב
+              </Text>
+            </View>
+          </DecoratedTouchable>
+        </View>
       ))}
     </View>
   );
@@ -47,8 +43,8 @@ export function ThemePicker({ selectedName, onSelect }: ThemePickerProps): React
 
 const useStyles = createStylesHook(({ colors }) => ({
   swatches: { flexDirection: 'row', gap: SPACING.xxs },
+  option: { flex: 1 },
   ring: {
-    flex: 1,
     padding: 2,
     borderRadius: RADIUS.field + 5,
     borderWidth: RING_WIDTH,

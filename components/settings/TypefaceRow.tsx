@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { DecoratedTouchable } from '@/components/common/DecoratedTouchable';
 import { Icon } from '@/components/common/Icon';
-import { Touchable } from '@/components/common/Touchable';
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
 import { createStylesHook } from '@/context/ThemeContext';
@@ -21,7 +21,7 @@ export function TypefaceRow({ name, onSelect }: { name: TypefaceName; onSelect: 
   const isSelected = name === settings.font;
   const title = t(`settings.typefaces.${name}`);
   return (
-    <Touchable role="button" label={title} isSelected={isSelected} onPress={onSelect} style={styles.row}>
+    <DecoratedTouchable label={title} isSelected={isSelected} onPress={onSelect} style={styles.row}>
       <View style={styles.titleLine}>
         <AppText variant="rowTitle" color={isSelected ? 'accent' : 'text'} style={styles.title}>
           {title}
@@ -31,14 +31,10 @@ export function TypefaceRow({ name, onSelect }: { name: TypefaceName; onSelect: 
           color={isSelected ? 'accent' : 'mutedText'}
         />
       </View>
-      <Text
-        aria-hidden
-        allowFontScaling={false}
-        style={[styles.sample, { fontFamily: HEBREW_TYPEFACES[name].regular }]}
-      >
+      <Text allowFontScaling={false} style={[styles.sample, { fontFamily: HEBREW_TYPEFACES[name].regular }]}>
         {stripMarks(SAMPLE_TEXT, settings)}
       </Text>
-    </Touchable>
+    </DecoratedTouchable>
   );
 }
 

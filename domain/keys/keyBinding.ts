@@ -32,15 +32,44 @@ export interface KeyPress {
 const NUMBER_KEY_PATTERN = /^(?:Ctrl\+)?(?:Digit|Numpad)([1-9])$/;
 const NAVIGATION_KEY_PATTERN = /^(?:Shift\+)?(?:Tab|Enter|NumpadEnter|Space|Escape|Arrow\w+)$/;
 
+const KEY_SYMBOLS: Record<string, string> = {
+  Meta: '⌘',
+  Minus: '-',
+  Equal: '=',
+  BracketLeft: '[',
+  BracketRight: ']',
+  Backslash: '\\',
+  Semicolon: ';',
+  Quote: "'",
+  Backquote: '`',
+  Comma: ',',
+  Period: '.',
+  Slash: '/',
+  ArrowLeft: '←',
+  ArrowRight: '→',
+  ArrowUp: '↑',
+  ArrowDown: '↓',
+  PageUp: 'PgUp',
+  PageDown: 'PgDn',
+  NumpadAdd: '#+',
+  NumpadSubtract: '#-',
+  NumpadMultiply: '#*',
+  NumpadDivide: '#/',
+  NumpadDecimal: '#.',
+};
+
 export function getKeyName({ code, hasControl, hasAlt, hasShift, hasMeta }: KeyPress): string {
   return [hasControl && 'Ctrl', hasAlt && 'Alt', hasShift && 'Shift', hasMeta && 'Meta', code]
     .filter(Boolean)
     .join('+');
 }
 
-/** Returns `keyName` as it is printed on the keys: `Ctrl+K` for `Ctrl+KeyK`. */
+/** Returns `keyName` as it is printed on the keys: `Ctrl+K` for `Ctrl+KeyK`, and `#3` for the number pad's 3. */
 export function formatKeyName(keyName: string): string {
-  return keyName.replace(/(Key|Digit)(?=.$)/, '');
+  return keyName
+    .split('+')
+    .map((code) => KEY_SYMBOLS[code] ?? code.replace(/^(Key|Digit)/, '').replace('Numpad', '#'))
+    .join('+');
 }
 
 /** These keys move through the interface, so they cannot be assigned. */

@@ -17,7 +17,7 @@ export const braille = defineMessages({
       'Nekudot may not see nearby devices. Allow that in your phone’s settings, or set the display above.',
     hebrewOutput: 'Send Hebrew as',
     sampleNote:
-      'Each choice starts with the word Bereshit. Choose the one where you feel exactly {{cellCount}} cells, the first with dots 1-2.',
+      'Each choice starts with the word Bereshit. Choose the one where you feel exactly {{cellCount}} cells, the first with dots 1-2: {{cells}}',
     outputModes: { text: 'Hebrew text', cells: 'Braille cells', ascii: 'Substitute characters' },
     outputDescriptions: {
       text: 'For speech, or a Hebrew braille table',
@@ -58,10 +58,10 @@ export const braille = defineMessages({
     detected: 'נמצא {{name}}, {{cellCount}} תאים. אם הזיהוי שגוי, אפשר לתקן למעלה.',
     notDetected: 'לא נמצא צג מוכר. יש לקבוע למעלה את הרוחב ואת המקלדת.',
     detectionDenied:
-      'אין לנקודות הרשאה לראות מכשירים קרובים. אפשר לתת אותה בהגדרות הטלפון, או לקבוע את הצג למעלה.',
+      'אין לאפליקציה הרשאה לראות מכשירים קרובים. אפשר לתת אותה בהגדרות הטלפון, או לקבוע את הצג למעלה.',
     hebrewOutput: 'שליחת העברית לצג',
     sampleNote:
-      'כל אפשרות פותחת במילה בראשית. יש לבחור את זו שבה מורגשים בדיוק {{cellCount}} תאים, והראשון בהם נקודות 1-2.',
+      'כל אפשרות פותחת במילה בראשית. יש לבחור את זו שבה מורגשים בדיוק {{cellCount}} תאים, והראשון בהם נקודות 1-2: {{cells}}',
     outputModes: { text: 'טקסט עברי', cells: 'תאי ברייל', ascii: 'תווים חלופיים' },
     outputDescriptions: {
       text: 'לדיבור, או לטבלת ברייל עברית',

@@ -27,7 +27,7 @@ export const brailleExport = defineMessages({
     description: 'קובץ BRF או PEF להדפסה בברייל',
     format: 'סוג הקובץ',
     formatNotes: {
-      brf: 'מתאים כמעט לכל מדפסת ברייל ומחשבון ברייל.',
+      brf: 'מתאים כמעט לכל מדפסת ברייל ומחשב ברייל.',
       pef: 'שומר עם הברייל את גודל העמוד, את הכרכים ואת שם הספר.',
     },
     content: 'מה לייצא',

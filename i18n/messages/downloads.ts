@@ -42,6 +42,7 @@ export const downloads = defineMessages({
     removeQuestion_one: 'Remove {{title}} from your phone?',
     removeQuestion_other: 'Stop {{count}} downloads?',
     removeMessage: 'Your bookmarks and your place are kept, and you can download again.',
+    total: 'All downloads',
   },
   he: {
     download: 'הורדה',
@@ -84,5 +85,6 @@ export const downloads = defineMessages({
     removeQuestion_two: 'לעצור את שתי ההורדות?',
     removeQuestion_other: 'לעצור {{count}} הורדות?',
     removeMessage: 'הסימניות ומקום הקריאה נשמרים, ואפשר להוריד שוב.',
+    total: 'כל ההורדות',
   },
 });

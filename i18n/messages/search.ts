@@ -27,6 +27,7 @@ export const search = defineMessages({
     noWords: 'These words are not in your downloaded books.',
     failed: 'Your downloads could not be searched. Free some space on your phone and try again.',
     more: 'Show more',
+    moreBooks: 'More books',
   },
   he: {
     title: 'חיפוש',
@@ -49,5 +50,6 @@ export const search = defineMessages({
     noWords: 'המילים האלה אינן בספרים שהורדו.',
     failed: 'החיפוש בספרים שהורדו נכשל. יש לפנות מקום בטלפון ולנסות שוב.',
     more: 'עוד תוצאות',
+    moreBooks: 'עוד ספרים',
   },
 });

@@ -52,8 +52,8 @@ export const settings = defineMessages({
     typefaces: { ezra: 'מסורתי', cardo: 'ספרותי', sans: 'מודרני', rashi: 'כתב רש״י' },
     size: 'גודל',
     sizeNote: 'הגודל מוכפל בגודל הטקסט שנקבע בטלפון, כל עוד מילה שלמה נכנסת בשורה.',
-    smaller: 'הקטנת {{name}}',
-    larger: 'הגדלת {{name}}',
+    smaller: '{{name}}: פחות',
+    larger: '{{name}}: יותר',
     theme: 'צבעים',
     themes: {
       light: 'בהיר',

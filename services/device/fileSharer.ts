@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export interface SharedFile {
   name: string;
@@ -18,6 +19,7 @@ export const systemFileSharer: FileSharer = {
     const file = new File(Paths.cache, name);
     file.create({ overwrite: true });
     await file.write(content);
-    await shareAsync(file.uri, { mimeType });
+    // Given a MIME type, iOS would append that type's extension and share `Genesis.brf.txt`.
+    await shareAsync(file.uri, Platform.OS === 'android' ? { mimeType } : {});
   },
 };

@@ -7,9 +7,13 @@ export interface LinkSource {
   subscribe(listener: (url: string) => void): Unsubscribe;
 }
 
+let wasInitialLinkRead = false;
+
 export const systemLinks: LinkSource = {
   subscribe(listener) {
-    void Linking.getInitialURL().then((url) => url && listener(url));
+    // Android reports the same link again when it recreates the activity, so it is read once per process.
+    if (!wasInitialLinkRead) void Linking.getInitialURL().then((url) => url && listener(url));
+    wasInitialLinkRead = true;
     const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
     return () => subscription.remove();
   },

@@ -12,7 +12,7 @@ import {
 } from '../driver';
 import { createPhone } from '../fakes/phone';
 
-/** 2 Shevat 5787. Daily Psalms is Psalms 10–17, and Daf Yomi is Temurah 14. */
+/** 2 Shevat 5787. Daily Psalms is Psalms 10–17. */
 const SUNDAY = new Date(2027, 0, 10, 9);
 /** 26 Shevat, on which Daily Psalms is the second half of Psalms 119, from verse 97. */
 const PSALM_119_DAY = new Date(2027, 1, 3, 9);
@@ -136,7 +136,7 @@ it('opens the prayer book of the chosen rite through its menus', async () => {
   const phone = createPhone();
   const bookId = 'siddur-sefard';
   const names = {
-    id: `${bookId}.hodu`,
+    id: `${bookId}.weekday-shacharit.hodu`,
     bookId,
     ref: 'Siddur Sefard, Weekday Shacharit, Hodu',
     labelEn: 'Hodu',

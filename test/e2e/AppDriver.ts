@@ -88,7 +88,7 @@ export class AppDriver {
 
   async search(query: string): Promise<void> {
     await this.press(this.t('search.title'));
-    await this.page.getByRole('textbox').fill(query);
+    await this.page.getByRole('searchbox').fill(query);
   }
 
   async editCycle(slot: number): Promise<void> {

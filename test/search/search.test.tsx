@@ -78,7 +78,7 @@ it("does not move the screen reader's cursor while results change", async () => 
   await screen.findByRole('button', { name: 'Psalms, Tanakh' });
   jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
 
-  await typeText('Book, daf or chapter', 'zzzz');
+  await typeText('Book, daf or chapter', 'keyboard layout');
 
   expect(screen.getByText(/^No book by that name/)).toBeOnTheScreen();
   expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled();

@@ -90,3 +90,11 @@ it('reports a setting that could not be saved', async () => {
   expect(await screen.findByText(/^That change was not saved/)).toBeOnTheScreen();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledTimes(1);
 });
+
+it('labels a switch with the prop that native views read', async () => {
+  await launchApp();
+
+  await pressButtons('Settings', /^Text and appearance/);
+
+  expect(screen.getByRole('switch').props.accessibilityLabel).toBe('Dagesh and shin dots, Also rafe');
+});

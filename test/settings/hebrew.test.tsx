@@ -41,7 +41,7 @@ const PATHS = {
   'Schedules and rite': [/^לימוד יומי/, 'סדרי לימוד ונוסח'],
   'Prayer Book': [/^לימוד יומי/, /^סידור/],
 };
-const PREVIEW_TRANSLATION = 'And God said: ‘Let there be light.’';
+const PREVIEW_TRANSLATION = 'God said: ‘Let there be light.’';
 
 function listLatinText() {
   return listRenderedText()

@@ -76,7 +76,7 @@ export interface IndexRecord {
   title: string;
   categories: string[];
   schema: SchemaNode;
-  alt_structs?: Record<string, { nodes: SchemaNode[] }>;
+  alt_structs?: Record<string, { nodes?: SchemaNode[] }>;
   order?: number[];
   compDate?: number[];
   dependence?: string;

@@ -24,7 +24,8 @@ export function expandIndexRecord(corpus: Corpus, book: Book): object {
   const titles = corpus.resolveTitles(record.schema);
   const alts = Object.entries(altStructs ?? {}).map(([name, struct]) => [
     name,
-    { nodes: struct.nodes.map((node) => expandNode(corpus, node)) },
+    // A structure can be a single node, as the Daf Yomi pages of Shekalim are.
+struct.nodes ? { nodes: struct.nodes.map((node) => expandNode(corpus, node)) } : struct,
   ]);
   return {
     ...record,

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PRESSED_OPACITY } from '@/theme/layout';
+
+import { Touchable, type TouchableProps } from './Touchable';
+
+/**
+ * A control that shows text which its label leaves out, such as a Hebrew title or a type sample. The
+ * content is hidden from assistive technology, and the labelled element lies over it.
+ */
+export function DecoratedTouchable({
+  style,
+  children,
+  role = 'button',
+  ...props
+}: TouchableProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
+  return (
+    <View>
+      <View aria-hidden style={[style, isPressed && styles.pressed]}>
+        {children}
+      </View>
+      <Touchable
+        {...props}
+        role={role}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
+});
