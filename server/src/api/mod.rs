@@ -1,11 +1,13 @@
 //! The JSON types of the HTTP API. `openapi.json` and the app's types are generated from them.
 
+mod aliases;
 mod catalog;
 mod contents;
 mod download;
 mod section;
 mod status;
 
+pub use aliases::{AliasCatalog, BookAliases};
 pub use catalog::{Book, Catalog, Category, Commentator};
 pub use contents::{BookContents, SectionGroup, SectionSummary};
 pub use download::{DownloadFile, DownloadManifest, DownloadStatus};

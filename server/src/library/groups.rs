@@ -11,14 +11,15 @@ const HEADING_STRUCTURE_NAMES: [&str; 8] = [
     "Parasha", "Chapters", "Chapter", "Topic", "Hilchot", "Book", "Gate", "Volumes",
 ];
 
-pub struct GroupRange {
+pub struct GroupRange<'a> {
+    pub node: &'a SchemaNode,
     /// The title part of the range's reference.
     pub leaf_title: String,
     label: Title,
-    range: AddressRange,
+    pub range: AddressRange,
 }
 
-pub fn list_group_ranges(index: &IndexRecord) -> Vec<GroupRange> {
+pub fn list_group_ranges(index: &IndexRecord) -> Vec<GroupRange<'_>> {
     let mut ranges = Vec::new();
     if let Some(structure) = HEADING_STRUCTURE_NAMES
         .iter()
@@ -38,12 +39,13 @@ pub fn find_group_label(ranges: &[&GroupRange], address: &[u32]) -> Option<Title
         .map(|group| group.label.clone())
 }
 
-fn collect_ranges(parent: &SchemaNode, ranges: &mut Vec<GroupRange>) {
+fn collect_ranges<'a>(parent: &'a SchemaNode, ranges: &mut Vec<GroupRange<'a>>) {
     for node in &parent.nodes {
         let reference = node.whole_ref.as_deref().and_then(parse_reference);
         match (reference, get_node_title(node)) {
             (Some((leaf_title, range)), Some(title)) => {
                 ranges.push(GroupRange {
+                    node,
                     leaf_title: leaf_title.to_owned(),
                     label: format_label(title),
                     range,

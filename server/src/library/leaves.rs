@@ -17,6 +17,8 @@ pub struct SchemaLeaf {
     pub segment_counts: Option<Value>,
     /// Nested arrays of segment offsets, or null.
     pub segment_offsets: Value,
+    /// The number of elements at the first address level, if the index record states it.
+    pub stated_length: Option<u32>,
 }
 
 /// Lists the leaves of `book` in reading order. `base_index` describes its base book, if it has exactly one.
@@ -40,6 +42,7 @@ pub fn list_leaves(
                 .get(&create_slug(&reference.en))
                 .map(|&counts| counts.clone()),
             segment_offsets: node.index_offsets_by_depth[node.depth.to_string()].clone(),
+            stated_length: node.lengths.first().copied(),
             leaf: Leaf {
                 reference,
                 path,
@@ -97,13 +100,17 @@ pub fn count_segments(texts: &[&Value], depth: usize) -> Value {
     (0..length).map(count_child).collect()
 }
 
+/// A dictionary node has neither children nor a depth, and no addressable text.
+pub fn is_leaf_node(node: &SchemaNode) -> bool {
+    node.nodes.is_empty() && node.depth > 0
+}
+
 fn collect_leaf_nodes<'a>(
     node: &'a SchemaNode,
     path: &[Title],
     leaves: &mut Vec<(Vec<Title>, &'a SchemaNode)>,
 ) {
-    // A dictionary node has neither children nor a depth, and no addressable text.
-    if node.nodes.is_empty() && node.depth > 0 {
+    if is_leaf_node(node) {
         leaves.push((path.to_vec(), node));
     }
     for child in &node.nodes {

@@ -1,5 +1,6 @@
 //! The structure of books and the choice of their text. Nothing here performs I/O.
 
+pub mod aliases;
 pub mod block_file;
 pub mod catalog;
 pub mod contents;

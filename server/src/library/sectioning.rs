@@ -65,11 +65,11 @@ pub fn list_sections(
 }
 
 /// In a book with one leaf the title is ignored, because the ranges can carry an outdated one.
-fn select_ranges<'a>(
-    ranges: &'a [GroupRange],
+pub fn select_ranges<'a>(
+    ranges: &'a [GroupRange<'a>],
     leaf: &Leaf,
     leaf_count: usize,
-) -> Vec<&'a GroupRange> {
+) -> Vec<&'a GroupRange<'a>> {
     if leaf.passage_depth == 0 {
         return Vec::new();
     }
@@ -138,7 +138,7 @@ fn collect_passages(
     }
 }
 
-fn sum_counts(counts: &Value) -> u32 {
+pub fn sum_counts(counts: &Value) -> u32 {
     counts.as_array().map_or(read_count(counts), |children| {
         children.iter().map(sum_counts).sum()
     })

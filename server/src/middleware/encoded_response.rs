@@ -1,6 +1,7 @@
 //! A successful response whose ETag and gzip body are computed once.
 
 use std::io::Write;
+use std::time::Duration;
 
 use axum::body::Body;
 use axum::http::header::{
@@ -70,6 +71,14 @@ impl EncodedResponse {
             .headers
             .get(CACHE_CONTROL)
             .is_some_and(|value| value.as_bytes().starts_with(b"public"))
+    }
+
+    pub fn max_age(&self) -> Option<Duration> {
+        let directives = self.identity.headers.get(CACHE_CONTROL)?.to_str().ok()?;
+        let seconds = directives
+            .split(", ")
+            .find_map(|directive| directive.strip_prefix("max-age="))?;
+        seconds.parse().ok().map(Duration::from_secs)
     }
 
     pub fn build_response(&self, request_headers: &HeaderMap) -> Response {

@@ -4,7 +4,7 @@
 //! except that a response with its own ETag, such as a file, is streamed unchanged.
 
 use std::sync::Arc;
-use std::time::Duration;
+use std::time::{Duration, Instant};
 
 use axum::Router;
 use axum::body::to_bytes;
@@ -12,6 +12,7 @@ use axum::extract::Request;
 use axum::http::header::ETAG;
 use axum::http::{Method, StatusCode};
 use axum::response::{IntoResponse, Response};
+use moka::Expiry;
 use moka::policy::EvictionPolicy;
 use moka::sync::Cache;
 use tower::ServiceExt;
@@ -22,6 +23,30 @@ use crate::error::{AppError, AppResult};
 const MAX_CACHED_BYTES: u64 = 40 * 1024 * 1024;
 /// Bounds how long a response outlives a refresh of the stored text.
 const RESPONSE_LIFETIME: Duration = Duration::from_secs(600);
+
+/// Ends the life of a response at its own `max-age`, if that comes before `RESPONSE_LIFETIME`.
+struct MaxAgeExpiry;
+
+impl Expiry<String, Arc<EncodedResponse>> for MaxAgeExpiry {
+    fn expire_after_create(
+        &self,
+        _target: &String,
+        response: &Arc<EncodedResponse>,
+        _created_at: Instant,
+    ) -> Option<Duration> {
+        response.max_age()
+    }
+
+    fn expire_after_update(
+        &self,
+        _target: &String,
+        response: &Arc<EncodedResponse>,
+        _updated_at: Instant,
+        _remaining: Option<Duration>,
+    ) -> Option<Duration> {
+        response.max_age()
+    }
+}
 
 pub struct ResponseCache {
     router: Router,
@@ -39,6 +64,7 @@ impl ResponseCache {
             })
             .eviction_policy(EvictionPolicy::lru())
             .time_to_live(RESPONSE_LIFETIME)
+            .expire_after(MaxAgeExpiry)
             .build();
         Self {
             router,

@@ -10,8 +10,9 @@ const LEASE: Duration = Duration::from_secs(300);
 #[derive(Clone, Copy, Debug, strum::IntoStaticStr, strum::EnumString)]
 #[strum(serialize_all = "snake_case")]
 pub enum JobKind {
-    /// Its `book_id` is empty.
+    /// Its `book_id` is empty, as is that of `Aliases`.
     Catalog,
+    Aliases,
     Text,
     VerseLinks,
     CommentaryLinks,
@@ -22,8 +23,9 @@ pub enum JobKind {
 pub enum JobPriority {
     Catalog = 0,
     OpenedText = 1,
-    DefaultCycleText = 2,
-    Links = 3,
+    Aliases = 2,
+    DefaultCycleText = 3,
+    Links = 4,
 }
 
 #[derive(Debug, sqlx::FromRow)]
@@ -32,7 +34,7 @@ pub struct Job {
     #[sqlx(try_from = "String")]
     pub kind: JobKind,
     pub book_id: String,
-    /// Index of the leaf or passage at which the job continues.
+    /// Index of the book, leaf or passage at which the job continues.
     pub next_step: u32,
     pub failure_count: u32,
 }

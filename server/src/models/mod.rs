@@ -1,5 +1,6 @@
 //! All SQL. Every statement runs on MySQL 8.4 and MariaDB 10.11.
 
+pub(crate) mod aliases;
 pub(crate) mod catalog;
 pub mod database;
 pub(crate) mod download_file;

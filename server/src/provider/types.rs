@@ -55,6 +55,9 @@ pub struct SchemaNode {
     pub nodes: Vec<SchemaNode>,
     pub title: Option<String>,
     pub he_title: Option<String>,
+    /// The primary titles and their variants.
+    #[serde(deserialize_with = "deserialize_or_default")]
+    pub titles: Vec<NodeTitle>,
     #[serde(rename = "default", deserialize_with = "deserialize_or_default")]
     pub is_default: bool,
     #[serde(deserialize_with = "deserialize_or_default")]
@@ -63,10 +66,19 @@ pub struct SchemaNode {
     pub section_names: Vec<String>,
     #[serde(deserialize_with = "deserialize_or_default")]
     pub he_section_names: Vec<String>,
+    /// The number of elements at each address level, where the provider states it.
+    #[serde(deserialize_with = "deserialize_or_default")]
+    pub lengths: Vec<u32>,
     pub whole_ref: Option<String>,
     /// By depth, nested arrays of the number of segments that precede each section.
     #[serde(rename = "index_offsets_by_depth")]
     pub index_offsets_by_depth: Value,
+}
+
+#[derive(Debug, Default, Deserialize)]
+#[serde(default)]
+pub struct NodeTitle {
+    pub text: String,
 }
 
 /// An entry of `/api/shape/{title}`.

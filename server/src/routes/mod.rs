@@ -1,5 +1,6 @@
 //! HTTP handlers. Each parses its request and calls one service.
 
+mod aliases;
 mod books;
 mod downloads;
 mod health;
@@ -43,6 +44,7 @@ fn register_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(health::get_health))
         .routes(routes!(books::get_catalog))
         .routes(routes!(books::get_book_contents))
+        .routes(routes!(aliases::get_aliases))
         .routes(routes!(sections::get_section))
         .routes(routes!(downloads::get_download_status))
         .routes(routes!(downloads::get_download_file))

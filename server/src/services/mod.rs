@@ -1,5 +1,6 @@
 //! The server's operations. Each reads memory, then MySQL, then the provider.
 
+pub(crate) mod aliases;
 pub(crate) mod catalog;
 mod commentary;
 pub(crate) mod contents;

@@ -131,21 +131,30 @@ async fn fetch_outline(
 }
 
 /// A commentary on one book takes its section depth and its headings from that book.
+pub(super) fn find_sole_base_book<'a>(
+    catalog: &'a Catalog,
+    book: &BookRecord,
+) -> Option<&'a BookRecord> {
+    match catalog.list_base_books(book)[..] {
+        [base_book] if base_book.dependence.is_none() => Some(base_book),
+        _ => None,
+    }
+}
+
 async fn fetch_base_index(
     state: &AppState,
     catalog: &Catalog,
     book: &BookRecord,
     priority: Priority,
 ) -> Result<Option<IndexRecord>, ProviderError> {
-    match catalog.list_base_books(book)[..] {
-        [base_book] if base_book.dependence.is_none() => ProviderError::allow_not_found(
-            state
-                .provider
-                .fetch_index(base_book.title(), priority)
-                .await,
-        ),
-        _ => Ok(None),
-    }
+    let Some(base_book) = find_sole_base_book(catalog, book) else {
+        return Ok(None);
+    };
+    let result = state
+        .provider
+        .fetch_index(base_book.title(), priority)
+        .await;
+    ProviderError::allow_not_found(result)
 }
 
 async fn measure_leaf(

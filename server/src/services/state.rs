@@ -12,11 +12,13 @@ use crate::library::links::{Link, LinkKind};
 use crate::library::outline::Outline;
 use crate::library::passage::Passage;
 use crate::provider::ProviderClient;
+use crate::provider::types::IndexRecord;
 
 /// Bounds how long an instance misses an import that another instance or the worker stored.
 const CACHE_LIFETIME: Duration = Duration::from_secs(600);
 const MAX_CACHED_SECTION_COUNT: u64 = 20_000;
 const MAX_CACHED_PASSAGE_BYTES: u64 = 8 * 1024 * 1024;
+const MAX_CACHED_BASE_INDEX_COUNT: u64 = 300;
 const MAX_CACHED_LINK_COUNT: u64 = 20_000;
 
 /// What the services share. Each cache also merges concurrent loads of one key into one.
@@ -29,6 +31,7 @@ pub struct AppState {
     pub(super) provider: Arc<ProviderClient>,
     pub(super) allowed_licenses: Arc<[License]>,
     pub(super) catalog_cache: Cache<(), Arc<Catalog>>,
+    pub(super) base_index_cache: Cache<String, Option<Arc<IndexRecord>>>,
     pub(super) outline_cache: Cache<String, Arc<Outline>>,
     pub(super) passage_cache: Cache<String, Arc<Passage>>,
     pub(super) link_cache: Cache<(String, LinkKind), Arc<Vec<Link>>>,
@@ -47,6 +50,10 @@ impl AppState {
             provider: Arc::new(ProviderClient::new(config)?),
             allowed_licenses: config.allowed_licenses.as_slice().into(),
             catalog_cache: Cache::builder().time_to_live(CACHE_LIFETIME).build(),
+            base_index_cache: Cache::builder()
+                .max_capacity(MAX_CACHED_BASE_INDEX_COUNT)
+                .time_to_live(CACHE_LIFETIME)
+                .build(),
             outline_cache: create_cache(MAX_CACHED_SECTION_COUNT, |outline: &Outline| {
                 outline.sections.len()
             }),

@@ -1,5 +1,6 @@
 //! Tests through the real middleware and router, each with its own schema and mock provider.
 
+mod aliases;
 mod background_import;
 mod catalog;
 mod command_line;
