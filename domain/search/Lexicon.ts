@@ -104,6 +104,8 @@ export class Lexicon<Term> {
       for (const word of words) {
         if (names.length >= MAX_NAME_COUNT_PER_WORD) return names;
         names.push(...word.names.slice(0, share));
+        // A name that is this word alone has no rarer word to be found by.
+        if (cost === 0) names.push(...word.names.slice(share).filter((name) => name.words.length === 1));
       }
     }
     return names;

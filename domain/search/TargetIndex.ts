@@ -1,25 +1,8 @@
 import type { Span } from './alignment';
 import { Lexicon } from './Lexicon';
 import type { QueryWord } from './query';
-
-/** A part of a title that several targets can share, such as `Rashi` or `Genesis`. */
-export interface Term<Value> {
-  targets: Target<Value>[];
-  names: string[];
-  /** The cost of a query that names a target without this term. */
-  omissionCost: number;
-}
-
-/** A book or a heading. A query names it by some of its `terms` in any order, or by its `wholeTerm`. */
-export interface Target<Value> {
-  value: Value;
-  terms: Term<Value>[];
-  wholeTerm: Term<Value> | undefined;
-  /** Added to the cost of every match. It is lower for the texts that more people study. */
-  rankCost: number;
-  /** Breaks ties. */
-  order: number;
-}
+import { selectTargets } from './shortlist';
+import type { Target, Term } from './targets';
 
 /** The first `wordCount` words of the query name `target`. */
 export interface TargetMatch<Value> {
@@ -31,13 +14,6 @@ export interface TargetMatch<Value> {
 /** Two names of one term can follow each other: `Likutei Amarim Tanya`. */
 const REPEATED_TERM_COST = 1.5;
 const MAX_MATCH_COST = 40;
-/** These bound the time of a search. Terms are tried cheapest first, and their targets in order of rank. */
-const MAX_LEADING_TERM_COUNT = 30;
-const MAX_TARGET_COUNT = 120;
-const MAX_TARGET_COUNT_PER_TERM = 24;
-const MAX_SCANNED_TARGET_COUNT = 200;
-/** A span that explains one more word is worth this much more cost. */
-const WORD_VALUE = 6;
 const WHOLE_TERM_MASK = -1;
 
 /** Finds the targets that the first words of a query name. */
@@ -72,58 +48,13 @@ export class TargetIndex<Value> {
   findMatches(query: readonly QueryWord[]): TargetMatch<Value>[] {
     const spansByTerm = this.lexicon.findSpans(query);
     const matches: TargetMatch<Value>[] = [];
-    for (const target of selectTargets(spansByTerm, query)) {
+    for (const target of selectTargets(spansByTerm)) {
       listCostsByWordCount(target, spansByTerm, query).forEach((cost, wordCount) => {
         if (cost <= MAX_MATCH_COST) matches.push({ target, wordCount, cost });
       });
     }
     return matches;
   }
-}
-
-/** Lists the terms that can start the query, with the likeliest first. */
-function listLeadingTerms<Value>(
-  spansByTerm: Map<Term<Value>, Span[]>,
-  query: readonly QueryWord[],
-): { term: Term<Value>; end: number }[] {
-  const lastStart = query.findIndex((word) => word.skipCost === Infinity);
-  const entries: { term: Term<Value>; end: number; score: number }[] = [];
-  spansByTerm.forEach((spans, term) => {
-    let score = Infinity;
-    let end = Infinity;
-    for (const span of spans) {
-      if (lastStart >= 0 && span.start > lastStart) continue;
-      score = Math.min(score, span.cost - span.end * WORD_VALUE);
-      end = Math.min(end, span.end);
-    }
-    if (score < Infinity) entries.push({ term, end, score: score + (term.targets[0]?.rankCost ?? 0) });
-  });
-  return entries.sort((first, second) => first.score - second.score).slice(0, MAX_LEADING_TERM_COUNT);
-}
-
-/** Selects the first targets of each leading term, and those with another term that a later word names. */
-function selectTargets<Value>(
-  spansByTerm: Map<Term<Value>, Span[]>,
-  query: readonly QueryWord[],
-): Set<Target<Value>> {
-  const targets = new Set<Target<Value>>();
-  listLeadingTerms(spansByTerm, query).forEach(({ term, end }, termIndex) => {
-    if (targets.size >= MAX_TARGET_COUNT) return;
-    const maxCount = Math.ceil(MAX_TARGET_COUNT_PER_TERM / (termIndex + 1));
-    for (const target of term.targets.slice(0, maxCount)) targets.add(target);
-    if (end === query.length || term.targets.length <= maxCount) return;
-
-    const isNamedLater = (other: Term<Value>): boolean =>
-      other !== term && (spansByTerm.get(other)?.some((span) => span.start >= end) ?? false);
-    let addedCount = 0;
-    for (const target of term.targets.slice(maxCount, MAX_SCANNED_TARGET_COUNT)) {
-      if (!target.terms.some(isNamedLater)) continue;
-      targets.add(target);
-      addedCount += 1;
-      if (addedCount === MAX_TARGET_COUNT_PER_TERM) break;
-    }
-  });
-  return targets;
 }
 
 /** Element `n` is the lowest cost at which the first `n` words of `query` name `target`. The array is sparse. */
@@ -133,10 +64,13 @@ function listCostsByWordCount<Value>(
   query: readonly QueryWord[],
 ): number[] {
   const costs: number[] = [];
+  const costsByState = new Map<number, number>();
 
   /** `usedMask` has one bit for each of `terms` that the words before `position` name. */
   function extendMatch(position: number, usedMask: number, cost: number): void {
-    if (cost > MAX_MATCH_COST) return;
+    const state = usedMask * (query.length + 1) + position;
+    if (cost > MAX_MATCH_COST || cost >= (costsByState.get(state) ?? Infinity)) return;
+    costsByState.set(state, cost);
     let totalCost = cost;
     for (let index = 0; index <= terms.length; index += 1) {
       const term = index < terms.length ? terms[index] : wholeTerm;

@@ -15,7 +15,7 @@ const MAX_SHORT_WORD_LENGTH = 5;
 const INITIAL_VOWEL_COST = 4;
 const INITIAL_VOWELS = 'aeiouAE';
 const INITIAL_SEMIVOWELS = 'hyYW';
-const PREFIX_COST = 7;
+const PREFIX_COST = 8;
 /** A prefix can differ from the word in pronunciation, but has no typo. */
 const MAX_PREFIX_DISTANCE = 4;
 const MIN_TYPO_WORD_LENGTH = 4;
@@ -108,7 +108,7 @@ export class Vocabulary {
 
   private addSoundMatches(costs: SpellingCosts, query: Pronunciation): void {
     const { spelling, key } = query;
-    if (spelling.length === 1) return;
+    if (query.phonemes.length === 1) return;
     const allowsTypo = spelling.length >= MIN_TYPO_WORD_LENGTH;
     const maxDistance = allowsTypo ? MAX_DISTANCE : MAX_TYPO_FREE_DISTANCE;
     const candidates = (this.pronunciationsByKey.get(key) ?? []).filter(

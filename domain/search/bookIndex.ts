@@ -2,7 +2,8 @@ import type { Book } from '@/domain/library/types';
 
 import { BAVLI_NAMES, CODE_VOLUME_TITLES, NICKNAMES, TITLES_CITED_BY_VOLUME } from './nicknames';
 import { findCategoryProfile, getOmissionCost, getTitleRankCost } from './ranks';
-import { TargetIndex, type Target, type Term } from './TargetIndex';
+import { TargetIndex } from './TargetIndex';
+import type { Target, Term } from './targets';
 import { splitPhrase, splitTitle, type TitlePart } from './titles';
 import type { BookAliases } from './types';
 
@@ -16,6 +17,7 @@ export interface IndexedBook {
   rankCost: number;
 }
 
+const MIN_SERIES_BOOK_COUNT = 4;
 const VOLUME_PATTERN = /^(I+) (.+)/;
 
 export function createIndexedBook(book: Book, aliases: BookAliases | undefined): IndexedBook {
@@ -54,10 +56,9 @@ export class BookIndexBuilder {
     const target = this.index.addTarget(indexedBook, terms, rankCost);
 
     const titleHe = aliases?.titleHe ?? book.titleHe;
-    // If the commentator and the base text are both known, so are their Hebrew names.
-    if (this.termsByPhrase.size > knownPhraseCount || phrases.length === 1 || !titleHe.includes(' על ')) {
-      this.addVariant(target, partCount, titleHe);
-    }
+    const hasNewPhrase = this.termsByPhrase.size > knownPhraseCount;
+    // Most Hebrew titles only combine a known name of the commentator with one of a known base text.
+    if (hasNewPhrase || !hasKnownCommentator(target, titleHe)) this.addVariant(target, partCount, titleHe);
     for (const variant of aliases?.variants ?? []) this.addVariant(target, partCount, variant);
     if (partCount > 1) {
       for (const nickname of NICKNAMES.get(title) ?? []) this.index.addWholeName(target, nickname);
@@ -69,7 +70,13 @@ export class BookIndexBuilder {
   /** A name with as many parts as the title names each of them, for every book that shares one. */
   private addVariant(target: Target<IndexedBook>, partCount: number, name: string): void {
     const texts = partCount === 1 ? [name] : listPartTexts(name);
-    if (texts.length !== partCount) return this.index.addWholeName(target, name);
+    if (texts.length !== partCount) {
+      const [commentator = '', baseTitle] = splitTitle(name);
+      const [firstTerm] = target.terms;
+      if (baseTitle && firstTerm && target.value.phrases.length > 1)
+        this.index.addName(firstTerm, commentator);
+      return this.index.addWholeName(target, name);
+    }
     for (let partIndex = 0; partIndex < partCount; partIndex += 1) {
       const term = target.terms[partIndex];
       if (term) this.index.addName(term, texts[partIndex] ?? '');
@@ -94,6 +101,14 @@ export class BookIndexBuilder {
     for (const nickname of NICKNAMES.get(text) ?? []) this.index.addName(term, nickname);
     return term;
   }
+}
+
+/** Whether the commentator of `title` is known by this name, and has enough books to title them regularly. */
+function hasKnownCommentator({ terms }: Target<IndexedBook>, title: string): boolean {
+  const term = terms[0];
+  if (!term || term.targets.length < MIN_SERIES_BOOK_COUNT) return false;
+  const phrases = splitTitle(title);
+  return phrases.length > 1 && term.names.includes(phrases[0] ?? '');
 }
 
 /** A book whose volumes are headings resolves their names to sections instead. */

@@ -3,7 +3,7 @@ const CONNECTIVE_PATTERN = /^(?:on|of|the|to|and|for|in|a|al|ha|ho|ve|shel|על|
 const DISAMBIGUATOR_PATTERN = /^(?:para?sh(?:a[sth]?|os?)|sedra|פרשת|פרשה|פ|hil[ck]?ho[st]|laws|הלכות|הל)$/;
 const CLASSIFIER_PATTERN = new RegExp(
   `^(?:${[
-    'sei?fer|book|chumash|ספר|חומש',
+    'sei?fer|book|chumash|navi|ספר|חומש|נביא',
     'm[ae]ss?e[ck]?h(?:e[st]h?|t[ao])|tractate|מסכת|מס',
     'megill?a[st]|מגי?לת',
     'perek|chapter|פרק',

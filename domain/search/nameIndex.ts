@@ -3,7 +3,8 @@ import { appendToList } from './multimap';
 import { NICKNAMES } from './nicknames';
 import { findCategoryProfile } from './ranks';
 import { parseStructure, type Heading, type Structure } from './structure';
-import { TargetIndex, type Term } from './TargetIndex';
+import { TargetIndex } from './TargetIndex';
+import type { Term } from './targets';
 import type { BookAliases, ExtraName, NameSources } from './types';
 
 export interface IndexedHeading {
@@ -27,10 +28,14 @@ export interface NameIndex {
   headingIndexesByBook: Map<IndexedBook, TargetIndex<IndexedHeading>>;
 }
 
-/** Up to this rank cost, the headings of a book are found by their own name. */
+/** The headings of the well-known books in these categories are found by their own name. */
+const STANDALONE_HEADING_CATEGORY_PATTERN =
+  /^(?:tanakh|talmud|halakhah\.shulchan-arukh$|liturgy|chasidut\.chabad)/;
 const MAX_STANDALONE_HEADING_RANK_COST = 2;
 /** Ranks the book Judges above the parasha Shoftim, and a parasha above every other heading. */
 const PARASHA_RANK_COST = 1.5;
+/** The first parasha has the name of its book, which must come first in any spelling. */
+const FIRST_PARASHA_RANK_COST = 3;
 const HEADING_RANK_COST = 5;
 const OMITTED_ANCESTOR_COST = 0.25;
 /** A few milliseconds of work on a phone. */
@@ -54,11 +59,16 @@ export function getStructure(index: NameIndex, indexedBook: IndexedBook): Struct
   return structure;
 }
 
+function getHeadingRankCost({ book, rankCost }: IndexedBook, { start }: Heading): number {
+  if (book.categoryId !== 'tanakh.torah') return HEADING_RANK_COST + rankCost;
+  return start[0] === 1 ? FIRST_PARASHA_RANK_COST : PARASHA_RANK_COST;
+}
+
 function* addHeadings(
   headingIndex: TargetIndex<IndexedHeading>,
   book: IndexedBook,
   headings: readonly Heading[],
-  rankCost: number,
+  getRankCost: (heading: Heading) => number,
 ): Generator<void, void> {
   const termsByHeading: Term<IndexedHeading>[][] = [];
   for (const heading of headings) {
@@ -68,7 +78,7 @@ function* addHeadings(
     for (const name of NICKNAMES.get(heading.names[0] ?? '') ?? []) headingIndex.addName(term, name);
     const terms = [term, ...(termsByHeading[heading.parentIndex ?? -1] ?? [])];
     termsByHeading.push(terms);
-    headingIndex.addTarget({ book, heading }, terms, rankCost);
+    headingIndex.addTarget({ book, heading }, terms, getRankCost(heading));
   }
 }
 
@@ -83,7 +93,7 @@ export function getHeadingIndex(index: NameIndex, book: IndexedBook): TargetInde
   const knownIndex = index.headingIndexesByBook.get(book);
   if (knownIndex) return knownIndex;
   const headingIndex = new TargetIndex<IndexedHeading>();
-  runToCompletion(addHeadings(headingIndex, book, getStructure(index, book).headings, 0));
+  runToCompletion(addHeadings(headingIndex, book, getStructure(index, book).headings, () => 0));
   index.headingIndexesByBook.set(book, headingIndex);
   return headingIndex;
 }
@@ -126,10 +136,9 @@ export function* buildNameIndex(sources: NameSources): Generator<void, NameIndex
 
   for (const book of books) {
     if (book.rankCost > MAX_STANDALONE_HEADING_RANK_COST) break;
-    if (!book.aliases?.headings) continue;
-    const isTorah = book.book.categoryId === 'tanakh.torah';
-    const rankCost = isTorah ? PARASHA_RANK_COST : HEADING_RANK_COST + book.rankCost;
-    yield* addHeadings(index.headings, book, getStructure(index, book).headings, rankCost);
+    if (!book.aliases?.headings || !STANDALONE_HEADING_CATEGORY_PATTERN.test(book.book.categoryId)) continue;
+    const { headings } = getStructure(index, book);
+    yield* addHeadings(index.headings, book, headings, (heading) => getHeadingRankCost(book, heading));
   }
 
   const namedBookIds = new Set(sources.extraNames.map((extraName) => extraName.bookId));

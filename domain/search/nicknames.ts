@@ -12,13 +12,15 @@ export const NICKNAMES = new Map<string, readonly string[]>(
       'Rambam',
       'Maimonides',
       'Yad HaChazakah',
+      'Yad',
       'Hilchot',
       'MT',
       'רמב"ם',
       'היד החזקה',
       'הלכות',
+      "הל'",
     ],
-    'Shulchan Arukh': ['SA', 'Mechaber', 'Code of Jewish Law', 'שו"ע', 'ש"ע', 'שולחן ערוך'],
+    'Shulchan Arukh': ['SA', 'Mechaber', 'Rema', 'רמ"א', 'Code of Jewish Law', 'שו"ע', 'ש"ע', 'שולחן ערוך'],
     'Orach Chayim': ['OC', 'O C', 'OH', 'או"ח', 'אורח חיים'],
     "Yoreh De'ah": ['YD', 'Y D', 'יו"ד', 'יור"ד', 'יורה דעה'],
     'Even HaEzer': ['EH', 'E H', 'אה"ע', 'אהע"ז', 'אבהע"ז', 'אבן העזר'],
@@ -40,7 +42,13 @@ export const NICKNAMES = new Map<string, readonly string[]>(
     'II Chronicles': ['דה"ב', 'דהי"ב', 'דה"י ב'],
 
     "Sh'lach": ['Shelach Lecha', 'שלח לך'],
-    'Achrei Mot': ['Acharei', 'אחרי'],
+    'Achrei Mot': ['Acharei', 'Acharei Mot Kedoshim', 'אחרי', 'אחרי מות קדושים'],
+    Vayakhel: ['Vayakhel Pekudei', 'ויקהל פקודי'],
+    Tazria: ['Tazria Metzora', 'תזריע מצורע'],
+    Behar: ['Behar Bechukotai', 'בהר בחוקותי'],
+    Chukat: ['Chukat Balak', 'חוקת בלק'],
+    Matot: ['Matot Masei', 'מטות מסעי'],
+    Nitzavim: ['Nitzavim Vayeilech', 'נצבים וילך'],
 
     // Tractates
     'Bava Kamma': ['BK', 'ב"ק'],
@@ -109,6 +117,7 @@ export const NICKNAMES = new Map<string, readonly string[]>(
       'עבודת כוכבים',
       'עבודה זרה',
       'עכו"ם',
+      'ע"ז',
     ],
     'Prayer and the Priestly Blessing': ['Tefillah', 'תפילה'],
     'Rest on a Holiday': ['Yom Tov', 'יום טוב'],
@@ -144,7 +153,7 @@ export const NICKNAMES = new Map<string, readonly string[]>(
     Sifra: ['Torat Kohanim', 'תורת כהנים'],
 
     // Prayer
-    'Birkat Hamazon': ['Bentching', 'Benching', 'Bentcher', 'Grace after Meals', 'ברהמ"ז'],
+    'Birkat Hamazon': ['Bentching', 'Benching', 'Bentcher', 'Birkon', 'Grace after Meals', 'ברהמ"ז'],
     Amidah: ['Shemoneh Esrei', 'שמונה עשרה'],
     'Pesach Haggadah': ['Haggadah', 'Passover Haggadah', 'Haggadah shel Pesach', 'הגדה', 'הגש"פ'],
     'Siddur Ashkenaz': ['Siddur', 'Prayer Book', 'Nusach Ashkenaz', 'סידור'],

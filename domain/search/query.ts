@@ -8,7 +8,7 @@ export interface QueryWord extends Token {
   skipCost: number;
 }
 
-const SKIP_COSTS = { connective: 0.5, classifier: 4, disambiguator: 8 };
+const SKIP_COSTS = { connective: 0.5, classifier: 4, disambiguator: 10 };
 const MIN_ABBREVIATION_LENGTH = 3;
 /** No name and address is longer, and the time of a search grows with the word count. */
 const MAX_WORD_COUNT = 14;

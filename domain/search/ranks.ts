@@ -67,7 +67,7 @@ const WELL_KNOWN_COMMENTATORS = new Set([
   'Turei Zahav',
 ]);
 
-/** The parts of a title that people usually leave out. `Peah` is the Mishnah before the other collections. */
+/** The cost of leaving out a part of a title. `Peah` is the Mishnah before the other collections. */
 const OMISSION_COSTS = new Map([
   ['Mishnah', 1],
   ['Shulchan Arukh', 0.5],
@@ -75,6 +75,7 @@ const OMISSION_COSTS = new Map([
   ['Mishneh Torah', 3],
   ['Jerusalem Talmud', 2],
   ['Tosefta', 3],
+  ['Introduction', 8],
 ]);
 const DEFAULT_OMISSION_COST = 5;
 

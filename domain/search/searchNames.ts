@@ -21,6 +21,9 @@ interface Candidate {
   order: number;
 }
 
+/** A book's exact name outweighs most of its rank: `Megillat Taanit` is not the tractate. */
+const EXACT_NAME_COST = 1;
+const EXACT_NAME_RANK_FACTOR = 0.25;
 const ADDRESS_COST = 0.5;
 const HEADING_COST = 1;
 const OUT_OF_RANGE_COST = 4;
@@ -57,14 +60,17 @@ function completeBookMatch(search: Search, book: IndexedBook, match: TargetMatch
   const { cost, wordCount, target } = match;
   const addresses = addressesByPosition[wordCount] ?? [];
   if (addresses.length === 0) {
-    const ignoredCost = (query.length - wordCount) * IGNORED_WORD_COST;
-    return { book, resolution: undefined, cost: cost + ignoredCost, order: target.order };
+    const isExactName = wordCount === query.length && cost === target.rankCost;
+    const totalCost = isExactName
+      ? Math.min(cost, EXACT_NAME_COST + cost * EXACT_NAME_RANK_FACTOR)
+      : cost + (query.length - wordCount) * IGNORED_WORD_COST;
+    return { book, resolution: undefined, cost: totalCost, order: target.order };
   }
   const { units } = getStructure(index, book);
   const resolution = resolveAddresses(addresses, (address) => {
-    const chapters =
+    const headings =
       address.unit === 'chapter' ? getStructure(index, getBaseBook(index, book) ?? book).headings : [];
-    return resolveAddress(units, chapters, address);
+    return resolveAddress(units, headings, address);
   });
   return { book, resolution, cost: cost + getResolutionCost(resolution), order: target.order };
 }
@@ -104,7 +110,8 @@ function listOwnHeadings(search: Search, bookMatch: TargetMatch<IndexedBook>): C
 /** Reads the words after a commentator's name as a heading of the base text: `Rashi Noach`. */
 function listBaseHeadings(search: Search, bookMatches: readonly TargetMatch<IndexedBook>[]): Candidate[] {
   const { index, query } = search;
-  const wordCount = bookMatches[0]?.wordCount ?? 0;
+  const lowestCost = Math.min(...bookMatches.map((match) => match.cost));
+  const wordCount = bookMatches.find((match) => match.cost === lowestCost)?.wordCount ?? 0;
   const commentaryMatches = bookMatches.filter(
     (match) => match.wordCount === wordCount && getBaseBook(index, match.target.value),
   );

@@ -117,12 +117,13 @@ function getLastNumber({ runs }: Unit): number {
   return lastRun?.prefix[0] ?? lastRun?.last ?? 0;
 }
 
-/** The main text is the default node, whose id starts the ids of its siblings, or else the longest series. */
+/** The main text is the first default node, whose id starts the id of a sibling, or else the longest series. */
 function findMainUnit(units: readonly Unit[]): Unit | undefined {
   let mainUnit: Unit | undefined;
-  for (const unit of units) {
+  for (const [index, unit] of units.entries()) {
     if (unit.levels === '') continue;
-    if (units.every((other) => other.id.startsWith(unit.id))) return unit;
+    const neighbors = [units[index - 1], units[index + 1]];
+    if (neighbors.some((neighbor) => neighbor?.id.startsWith(`${unit.id}.`))) return unit;
     if (!mainUnit || getLastNumber(unit) > getLastNumber(mainUnit)) mainUnit = unit;
   }
   return mainUnit;
@@ -140,10 +141,10 @@ export function resolveBaseHeading(units: readonly Unit[], heading: Heading): Se
   return unit && isAligned ? findSection(unit, heading.start) : undefined;
 }
 
-/** Resolves `address` among `units`. In the Talmud, `chapters` are the headings that a chapter number counts. */
+/** Resolves `address` among `units`. In the Talmud, a chapter number counts the tractate's `headings`. */
 export function resolveAddress(
   units: readonly Unit[],
-  chapters: readonly Heading[],
+  headings: readonly Heading[],
   address: Address,
 ): Resolution {
   const unit = findMainUnit(units);
@@ -154,6 +155,7 @@ export function resolveAddress(
     return findSection(unit, address.numbers.slice(0, unit.levels.length)) ?? 'outOfRange';
   }
   if (address.unit === 'chapter') {
+    const chapters = headings.filter((heading) => heading.start.length > 0);
     if (chapters.length === 0) return 'unsupported';
     const chapter = chapters[number - 1];
     return (chapter && resolveBaseHeading(units, chapter)) ?? 'outOfRange';

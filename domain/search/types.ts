@@ -1,20 +1,9 @@
+import type { components } from '@/domain/api.generated';
 import type { Catalog } from '@/domain/library/types';
 
-export interface BookAliases {
-  id: string;
-  titleEn: string;
-  titleHe: string;
-  variants?: string[];
-  units: string;
-  headings?: string;
-}
-
-/** The body of `GET /aliases`. Only `domain/search/` reads its other fields. */
-export interface AliasCatalog {
-  /** False while the server is still gathering records; such a body should be fetched again soon. */
-  isComplete: boolean;
-  books: BookAliases[];
-}
+/** The body of `GET /aliases`. Outside `domain/search/`, only `isComplete` is of use. */
+export type AliasCatalog = components['schemas']['AliasCatalog'];
+export type BookAliases = components['schemas']['BookAliases'];
 
 /** A name that the user gave to a book or to one of its sections. */
 export interface ExtraName {

@@ -7,6 +7,7 @@ import { searchNames } from '@/domain/search/searchNames';
 import type { AliasCatalog } from '@/domain/search/types';
 import { fetchAliases } from '@/services/api/aliases';
 import { fetchCatalog } from '@/services/api/books';
+import type { ApiClient } from '@/services/api/client';
 
 import { readInputLines } from './input';
 import { api } from './library';
@@ -16,17 +17,15 @@ const COMPLETION_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 2_000;
 
 /** A new server gathers the aliases in the background. After the timeout, the partial body is used. */
-export async function waitForAliases(): Promise<AliasCatalog> {
+export async function waitForAliases(client: ApiClient): Promise<AliasCatalog> {
   const deadlineMs = Date.now() + COMPLETION_TIMEOUT_MS;
-  let aliases = await fetchAliases(api);
+  let aliases = await fetchAliases(client);
   while (!aliases.isComplete && Date.now() < deadlineMs) {
     await sleep(POLL_INTERVAL_MS);
-    aliases = await fetchAliases(api);
+    aliases = await fetchAliases(client);
   }
   if (!aliases.isComplete) {
-    console.error(
-      `GET /aliases is incomplete after ${COMPLETION_TIMEOUT_MS} ms, with ${aliases.books.length} books`,
-    );
+    console.error(`GET /aliases is still incomplete after ${COMPLETION_TIMEOUT_MS} ms`);
   }
   return aliases;
 }
@@ -39,7 +38,7 @@ export function addSearchCommands(program: Command): void {
       const [queries, catalog, aliases] = await Promise.all([
         readInputLines(),
         fetchCatalog(api),
-        waitForAliases(),
+        waitForAliases(api),
       ]);
       const index = runToCompletion(buildNameIndex({ catalog, aliases, extraNames: [] }));
       const titlesById = new Map(catalog.books.map((book) => [book.id, book.titleEn]));
