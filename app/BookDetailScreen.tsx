@@ -33,7 +33,7 @@ export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'
   const reportSave = useSaveReporter();
   const [deletedBookmark, setDeletedBookmark] = useState<Bookmark>();
   const openMenu = (): void =>
-    navigation.navigate('ItemMenu', { item: { targetKind: 'book', targetId: bookId }, isItemOpen: true });
+    navigation.navigate('ItemMenu', { item: { targetKind: 'book', targetId: bookId } });
 
   return (
     <Screen>

@@ -28,7 +28,6 @@ export function CategoryScreen({ navigation, route }: ScreenProps<'Category'>): 
             onPress: () =>
               navigation.navigate('ItemMenu', {
                 item: { targetKind: 'category', targetId: categoryId },
-                isItemOpen: true,
               }),
           },
         ]}

@@ -6,6 +6,7 @@ import { ExportForm } from '@/components/export/ExportForm';
 import { useCycles } from '@/context/CyclesContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { getInitialSlot } from '@/domain/cycles/defaultCycles';
+import { findBookPosition } from '@/domain/reader/position';
 import { useBookContents } from '@/hooks/useBookContents';
 import { usePositions } from '@/hooks/usePositions';
 
@@ -16,7 +17,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactElement {
   const { t } = useLocalization();
   const { cycles } = useCycles();
   const contents = useBookContents(bookId);
-  const position = usePositions()?.find((candidate) => candidate.bookId === bookId);
+  const position = findBookPosition(usePositions(), bookId);
   return (
     <Page title={t('brailleExport.title')}>
       <ResourceView resource={contents} skeleton="rows">

@@ -13,11 +13,11 @@ import { useLocalization } from '@/context/LanguageContext';
 import { listBookIdsInCategory } from '@/domain/library/catalog';
 import { useCatalog } from '@/hooks/useCatalog';
 
-import type { ScreenProps } from './routes';
+import { closeItemScreens, type ScreenProps } from './routes';
 
 /** The menu of a category, a book or a section. */
 export function ItemMenuScreen({ navigation, route }: ScreenProps<'ItemMenu'>): ReactElement {
-  const { item, isItemOpen } = route.params;
+  const { item } = route.params;
   const { targetKind, targetId } = item;
   const { t } = useLocalization();
   const { addEdit } = useArrangement();
@@ -30,7 +30,7 @@ export function ItemMenuScreen({ navigation, route }: ScreenProps<'ItemMenu'>): 
   const cancelAction = { label: t('common.cancel'), onPress: () => setQuestion(undefined) };
 
   function removeItem(): void {
-    navigation.pop(isItemOpen ? 2 : 1);
+    closeItemScreens(navigation, item);
     reportSave(addEdit({ targetKind, targetId, action: 'remove', value: null }));
   }
 

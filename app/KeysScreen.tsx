@@ -37,7 +37,8 @@ export function KeysScreen({ navigation }: ScreenProps<'Keys'>): ReactElement {
       slot,
     })),
   ];
-  const bookCommands = (usePositions() ?? []).map(({ bookId }): AppCommand => ({ type: 'openBook', bookId }));
+  const bookIds = new Set(usePositions()?.map(({ bookId }) => bookId));
+  const bookCommands = Array.from(bookIds, (bookId): AppCommand => ({ type: 'openBook', bookId }));
   const canUndo = removedBinding && !bindings.some(({ keyName }) => keyName === removedBinding.keyName);
 
   function renderCommand(command: AppCommand): ReactElement {

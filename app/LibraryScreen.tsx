@@ -10,7 +10,9 @@ import { DailyCard } from '@/components/daily/DailyCard';
 import { CatalogList } from '@/components/library/CatalogList';
 import { ContinueReadingCard } from '@/components/library/ContinueReadingCard';
 import { SearchButton } from '@/components/search/SearchButton';
+import { useArrangement } from '@/context/ArrangementContext';
 import { useLocalization } from '@/context/LanguageContext';
+import { listRemovedIds } from '@/domain/library/arrangement';
 import { useAliasPrefetch } from '@/hooks/useAliases';
 import { useCatalog } from '@/hooks/useCatalog';
 import { usePortionPrefetch } from '@/hooks/usePortionPrefetch';
@@ -26,9 +28,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   useDisplaySetupOffer(navigation);
   useAliasPrefetch();
   usePortionPrefetch();
-  // A book that the user has removed is not offered.
+  const removedSectionIds = listRemovedIds(useArrangement().edits, 'section');
+  // A book or section that the user has removed is not offered.
   const lastPosition = usePositions()?.find(
-    ({ bookId }) => catalog.data?.books.some(({ id }) => id === bookId) ?? true,
+    ({ bookId, sectionId }) =>
+      !removedSectionIds.has(sectionId) && (catalog.data?.books.some(({ id }) => id === bookId) ?? true),
   );
   return (
     <Screen>

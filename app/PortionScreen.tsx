@@ -9,6 +9,7 @@ import { Screen, ScreenBody } from '@/components/common/Screen';
 import { useLocalization } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
 import { SCHEDULE_NAMES, type PortionPart } from '@/domain/schedules/types';
+import { usePortionFormatter } from '@/hooks/usePortionFormatter';
 import { usePortionTargets } from '@/hooks/usePortionTargets';
 import { getCategoryColor } from '@/theme/categoryColors';
 
@@ -16,7 +17,9 @@ import { openReader, type ScreenProps } from './routes';
 
 /** The parts of a portion that has several, and the aliyot of the weekly portion. */
 export function PortionScreen({ navigation, route }: ScreenProps<'Portion'>): ReactElement {
-  const { scheduleId, titleEn, titleHe, parts, aliyot } = route.params.portion;
+  const { portion } = route.params;
+  const { scheduleId, parts, aliyot } = portion;
+  const { formatPortion, formatPart } = usePortionFormatter();
   const { t, localizeValue } = useLocalization();
   const theme = useTheme();
   const findPortionTarget = usePortionTargets();
@@ -26,7 +29,7 @@ export function PortionScreen({ navigation, route }: ScreenProps<'Portion'>): Re
     return (
       <Row
         key={index}
-        title={localizeValue(part.labelEn, part.labelHe)}
+        title={formatPart(part)}
         barColor={getCategoryColor(theme.name, part.categoryId)}
         onPress={async () => openReader(navigation, await findPortionTarget(scheduleId, part))}
       />
@@ -37,7 +40,7 @@ export function PortionScreen({ navigation, route }: ScreenProps<'Portion'>): Re
     <Screen>
       <NavigationHeader />
       <ScreenBody>
-        <PageTitle title={localizeValue(titleEn, titleHe)} overline={localizeValue(nameEn, nameHe)} />
+        <PageTitle title={formatPortion(portion)} overline={localizeValue(nameEn, nameHe)} />
         <Card isEmphasized={aliyot.length > 0}>{parts.map(renderPart)}</Card>
         {aliyot.length > 0 && (
           <Group title={t('daily.aliyot')}>

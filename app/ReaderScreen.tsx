@@ -50,11 +50,7 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
             <ReaderNotice
               icon="cloud-offline-outline"
               message={t('reader.layersUnavailable')}
-              action={
-                section.error
-                  ? { icon: 'refresh-outline', label: t('common.retry'), onPress: section.retry }
-                  : undefined
-              }
+              action={{ icon: 'refresh-outline', label: t('common.retry'), onPress: section.retry }}
             />
           )}
           {reader.hasPositionSaveFailed && (

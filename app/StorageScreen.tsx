@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
-import { ActionRow } from '@/components/common/ActionRow';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Group } from '@/components/common/Group';
@@ -10,6 +9,7 @@ import { Note } from '@/components/common/Note';
 import { Page } from '@/components/common/Page';
 import { StateMessage } from '@/components/common/StateMessage';
 import { useSaveReporter } from '@/components/common/useSaveReporter';
+import { DownloadList } from '@/components/downloads/DownloadList';
 import { useDownloadFormatter } from '@/components/downloads/useDownloadFormatter';
 import { MAX_CACHE_BYTES } from '@/constants/limits';
 import { useDownloadManager, useDownloads } from '@/context/DownloadsContext';
@@ -34,11 +34,14 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
   const { formatSize } = useDownloadFormatter();
   const reportSave = useSaveReporter();
   const [bookIdsToRemove, setBookIdsToRemove] = useState<string[]>();
-  const unfinishedBookIds = downloads.filter(({ isReadable }) => !isReadable).map(({ bookId }) => bookId);
+  const unfinished = downloads.filter(({ isReadable }) => !isReadable);
+  const installed = downloads.filter(({ isReadable }) => isReadable);
+  const openBook = (bookId: string): void => navigation.push('BookDetail', { bookId });
+  const askToRemove = (bookId: string): void => setBookIdsToRemove([bookId]);
   const totalBytes = downloads.reduce((sum, download) => sum + download.downloadedBytes, 0);
 
   function removeDownloads(bookIds: string[]): void {
-    reportSave(Promise.all(bookIds.map((bookId) => manager.removeDownload(bookId))));
+    reportSave(manager.removeDownloads(bookIds));
     setBookIdsToRemove(undefined);
   }
 
@@ -65,7 +68,7 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
         <InfoRow title={t('downloads.cache')} description={formatSize(cacheBytes ?? 0)} />
       </Card>
       <Note>{t('downloads.cacheNote', { limit: formatSize(MAX_CACHE_BYTES) })}</Note>
-      {downloads.length === 0 ? (
+      {downloads.length === 0 && (
         <StateMessage
           icon="cloud-download-outline"
           title={t('downloads.emptyTitle')}
@@ -73,37 +76,23 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
           takesFocus={false}
           action={{ label: t('library.title'), onPress: () => navigation.popTo('Library') }}
         />
-      ) : (
-        <Group title={t('downloads.books')}>
-          {unfinishedBookIds.length > 1 && (
+      )}
+      {unfinished.length > 0 && (
+        <Group title={t('downloads.unfinished')}>
+          <Note>{t('library.bookCount', { count: unfinished.length })}</Note>
+          {unfinished.length > 1 && (
             <Button
               label={t('downloads.stopAll')}
               variant="outlined"
-              onPress={() => setBookIdsToRemove(unfinishedBookIds)}
+              onPress={() => setBookIdsToRemove(unfinished.map(({ bookId }) => bookId))}
             />
           )}
-          <Card>
-            {downloads.map(({ bookId, state, downloadedBytes }) => {
-              const title = formatBookTitle(bookId);
-              return (
-                <ActionRow
-                  key={bookId}
-                  title={title}
-                  description={
-                    state === 'complete' ? formatSize(downloadedBytes) : t(`downloads.states.${state}`)
-                  }
-                  actions={[
-                    {
-                      icon: 'trash-outline',
-                      label: t('downloads.remove', { title }),
-                      onPress: () => setBookIdsToRemove([bookId]),
-                    },
-                  ]}
-                  onPress={() => navigation.push('BookDetail', { bookId })}
-                />
-              );
-            })}
-          </Card>
+          <DownloadList downloads={unfinished} onOpen={openBook} onRemove={askToRemove} />
+        </Group>
+      )}
+      {installed.length > 0 && (
+        <Group title={t('downloads.books')}>
+          <DownloadList downloads={installed} onOpen={openBook} onRemove={askToRemove} />
         </Group>
       )}
     </Page>

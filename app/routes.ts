@@ -30,8 +30,7 @@ export type RouteParams = {
 
   Bookmark: { location: BookmarkLocation };
   Storage: undefined;
-  /** `isItemOpen` means that the item's own screen is underneath, and closes when the item is removed. */
-  ItemMenu: { item: MenuItem; isItemOpen?: boolean };
+  ItemMenu: { item: MenuItem };
   Rename: { item: MenuItem };
   Move: { item: MenuItem };
   ArrangeSections: { bookId: string };
@@ -75,4 +74,20 @@ export function openEntryMenu(navigation: Navigation, entry: CatalogEntry): void
 
 export function openSectionMenu(navigation: Navigation, { id, bookId }: SectionSummary): void {
   navigation.navigate('ItemMenu', { item: { targetKind: 'section', targetId: id, bookId } });
+}
+
+/** Closes the menu of `item`, and every screen from the first that shows a category or book about to be removed. */
+export function closeItemScreens(
+  navigation: ScreenProps<'ItemMenu'>['navigation'],
+  { targetKind, targetId }: MenuItem,
+): void {
+  const { routes } = navigation.getState();
+  const firstIndex = routes.findIndex(({ params = {} }) => {
+    if (targetKind === 'category') return 'categoryId' in params && params.categoryId === targetId;
+    return (
+      ('bookId' in params && params.bookId === targetId) ||
+      ('target' in params && params.target.bookId === targetId)
+    );
+  });
+  navigation.pop(firstIndex < 0 ? 1 : routes.length - firstIndex);
 }

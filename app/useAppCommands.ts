@@ -8,6 +8,7 @@ import { useDatabase, useServices } from '@/context/ServicesContext';
 import { resolveSlot } from '@/domain/cycles/slots';
 import { findAssignedCommand, findNumberKeyCommand, type AppCommand } from '@/domain/keys/keyBinding';
 import { isCommandLink, parseCommandLink } from '@/domain/keys/links';
+import { findBookPosition } from '@/domain/reader/position';
 import { useKeyBindings } from '@/hooks/useKeyBindings';
 import { useKeyListener } from '@/hooks/useKeyListener';
 import { readPositions } from '@/services/storage/positions';
@@ -28,7 +29,7 @@ export function useAppCommands(
     if (command.type !== 'openBook' && activeReaderRef.current) return activeReaderRef.current(command);
     const positions = await readPositions(database);
     if (command.type === 'openBook') {
-      const position = positions.find(({ bookId }) => bookId === command.bookId);
+      const position = findBookPosition(positions, command.bookId);
       return position
         ? openReader(navigation, position)
         : navigation.navigate('BookDetail', { bookId: command.bookId });

@@ -8,7 +8,7 @@ import { useRequiredContext } from './requiredContext';
 
 const DownloadsContext = createContext<DownloadManager | null>(null);
 
-/** Provides `manager`, and keeps it told which commentaries the user's cycles need. */
+/** Provides `manager`, and passes it the commentators that the user's cycles need. */
 export function DownloadsProvider({
   manager,
   children,

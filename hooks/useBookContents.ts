@@ -11,8 +11,11 @@ import { getContentsCacheKey } from '@/services/library/contents';
 import { useCachedDocument, type Resource } from './useCachedDocument';
 import { useDownloadedDocument } from './useDownloadedDocument';
 
-/** Returns a book's contents as the user has arranged them. With no `bookId`, nothing is loaded. */
-export function useBookContents(bookId: string | undefined): Resource<BookContents> {
+/**
+ * Returns a book's contents as the user has arranged them. With no `bookId`, nothing is loaded. The section
+ * `openSectionId` is listed even if it was removed, as when a bookmark opens it, so that it has neighbours.
+ */
+export function useBookContents(bookId: string | undefined, openSectionId?: string): Resource<BookContents> {
   const { api } = useServices();
   const { edits } = useArrangement();
   const key = bookId && getContentsCacheKey(bookId);
@@ -22,5 +25,11 @@ export function useBookContents(bookId: string | undefined): Resource<BookConten
     fetchBody: () => fetchBookContents(api, bookId ?? ''),
   }));
   const contents = downloaded.body ?? cached.data;
-  return { ...cached, data: useMemo(() => contents && arrangeContents(contents, edits), [contents, edits]) };
+  const data = useMemo(() => {
+    const applicableEdits = edits.filter(
+      ({ action, targetId }) => action !== 'remove' || targetId !== openSectionId,
+    );
+    return contents && arrangeContents(contents, applicableEdits);
+  }, [contents, edits, openSectionId]);
+  return { ...cached, data };
 }

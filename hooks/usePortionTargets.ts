@@ -16,7 +16,12 @@ export function usePortionTargets(): (scheduleId: ScheduleId, part: PortionPart)
       createTarget(bookId, {
         sectionId: start.sectionId,
         segmentNumber: start.segmentNumber ?? undefined,
-        portion: { key, endSectionId: end.sectionId, endSegmentNumber: end.segmentNumber },
+        portion: {
+          key,
+          startSectionId: start.sectionId,
+          endSectionId: end.sectionId,
+          endSegmentNumber: end.segmentNumber,
+        },
       })
     );
   };

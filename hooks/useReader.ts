@@ -7,7 +7,7 @@ import { useCycles } from '@/context/CyclesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { listSectionSteps, resolveStep, type CycleStep, type CycleSteps } from '@/domain/cycles/steps';
 import type { MarkOptions } from '@/domain/hebrew/marks';
-import { findSectionOutline, type SectionOutline } from '@/domain/library/contents';
+import { findSectionOutline, getDisplayRefs, type SectionOutline } from '@/domain/library/contents';
 import type { ReaderTarget, UnsavedPosition } from '@/domain/reader/position';
 import {
   createReaderState,
@@ -45,7 +45,7 @@ export interface Reader {
 
 /** Loads the section of `state`, which is the book's first if the state names none. */
 function useReaderSection({ bookId, sectionId, slot }: ReaderState): Pick<Reader, 'section' | 'outline'> {
-  const contents = useBookContents(bookId);
+  const contents = useBookContents(bookId, sectionId);
   const resolvedId = sectionId ?? contents.data?.sections[0]?.id;
   const section = useSection(bookId, resolvedId, slot);
   if (resolvedId) {
@@ -61,8 +61,8 @@ function useReaderSection({ bookId, sectionId, slot }: ReaderState): Pick<Reader
 }
 
 function useMarkOptions(bookId: string): MarkOptions {
-const { settings } = useSettings();
-return useMemo(() => getBookMarkOptions(settings, bookId), [settings, bookId]);
+  const { settings } = useSettings();
+  return useMemo(() => getBookMarkOptions(settings, bookId), [settings, bookId]);
 }
 
 /** Holds the Reader's state, opens `target` whenever it changes, and saves the position on every move. */
@@ -71,7 +71,7 @@ export function useReader(target: ReaderTarget): Reader {
   const { textLang, granularity } = useSettings().settings;
   const [storedState, setState] = useState(() => createReaderState(target, cycles));
   const marks = useMarkOptions(storedState.bookId);
-const { section, outline } = useReaderSection(storedState);
+  const { section, outline } = useReaderSection(storedState);
   const sectionData = section.data;
   const state = resolveLocation(storedState, sectionData);
   const { slot, paragraphIndex, portion } = state;
@@ -86,7 +86,6 @@ const { section, outline } = useReaderSection(storedState);
   );
   // Commentaries of other cycles arrive in the background and must not render the paragraphs again.
   const paragraphSteps = useStructuralSharing(listedSteps);
-  
 
   const context = { cycles, adjacentSections: outline, paragraphSteps };
   const runCommand = useLatestCallback<RunCommand>((command) =>
@@ -117,8 +116,7 @@ const { section, outline } = useReaderSection(storedState);
       currentStep && {
         bookId: sectionData.bookId,
         sectionId: sectionData.id,
-        ref: sectionData.ref,
-        refHe: sectionData.refHe,
+        ...getDisplayRefs(sectionData.categoryId, sectionData),
         paragraphCount: sectionData.paragraphs.length,
         slot,
         paragraphIndex,

@@ -30,8 +30,12 @@ export function useSection(bookId: string, sectionId: string | undefined, slot: 
   const downloaded = useDownloadedDocument(bookId, key, allIds.join(), (manager) =>
     manager.readSection(id, allIds),
   );
+  // A download that still lacks a commentary of the active cycle is shown while the server is asked for it.
+  const isDownloadPartial = !!downloaded.body?.missingCommentatorIds.some((missingId) =>
+    activeIds.includes(missingId),
+  );
+  const isSuspended = !downloaded.isAbsent && !isDownloadPartial;
   const { data, error, retry } = useCachedDocument<CachedSection>(key, TEXT_MAX_AGE_MS, (cached) => {
-    const isSuspended = !downloaded.isAbsent;
     if (!cached)
       return { variant: 'first', isSuspended, fetchBody: () => fetchFirstCopy(api, id, activeIds) };
     const commentatorIds = includesCommentators(cached, activeIds)
@@ -45,21 +49,11 @@ export function useSection(bookId: string, sectionId: string | undefined, slot: 
     };
   });
 
-  if (downloaded.body) {
-    const { section, missingCommentatorIds } = downloaded.body;
-    return {
-      data: section,
-      error: null,
-      retry,
-      lacksActiveLayers: activeIds.some((activeId) => missingCommentatorIds.includes(activeId)),
-    };
+  const hasActiveLayers = includesCommentators(data, activeIds);
+  if (downloaded.body && !(isDownloadPartial && hasActiveLayers)) {
+    return { data: downloaded.body.section, error, retry, lacksActiveLayers: isDownloadPartial && !!error };
   }
-  return {
-    data: data?.section,
-    error,
-    retry,
-    lacksActiveLayers: !!error && !includesCommentators(data, activeIds),
-  };
+  return { data: data?.section, error, retry, lacksActiveLayers: !!error && !hasActiveLayers };
 }
 
 /** With nothing cached, a section that lacks a layer is better than none; its commentators are requested again. */

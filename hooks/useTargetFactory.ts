@@ -1,6 +1,6 @@
 import { useCycles } from '@/context/CyclesContext';
 import { getInitialSlot } from '@/domain/cycles/defaultCycles';
-import type { ReaderTarget } from '@/domain/reader/position';
+import { findBookPosition, type ReaderTarget } from '@/domain/reader/position';
 
 import { useProviderCatalog } from './useCatalog';
 import { usePositions } from './usePositions';
@@ -16,13 +16,14 @@ export function useTargetFactory(): TargetFactory {
   const { cycles } = useCycles();
   const positions = usePositions();
   const catalog = useProviderCatalog().data;
-  const findPosition = (bookId: string): ReaderTarget | undefined =>
-    positions?.find((position) => position.bookId === bookId);
 
   function createTarget(bookId: string, location: Partial<ReaderTarget>): ReaderTarget {
     const categoryId = catalog?.books.find(({ id }) => id === bookId)?.categoryId ?? '';
-    const slot = findPosition(bookId)?.slot ?? getInitialSlot(categoryId, cycles);
+    const slot = findBookPosition(positions, bookId)?.slot ?? getInitialSlot(categoryId, cycles);
     return { bookId, slot, paragraphIndex: 0, layerIndex: 0, commentIndex: 0, ...location };
   }
-  return { createTarget, createResumeTarget: (bookId) => findPosition(bookId) ?? createTarget(bookId, {}) };
+  return {
+    createTarget,
+    createResumeTarget: (bookId) => findBookPosition(positions, bookId) ?? createTarget(bookId, {}),
+  };
 }

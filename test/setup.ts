@@ -1,4 +1,4 @@
-import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock(
@@ -19,14 +19,6 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timer) => clearTimeout(timer),
   setInterval: (callback, delay) => setInterval(callback, delay),
   clearInterval: (timer) => clearInterval(timer),
-});
-
-// Queries settle on their own schedule, between a test's steps, as they do on a phone. Tests wait for the result.
-notifyManager.setNotifyFunction((notify) => {
-  const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  notify();
-  globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
 });
 
 afterEach(() => {

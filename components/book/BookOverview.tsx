@@ -3,9 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { StateMessage } from '@/components/common/StateMessage';
+import { EmptiedState } from '@/components/library/EmptiedState';
+import { useArrangement } from '@/context/ArrangementContext';
 import { useLocalization } from '@/context/LanguageContext';
 import type { BookContents, SectionSummary } from '@/domain/library/types';
-import type { ReaderTarget } from '@/domain/reader/position';
+import { findBookPosition, type ReaderTarget } from '@/domain/reader/position';
 import { usePositions } from '@/hooks/usePositions';
 import { useRefFormatter } from '@/hooks/useRefFormatter';
 import { useTargetFactory } from '@/hooks/useTargetFactory';
@@ -31,14 +33,16 @@ export function BookOverview({
 }: BookOverviewProps): ReactElement {
   const { t, localizeValue } = useLocalization();
   const { createTarget } = useTargetFactory();
+  const isArranged = useArrangement().edits.length > 0;
   const formatRef = useRefFormatter();
   const { book, sections } = contents;
-  const position = usePositions()?.find(({ bookId }) => bookId === book.id);
+  const position = findBookPosition(usePositions(), book.id);
   const description = localizeValue(contents.descriptionEn, contents.descriptionHe);
   const firstSection = sections[0];
   const openSection = ({ id }: SectionSummary): void =>
     onOpenTarget(createTarget(book.id, { sectionId: id }));
 
+  if (!firstSection && isArranged) return <EmptiedState />;
   if (!firstSection) {
     return (
       <StateMessage

@@ -8,6 +8,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { formatCivilDate } from '@/domain/schedules/dates';
 import { findNextPortion, getPortion } from '@/domain/schedules/portions';
 import { SCHEDULE_NAMES, type Portion, type ScheduleId } from '@/domain/schedules/types';
+import { usePortionFormatter } from '@/hooks/usePortionFormatter';
 import { getCategoryColor } from '@/theme/categoryColors';
 
 interface ScheduleRowProps {
@@ -21,11 +22,12 @@ export function ScheduleRow({ scheduleId, date, onOpen }: ScheduleRowProps): Rea
   const { t, language, localizeValue } = useLocalization();
   const { settings } = useSettings();
   const theme = useTheme();
+  const { formatPortion } = usePortionFormatter();
   const name = localizeValue(SCHEDULE_NAMES[scheduleId].nameEn, SCHEDULE_NAMES[scheduleId].nameHe);
   const dayPortion = getPortion(scheduleId, date, settings);
   const portion = dayPortion ?? findNextPortion(scheduleId, date, settings);
   if (!portion) return <InfoRow title={t('daily.noPortion')} description={name} />;
-  const title = localizeValue(portion.titleEn, portion.titleHe);
+  const title = formatPortion(portion);
   return (
     <Row
       title={dayPortion ? title : t('daily.noPortion')}

@@ -82,7 +82,7 @@ export function DownloadCard({ bookId }: { bookId: string }): ReactElement {
               icon="stop"
               variant="outlined"
               style={buttonStyle}
-              onPress={() => reportSave(manager.removeDownload(bookId))}
+              onPress={() => reportSave(manager.removeDownloads([bookId]))}
             />
           )}
         </View>

@@ -3,12 +3,15 @@ import { useMemo, type ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { StateMessage } from '@/components/common/StateMessage';
+import { useArrangement } from '@/context/ArrangementContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
 import { countBooksByCategory, listCatalogEntries, type CatalogEntry } from '@/domain/library/catalog';
 import type { Catalog, Category } from '@/domain/library/types';
 import { library } from '@/i18n/messages';
 import { getCategoryColor } from '@/theme/categoryColors';
+
+import { EmptiedState } from './EmptiedState';
 
 type DescribedCategoryId = keyof typeof library.en.categoryDescriptions;
 
@@ -34,6 +37,7 @@ export function CatalogList({
 }: CatalogListProps): ReactElement {
   const { t, localizeValue } = useLocalization();
   const theme = useTheme();
+  const isArranged = useArrangement().edits.length > 0;
   const entries = useMemo(() => listCatalogEntries(catalog, categoryId), [catalog, categoryId]);
   const bookCounts = useMemo(() => countBooksByCategory(catalog), [catalog]);
 
@@ -43,6 +47,7 @@ export function CatalogList({
       : t('library.bookCount', { count: bookCounts.get(id) ?? 0 });
   }
 
+  if (entries.length === 0 && isArranged) return <EmptiedState />;
   if (entries.length === 0) {
     return (
       <StateMessage

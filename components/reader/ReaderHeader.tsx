@@ -16,7 +16,7 @@ export function ReaderHeader({ reader, onOpenMenu, onOpenContents }: ReaderHeade
   return (
     <NavigationHeader
       title={localizeValue(reader.outline?.ref, reader.outline?.refHe)}
-      subtitle={localizeValue(section?.groupLabelEn, section?.groupLabelHe)}
+      subtitle={localizeValue(reader.outline?.groupLabelEn, reader.outline?.groupLabelHe)}
       takesFocus={!section}
       actions={[
         { icon: 'list-outline', label: t('reader.contents'), onPress: onOpenContents },

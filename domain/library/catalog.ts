@@ -59,3 +59,7 @@ export function listBookIdsInCategory(catalog: Catalog, categoryId: string): str
     entry.kind === 'book' ? entry.book.id : listBookIdsInCategory(catalog, entry.category.id),
   );
 }
+
+export function isPrayerBook(categoryId: string): boolean {
+  return /^liturgy\.siddur($|\.)/.test(categoryId);
+}

@@ -1,3 +1,4 @@
+import { isPrayerBook } from './catalog';
 import type { BookContents, Section, SectionGroup, SectionSummary } from './types';
 
 /** Above this many sections the contents are shown as collapsed ranges. */
@@ -14,22 +15,34 @@ export interface SectionRange {
 export type AdjacentSections = Pick<Section, 'previousSectionId' | 'nextSectionId'>;
 
 /** What is known of a section without its text. */
-export type SectionOutline = AdjacentSections & Pick<Section, 'ref' | 'refHe'>;
+export type SectionOutline = AdjacentSections &
+  Pick<Section, 'ref' | 'refHe' | 'groupLabelEn' | 'groupLabelHe'>;
+
+/** A prayer goes by its own name, because its reference is the whole path of menus that leads to it. */
+export function getDisplayRefs(
+  categoryId: string,
+  section: Pick<Section, 'ref' | 'refHe' | 'labelEn' | 'labelHe'>,
+): Pick<Section, 'ref' | 'refHe'> {
+  return isPrayerBook(categoryId)
+    ? { ref: section.labelEn, refHe: section.labelHe }
+    : { ref: section.ref, refHe: section.refHe };
+}
 
 export function findSectionOutline(
-  { sections }: BookContents,
+  { book, groups, sections }: BookContents,
   sectionId: string,
 ): SectionOutline | undefined {
   const index = sections.findIndex((section) => section.id === sectionId);
   const section = sections[index];
-  return (
-    section && {
-      ref: section.ref,
-      refHe: section.refHe,
-      previousSectionId: sections[index - 1]?.id ?? null,
-      nextSectionId: sections[index + 1]?.id ?? null,
-    }
-  );
+  if (!section) return undefined;
+  const group = groups.find(({ level1 }) => level1 === section.level1);
+  return {
+    ...getDisplayRefs(book.categoryId, section),
+    groupLabelEn: group?.labelEn ?? null,
+    groupLabelHe: group?.labelHe ?? null,
+    previousSectionId: sections[index - 1]?.id ?? null,
+    nextSectionId: sections[index + 1]?.id ?? null,
+  };
 }
 
 export function isCollapsedContents(contents: BookContents): boolean {

@@ -5,9 +5,10 @@ import { formatHebrewNumeral } from '@/domain/hebrew/numerals';
 
 const indexSchema = z.int().nonnegative();
 
-/** The daily portion in which the user is reading, and where it ends. */
+/** The daily portion in which the user is reading, and its extent. */
 const portionMarkSchema = z.object({
   key: z.string(),
+  startSectionId: z.string(),
   endSectionId: z.string(),
   endSegmentNumber: indexSchema.nullable(),
 });
@@ -56,4 +57,13 @@ export function findParagraphIndex(query: string, paragraphCount: number): numbe
   return Array.from({ length: paragraphCount }, (_, index) => index).find(
     (index) => index + 1 === Number(query) || formatHebrewNumeral(index + 1) === numeral,
   );
+}
+
+/** Returns where the user left off in a book, which is a daily portion only if they have read nothing else in it. */
+export function findBookPosition(
+  positions: readonly Position[] | undefined,
+  bookId: string,
+): Position | undefined {
+  const bookPositions = positions?.filter((position) => position.bookId === bookId) ?? [];
+  return bookPositions.find(({ portion }) => !portion) ?? bookPositions[0];
 }

@@ -110,9 +110,13 @@ export function reduceReaderState(
     case 'previousCycle':
       return selectSlot(state, resolveSlot(command, state.slot, context.cycles));
     case 'nextSection':
-      return navigateToSection(state, context.adjacentSections?.nextSectionId);
+      return navigateToSection(state, context.adjacentSections?.nextSectionId, state.portion?.endSectionId);
     case 'previousSection':
-      return navigateToSection(state, context.adjacentSections?.previousSectionId);
+      return navigateToSection(
+        state,
+        context.adjacentSections?.previousSectionId,
+        state.portion?.startSectionId,
+      );
   }
 }
 
@@ -137,10 +141,21 @@ function selectSlot(state: ReaderState, slot: Slot): ReaderState {
   return slot === state.slot ? state : requestFocus(state, { slot, cursors: {} });
 }
 
-function navigateToSection(state: ReaderState, sectionId: string | null | undefined): ReaderState {
-  return sectionId
-    ? requestFocus(state, { sectionId, paragraphIndex: 0, segmentNumber: undefined, cursors: {} })
-    : state;
+/** Leaving `portionBoundaryId`, the portion's last section in this direction, also leaves the portion. */
+function navigateToSection(
+  state: ReaderState,
+  sectionId: string | null | undefined,
+  portionBoundaryId: string | undefined,
+): ReaderState {
+  if (!sectionId) return state;
+  const portion = state.sectionId === portionBoundaryId ? null : state.portion;
+  return requestFocus(state, {
+    sectionId,
+    portion,
+    paragraphIndex: 0,
+    segmentNumber: undefined,
+    cursors: {},
+  });
 }
 
 function requestFocus(state: ReaderState, changes: Partial<ReaderState>): ReaderState {

@@ -26,3 +26,14 @@ it.each([
 it('leaves small print outside a prayer book alone', () => {
   expect(bracketText('Gloss', [buildSpan(0, 5)], 'halakhah').textEn).toBe('Gloss');
 });
+
+it.each([
+  ['בקיץ: מוֹרִיד הַטָּל', '[בקיץ:] מוֹרִיד הַטָּל'],
+  ['בָּרוּךְ יי לְעוֹלָם', 'בָּרוּךְ יי לְעוֹלָם'],
+])('does not bracket the prayer in the small print %s', (textHe, expected) => {
+  const paragraphs = [buildParagraph(0, { textHe, spansHe: [buildSpan(0, textHe.length)] })];
+
+  const section = bracketInstructions(buildSection({ categoryId: 'liturgy.siddur', paragraphs }));
+
+  expect(section.paragraphs[0].textHe).toBe(expected);
+});

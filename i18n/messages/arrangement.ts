@@ -26,6 +26,8 @@ export const arrangement = defineMessages({
       'Everything that you renamed, moved or removed goes back. Downloads, bookmarks and your places are kept.',
     originalTitle: 'The library is as it came',
     originalMessage: 'To rename, move or remove something, hold it down or open its menu.',
+    emptiedTitle: 'Nothing is left here',
+    emptiedMessage: 'You have moved or removed all of it.',
   },
   he: {
     menu: 'תפריט',
@@ -52,5 +54,7 @@ export const arrangement = defineMessages({
     restoreMessage: 'כל מה ששמו שונה, הועבר או הוסר יחזור למקומו. ההורדות, הסימניות ומקומות הקריאה נשמרים.',
     originalTitle: 'הספרייה בסדרה המקורי',
     originalMessage: 'כדי לשנות שם, להעביר או להסיר, יש ללחוץ לחיצה ארוכה או לפתוח את התפריט.',
+    emptiedTitle: 'לא נשאר כאן דבר',
+    emptiedMessage: 'הכול הועבר מכאן או הוסר.',
   },
 });

@@ -43,6 +43,7 @@ export const downloads = defineMessages({
     removeQuestion_other: 'Stop {{count}} downloads?',
     removeMessage: 'Your bookmarks and your place are kept, and you can download again.',
     total: 'All downloads',
+    unfinished: 'Not finished yet',
   },
   he: {
     download: 'הורדה',
@@ -86,5 +87,6 @@ export const downloads = defineMessages({
     removeQuestion_other: 'לעצור {{count}} הורדות?',
     removeMessage: 'הסימניות ומקום הקריאה נשמרים, ואפשר להוריד שוב.',
     total: 'כל ההורדות',
+    unfinished: 'הורדות שטרם הסתיימו',
   },
 });

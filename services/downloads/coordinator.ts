@@ -59,7 +59,7 @@ class DownloadCoordinator implements DownloadManager {
     });
   }
 
-  /** Reconciles the records with the files, which a kill or a restored device backup can leave out of step. */
+  /** Reconciles the records with the files, which a kill or a restored device backup can leave inconsistent. */
   async restoreState(): Promise<void> {
     const [fileNames] = await Promise.all([this.fileStore.listFileNames(), this.store.loadRecords()]);
     const existingNames = new Set(fileNames);
@@ -110,11 +110,13 @@ class DownloadCoordinator implements DownloadManager {
     return this.store.updateRecords([bookId], resumeRecord);
   }
 
-  async removeDownload(bookId: string): Promise<void> {
-    const record = await this.store.deleteRecord(bookId);
-    await this.scheduler.waitForAttempt(bookId);
-    this.downloads.setStoredBytes(bookId, 0);
-    await this.store.deleteUnusedFiles(listFileNames(record));
+  async removeDownloads(bookIds: readonly string[]): Promise<void> {
+    const records = await this.store.deleteRecords(bookIds);
+    for (const bookId of bookIds) {
+      await this.scheduler.waitForAttempt(bookId);
+      this.downloads.setStoredBytes(bookId, 0);
+    }
+    await this.store.deleteUnusedFiles(records.flatMap(listFileNames));
   }
 
   setCommentatorIds(commentatorIds: readonly string[]): void {

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 
 import { listChecksums } from '@/domain/downloads/manifest';
 import type { Database } from '@/services/storage/database';
@@ -74,14 +74,17 @@ export class RecordStore {
     return this.runExclusively(async () => this.setRecords(this.listChangedRecords(bookIds, change)));
   }
 
-  /** Resolves to the deleted record. */
-  deleteRecord(bookId: string): Promise<DownloadRecord | undefined> {
+  /** Resolves to the deleted records. */
+  deleteRecords(bookIds: readonly string[]): Promise<DownloadRecord[]> {
     return this.runExclusively(async () => {
-      const record = this.getRecord(bookId);
-      await this.database.delete(downloadsTable).where(eq(downloadsTable.bookId, bookId));
-      this.recordsByBookId.delete(bookId);
-      this.notifyListeners();
-      return record;
+      const records = bookIds.flatMap((bookId) => this.getRecord(bookId) ?? []);
+      for (let start = 0; start < bookIds.length; start += ROWS_PER_STATEMENT) {
+        const batch = bookIds.slice(start, start + ROWS_PER_STATEMENT);
+        await this.database.delete(downloadsTable).where(inArray(downloadsTable.bookId, batch));
+        for (const bookId of batch) this.recordsByBookId.delete(bookId);
+        this.notifyListeners();
+      }
+      return records;
     });
   }
 

@@ -35,8 +35,8 @@ export interface DownloadManager {
   pauseDownload(bookId: string): Promise<void>;
   /** Continues a paused download, or retries a failed one. */
   resumeDownload(bookId: string): Promise<void>;
-  /** Stops the download and deletes the book's files, including an installed edition. */
-  removeDownload(bookId: string): Promise<void>;
+  /** Stops the downloads and deletes the books' files, including an installed edition. */
+  removeDownloads(bookIds: readonly string[]): Promise<void>;
   /** Sets the commentators of the user's cycles, and fetches those that installed books lack. Call it at launch and after each edit. */
   setCommentatorIds(commentatorIds: readonly string[]): void;
   /** Resolves to undefined if the book is not installed. Never uses the network. */

@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, lt } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 
 import { PORTION_POSITION_MAX_AGE_MS } from '@/constants/config';
 import { positionSchema, type Position } from '@/domain/reader/position';
@@ -10,20 +10,28 @@ function getPortionExpiry(now: Date): string {
   return new Date(now.getTime() - PORTION_POSITION_MAX_AGE_MS).toISOString();
 }
 
-/** Returns one position per book that the user has opened, the most recent first. */
+/** Returns one position per book and one per daily portion, the most recent first. */
 export async function readPositions(database: Database): Promise<Position[]> {
-  const rows = await database.select().from(positionsTable).orderBy(desc(positionsTable.updatedAt));
-  return rows.map((row) => positionSchema.parse(row));
+  const [bookRows, portionRows] = await Promise.all([
+    database.select().from(positionsTable),
+    database.select().from(portionPositionsTable),
+  ]);
+  return [...bookRows.map((row) => ({ ...row, portion: null })), ...portionRows.map((row) => row.position)]
+    .map((position) => positionSchema.parse(position))
+    .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt));
 }
 
-/** Stores the position of its book and, separately, that of its portion, which other reading in the book leaves alone. */
+/** A portion's position and its book's are stored apart, so that neither kind of reading overwrites the other. */
 export async function writePosition(database: Database, position: Position): Promise<void> {
-  await database
-    .insert(positionsTable)
-    .values(position)
-    .onConflictDoUpdate({ target: positionsTable.bookId, set: position });
-  if (!position.portion) return;
-  const row = { key: position.portion.key, position, updatedAt: position.updatedAt };
+  const { portion, ...bookRow } = position;
+  if (!portion) {
+    await database
+      .insert(positionsTable)
+      .values(bookRow)
+      .onConflictDoUpdate({ target: positionsTable.bookId, set: bookRow });
+    return;
+  }
+  const row = { key: portion.key, position, updatedAt: position.updatedAt };
   await database
     .insert(portionPositionsTable)
     .values(row)

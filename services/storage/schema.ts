@@ -25,7 +25,7 @@ export const positionsTable = sqliteTable('positions', {
   ref: text('ref').notNull(),
   refHe: text('ref_he').notNull(),
   paragraphCount: integer('paragraph_count').notNull(),
-  portion: text('portion', { mode: 'json' }),
+
   updatedAt: text('updated_at').notNull(),
 });
 

@@ -26,7 +26,7 @@ function matchesRevision(book: IndexedBook, revision: string): boolean {
   return revision === UNKNOWN_REVISION || revision === book.revision;
 }
 
-/** Keeps a `WordStore` in step with the installed books, one section at a time. */
+/** Keeps a `WordStore` synchronised with the installed books, one section at a time. */
 export class Indexer {
   readonly status: Observable<WordIndexStatus> = {
     getValue: () => this.currentStatus,

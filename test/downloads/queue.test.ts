@@ -147,7 +147,7 @@ it('shows the same paused progress after a restart', async () => {
 it('deletes the partial files of a stopped download', async () => {
   const device = await createDeviceAtFortyPercent();
 
-  await device.manager.removeDownload('genesis');
+  await device.manager.removeDownloads(['genesis']);
 
   expect([device.getDownload(), device.fileStore.files.size]).toEqual([undefined, 0]);
 });
@@ -157,7 +157,7 @@ it('stops a download whose request hangs', async () => {
   device.server.mode = 'unresponsive';
   await device.queueBooks();
 
-  await device.manager.removeDownload('genesis');
+  await device.manager.removeDownloads(['genesis']);
 
   expect(device.getDownload()).toBeUndefined();
 });
@@ -165,7 +165,7 @@ it('stops a download whose request hangs', async () => {
 it('forgets a removed book across a restart', async () => {
   const device = await createDeviceWithGenesis();
 
-  await device.manager.removeDownload('genesis');
+  await device.manager.removeDownloads(['genesis']);
   await device.relaunch();
 
   expect([device.getDownload(), device.fileStore.files.size]).toEqual([undefined, 0]);
@@ -177,7 +177,7 @@ it('keeps a file that another book shares with a removed one', async () => {
   device.server.library.contents['orach-chayim'].commentatorIds = ['rashi'];
   await device.queueBooks(['psalms', 'orach-chayim']);
 
-  await device.manager.removeDownload('orach-chayim');
+  await device.manager.removeDownloads(['orach-chayim']);
 
   expect(await device.manager.readSection('psalms.1', ['rashi'])).toMatchObject({
     missingCommentatorIds: [],

@@ -31,7 +31,7 @@ async function downloadFortyPercent(device, proxy) {
   const manager = await device.launchManager();
   await manager.queueBooks(['genesis']);
   const { totalBytes } = await waitForCompletion(manager, 'genesis');
-  await manager.removeDownload('genesis');
+  await manager.removeDownloads(['genesis']);
 
   const storedBytes = Math.ceil(totalBytes * 0.4);
   Object.assign(proxy, { ranges: [], fileByteCount: 0, fileByteLimit: storedBytes });

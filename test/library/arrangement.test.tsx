@@ -130,3 +130,20 @@ it('keeps the download, the bookmark and the position on restore', async () => {
   expect(screen.getByRole('button', { name: 'Genesis 1, paragraph 4' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue where I left off' })).toBeOnTheScreen();
 });
+
+it('closes the Reader of a book that is removed', async () => {
+  await openGenesis();
+
+  await pressButtons('Table of contents', 'Menu', 'Remove', 'Remove');
+
+  expect(await screen.findByRole('heading', { name: 'Tanakh' })).toBeOnTheScreen();
+});
+
+it('offers Restore in a category that the user has emptied', async () => {
+  await launchApp();
+  await openBook('Talmud', 'Berakhot');
+
+  await pressButtons('Menu', 'Remove', 'Remove');
+
+  expect(await screen.findByRole('button', { name: 'Restore library arrangement' })).toBeOnTheScreen();
+});

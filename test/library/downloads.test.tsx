@@ -2,6 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   downloadGenesis,
+  flushUpdates,
+  getParagraph,
+  moveToBackground,
+  runCustomAction,
   getParagraphLabel,
   launchApp,
   openBook,
@@ -39,9 +43,14 @@ it('opens every layer of a downloaded book while every request hangs', async () 
 });
 
 it('fetches a commentary that is added to a cycle later', async () => {
-  await downloadGenesis();
-  await pressButtons('Start reading', '6 Empty', 'Build a cycle', 'Add a layer', 'Ramban', 'Back');
-  await waitFor(() => expect(screen.queryByLabelText(/not on your phone/i)).toBeNull());
+  const phone = await downloadGenesis();
+  const fileCount = phone.downloads.fileStore.files.size;
+  await pressButtons('Start reading', '6 Empty', 'Build a cycle', 'Add a layer', 'Ramban', 'Back', 'Back');
+  await waitFor(() => expect(phone.downloads.fileStore.files.size).toBe(fileCount + 1));
+  await screen.findByLabelText(/^On your phone/);
+  await setConnected(phone, false);
+  await pressButtons('2', 'Previous');
+  await screen.findByText(/^End of Genesis 1/);
 
   await pressCycleChord(3);
 
@@ -113,4 +122,44 @@ it('removes a download in Storage', async () => {
   await pressButtons('Back', 'Back', 'Settings', /^Storage/, 'Remove Genesis', 'Remove');
 
   expect(await screen.findByText('No downloads yet')).toBeOnTheScreen();
+});
+
+it('asks the server for a new commentary while the update of a download is stalled', async () => {
+  const { downloads } = await downloadGenesis();
+  downloads.stallAtByte(0);
+  await pressButtons('Start reading', '6 Empty', 'Build a cycle', 'Add a layer', 'Ramban', 'Back');
+  await flushUpdates();
+
+  await pressCycleChord(3);
+
+  expect(getParagraphLabel(3)).toBe('על דרך האמת');
+});
+
+it('stops all unfinished downloads at once', async () => {
+  const phone = createPhone();
+  phone.downloads.isPreparing = true;
+  await launchApp(phone);
+  await pressButtons(/^Tanakh/, 'Menu', /^Download all/, 'Download');
+
+  await pressButtons('Stop all downloads', 'Remove');
+
+  expect(await screen.findByText('No downloads yet')).toBeOnTheScreen();
+});
+
+it('keeps the position and a bookmark when an updated edition is installed', async () => {
+  const phone = await downloadGenesis();
+  await pressButton('Start reading');
+  await screen.findByText(/^End of/);
+  await runCustomAction(getParagraph(4), 'Bookmark');
+  await screen.findByLabelText('Bookmarked');
+  await moveToBackground(phone);
+  phone.server.library.sections['genesis.1'].paragraphs[3].textHe = 'מהדורה חדשה';
+  await phone.storage.connection.executeScript('UPDATE downloads SET checked_at = 0');
+
+  await relaunchApp(phone);
+
+  await waitFor(() => expect(getParagraphLabel(4)).toBe('מהדורה חדשה'));
+  await pressButton('Table of contents');
+  expect(await screen.findByRole('button', { name: 'Genesis 1, paragraph 4' })).toBeOnTheScreen();
+  expect(screen.getByText('Genesis 1, paragraph 4')).toBeOnTheScreen();
 });

@@ -25,7 +25,7 @@ export function expandIndexRecord(corpus: Corpus, book: Book): object {
   const alts = Object.entries(altStructs ?? {}).map(([name, struct]) => [
     name,
     // A structure can be a single node, as the Daf Yomi pages of Shekalim are.
-struct.nodes ? { nodes: struct.nodes.map((node) => expandNode(corpus, node)) } : struct,
+    struct.nodes ? { nodes: struct.nodes.map((node) => expandNode(corpus, node)) } : struct,
   ]);
   return {
     ...record,
