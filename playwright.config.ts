@@ -24,6 +24,8 @@ const baseURL = runningPreviewUrl || buildLoopbackUrl(BROWSER_TEST_PORTS.preview
 export default defineConfig({
   outputDir: 'output/playwright',
   reporter: 'list',
+  // The default of half the cores would leave one worker on a two-core machine.
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   timeout: 60_000,
   expect: { timeout: 15_000 },
