@@ -13,6 +13,7 @@ import { downloadFileSharer } from './standIns/fileSharer';
 import { createBrowserFileStore } from './standIns/fileStore';
 import { queryFontScale } from './standIns/fontScale';
 import { browserScreenReader } from './standIns/screenReader';
+import { openBrowserSqlConnection } from './standIns/sqlConnection';
 import { createMemoryWordStore } from './standIns/wordStore';
 
 const services: Services = {
@@ -23,6 +24,7 @@ const services: Services = {
   fileStore: createBrowserFileStore(DOWNLOADS_DIRECTORY_NAME),
   wordStore: createMemoryWordStore(),
   fontScale: queryFontScale,
+  openSqlConnection: openBrowserSqlConnection,
   screenReader: browserScreenReader,
 };
 

@@ -32,7 +32,7 @@ interface ReadingTextProps {
 
 /** A block of a book's text, with the user's typeface and size applied to each script separately. */
 export function ReadingText({ richText, variant, lineWidth }: ReadingTextProps): ReactElement {
-  const { colors, fontScale } = useTheme();
+  const { colors, fontScale, needsOutlines } = useTheme();
   const { settings } = useSettings();
   const direction = getDirection(richText.language);
   const mainScript = getScript(richText.language);
@@ -57,6 +57,10 @@ export function ReadingText({ richText, variant, lineWidth }: ReadingTextProps):
   };
   const typefaces = { hebrew: HEBREW_TYPEFACES[settings.font], latin: LATIN_TYPEFACE };
 
+  // In the two-colour themes the accent is the text colour, so a match is inverted.
+  const matchStyle = needsOutlines
+    ? { color: colors.onAccent, backgroundColor: colors.accent }
+    : { color: colors.accent };
   const blockStyle: TextStyle = {
     color: colors.text,
     fontFamily: typefaces[mainScript].regular,
@@ -75,7 +79,7 @@ export function ReadingText({ richText, variant, lineWidth }: ReadingTextProps):
             style={[
               getRunFont(run, typefaces[run.script], types[run.script].fontSize),
               run.styles.includes('ketiv') && { color: colors.mutedText },
-              variant === 'excerpt' && run.styles.includes('bold') && { color: colors.accent },
+              variant === 'excerpt' && run.styles.includes('bold') && matchStyle,
             ]}
           >
             {run.text}

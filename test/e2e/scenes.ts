@@ -9,7 +9,7 @@ export const SCENES: Record<string, (app: AppDriver) => Promise<void>> = {
   async library(app) {
     await app.startReading('berakhot');
     for (let depth = 0; depth <= PATHS.berakhot.length; depth += 1) await app.press(app.t('common.back'));
-    await app.page.getByText(app.t('library.continueReading')).waitFor();
+    await app.page.getByText(app.t('library.continueReading')).scrollIntoViewIfNeeded();
   },
   async category(app) {
     await app.press(PATHS.genesis[0]);
