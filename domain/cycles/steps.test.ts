@@ -58,6 +58,14 @@ describe('listSectionSteps', () => {
     },
   );
 
+  it('sets the opening words of a comment bold up to its first dash', () => {
+    const steps = listSteps({
+      commentaries: [buildCommentary('rashi', [buildComment(0, 'עד סוף – שליש הלילה - כך')])],
+    });
+
+    expect(steps[1].blocks[0].spans).toEqual([{ start: 0, end: 6, style: 'bold' }]);
+  });
+
   it('makes Hebrew the translation when the text language is English', () => {
     expect(listSteps({ textLang: 'en' }).map(getStepText)).toEqual(['Text', 'פנים']);
   });

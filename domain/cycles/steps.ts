@@ -1,7 +1,12 @@
 import { getOtherLanguage, selectByLanguage, type Language } from '@/domain/language';
 import type { Comment, Paragraph, QuotedVerse, Section } from '@/domain/library/types';
 import type { Granularity } from '@/domain/settings/settings';
-import { getPreferredRichText, getRichText, type RichText } from '@/domain/text/richText';
+import {
+  emphasizeOpeningWords,
+  getPreferredRichText,
+  getRichText,
+  type RichText,
+} from '@/domain/text/richText';
 
 import { getLayerKey, type Layer } from './cycle';
 
@@ -97,7 +102,9 @@ function listTranslationBlocks(paragraph: Paragraph, textLang: Language): RichTe
 
 function listCommentBlocks(comments: readonly Comment[] | undefined, options: StepOptions): RichText[][] {
   if (!comments) return [];
-  const blocks = comments.map((comment) => getPreferredRichText(comment, options.textLang));
+  const blocks = comments.map((comment) =>
+    emphasizeOpeningWords(getPreferredRichText(comment, options.textLang)),
+  );
   return options.granularity === 'whole' ? [blocks] : blocks.map((block) => [block]);
 }
 

@@ -23,3 +23,13 @@ export function getPreferredRichText(source: BilingualText, language: Language):
     getRichText(source, getOtherLanguage(language)) ?? { language, text: '', spans: [] }
   );
 }
+
+/** The quoted words that open a comment, up to a dash. A later dash is ordinary punctuation. */
+const OPENING_WORDS_PATTERN = /^.{1,120}?(?= [-–—] )/;
+
+/** Editions of Rashi and Tosafot on the Talmud end a comment's opening words with a dash instead of setting them bold. */
+export function emphasizeOpeningWords(comment: RichText): RichText {
+  if (comment.language !== 'he' || comment.spans.some(({ style }) => style === 'bold')) return comment;
+  const end = OPENING_WORDS_PATTERN.exec(comment.text)?.[0].length;
+  return end ? { ...comment, spans: [...comment.spans, { start: 0, end, style: 'bold' }] } : comment;
+}
