@@ -9,5 +9,6 @@ const outputDirectoryPatterns = ['server/target', 'output'].map(
   (directory) => new RegExp(`^${RegExp.escape(path.join(__dirname, directory, path.sep))}`),
 );
 config.resolver.blockList = [config.resolver.blockList, outputDirectoryPatterns].flat();
+config.resolver.assetExts.push('onnx');
 
 module.exports = config;

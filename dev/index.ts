@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 
 import { App } from '@/app/App';
-import { DOWNLOADS_DIRECTORY_NAME } from '@/constants/config';
+import { DOWNLOADS_DIRECTORY_NAME, SCANS_DIRECTORY_NAME } from '@/constants/config';
 import { createPhoneServices } from '@/services/phoneServices';
 import type { Services } from '@/services/services';
 import { registerRootComponent } from 'expo';
@@ -12,6 +12,7 @@ import { browserBrailleDisplay } from './standIns/brailleDisplay';
 import { downloadFileSharer } from './standIns/fileSharer';
 import { createBrowserFileStore } from './standIns/fileStore';
 import { queryFontScale } from './standIns/fontScale';
+import { createBrowserScanFileStore } from './standIns/scanFileStore';
 import { browserScreenReader } from './standIns/screenReader';
 import { openBrowserSqlConnection } from './standIns/sqlConnection';
 import { createMemoryWordStore } from './standIns/wordStore';
@@ -25,6 +26,7 @@ const services: Services = {
   wordStore: createMemoryWordStore(),
   fontScale: queryFontScale,
   openSqlConnection: openBrowserSqlConnection,
+  scanFileStore: createBrowserScanFileStore(SCANS_DIRECTORY_NAME),
   screenReader: browserScreenReader,
 };
 

@@ -5,7 +5,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.blockList = require('../metro.config.js').resolver.blockList;
-// expo-sqlite runs as WebAssembly in a browser.
-config.resolver.assetExts.push('wasm');
+// SQLite, ONNX Runtime and PDFium run as WebAssembly in a browser.
+config.resolver.assetExts.push('onnx', 'wasm');
 
 module.exports = config;

@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
 
-import { DATABASE_NAME, DOWNLOADS_DIRECTORY_NAME } from '@/constants/config';
+import { DATABASE_NAME, DOWNLOADS_DIRECTORY_NAME, SCANS_DIRECTORY_NAME } from '@/constants/config';
 
 import { createApiClient } from './api/client';
 import { systemBackButton } from './device/backButton';
 import { systemBrailleDisplay } from './device/brailleDisplay';
+import { systemCamera } from './device/camera';
+import { systemFilePicker } from './device/filePicker';
 import { systemFileSharer } from './device/fileSharer';
 import { systemFontScale } from './device/fontScale';
 import { systemHaptics } from './device/haptics';
@@ -14,6 +17,7 @@ import { createSystemScreenReader } from './device/screenReader';
 import { getSystemPreferences } from './device/systemPreferences';
 import { createExpoFileStore } from './downloads/expoFileStore';
 import { expoTransport } from './downloads/expoTransport';
+import { createExpoScanFileStore } from './scans/expoScanFileStore';
 import type { Services } from './services';
 import { openExpoSqlConnection } from './storage/expoSqlConnection';
 import { createFtsWordStore, WORD_INDEX_DATABASE_NAME } from './wordSearch/ftsWordStore';
@@ -37,6 +41,10 @@ export function createPhoneServices(apiUrl: string | undefined): Services {
     brailleDisplay: systemBrailleDisplay,
     links: systemLinks,
     fileSharer: systemFileSharer,
+    filePicker: systemFilePicker,
+    camera: systemCamera,
+    scanFileStore: createExpoScanFileStore(SCANS_DIRECTORY_NAME),
+    createUuid: randomUUID,
     network: createSystemNetworkMonitor(),
   };
 }

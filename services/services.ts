@@ -1,8 +1,11 @@
+import type { RecognitionRuntime, Recognizer } from '@/domain/ocr/types';
 import type { SystemPreferences } from '@/domain/settings/settings';
 
 import type { ApiClient } from './api/client';
 import type { BackButton } from './device/backButton';
 import type { BrailleDisplay } from './device/brailleDisplay';
+import type { Camera } from './device/camera';
+import type { FilePicker } from './device/filePicker';
 import type { FileSharer } from './device/fileSharer';
 import type { Haptics } from './device/haptics';
 import type { LinkSource } from './device/links';
@@ -10,6 +13,7 @@ import type { NetworkMonitor } from './device/network';
 import type { Observable } from './device/observable';
 import type { ScreenReader } from './device/screenReader';
 import type { FileStore, Transport } from './downloads/types';
+import type { ScanFileStore } from './scans/types';
 import type { SqlConnection } from './storage/database';
 import type { KeyValueStore } from './storage/launchSnapshot';
 import type { WordStore } from './wordSearch/wordStore';
@@ -31,4 +35,10 @@ export interface Services {
   brailleDisplay: BrailleDisplay;
   links: LinkSource;
   fileSharer: FileSharer;
+  filePicker: FilePicker;
+  camera: Camera;
+  scanFileStore: ScanFileStore;
+  recognitionRuntime: RecognitionRuntime;
+  recognizer: Recognizer;
+  createUuid(): string;
 }

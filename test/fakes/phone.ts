@@ -8,6 +8,7 @@ import { createFtsWordStore } from '@/services/wordSearch/ftsWordStore';
 
 import { createFakeDownloads } from './downloads';
 import { createLibrary } from './library';
+import { createFakeScanning } from './scanning';
 import { createFakeServer } from './server';
 import { createFakeStorage } from './storage';
 
@@ -30,6 +31,7 @@ export function createPhone({ language = 'en', isScreenReaderEnabled = true, fon
   const server = createFakeServer(createLibrary());
   const storage = createFakeStorage();
   const downloads = createFakeDownloads(server);
+  const scanning = createFakeScanning();
   const networkListeners = new Set();
   const keyListeners = new Set();
   const sharedFiles = [];
@@ -41,6 +43,7 @@ export function createPhone({ language = 'en', isScreenReaderEnabled = true, fon
     server,
     storage,
     downloads,
+    scanning,
     networkListeners,
     keyListeners,
     sharedFiles,
@@ -51,6 +54,7 @@ export function createPhone({ language = 'en', isScreenReaderEnabled = true, fon
     appStateListeners: captureListeners(AppState),
     backListeners: captureListeners(BackHandler),
     services: {
+      ...scanning.services,
       api: server.api,
       openSqlConnection: async () => storage.connection,
       keyValueStore: storage.keyValueStore,
