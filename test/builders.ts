@@ -92,12 +92,21 @@ export function buildBook(overrides = {}) {
     titleHe: 'בראשית',
     categoryId: 'tanakh',
     order: 0,
+    source: 'provider',
     ...overrides,
   };
 }
 
 export function buildCategory(overrides = {}) {
-  return { id: 'tanakh', parentId: null, titleEn: 'Tanakh', titleHe: 'תנ״ך', order: 0, ...overrides };
+  return {
+    id: 'tanakh',
+    parentId: null,
+    titleEn: 'Tanakh',
+    titleHe: 'תנ״ך',
+    order: 0,
+    source: 'provider',
+    ...overrides,
+  };
 }
 
 export function buildContents(overrides = {}) {

@@ -22,12 +22,15 @@ pub struct Category {
     pub title_he: String,
     /// Index among the parent's categories and books.
     pub order: u32,
+    #[serde(default)]
+    #[schema(required)]
+    pub source: Source,
 }
 
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Book {
-    /// Slug of the provider's title. It never contains `.`.
+    /// Slug of the provider's title, or `publisher-` and a random suffix. It never contains `.`.
     #[schema(example = "berakhot")]
     pub id: String,
     pub title_en: String,
@@ -35,6 +38,19 @@ pub struct Book {
     pub category_id: String,
     /// Index among the parent's categories and books.
     pub order: u32,
+    #[serde(default)]
+    #[schema(required)]
+    pub source: Source,
+}
+
+/// Where a book or category comes from. The server never sends `scan`, which marks the app's own books.
+#[derive(Clone, Copy, Debug, Default, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "lowercase")]
+pub enum Source {
+    #[default]
+    Provider,
+    Publisher,
+    Scan,
 }
 
 /// An author or Targum whose books comment on other books.

@@ -4,13 +4,15 @@ mod aliases;
 mod catalog;
 mod contents;
 mod download;
+mod scan;
 mod section;
 mod status;
 
 pub use aliases::{AliasCatalog, BookAliases};
-pub use catalog::{Book, Catalog, Category, Commentator};
+pub use catalog::{Book, Catalog, Category, Commentator, Source};
 pub use contents::{BookContents, SectionGroup, SectionSummary};
 pub use download::{DownloadFile, DownloadManifest, DownloadStatus};
+pub use scan::{Approval, ApprovalState, ScanLanguage, ScanManifest, ScanParagraph, ScanSection};
 pub use section::{
     BilingualText, Comment, Commentary, Edition, Paragraph, QuotedVerse, Section, TextSpan,
     TextStyle,

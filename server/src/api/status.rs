@@ -29,5 +29,11 @@ pub enum ErrorCode {
     NoText,
     ProviderUnavailable,
     RateLimited,
+    /// The request is past a limit on size or count. The message names the limit.
+    LimitExceeded,
+    /// An uploaded page is not a PNG or JPEG image.
+    UnsupportedFileType,
+    /// The publisher has not approved the scan for reading aloud.
+    NotApproved,
     Internal,
 }

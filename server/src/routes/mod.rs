@@ -13,6 +13,7 @@ use utoipa::OpenApi;
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+use crate::api::{Approval, ScanManifest};
 use crate::error::AppError;
 use crate::services::AppState;
 
@@ -22,7 +23,10 @@ const CACHEABLE: CacheHeader = [(CACHE_CONTROL, "public, max-age=3600, stale-if-
 const UNCACHEABLE: CacheHeader = [(CACHE_CONTROL, "no-store")];
 
 #[derive(OpenApi)]
-#[openapi(info(title = "Nekudot API"))]
+#[openapi(
+    info(title = "Nekudot API"),
+    components(schemas(ScanManifest, Approval))
+)]
 struct ApiDocument;
 
 pub fn build_openapi() -> utoipa::openapi::OpenApi {

@@ -26,10 +26,10 @@ async fn orders_books_and_categories_together(pool: MySqlPool) {
 
     let expected = json!({
         "categories": [
-            { "id": "talmud", "parentId": null, "titleEn": "Talmud", "titleHe": "תלמוד", "order": 0 },
-            { "id": "talmud.minor-tractates", "parentId": "talmud", "titleEn": "Minor Tractates", "titleHe": "מסכתות קטנות", "order": 0 },
+            { "id": "talmud", "parentId": null, "titleEn": "Talmud", "titleHe": "תלמוד", "order": 0, "source": "provider" },
+            { "id": "talmud.minor-tractates", "parentId": "talmud", "titleEn": "Minor Tractates", "titleHe": "מסכתות קטנות", "order": 0, "source": "provider" },
         ],
-        "books": [{ "id": "taanit", "titleEn": "Ta'anit", "titleHe": "תענית", "categoryId": "talmud", "order": 1 }],
+        "books": [{ "id": "taanit", "titleEn": "Ta'anit", "titleHe": "תענית", "categoryId": "talmud", "order": 1, "source": "provider" }],
         "commentators": [],
     });
     assert_eq!(catalog, expected);
