@@ -1,0 +1,91 @@
+"""Turns a clean canvas into a model input with the defects of printing, scanning and line extraction."""
+
+import random
+
+import cv2
+import numpy as np
+
+from network import LINE_HEIGHT
+from typeface import create_smooth_noise
+from typesetting import CANVAS_HEIGHT, draw_stamp
+
+NOISE_TEXTURE = create_smooth_noise(256, 4096, 3.5)
+
+
+def sample_noise(height: int, width: int) -> np.ndarray:
+    top, left = random.randrange(256 - height), random.randrange(4096 - width)
+    return NOISE_TEXTURE[top : top + height, left : left + width]
+
+
+def add_neighbours(canvas: np.ndarray, neighbours: list[np.ndarray], is_pointed: bool) -> None:
+    """Draws the edges of the lines above and below."""
+    pitch = random.uniform(72, 100) if is_pointed else random.uniform(56, 88)
+    for direction, neighbour in zip((-1, 1), neighbours, strict=True):
+        if random.random() < 0.85:
+            left = canvas.shape[1] - neighbour.shape[1] + random.randint(-20, 50)
+            draw_stamp(canvas, neighbour, left, round(direction * pitch))
+
+
+def add_dirt(canvas: np.ndarray) -> None:
+    height, width = canvas.shape
+    if random.random() < 0.3:
+        for _ in range(random.randint(1, width // 40)):
+            radius = random.choice([0, 1, 1, 1, 2, 2, 3])
+            cv2.circle(canvas, (random.randrange(width), random.randrange(height)), radius, 255, -1)
+    if random.random() < 0.08:
+        x = random.choice([random.randint(0, 4), width - random.randint(1, 8)])
+        cv2.line(canvas, (x, 0), (x + random.randint(-2, 2), height), 255, random.randint(1, 5))
+    if random.random() < 0.04:
+        y = random.choice([random.randint(8, 24), random.randint(82, 104)])
+        cv2.line(canvas, (random.randrange(width), y), (width, y + random.randint(-3, 3)), 255, random.randint(1, 4))
+
+
+def simulate_printing(canvas: np.ndarray, severity: float) -> np.ndarray:
+    """Spreads or erodes the ink unevenly."""
+    ink = canvas.astype(np.float32) * (1 / 255)
+    if severity < 0.15:
+        return ink
+    height, width = ink.shape
+    ink = cv2.GaussianBlur(ink, (7, 7), 0.7 + 1.3 * severity * random.random())
+    threshold = 0.45 + severity * random.uniform(-0.25, 0.2)
+    variation = sample_noise(height, width) * (0.16 * severity * random.random())
+    variation += cv2.resize(sample_noise(24, width // 5), (width, height)) * (0.13 * severity * random.random())
+    ink += variation * np.minimum(ink * 4, 1)
+    return np.clip((ink - threshold) * random.uniform(2, 6) + 0.5, 0, 1)
+
+
+def extract_line(ink: np.ndarray) -> np.ndarray:
+    """Halves the resolution, with the scale, offset and curvature errors of the line finder."""
+    ink = cv2.resize(ink, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)
+    width = ink.shape[1]
+    rows, columns = np.indices((LINE_HEIGHT, width), np.float32)
+    rows -= LINE_HEIGHT / 2
+    columns += rows * random.gauss(0, 0.045)
+    rows *= float(np.clip(random.gauss(1, 0.09), 0.8, 1.25))
+    rows += CANVAS_HEIGHT / 4 + random.gauss(0, 1.2)
+    rows += create_smooth_noise(1, width, random.uniform(60, 250)) * random.uniform(0, 1.3)
+    return cv2.remap(ink, columns, rows, cv2.INTER_LINEAR)
+
+
+def simulate_capture(ink: np.ndarray, show_through: np.ndarray, minimum_resolution: float) -> np.ndarray:
+    """Applies blur, low resolution, show-through, sensor noise and contrast changes."""
+    height, width = ink.shape
+    if random.random() < 0.15:
+        reverse_side = cv2.blur(cv2.resize(show_through[:, ::-1], (width, height)), (3, 3))
+        reverse_side = np.roll(reverse_side, random.randrange(height), axis=0)
+        ink = np.maximum(ink, reverse_side * np.float32(random.uniform(0.05, 0.3) / 255))
+    if random.random() < 0.3:
+        resolution = random.uniform(minimum_resolution, 0.9)
+        ink = cv2.resize(ink, None, fx=resolution, fy=resolution, interpolation=cv2.INTER_AREA)
+        if resolution > 0.6 and random.random() < 0.3:
+            ink = (ink > random.uniform(0.3, 0.5)).astype(np.float32)
+        elif random.random() < 0.4:
+            ink = cv2.GaussianBlur(ink, (3, 3), random.uniform(0.3, 0.6))
+        ink = cv2.resize(ink, (width, height))
+    elif random.random() < 0.4:
+        ink = cv2.GaussianBlur(ink, (7, 7), random.uniform(0.3, 1.2), sigmaY=random.uniform(0.3, 1.2))
+    if random.random() < 0.6:
+        ink = ink * (random.uniform(0.4, 1.3) * (1 + 0.1 * create_smooth_noise(1, width, 120)))
+        noise = cv2.resize(sample_noise(height * 2, width * 2), (width, height), interpolation=cv2.INTER_NEAREST)
+        ink += noise * (0.07 * random.random() ** 2) + random.uniform(-0.08, 0.1)
+    return np.clip(ink, 0, 1)
