@@ -5,6 +5,7 @@ import { addMarkCommands } from './markCommands';
 import { addReaderCommands } from './readerCommands';
 import { addScheduleCommands } from './scheduleCommands';
 import { addSearchCommands } from './searchCommands';
+import { addSpeechCommands } from './speechCommands';
 
 const program = new Command('inspect').description(
   "Runs the app's own domain and API code against the server at API_URL.",
@@ -14,6 +15,7 @@ addMarkCommands(program);
 addBrailleCommands(program);
 addScheduleCommands(program);
 addSearchCommands(program);
+addSpeechCommands(program);
 
 program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof Error ? error.message : error);
