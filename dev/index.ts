@@ -9,9 +9,11 @@ import { createElement } from 'react';
 
 import { escapeKeyBackButton } from './standIns/backButton';
 import { browserBrailleDisplay } from './standIns/brailleDisplay';
+import { sampleCamera } from './standIns/camera';
 import { downloadFileSharer } from './standIns/fileSharer';
 import { createBrowserFileStore } from './standIns/fileStore';
 import { queryFontScale } from './standIns/fontScale';
+import { browserRecognitionRuntime } from './standIns/recognition/runtime';
 import { createBrowserScanFileStore } from './standIns/scanFileStore';
 import { browserScreenReader } from './standIns/screenReader';
 import { openBrowserSqlConnection } from './standIns/sqlConnection';
@@ -21,11 +23,13 @@ const services: Services = {
   ...createPhoneServices(process.env.EXPO_PUBLIC_API_URL),
   backButton: escapeKeyBackButton,
   brailleDisplay: browserBrailleDisplay,
+  camera: sampleCamera,
   fileSharer: downloadFileSharer,
   fileStore: createBrowserFileStore(DOWNLOADS_DIRECTORY_NAME),
   wordStore: createMemoryWordStore(),
   fontScale: queryFontScale,
   openSqlConnection: openBrowserSqlConnection,
+  recognitionRuntime: browserRecognitionRuntime,
   scanFileStore: createBrowserScanFileStore(SCANS_DIRECTORY_NAME),
   screenReader: browserScreenReader,
 };

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { DATABASE_NAME, DOWNLOADS_DIRECTORY_NAME, SCANS_DIRECTORY_NAME } from '@/constants/config';
+import { nativeRecognitionRuntime } from '@/modules/page-recognition';
 
 import { createApiClient } from './api/client';
 import { systemBackButton } from './device/backButton';
@@ -44,6 +45,7 @@ export function createPhoneServices(apiUrl: string | undefined): Services {
     filePicker: systemFilePicker,
     camera: systemCamera,
     scanFileStore: createExpoScanFileStore(SCANS_DIRECTORY_NAME),
+    recognitionRuntime: nativeRecognitionRuntime,
     createUuid: randomUUID,
     network: createSystemNetworkMonitor(),
   };
