@@ -13,7 +13,7 @@ import { WordResults } from '@/components/search/WordResults';
 import { useSettingsEditor } from '@/components/settings/useSettingsEditor';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useCycles } from '@/context/CyclesContext';
-import { useDownloads } from '@/context/DownloadsContext';
+import { useInstalledRevision } from '@/context/InstalledBooksContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { locateLayer } from '@/domain/reader/locateLayer';
 import type { ReaderTarget } from '@/domain/reader/position';
@@ -35,7 +35,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
   const [{ recentSearches, textLang }, changeSettings] = useSettingsEditor();
   const { createTarget, createResumeTarget } = useTargetFactory();
   const formatBookTitle = useBookTitleFormatter();
-  const isBookReadable = useDownloads((downloads) => !!bookId && !!downloads[bookId]?.isReadable);
+  const isBookReadable = useInstalledRevision(bookId) !== undefined;
   const [text, setText] = useState('');
   const isTooLong = text.length > MAX_NAME_LENGTH;
   const query = isTooLong ? '' : text.trim();

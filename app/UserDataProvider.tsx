@@ -3,6 +3,8 @@ import { type ReactElement, type ReactNode } from 'react';
 import { ArrangementProvider } from '@/context/ArrangementContext';
 import { CyclesProvider } from '@/context/CyclesContext';
 import { DownloadsProvider } from '@/context/DownloadsContext';
+import { InstalledBooksContext } from '@/context/InstalledBooksContext';
+import { ScansContext } from '@/context/ScansContext';
 import { DatabaseContext } from '@/context/ServicesContext';
 import { SettingsProvider } from '@/context/SettingsContext';
 import { WordSearchContext } from '@/context/WordSearchContext';
@@ -16,14 +18,18 @@ export function UserDataProvider({
   userData: UserData;
   children: ReactNode;
 }): ReactElement {
-  const { database, settings, cycles, edits, downloads, wordSearch } = userData;
+  const { database, settings, cycles, edits, downloads, scans, installedBooks, wordSearch } = userData;
   return (
     <DatabaseContext value={database}>
       <SettingsProvider initialSettings={settings}>
         <CyclesProvider initialCycles={cycles}>
           <ArrangementProvider initialEdits={edits}>
             <DownloadsProvider manager={downloads}>
-              <WordSearchContext value={wordSearch}>{children}</WordSearchContext>
+              <ScansContext value={scans}>
+                <InstalledBooksContext value={installedBooks}>
+                  <WordSearchContext value={wordSearch}>{children}</WordSearchContext>
+                </InstalledBooksContext>
+              </ScansContext>
             </DownloadsProvider>
           </ArrangementProvider>
         </CyclesProvider>

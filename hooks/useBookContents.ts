@@ -9,7 +9,7 @@ import { fetchBookContents } from '@/services/api/books';
 import { getContentsCacheKey } from '@/services/library/contents';
 
 import { useCachedDocument, type Resource } from './useCachedDocument';
-import { useDownloadedDocument } from './useDownloadedDocument';
+import { useInstalledDocument } from './useInstalledDocument';
 
 /**
  * Returns a book's contents as the user has arranged them. With no `bookId`, nothing is loaded. The section
@@ -19,7 +19,7 @@ export function useBookContents(bookId: string | undefined, openSectionId?: stri
   const { api } = useServices();
   const { edits } = useArrangement();
   const key = bookId && getContentsCacheKey(bookId);
-  const downloaded = useDownloadedDocument(bookId, key, '', (manager) => manager.readContents(bookId ?? ''));
+  const downloaded = useInstalledDocument(bookId, key, '', (books) => books.readContents(bookId ?? ''));
   const cached = useCachedDocument(key, TEXT_MAX_AGE_MS, () => ({
     isSuspended: !downloaded.isAbsent,
     fetchBody: () => fetchBookContents(api, bookId ?? ''),

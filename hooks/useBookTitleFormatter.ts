@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 
 import { useLocalization } from '@/context/LanguageContext';
 
-import { useCatalog, useProviderCatalog } from './useCatalog';
+import { useCatalog, useUnarrangedCatalog } from './useCatalog';
 
 /** Returns a function that gives a book's title: the user's, or the provider's for a book that was removed. */
 export function useBookTitleFormatter(): (bookId: string) => string {
   const { localizeValue } = useLocalization();
-  const providerBooks = useProviderCatalog().data?.books;
+  const providerBooks = useUnarrangedCatalog().data?.books;
   const arrangedBooks = useCatalog().data?.books;
   const booksById = useMemo(
     () => new Map([...(providerBooks ?? []), ...(arrangedBooks ?? [])].map((book) => [book.id, book])),

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { useDownloadManager } from '@/context/DownloadsContext';
-import { useDatabase, useServices } from '@/context/ServicesContext';
+import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { createBrailleExport, formatExportFileName, type ExportFormat } from '@/domain/braille/export';
 import { listCommentatorIds, type Cycle } from '@/domain/cycles/cycle';
@@ -9,6 +8,8 @@ import { getBookMarkOptions } from '@/domain/settings/settings';
 import { bracketInstructions } from '@/domain/text/instructions';
 import { formatCredits, formatLayerName } from '@/i18n/formatters';
 import { loadSection } from '@/services/library/sections';
+
+import { useSectionSources } from './useSectionSources';
 
 const MIME_TYPES: Record<ExportFormat, string> = { brf: 'text/plain', pef: 'application/x-pef+xml' };
 
@@ -41,9 +42,8 @@ function yieldToEventLoop(): Promise<void> {
 
 /** Builds a BRF or PEF file one section at a time, and opens the share sheet. Leaving the screen cancels it. */
 export function useBrailleExport(): BrailleExport {
-  const { api, fileSharer } = useServices();
-  const database = useDatabase();
-  const downloads = useDownloadManager();
+  const { fileSharer } = useServices();
+  const sources = useSectionSources();
   const { settings } = useSettings();
   const [state, setState] = useState<ExportState>({ status: 'idle' });
   const controllerRef = useRef<AbortController>(undefined);
@@ -72,7 +72,7 @@ export function useBrailleExport(): BrailleExport {
       const batch = await Promise.all(
         sections.slice(start, start + BATCH_SIZE).map(async ({ id, heading }) => ({
           heading,
-          section: await loadSection({ api, database, downloads }, id, commentatorIds),
+          section: await loadSection(sources, id, commentatorIds),
         })),
       );
       for (const { section, heading } of batch) {

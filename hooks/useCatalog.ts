@@ -1,8 +1,10 @@
 import { CATALOG_MAX_AGE_MS } from '@/constants/config';
 import { useArrangement } from '@/context/ArrangementContext';
+import { useScans } from '@/context/ScansContext';
 import { useServices } from '@/context/ServicesContext';
 import { arrangeCatalog, type LibraryEdit } from '@/domain/library/arrangement';
-import type { Catalog } from '@/domain/library/types';
+import type { Book, Catalog } from '@/domain/library/types';
+import { addScanBooks } from '@/domain/scans/book';
 import { fetchCatalog } from '@/services/api/books';
 
 import { useCachedDocument, type Resource } from './useCachedDocument';
@@ -18,14 +20,37 @@ function getArrangedCatalog(providerCatalog: Catalog, edits: readonly LibraryEdi
   return catalog;
 }
 
-export function useProviderCatalog(): Resource<Catalog> {
+const mergedCatalogs = new WeakMap<
+  readonly Book[],
+  { serverCatalog: Catalog | undefined; catalog: Catalog | undefined }
+>();
+
+function getMergedCatalog(
+  serverCatalog: Catalog | undefined,
+  scanBooks: readonly Book[],
+): Catalog | undefined {
+  const merged = mergedCatalogs.get(scanBooks);
+  if (merged && merged.serverCatalog === serverCatalog) return merged.catalog;
+  const catalog = addScanBooks(serverCatalog, scanBooks);
+  mergedCatalogs.set(scanBooks, { serverCatalog, catalog });
+  return catalog;
+}
+
+export function useServerCatalog(): Resource<Catalog> {
   const { api } = useServices();
   return useCachedDocument('catalog', CATALOG_MAX_AGE_MS, () => ({ fetchBody: () => fetchCatalog(api) }));
+}
+
+/** Returns the server's catalogue with the user's scans, before the user's arrangement. */
+export function useUnarrangedCatalog(): Resource<Catalog> {
+  const resource = useServerCatalog();
+  const scanBooks = useScans(({ books }) => books);
+  return { ...resource, data: getMergedCatalog(resource.data, scanBooks) };
 }
 
 /** Returns the catalogue as the user has arranged it. */
 export function useCatalog(): Resource<Catalog> {
   const { edits } = useArrangement();
-  const resource = useProviderCatalog();
+  const resource = useUnarrangedCatalog();
   return { ...resource, data: resource.data && getArrangedCatalog(resource.data, edits) };
 }

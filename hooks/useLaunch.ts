@@ -8,6 +8,8 @@ import type { Position } from '@/domain/reader/position';
 import type { StoredSettings } from '@/domain/settings/settings';
 import { openDownloadManager } from '@/services/downloads/manager';
 import type { DownloadManager } from '@/services/downloads/types';
+import { createInstalledBooks, type InstalledBooks } from '@/services/library/installedBooks';
+import { openScanLibrary, type ScanLibrary } from '@/services/scans/scanLibrary';
 import type { Services } from '@/services/services';
 import { readCycles } from '@/services/storage/cycles';
 import { openDatabase, type Database } from '@/services/storage/database';
@@ -26,6 +28,8 @@ export interface UserData {
   cycles: CyclesBySlot;
   edits: LibraryEdit[];
   downloads: DownloadManager;
+  scans: ScanLibrary;
+  installedBooks: InstalledBooks;
   wordSearch: WordSearch;
   lastPosition: Position | undefined;
 }
@@ -44,8 +48,20 @@ async function loadUserData(services: Services): Promise<UserData> {
     readPositions(database),
   ]);
   const downloads = await openDownloadManager({ ...services, database });
-  const wordSearch = openWordSearch({ store: services.wordStore, downloads });
-  return { database, settings, cycles, edits, downloads, wordSearch, lastPosition: positions[0] };
+  const scans = await openScanLibrary(services, database);
+  const installedBooks = createInstalledBooks(downloads, scans);
+  const wordSearch = openWordSearch({ store: services.wordStore, books: installedBooks });
+  return {
+    database,
+    settings,
+    cycles,
+    edits,
+    downloads,
+    scans,
+    installedBooks,
+    wordSearch,
+    lastPosition: positions[0],
+  };
 }
 
 /** Reads the launch snapshot and opens the database, in parallel and once per launch. */
@@ -61,6 +77,7 @@ export function useLaunch(): Launch {
     () => () => {
       userData?.wordSearch.dispose();
       userData?.downloads.dispose();
+      userData?.scans.dispose();
     },
     [userData],
   );

@@ -10,7 +10,7 @@ import type { ExtraName, NameSearchResult } from '@/domain/search/types';
 
 import { useAliases } from './useAliases';
 import type { Resource } from './useCachedDocument';
-import { useCatalog, useProviderCatalog } from './useCatalog';
+import { useCatalog, useUnarrangedCatalog } from './useCatalog';
 
 const MAX_RESULT_COUNT = 20;
 /** The index is built in slices of this length, so that typing stays responsive. */
@@ -31,7 +31,7 @@ function listExtraNames(edits: readonly LibraryEdit[], providerCatalog: Catalog 
 export function useNameSearch(query: string): Resource<NameSearchResult[]> {
   const { edits } = useArrangement();
   const { data: catalog, error, retry } = useCatalog();
-  const providerCatalog = useProviderCatalog().data;
+  const providerCatalog = useUnarrangedCatalog().data;
   const aliases = useAliases();
   const [index, setIndex] = useState<NameIndex>();
 

@@ -1,14 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useCycles } from '@/context/CyclesContext';
-import { useDownloadManager } from '@/context/DownloadsContext';
-import { useDatabase, useServices } from '@/context/ServicesContext';
+import {} from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { listCommentatorIds } from '@/domain/cycles/cycle';
 import { addDays } from '@/domain/schedules/dates';
 import { getPortion } from '@/domain/schedules/portions';
 import { prefetchPortionParts } from '@/services/library/portions';
 
+import { useSectionSources } from './useSectionSources';
 import { useToday } from './useToday';
 
 /** Today and the seven days after it. */
@@ -16,9 +16,7 @@ const DAY_COUNT = 8;
 
 /** Keeps the coming week's pinned portions on the phone, with the layers of all cycles. A failure is retried on reconnection. */
 export function usePortionPrefetch(): void {
-  const { api } = useServices();
-  const database = useDatabase();
-  const downloads = useDownloadManager();
+  const sources = useSectionSources();
   const { pinnedSchedules, isIsrael, rite } = useSettings().settings;
   const commentatorIds = listCommentatorIds(Object.values(useCycles().cycles));
   const today = useToday();
@@ -31,7 +29,7 @@ export function usePortionPrefetch(): void {
             (scheduleId) => getPortion(scheduleId, date, { isIsrael, rite })?.parts ?? [],
           ),
       );
-      await prefetchPortionParts({ api, database, downloads }, parts, commentatorIds, signal);
+      await prefetchPortionParts(sources, parts, commentatorIds, signal);
       return null;
     },
   });

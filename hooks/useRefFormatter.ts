@@ -2,7 +2,7 @@ import { useArrangement } from '@/context/ArrangementContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { renameRefs, type SectionNames } from '@/domain/library/arrangement';
 
-import { useProviderCatalog } from './useCatalog';
+import { useUnarrangedCatalog } from './useCatalog';
 
 type FormatRef = (section: SectionNames & { bookId: string; sectionId: string }) => string;
 
@@ -10,7 +10,7 @@ type FormatRef = (section: SectionNames & { bookId: string; sectionId: string })
 export function useRefFormatter(): FormatRef {
   const { localizeValue } = useLocalization();
   const { edits } = useArrangement();
-  const catalog = useProviderCatalog().data;
+  const catalog = useUnarrangedCatalog().data;
   return (section) => {
     const book = edits.length > 0 ? catalog?.books.find(({ id }) => id === section.bookId) : undefined;
     const { ref, refHe } = book ? renameRefs(edits, book, section.sectionId, section) : section;

@@ -8,7 +8,7 @@ import { fetchSection, fetchSectionResponse } from '@/services/api/sections';
 import { getSectionCacheKey, includesCommentators, type CachedSection } from '@/services/library/sections';
 
 import { useCachedDocument, type Resource } from './useCachedDocument';
-import { useDownloadedDocument } from './useDownloadedDocument';
+import { useInstalledDocument } from './useInstalledDocument';
 
 export interface SectionResource extends Resource<Section> {
   /** True if a commentary of the active cycle is not on the phone and is not about to arrive. */
@@ -27,8 +27,8 @@ export function useSection(bookId: string, sectionId: string | undefined, slot: 
   const key = sectionId && getSectionCacheKey(sectionId);
   const id = sectionId ?? '';
 
-  const downloaded = useDownloadedDocument(bookId, key, allIds.join(), (manager) =>
-    manager.readSection(id, allIds),
+  const downloaded = useInstalledDocument(bookId, key, allIds.join(), (books) =>
+    books.readSection(id, allIds),
   );
   // A download that still lacks a commentary of the active cycle is shown while the server is asked for it.
   const isDownloadPartial = !!downloaded.body?.missingCommentatorIds.some((missingId) =>

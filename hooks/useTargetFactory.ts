@@ -2,7 +2,7 @@ import { useCycles } from '@/context/CyclesContext';
 import { getInitialSlot } from '@/domain/cycles/defaultCycles';
 import { findBookPosition, type ReaderTarget } from '@/domain/reader/position';
 
-import { useProviderCatalog } from './useCatalog';
+import { useUnarrangedCatalog } from './useCatalog';
 import { usePositions } from './usePositions';
 
 interface TargetFactory {
@@ -15,7 +15,7 @@ interface TargetFactory {
 export function useTargetFactory(): TargetFactory {
   const { cycles } = useCycles();
   const positions = usePositions();
-  const catalog = useProviderCatalog().data;
+  const catalog = useUnarrangedCatalog().data;
 
   function createTarget(bookId: string, location: Partial<ReaderTarget>): ReaderTarget {
     const categoryId = catalog?.books.find(({ id }) => id === bookId)?.categoryId ?? '';

@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useArrangement } from '@/context/ArrangementContext';
-import { useDownloads } from '@/context/DownloadsContext';
+import { useInstalledBooks } from '@/context/InstalledBooksContext';
 import { useWordSearch } from '@/context/WordSearchContext';
 import { listRemovedIds } from '@/domain/library/arrangement';
 import type { WordHit } from '@/services/wordSearch/types';
@@ -22,19 +22,16 @@ interface WordHits {
   showMore: (() => void) | undefined;
 }
 
-/** Searches the text of the downloaded books that the user has not removed, or of the book with `bookId`. */
+/** Searches the text of the installed books that the user has not removed, or of the book with `bookId`. */
 export function useWordHits(query: string, bookId: string | undefined): WordHits {
   const wordSearch = useWordSearch();
   const { edits } = useArrangement();
   const catalog = useCatalog().data;
   const status = useSyncExternalStore(wordSearch.status.subscribe, wordSearch.status.getValue);
-  const readableIds = useDownloads((downloads) =>
-    Object.keys(downloads)
-      .filter((id) => downloads[id]?.isReadable)
-      .join(),
-  );
+  const { revisions } = useInstalledBooks();
+  const installedIds = Object.keys(useSyncExternalStore(revisions.subscribe, revisions.getValue));
   const listedIds = new Set(catalog?.books.map(({ id }) => id));
-  const bookIds = readableIds.split(',').filter((id) => (bookId ? id === bookId : listedIds.has(id)));
+  const bookIds = installedIds.filter((id) => (bookId ? id === bookId : listedIds.has(id)));
 
   const [request, setRequest] = useState({ query, limit: PAGE_SIZE });
   useEffect(() => {

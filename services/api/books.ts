@@ -1,6 +1,6 @@
 import type { BookContents, Catalog } from '@/domain/library/types';
 
-import type { ApiClient } from './client';
+import { rejectScanId, type ApiClient } from './client';
 
 export async function fetchCatalog(client: ApiClient): Promise<Catalog> {
   const response = await client.get<Catalog>('/books');
@@ -8,6 +8,7 @@ export async function fetchCatalog(client: ApiClient): Promise<Catalog> {
 }
 
 export async function fetchBookContents(client: ApiClient, bookId: string): Promise<BookContents> {
+  rejectScanId(bookId);
   const response = await client.get<BookContents>(`/books/${encodeURIComponent(bookId)}/sections`);
   return response.data;
 }

@@ -2,6 +2,7 @@ import { AxiosError, create, type AxiosInstance } from 'axios';
 
 import { API_TIMEOUT_MS } from '@/constants/config';
 import type { ApiError } from '@/domain/library/types';
+import { isScanId } from '@/domain/scans/scan';
 
 export type ApiClient = AxiosInstance;
 export type RequestErrorCode = ApiError['code'] | 'offline' | 'timeout';
@@ -40,4 +41,9 @@ function getErrorCode(error: AxiosError<Partial<ApiError> | null>): RequestError
 
 export function isOfflineError(error: Error | null): boolean {
   return error instanceof RequestError && error.code === 'offline';
+}
+
+/** A scan exists only on the phone, and its id must not reach the server unless the user has sent it. */
+export function rejectScanId(id: string): void {
+  if (isScanId(id)) throw new RequestError('not_found', `${id} is not on this phone`);
 }

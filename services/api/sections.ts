@@ -1,6 +1,6 @@
 import type { Section } from '@/domain/library/types';
 
-import { RequestError, type ApiClient } from './client';
+import { rejectScanId, RequestError, type ApiClient } from './client';
 
 interface SectionResponse {
   section: Section;
@@ -13,6 +13,7 @@ export async function fetchSectionResponse(
   sectionId: string,
   commentatorIds: readonly string[],
 ): Promise<SectionResponse> {
+  rejectScanId(sectionId);
   // Sorted, so that readers with the same commentators share one URL in HTTP caches.
   const commentators = [...commentatorIds].sort().join(',');
   const response = await client.get<Section>(`/sections/${encodeURIComponent(sectionId)}`, {

@@ -10,12 +10,12 @@ export function getContentsCacheKey(bookId: string): string {
 
 /** Returns the provider's contents of a book: from its download, else the cache, else the server, and then cached. */
 export async function loadBookContents(
-  { api, database, downloads }: SectionSources,
+  { api, database, books }: SectionSources,
   bookId: string,
 ): Promise<BookContents> {
   const key = getContentsCacheKey(bookId);
   const localContents =
-    (await downloads.readContents(bookId)) ?? (await readCachedDocument<BookContents>(database, key))?.body;
+    (await books.readContents(bookId)) ?? (await readCachedDocument<BookContents>(database, key))?.body;
   if (localContents) return localContents;
   const body = await fetchBookContents(api, bookId);
   await writeCachedDocument(database, key, { body, fetchedAt: Date.now() });

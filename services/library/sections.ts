@@ -1,14 +1,15 @@
 import type { Section } from '@/domain/library/types';
 import type { ApiClient } from '@/services/api/client';
 import { fetchSection } from '@/services/api/sections';
-import type { DownloadManager } from '@/services/downloads/types';
 import { readCachedDocument, writeCachedDocument } from '@/services/storage/cachedDocuments';
 import type { Database } from '@/services/storage/database';
+
+import type { InstalledBooks } from './installedBooks';
 
 export interface SectionSources {
   api: ApiClient;
   database: Database;
-  downloads: DownloadManager;
+  books: InstalledBooks;
 }
 
 export interface CachedSection {
@@ -29,17 +30,17 @@ export function includesCommentators(
 }
 
 async function findLocalSection(
-  { database, downloads }: SectionSources,
+  { database, books }: SectionSources,
   sectionId: string,
   commentatorIds: string[],
 ): Promise<Section | undefined> {
-  const downloaded = await downloads.readSection(sectionId, commentatorIds);
+  const downloaded = await books.readSection(sectionId, commentatorIds);
   if (downloaded?.missingCommentatorIds.length === 0) return downloaded.section;
   const cached = (await readCachedDocument<CachedSection>(database, getSectionCacheKey(sectionId)))?.body;
   return includesCommentators(cached, commentatorIds) ? cached?.section : undefined;
 }
 
-/** Returns a section with all of `commentatorIds`: from a downloaded book, else the cache, else the server. */
+/** Returns a section with all of `commentatorIds`: from an installed book, else the cache, else the server. */
 export async function loadSection(
   sources: SectionSources,
   sectionId: string,

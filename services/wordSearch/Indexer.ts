@@ -1,26 +1,11 @@
 import { getBookRank } from '@/domain/search/words/bookRank';
 import { listSectionDocuments } from '@/domain/search/words/documents';
 import type { Observable, Unsubscribe } from '@/services/device/observable';
-import type { BookDownload } from '@/services/downloads/types';
+import { UNKNOWN_REVISION, type InstalledBooks } from '@/services/library/installedBooks';
 
-import type { DownloadedBooks, WordSearchDependencies } from './dependencies';
+import type { WordSearchDependencies } from './dependencies';
 import type { WordIndexStatus } from './types';
 import type { IndexedBook, WordStore } from './wordStore';
-
-/** The revision of a readable book during an update, when its download describes files that are not installed yet. */
-const UNKNOWN_REVISION = 'unknown';
-
-/** Returns the revision of each readable book by book id. */
-function getRevisions(downloads: Readonly<Record<string, BookDownload>>): Map<string, string> {
-  return new Map(
-    Object.values(downloads)
-      .filter((download) => download.isReadable)
-      .map(({ bookId, state, totalBytes }) => [
-        bookId,
-        state === 'complete' ? String(totalBytes) : UNKNOWN_REVISION,
-      ]),
-  );
-}
 
 function matchesRevision(book: IndexedBook, revision: string): boolean {
   return revision === UNKNOWN_REVISION || revision === book.revision;
@@ -37,21 +22,21 @@ export class Indexer {
   };
 
   private readonly store: WordStore;
-  private readonly downloads: DownloadedBooks;
+  private readonly books: InstalledBooks;
   private readonly unsubscribe: Unsubscribe;
   private readonly listeners = new Set<() => void>();
   private currentStatus: WordIndexStatus = { pendingBookCount: 0, hasFailed: false };
-  private revisionsByBookId: Map<string, string>;
+  private revisionsByBookId: Readonly<Record<string, string>>;
   private indexedBooksById = new Map<string, IndexedBook>();
   private isPassRequested = false;
   private isRunning = false;
   private isDisposed = false;
 
-  constructor({ store, downloads }: WordSearchDependencies) {
+  constructor({ store, books }: WordSearchDependencies) {
     this.store = store;
-    this.downloads = downloads;
-    this.revisionsByBookId = getRevisions(downloads.downloads.getValue());
-    this.unsubscribe = downloads.downloads.subscribe(() => this.handleDownloadsChange());
+    this.books = books;
+    this.revisionsByBookId = books.revisions.getValue();
+    this.unsubscribe = books.revisions.subscribe(() => this.handleBooksChange());
     this.requestPass();
   }
 
@@ -65,12 +50,9 @@ export class Indexer {
     this.listeners.clear();
   }
 
-  private handleDownloadsChange(): void {
-    const revisions = getRevisions(this.downloads.downloads.getValue());
-    const isUnchanged =
-      revisions.size === this.revisionsByBookId.size &&
-      [...revisions].every(([bookId, revision]) => this.revisionsByBookId.get(bookId) === revision);
-    if (isUnchanged) return;
+  private handleBooksChange(): void {
+    const revisions = this.books.revisions.getValue();
+    if (revisions === this.revisionsByBookId) return;
     this.revisionsByBookId = revisions;
     this.requestPass();
   }
@@ -124,23 +106,23 @@ export class Indexer {
     const books = await this.store.listBooks();
     this.indexedBooksById = new Map(books.map((book) => [book.bookId, book]));
     for (const { bookId } of books) {
-      if (this.revisionsByBookId.has(bookId)) continue;
+      if (bookId in this.revisionsByBookId) continue;
       // Just after launch the list of downloads can still be empty, so absence from it is not enough.
-      if (await this.downloads.readContents(bookId)) continue;
+      if (await this.books.readContents(bookId)) continue;
       await this.store.deleteBook(bookId);
       this.indexedBooksById.delete(bookId);
     }
   }
 
   private listPendingBooks(): [bookId: string, revision: string][] {
-    return [...this.revisionsByBookId].filter(([bookId, revision]) => {
+    return Object.entries(this.revisionsByBookId).filter(([bookId, revision]) => {
       const book = this.indexedBooksById.get(bookId);
       return !book || !matchesRevision(book, revision) || book.indexedSectionCount < book.sectionCount;
     });
   }
 
   private async indexBook(bookId: string, revision: string): Promise<void> {
-    const contents = await this.downloads.readContents(bookId);
+    const contents = await this.books.readContents(bookId);
     if (!contents) throw new Error(`book ${bookId} is readable but has no installed contents`);
     let book = this.indexedBooksById.get(bookId);
     const sectionCount = contents.sections.length;
@@ -152,7 +134,7 @@ export class Indexer {
 
     for (const [sectionIndex, { id: sectionId }] of contents.sections.entries()) {
       if (sectionIndex < book.indexedSectionCount) continue;
-      const downloadedSection = await this.downloads.readSection(sectionId, contents.commentatorIds);
+      const downloadedSection = await this.books.readSection(sectionId, contents.commentatorIds);
       if (this.isInterrupted()) return;
       if (!downloadedSection) throw new Error(`section ${sectionId} of book ${bookId} is not installed`);
       const documents = listSectionDocuments(downloadedSection.section);

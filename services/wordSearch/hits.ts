@@ -2,8 +2,9 @@ import type { Section } from '@/domain/library/types';
 import { buildContext } from '@/domain/search/words/context';
 import { findDocumentText, type DocumentAddress } from '@/domain/search/words/documents';
 import { parseWordQueries, type WordQuery } from '@/domain/search/words/query';
+import type { InstalledBooks } from '@/services/library/installedBooks';
 
-import type { DownloadedBooks, WordSearchDependencies } from './dependencies';
+import type { WordSearchDependencies } from './dependencies';
 import { createYielder } from './timeSlice';
 import type { WordHit, WordHitSource, WordSearchOptions, WordSearchResult } from './types';
 import type { DocumentLocation } from './wordStore';
@@ -12,11 +13,11 @@ import type { DocumentLocation } from './wordStore';
 const SPARE_ROW_COUNT = 20;
 
 export async function findHits(
-  { store, downloads }: WordSearchDependencies,
+  { store, books }: WordSearchDependencies,
   input: string,
   { bookIds, limit }: WordSearchOptions,
 ): Promise<WordSearchResult> {
-  const readSection = createSectionReader(downloads);
+  const readSection = createSectionReader(books);
   const yieldIfDue = createYielder();
   const hitsByLocation = new Map<string, WordHit>();
   const pageSize = limit + SPARE_ROW_COUNT;
@@ -42,13 +43,13 @@ export async function findHits(
 
 /** Returns a function that reads a section with only the commentary of a location, and each such pair once. */
 function createSectionReader(
-  downloads: DownloadedBooks,
+  books: InstalledBooks,
 ): (location: DocumentLocation) => Promise<Section | undefined> {
   const sectionsByKey = new Map<string, Section | undefined>();
   return async ({ sectionId, commentatorId }) => {
     const key = `${sectionId} ${commentatorId}`;
     if (!sectionsByKey.has(key)) {
-      const downloadedSection = await downloads.readSection(sectionId, commentatorId ? [commentatorId] : []);
+      const downloadedSection = await books.readSection(sectionId, commentatorId ? [commentatorId] : []);
       sectionsByKey.set(key, downloadedSection?.section);
     }
     return sectionsByKey.get(key);

@@ -1,3 +1,4 @@
+import { createInstalledBooks } from '@/services/library/installedBooks';
 import {
   buildBook,
   buildComment,
@@ -39,7 +40,10 @@ function installBook(bookId, texts, commentaries = []) {
 }
 
 function launchWordSearch(openConnection = async () => storage.connection) {
-  return openWordSearch({ store: createFtsWordStore(openConnection), downloads });
+  return openWordSearch({
+    store: createFtsWordStore(openConnection),
+    books: createInstalledBooks(downloads),
+  });
 }
 
 function waitForStatus({ status }, isExpected) {

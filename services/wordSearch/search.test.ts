@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { createMemoryWordStore } from '@/dev/standIns/wordStore';
+import { createInstalledBooks } from '@/services/library/installedBooks';
 import {
   buildBook,
   buildComment,
@@ -40,7 +41,7 @@ describe.each([
   async function indexBooks(...books) {
     const downloads = createFakeDownloads();
     for (const { contents, sections } of books) downloads.installBook(contents, sections);
-    const wordSearch = openWordSearch({ store: createStore(), downloads });
+    const wordSearch = openWordSearch({ store: createStore(), books: createInstalledBooks(downloads) });
     await new Promise((resolve) => {
       wordSearch.status.subscribe(() => wordSearch.status.getValue().pendingBookCount === 0 && resolve());
     });

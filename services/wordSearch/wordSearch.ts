@@ -3,7 +3,7 @@ import { findHits } from './hits';
 import { Indexer } from './Indexer';
 import type { WordSearch } from './types';
 
-/** Returns at once, and keeps `store` synchronised with `downloads` in the background until `dispose`. */
+/** Returns at once, and keeps `store` synchronised with `books` in the background until `dispose`. */
 export function openWordSearch(dependencies: WordSearchDependencies): WordSearch {
   const indexer = new Indexer(dependencies);
   return {

@@ -1,0 +1,6 @@
+import type { Services } from '@/services/services';
+
+export type ScanServices = Pick<
+  Services,
+  'recognizer' | 'recognitionRuntime' | 'scanFileStore' | 'createUuid'
+>;

@@ -1,0 +1,59 @@
+import { createBookmark } from '@/domain/reader/bookmark';
+import { describeScanSection, formatScanSectionId } from '@/domain/scans/book';
+import { buildScanOutline, locateBlock, type ScanOutline } from '@/domain/scans/outline';
+import type { Scan } from '@/domain/scans/scan';
+import { deleteBookmark, readBookmarks, writeBookmark } from '@/services/storage/bookmarks';
+import type { Database } from '@/services/storage/database';
+import { readPositions, writePosition } from '@/services/storage/positions';
+import { listOutlineBlocks } from '@/services/storage/scanPages';
+import { incrementScanRevision } from '@/services/storage/scans';
+
+interface Location {
+  sectionId: string;
+  paragraphIndex: number;
+}
+
+/**
+ * Runs `changeText`, which changes the saved text of `scan`, as a new revision. The book's bookmarks and
+ * position follow their paragraphs, since a changed heading moves those to other sections.
+ */
+export async function reviseScan(
+  database: Database,
+  scan: Scan,
+  changeText: () => Promise<void>,
+): Promise<void> {
+  const readOutline = async (): Promise<ScanOutline> =>
+    buildScanOutline(await listOutlineBlocks(database, scan.id));
+  const oldOutline = await readOutline();
+  // The revision comes first: if the app is killed between the writes, no changed text keeps its approval.
+  await incrementScanRevision(database, scan.id);
+  await changeText();
+  const newOutline = await readOutline();
+
+  function relocate<Item extends Location>(item: Item): Item {
+    const oldSection = oldOutline.sections.find(
+      (section) => formatScanSectionId(scan.id, section) === item.sectionId,
+    );
+    const address = oldSection?.paragraphs[item.paragraphIndex]?.[0];
+    const location = address && locateBlock(newOutline, address);
+    if (!location) return item;
+    const { section, paragraphIndex } = location;
+    const { ref, refHe } = describeScanSection(scan, newOutline, section);
+    const sectionId = formatScanSectionId(scan.id, section);
+    return { ...item, sectionId, paragraphIndex, ref, refHe, paragraphCount: section.paragraphs.length };
+  }
+
+  const oldBookmarks = (await readBookmarks(database)).filter(({ bookId }) => bookId === scan.id);
+  const newIds = new Set<string>();
+  for (const bookmark of oldBookmarks) {
+    const moved = {
+      ...createBookmark(relocate(bookmark), new Date(bookmark.createdAt)),
+      label: bookmark.label,
+    };
+    await writeBookmark(database, moved);
+    newIds.add(moved.id);
+  }
+  for (const { id } of oldBookmarks) if (!newIds.has(id)) await deleteBookmark(database, id);
+  const position = (await readPositions(database)).find(({ bookId }) => bookId === scan.id);
+  if (position) await writePosition(database, relocate(position));
+}

@@ -1,0 +1,51 @@
+import { getSendStatus, isScanId, type ScanLanguage } from '@/domain/scans/scan';
+import type { Database } from '@/services/storage/database';
+
+import type { ScanServices } from './dependencies';
+import { RecognitionQueue } from './RecognitionQueue';
+import { ScanBooks } from './ScanBooks';
+import { ScanEditor } from './ScanEditor';
+import { ScanImporter } from './ScanImporter';
+import { ScanStore } from './ScanStore';
+
+type SpeechPermission =
+  { kind: 'allowed'; language: ScanLanguage } | { kind: 'awaitingApproval'; scanId: string };
+
+/** Everything about the user's scans. */
+export interface ScanLibrary {
+  store: ScanStore;
+  books: ScanBooks;
+  importer: ScanImporter;
+  editor: ScanEditor;
+  recognition: RecognitionQueue;
+  /** A scan may be read aloud only while its current text is approved. Any other book may always. */
+  getSpeechPermission(bookId: string): SpeechPermission;
+  dispose(): void;
+}
+
+/** Reads the scans, and resumes the work that the last launch left unfinished. */
+export async function openScanLibrary(services: ScanServices, database: Database): Promise<ScanLibrary> {
+  const store = new ScanStore(database);
+  await store.reloadScans();
+  const books = new ScanBooks(store);
+  const importer = new ScanImporter(store, services);
+  const recognition = new RecognitionQueue(store, services);
+  importer.cleanUp().catch((error: unknown) => console.warn('unused scan files were not deleted', error));
+  return {
+    store,
+    books,
+    importer,
+    editor: new ScanEditor(store),
+    recognition,
+    getSpeechPermission(bookId) {
+      if (!isScanId(bookId)) return { kind: 'allowed', language: 'he' };
+      const scan = store.findScan(bookId);
+      return scan && getSendStatus(scan) === 'approved'
+        ? { kind: 'allowed', language: scan.language }
+        : { kind: 'awaitingApproval', scanId: bookId };
+    },
+    dispose() {
+      recognition.dispose();
+    },
+  };
+}
