@@ -1,3 +1,4 @@
+import { getMean, getSum } from './statistics';
 import type { HeadingStyle } from './types';
 
 interface Heading {
@@ -57,14 +58,10 @@ export function assignHeadingLevels(headings: readonly Heading[]): (1 | 2)[] {
   });
 }
 
-function getMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 /** Splits logarithmic `sizes` in two by Otsu's method. Returns -Infinity when they form one cluster. */
 function findSizeThreshold(sizes: readonly number[]): number {
   const sorted = [...sizes].sort((a, b) => a - b);
-  const total = getMean(sorted) * sorted.length;
+  const total = getSum(sorted);
   let threshold = -Infinity;
   let bestVariance = 0;
   let lowerSum = 0;

@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import { addBrailleCommands } from './brailleCommands';
 import { addMarkCommands } from './markCommands';
 import { addReaderCommands } from './readerCommands';
+import { addScanCommands } from './scanCommands';
 import { addScheduleCommands } from './scheduleCommands';
 import { addSearchCommands } from './searchCommands';
 import { addSpeechCommands } from './speechCommands';
@@ -15,6 +16,7 @@ addMarkCommands(program);
 addBrailleCommands(program);
 addScheduleCommands(program);
 addSearchCommands(program);
+addScanCommands(program);
 addSpeechCommands(program);
 
 program.parseAsync().catch((error: unknown) => {

@@ -97,6 +97,7 @@ async function renderPdfPage(uri: string, pageIndex: number, longerSide: number)
 
 async function renderGrayscale(page: Pdfium.PDFiumPage, longerSide: number): Promise<GrayscaleImage> {
   const { originalWidth, originalHeight } = page.getOriginalSize();
+  if (!(originalWidth > 0 && originalHeight > 0)) throw new Error('the page has no size');
   const scale = longerSide / Math.max(originalWidth, originalHeight);
   const { width, height, data } = await page.render({
     width: Math.max(1, Math.round(originalWidth * scale)),

@@ -1,0 +1,139 @@
+// Running heads, page numbers, catchwords and marginal labels. Distances are in body heights.
+import { findDivisionRank } from '../headings';
+import {
+  getCenterX,
+  getDistanceBelow,
+  getLineText,
+  getOverlap,
+  getWidth,
+  type RecognizedLine,
+} from '../textLine';
+import { createRegion, getBoundingBox, type Region } from './regions';
+
+const ARABIC_PAGE_NUMBER = /^[^\u05D0-\u05EAa-z]*\d[^\u05D0-\u05EAa-z]*$/i;
+/** Hundreds, tens and units in that order, so that most short words do not match. */
+const HEBREW_NUMERAL = /^(דף)?(?=.)ת{0,2}[קרש]?(ט[וז]|[יכלמנסעפצ]?[א-ט]?)(ע[אב])?$/;
+const ROW_TOLERANCE = 1.3;
+const MAX_HEAD_WORD_COUNT = 8;
+const MAX_LABEL_WIDTH = 4;
+const MAX_LABEL_GAP = 3;
+
+export interface PageParts {
+  header: RecognizedLine[];
+  body: Region[];
+  footer: RecognizedLine[];
+}
+
+function isPageNumber(line: RecognizedLine): boolean {
+  const text = getLineText(line);
+  return ARABIC_PAGE_NUMBER.test(text) || HEBREW_NUMERAL.test(text.replace(/[^\u05D0-\u05EA]/g, ''));
+}
+
+/** Returns the regions of one line that are level with the top or bottom of the page's text. */
+function listOuterRow(
+  regions: readonly Region[],
+  edge: 'top' | 'bottom',
+  bodyHeight: number,
+): RecognizedLine[] {
+  const outerY = getBoundingBox(regions)[edge];
+  return regions
+    .filter(
+      (region) => region.lines.length === 1 && Math.abs(region[edge] - outerY) < ROW_TOLERANCE * bodyHeight,
+    )
+    .flatMap((region) => region.lines)
+    .sort((a, b) => b.right - a.right);
+}
+
+function findHeader(regions: readonly Region[], bodyHeight: number): RecognizedLine[] {
+  const row = listOuterRow(regions, 'top', bodyHeight).filter(
+    (line) => line.words.length <= MAX_HEAD_WORD_COUNT,
+  );
+  const [first] = row;
+  if (!first) return [];
+  const text = getLineText(first);
+  if (row.length > 1) return row.length > 2 || row.some(isPageNumber) ? row : [];
+  // A line on its own may be a heading, and losing one is worse than keeping a running head.
+  const hasOuterNumber = /^\d+ |\D \d+$/.test(text) && findDivisionRank(text) === null;
+  const isSmall = first.bodyHeight < 0.88 * bodyHeight && findDivisionRank(text) === null;
+  const isNumber = ARABIC_PAGE_NUMBER.test(text) || (isPageNumber(first) && !isCentered(first, regions));
+  return isNumber || isSmall || (hasOuterNumber && first.bodyHeight < 1.1 * bodyHeight) ? row : [];
+}
+
+function isCentered(line: RecognizedLine, regions: readonly Region[]): boolean {
+  const page = getBoundingBox(regions);
+  return Math.abs(getCenterX(line) - getCenterX(page)) < 0.3 * getWidth(page);
+}
+
+/** A catchword is the next page's first word, alone under the left end of the last line. */
+function isCatchword(line: RecognizedLine, regions: readonly Region[]): boolean {
+  if (line.words.length !== 1 || /[.:!?׃]$/.test(getLineText(line))) return false;
+  const hasTextBelow = regions.some(
+    (region) => region.bottom > line.y + line.bodyHeight && getOverlap(region, line) > 0,
+  );
+  const isUnderLeftEnd = (region: Region): boolean =>
+    region.lines.length > 1 &&
+    getWidth(region) > 3 * getWidth(line) &&
+    Math.abs(region.left - line.left) < 3 * line.bodyHeight &&
+    Math.abs(region.bottom - line.y) < 4 * line.bodyHeight;
+  return !hasTextBelow && regions.some(isUnderLeftEnd);
+}
+
+function removeLines(regions: readonly Region[], removed: readonly RecognizedLine[]): Region[] {
+  return regions.flatMap((region) => {
+    const lines = region.lines.filter((line) => !removed.includes(line));
+    if (lines.length === region.lines.length) return [region];
+    return lines.length > 0 ? [createRegion(lines)] : [];
+  });
+}
+
+/** Separates running heads, page numbers and catchwords from the text. */
+export function separateMargins(regions: readonly Region[], bodyHeight: number): PageParts {
+  if (!regions.some((region) => region.lines.length > 1))
+    return { header: [], body: [...regions], footer: [] };
+  const header = findHeader(regions, bodyHeight);
+  const pageBottom = getBoundingBox(regions).bottom;
+  const lastLines = regions.flatMap((region) => region.lines.slice(-1));
+  const footNumbers = lastLines.filter(
+    (line) => line.y > pageBottom - 2 * bodyHeight && ARABIC_PAGE_NUMBER.test(getLineText(line)),
+  );
+  // The last word of a paragraph can look like a Hebrew numeral, but it is not centred.
+  const footNumerals = listOuterRow(regions, 'bottom', bodyHeight).filter(
+    (line) => isPageNumber(line) && isCentered(line, regions),
+  );
+  const numbers = [...new Set([...footNumbers, ...footNumerals])];
+  const remaining = removeLines(regions, [...header, ...numbers]);
+  const catchwords = remaining
+    .flatMap((region) => region.lines.slice(-1))
+    .filter((line) => isCatchword(line, remaining));
+  return { header, body: removeLines(remaining, catchwords), footer: [...catchwords, ...numbers] };
+}
+
+/** Moves a section number that hangs in the right margin to the start of its line. */
+export function attachLabels(lines: readonly RecognizedLine[]): RecognizedLine[] {
+  const isLabel = (line: RecognizedLine): boolean =>
+    line.words.length === 1 && getWidth(line) < MAX_LABEL_WIDTH * line.bodyHeight;
+  const labelsByLine = new Map<RecognizedLine, RecognizedLine>();
+  for (const label of lines.filter(isLabel)) {
+    const beside = lines.filter(
+      (line) =>
+        Math.abs(getOverlap(line, label)) < MAX_LABEL_GAP * line.bodyHeight &&
+        !isLabel(line) &&
+        Math.abs(getDistanceBelow(line, label)) < 0.7 * line.bodyHeight,
+    );
+    const [line] = beside;
+    const startsColumn = lines.some(
+      (other) =>
+        !isLabel(other) &&
+        Math.abs(other.y - label.y) < 4 * label.bodyHeight &&
+        getOverlap(other, label) > label.bodyHeight / 2,
+    );
+    if (line && line.right < label.right && !startsColumn) labelsByLine.set(line, label);
+  }
+  const labels = new Set(labelsByLine.values());
+  return lines
+    .filter((line) => !labels.has(line))
+    .map((line) => {
+      const label = labelsByLine.get(line);
+      return label ? { ...line, words: [...label.words, ...line.words] } : line;
+    });
+}
