@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import { App } from '@/app/App';
 import { DOWNLOADS_DIRECTORY_NAME, SCANS_DIRECTORY_NAME } from '@/constants/config';
+import { createRecognizer } from '@/domain/ocr/recognizer';
 import { createPhoneServices } from '@/services/phoneServices';
 import type { Services } from '@/services/services';
 import { registerRootComponent } from 'expo';
@@ -18,6 +19,7 @@ import { createBrowserScanFileStore } from './standIns/scanFileStore';
 import { browserScreenReader } from './standIns/screenReader';
 import { openBrowserSqlConnection } from './standIns/sqlConnection';
 import { createMemoryWordStore } from './standIns/wordStore';
+import { browserFileUploader } from './standIns/fileUploader';
 
 const services: Services = {
   ...createPhoneServices(process.env.EXPO_PUBLIC_API_URL),
@@ -25,11 +27,13 @@ const services: Services = {
   brailleDisplay: browserBrailleDisplay,
   camera: sampleCamera,
   fileSharer: downloadFileSharer,
+  fileUploader: browserFileUploader,
   fileStore: createBrowserFileStore(DOWNLOADS_DIRECTORY_NAME),
   wordStore: createMemoryWordStore(),
   fontScale: queryFontScale,
   openSqlConnection: openBrowserSqlConnection,
   recognitionRuntime: browserRecognitionRuntime,
+  recognizer: createRecognizer(browserRecognitionRuntime),
   scanFileStore: createBrowserScanFileStore(SCANS_DIRECTORY_NAME),
   screenReader: browserScreenReader,
 };

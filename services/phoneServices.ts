@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { DATABASE_NAME, DOWNLOADS_DIRECTORY_NAME, SCANS_DIRECTORY_NAME } from '@/constants/config';
+import { createRecognizer } from '@/domain/ocr/recognizer';
 import { nativeRecognitionRuntime } from '@/modules/page-recognition';
 
 import { createApiClient } from './api/client';
@@ -22,6 +23,7 @@ import { createExpoScanFileStore } from './scans/expoScanFileStore';
 import type { Services } from './services';
 import { openExpoSqlConnection } from './storage/expoSqlConnection';
 import { createFtsWordStore, WORD_INDEX_DATABASE_NAME } from './wordSearch/ftsWordStore';
+import { systemFileUploader } from './device/fileUploader';
 
 export function createPhoneServices(apiUrl: string | undefined): Services {
   if (!apiUrl) {
@@ -42,10 +44,12 @@ export function createPhoneServices(apiUrl: string | undefined): Services {
     brailleDisplay: systemBrailleDisplay,
     links: systemLinks,
     fileSharer: systemFileSharer,
+    fileUploader: systemFileUploader,
     filePicker: systemFilePicker,
     camera: systemCamera,
     scanFileStore: createExpoScanFileStore(SCANS_DIRECTORY_NAME),
     recognitionRuntime: nativeRecognitionRuntime,
+    recognizer: createRecognizer(nativeRecognitionRuntime),
     createUuid: randomUUID,
     network: createSystemNetworkMonitor(),
   };
