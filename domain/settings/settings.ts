@@ -8,11 +8,14 @@ import { KEYBOARD_TYPES } from '@/domain/display/models';
 import { LANGUAGES, type Language } from '@/domain/language';
 import { RITES } from '@/domain/prayer/types';
 import { SCHEDULE_IDS } from '@/domain/schedules/types';
+import { ACCENTS } from '@/domain/speech/accent';
 
 export const THEME_NAMES = ['light', 'dark', 'trueBlack', 'blackOnWhite', 'highContrast'] as const;
 export const TYPEFACE_NAMES = ['ezra', 'cardo', 'sans', 'rashi'] as const;
 export const VOWEL_MODES = ['full', 'vowels', 'plain'] as const;
 export const VOWEL_OVERRIDES = ['inherit', 'on', 'off'] as const;
+export const SPEECH_MODES = ['textOnly', 'withCommentary'] as const;
+export const SPEECH_SPEEDS = [0.5, 0.6, 0.7, 0.8, 0.9, 1, 1.1, 1.25, 1.5, 1.75, 2] as const;
 export const GRANULARITIES = ['whole', 'single'] as const;
 
 export type ThemeName = (typeof THEME_NAMES)[number];
@@ -62,6 +65,14 @@ function createSettingsSchema(system: SystemPreferences) {
     /** In the order in which they were pinned. */
     pinnedSchedules: z.array(z.enum(SCHEDULE_IDS)).catch([]),
     recentSearches: z.array(z.string()).catch([]),
+    accent: z.enum(ACCENTS).catch('litvish'),
+    speed: z
+      .number()
+      .min(Math.min(...SPEECH_SPEEDS))
+      .max(Math.max(...SPEECH_SPEEDS))
+      .catch(1),
+    readAloudMode: z.enum(SPEECH_MODES).catch('textOnly'),
+    continueChapter: z.boolean().catch(true),
     cellsPerLine: createPageSizeSchema('cellsPerLine'),
     linesPerPage: createPageSizeSchema('linesPerPage'),
   });
