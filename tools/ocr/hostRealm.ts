@@ -2,6 +2,8 @@
 // add-ons check arrays with `instanceof`, so they are loaded in Node's main context and given its arrays.
 import { runInThisContext } from 'node:vm';
 
+import type Sharp from 'sharp';
+
 import type { Tensor } from '@/domain/ocr/types';
 
 type Realm = typeof globalThis;
@@ -9,6 +11,8 @@ type Realm = typeof globalThis;
 export const hostRealm = runInThisContext('globalThis') as Realm;
 
 export const requireInHostRealm = hostRealm.process.getBuiltinModule('node:module').createRequire(__filename);
+
+export const sharp = requireInHostRealm('sharp') as typeof Sharp;
 
 /** Returns a tensor over the memory of `view`, whose array belongs to `realm`. */
 export function createTensorView(

@@ -4,7 +4,6 @@ import { fileURLToPath } from 'node:url';
 
 import type * as Pdfium from '@hyzyla/pdfium';
 import type * as OnnxRuntime from 'onnxruntime-node';
-import type Sharp from 'sharp';
 
 import { MAX_IMAGE_MEGAPIXELS, MAX_PDF_MEGABYTES, MAX_SCAN_PAGE_COUNT } from '@/constants/limits';
 import { ScanInputError } from '@/domain/ocr/errors';
@@ -17,13 +16,12 @@ import type {
   TensorMap,
 } from '@/domain/ocr/types';
 
-import { createTensorView, hostRealm, requireInHostRealm } from './hostRealm';
+import { createTensorView, hostRealm, requireInHostRealm, sharp } from './hostRealm';
 
 const MODEL_DIRECTORY = join(__dirname, '../../assets/models');
 
 const { PDFiumLibrary } = requireInHostRealm('@hyzyla/pdfium') as typeof Pdfium;
 const onnxRuntime = requireInHostRealm('onnxruntime-node') as typeof OnnxRuntime;
-const sharp = requireInHostRealm('sharp') as typeof Sharp;
 
 const sessions = new Map<ModelName, Promise<OnnxRuntime.InferenceSession>>();
 let pdfLibrary: Promise<Pdfium.PDFiumLibrary> | undefined;
