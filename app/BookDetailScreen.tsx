@@ -10,8 +10,11 @@ import { Screen, ScreenBody } from '@/components/common/Screen';
 import { UndoBar } from '@/components/common/UndoBar';
 import { useSaveReporter } from '@/components/common/useSaveReporter';
 import { DownloadCard } from '@/components/downloads/DownloadCard';
+import { ScanCard } from '@/components/scans/ScanCard';
 import { useLocalization } from '@/context/LanguageContext';
+import { useScan } from '@/context/ScansContext';
 import type { Bookmark } from '@/domain/reader/bookmark';
+import { useApprovalRefresh } from '@/hooks/useApprovalRefresh';
 import { useBookContents } from '@/hooks/useBookContents';
 import { useBookmarks } from '@/hooks/useBookmarks';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -27,6 +30,8 @@ export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'
   const contents = useBookContents(bookId);
   const listedBook = useCatalog().data?.books.find(({ id }) => id === bookId);
   const book = listedBook ?? contents.data?.book;
+  const scan = useScan(bookId);
+  useApprovalRefresh(scan);
   const categoryPath = useCategoryPath(book?.categoryId);
   const { createTarget } = useTargetFactory();
   const { findBookmark, removeBookmark, restoreBookmark } = useBookmarks();
@@ -58,7 +63,14 @@ export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'
               onOpenSectionMenu={(section) => openSectionMenu(navigation, section)}
               onBack={navigation.goBack}
             >
-              <DownloadCard bookId={bookId} />
+              {scan ? (
+                <ScanCard
+                  scan={scan}
+                  onOpen={(screenName) => navigation.navigate(screenName, { scanId: bookId })}
+                />
+              ) : (
+                <DownloadCard bookId={bookId} />
+              )}
               <BookmarkList
                 bookId={bookId}
                 onOpen={({ sectionId, paragraphIndex }) =>

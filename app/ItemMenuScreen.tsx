@@ -7,10 +7,13 @@ import { Page } from '@/components/common/Page';
 import { Row } from '@/components/common/Row';
 import { StateMessage } from '@/components/common/StateMessage';
 import { useSaveReporter } from '@/components/common/useSaveReporter';
+import { ScanCard } from '@/components/scans/ScanCard';
 import { useArrangement } from '@/context/ArrangementContext';
 import { useDownloadManager } from '@/context/DownloadsContext';
 import { useLocalization } from '@/context/LanguageContext';
+import { useScan, useScanLibrary } from '@/context/ScansContext';
 import { listBookIdsInCategory } from '@/domain/library/catalog';
+import { isScanId } from '@/domain/scans/scan';
 import { useCatalog } from '@/hooks/useCatalog';
 
 import { closeItemScreens, type ScreenProps } from './routes';
@@ -25,13 +28,23 @@ export function ItemMenuScreen({ navigation, route }: ScreenProps<'ItemMenu'>): 
   const catalog = useCatalog().data;
   const { title } = useItemTitle(item);
   const reportSave = useSaveReporter();
-  const [question, setQuestion] = useState<'remove' | 'download'>();
-  const bookIds = targetKind === 'category' && catalog ? listBookIdsInCategory(catalog, targetId) : [];
+  const [question, setQuestion] = useState<'remove' | 'download' | 'delete'>();
+  const scan = useScan(targetId);
+  const { importer } = useScanLibrary();
+  const bookIds =
+    targetKind === 'category' && catalog
+      ? listBookIdsInCategory(catalog, targetId).filter((id) => !isScanId(id))
+      : [];
   const cancelAction = { label: t('common.cancel'), onPress: () => setQuestion(undefined) };
 
   function removeItem(): void {
     closeItemScreens(navigation, item);
     reportSave(addEdit({ targetKind, targetId, action: 'remove', value: null }));
+  }
+
+  function deleteScan(): void {
+    navigation.popToTop();
+    reportSave(importer.removePages(targetId, 'all'));
   }
 
   function downloadBooks(): void {
@@ -61,6 +74,15 @@ export function ItemMenuScreen({ navigation, route }: ScreenProps<'ItemMenu'>): 
           secondaryAction={cancelAction}
         />
       )}
+      {question === 'delete' && (
+        <StateMessage
+          icon="trash-outline"
+          title={t('scans.deleteQuestion', { title })}
+          message={t('scans.deleteMessage')}
+          action={{ label: t('scans.delete'), onPress: deleteScan }}
+          secondaryAction={cancelAction}
+        />
+      )}
       {!question && (
         <>
           <Card>
@@ -80,6 +102,12 @@ export function ItemMenuScreen({ navigation, route }: ScreenProps<'ItemMenu'>): 
               onPress={() => setQuestion('remove')}
             />
           </Card>
+          {scan && (
+            <ScanCard
+              scan={scan}
+              onOpen={(screenName) => navigation.replace(screenName, { scanId: scan.id })}
+            />
+          )}
           {bookIds.length > 0 && (
             <Card>
               <Row
@@ -111,6 +139,16 @@ export function ItemMenuScreen({ navigation, route }: ScreenProps<'ItemMenu'>): 
                 />
               </Card>
               <VowelOverrideCard bookId={targetId} />
+              {scan && (
+                <Card>
+                  <Row
+                    icon="trash-outline"
+                    title={t('scans.delete')}
+                    description={t('scans.deleteDescription')}
+                    onPress={() => setQuestion('delete')}
+                  />
+                </Card>
+              )}
             </>
           )}
         </>

@@ -4,17 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/common/Group';
 import { IconButton } from '@/components/common/IconButton';
 import { PageTitle } from '@/components/common/PageTitle';
+import { RequestFailure } from '@/components/common/RequestFailure';
 import { ResourceView } from '@/components/common/ResourceView';
 import { Screen, ScreenBody } from '@/components/common/Screen';
 import { DailyCard } from '@/components/daily/DailyCard';
 import { CatalogList } from '@/components/library/CatalogList';
 import { ContinueReadingCard } from '@/components/library/ContinueReadingCard';
+import { UnfinishedScans } from '@/components/scans/UnfinishedScans';
 import { SearchButton } from '@/components/search/SearchButton';
 import { useArrangement } from '@/context/ArrangementContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { listRemovedIds } from '@/domain/library/arrangement';
 import { useAliasPrefetch } from '@/hooks/useAliases';
-import { useCatalog } from '@/hooks/useCatalog';
+import { useCatalog, useServerCatalog } from '@/hooks/useCatalog';
 import { usePortionPrefetch } from '@/hooks/usePortionPrefetch';
 import { usePositions } from '@/hooks/usePositions';
 import { SPACING } from '@/theme/layout';
@@ -25,6 +27,8 @@ import { useDisplaySetupOffer } from './useDisplaySetupOffer';
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const { t } = useLocalization();
   const catalog = useCatalog();
+  // Library asks at every launch whether the catalogue has changed, so that the publisher's new books appear.
+  const serverCatalog = useServerCatalog(0);
   useDisplaySetupOffer(navigation);
   useAliasPrefetch();
   usePortionPrefetch();
@@ -49,7 +53,19 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
             }
           />
         </View>
-        <SearchButton onPress={() => navigation.navigate('Search')} />
+        <View style={styles.searchRow}>
+          <View style={styles.search}>
+            <SearchButton onPress={() => navigation.navigate('Search')} />
+          </View>
+          <IconButton
+            icon="add"
+            variant="filled"
+            isLarge
+            label={t('scans.add')}
+            onPress={() => navigation.navigate('AddScan')}
+          />
+        </View>
+        <UnfinishedScans onOpen={(scanId) => navigation.navigate('ScanReview', { scanId })} />
         {lastPosition && (
           <ContinueReadingCard position={lastPosition} onPress={() => openReader(navigation, lastPosition)} />
         )}
@@ -67,6 +83,9 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
             </Group>
           )}
         </ResourceView>
+        {catalog.data && !serverCatalog.data && serverCatalog.error && (
+          <RequestFailure error={serverCatalog.error} onRetry={serverCatalog.retry} />
+        )}
       </ScreenBody>
     </Screen>
   );
@@ -74,4 +93,6 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
 
 const styles = StyleSheet.create({
   title: { marginTop: SPACING.md },
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  search: { flex: 1 },
 });

@@ -17,11 +17,13 @@ import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { writeLaunchSnapshot } from '@/services/storage/launchSnapshot';
 
 import { AboutScreen } from './AboutScreen';
+import { AddScanScreen } from './AddScanScreen';
 import { AppearanceScreen } from './AppearanceScreen';
 import { ArrangeSectionsScreen } from './ArrangeSectionsScreen';
 import { BookDetailScreen } from './BookDetailScreen';
 import { BookmarkScreen } from './BookmarkScreen';
 import { BrailleScreen } from './BrailleScreen';
+import { CaptureScreen } from './CaptureScreen';
 import { CategoryScreen } from './CategoryScreen';
 import { CycleEditorScreen } from './CycleEditorScreen';
 import { CyclesScreen } from './CyclesScreen';
@@ -45,12 +47,16 @@ import { ReaderScreen } from './ReaderScreen';
 import { RenameScreen } from './RenameScreen';
 import { RestoreArrangementScreen } from './RestoreArrangementScreen';
 import type { RouteParams } from './routes';
+import { ScanBlockScreen } from './ScanBlockScreen';
+import { ScanReviewScreen } from './ScanReviewScreen';
 import { SearchScreen } from './SearchScreen';
+import { SendScanScreen } from './SendScanScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { ShortcutsScreen } from './ShortcutsScreen';
 import { StorageScreen } from './StorageScreen';
 import { TypefaceScreen } from './TypefaceScreen';
 import { useAppCommands } from './useAppCommands';
+import { usePublisherDownloads } from './usePublisherDownloads';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -63,6 +69,7 @@ export function Navigator({ initialTarget }: { initialTarget: ReaderTarget | und
   const navigationRef = useNavigationContainerRef<RouteParams>();
   const activeReaderRef: ActiveReaderRef = useRef(null);
   useAppCommands(navigationRef, activeReaderRef);
+  usePublisherDownloads(navigationRef);
 
   function handleStateChange(state: NavigationState | undefined): void {
     // A toast must never follow the user into the Reader.
@@ -132,6 +139,11 @@ export function Navigator({ initialTarget }: { initialTarget: ReaderTarget | und
           <Stack.Screen name="DailySettings" component={DailySettingsScreen} />
           <Stack.Screen name="Portion" component={PortionScreen} />
           <Stack.Screen name="PrayerBook" component={PrayerBookScreen} />
+          <Stack.Screen name="AddScan" component={AddScanScreen} />
+          <Stack.Screen name="Capture" component={CaptureScreen} />
+          <Stack.Screen name="ScanReview" component={ScanReviewScreen} />
+          <Stack.Screen name="ScanBlock" component={ScanBlockScreen} />
+          <Stack.Screen name="SendScan" component={SendScanScreen} />
         </Stack.Navigator>
       </NavigationContainer>
     </ActiveReaderContext>

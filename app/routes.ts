@@ -35,6 +35,15 @@ export type RouteParams = {
   Move: { item: MenuItem };
   ArrangeSections: { bookId: string };
   RestoreArrangement: undefined;
+  SendScan: { scanId: string };
+  ScanBlock: { pageId: number; blockId: number };
+  ScanReview: { scanId: string };
+  Capture: { scanId: string; retakePageId?: number };
+  AddScan: { scanId: string } | undefined;
+
+  SpeechSettings: undefined;
+  VoiceLicense: undefined;
+  Listening: undefined;
 
   Braille: undefined;
   DisplaySetup: undefined;

@@ -7,3 +7,4 @@ export const MAX_CACHE_BYTES = 100_000_000;
 export const MAX_IMAGE_MEGAPIXELS = 110;
 export const MAX_PDF_MEGABYTES = 500;
 export const MAX_SCAN_PAGE_COUNT = 2000;
+export const MAX_SCAN_UPLOAD_MEGABYTES = 500;

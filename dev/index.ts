@@ -13,13 +13,13 @@ import { browserBrailleDisplay } from './standIns/brailleDisplay';
 import { sampleCamera } from './standIns/camera';
 import { downloadFileSharer } from './standIns/fileSharer';
 import { createBrowserFileStore } from './standIns/fileStore';
+import { browserFileUploader } from './standIns/fileUploader';
 import { queryFontScale } from './standIns/fontScale';
 import { browserRecognitionRuntime } from './standIns/recognition/runtime';
 import { createBrowserScanFileStore } from './standIns/scanFileStore';
 import { browserScreenReader } from './standIns/screenReader';
 import { openBrowserSqlConnection } from './standIns/sqlConnection';
 import { createMemoryWordStore } from './standIns/wordStore';
-import { browserFileUploader } from './standIns/fileUploader';
 
 const services: Services = {
   ...createPhoneServices(process.env.EXPO_PUBLIC_API_URL),

@@ -1,4 +1,4 @@
-import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
+import { onlineManager, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useDatabase } from '@/context/ServicesContext';
 import {
@@ -26,7 +26,8 @@ interface DocumentRequest<Body> {
 
 /**
  * Reads `key` local first. A cached copy is returned without waiting for the network, and is replaced
- * in the background if it is older than `maxAgeMs` or the request is required. With no `key`, nothing is read.
+ * in the background if the request is required, or if it is `maxAgeMs` old and the phone is online.
+ * With no `key`, nothing is read.
  */
 export function useCachedDocument<Body>(
   key: string | undefined,
@@ -48,12 +49,15 @@ export function useCachedDocument<Body>(
     enabled: () =>
       !cacheQuery.isPending &&
       !request.isSuspended &&
-      (!cached || !!request.isRequired || Date.now() - cached.fetchedAt > maxAgeMs),
+      (!cached ||
+        !!request.isRequired ||
+        (onlineManager.isOnline() && Date.now() - cached.fetchedAt >= maxAgeMs)),
     staleTime: 0,
     async queryFn() {
       if (!key) return null;
       const document: CachedDocument<Body> = { body: await request.fetchBody(), fetchedAt: Date.now() };
       queryClient.setQueryData(cacheQueryKey, document);
+      if (document.body === cached?.body) return null;
       // A full disk must not stop the user from reading what has just arrived.
       await writeCachedDocument(database, key, document).catch((error: unknown) =>
         console.warn(`document ${key} was not cached`, error),

@@ -5,7 +5,7 @@ import { useServices } from '@/context/ServicesContext';
 import { arrangeCatalog, type LibraryEdit } from '@/domain/library/arrangement';
 import type { Book, Catalog } from '@/domain/library/types';
 import { addScanBooks } from '@/domain/scans/book';
-import { fetchCatalog } from '@/services/api/books';
+import { fetchCatalog, type TaggedCatalog } from '@/services/api/books';
 
 import { useCachedDocument, type Resource } from './useCachedDocument';
 
@@ -36,9 +36,11 @@ function getMergedCatalog(
   return catalog;
 }
 
-export function useServerCatalog(): Resource<Catalog> {
+export function useServerCatalog(maxAgeMs: number = CATALOG_MAX_AGE_MS): Resource<Catalog> {
   const { api } = useServices();
-  return useCachedDocument('catalog', CATALOG_MAX_AGE_MS, () => ({ fetchBody: () => fetchCatalog(api) }));
+  return useCachedDocument<TaggedCatalog>('catalog', maxAgeMs, (cached) => ({
+    fetchBody: () => fetchCatalog(api, cached),
+  }));
 }
 
 /** Returns the server's catalogue with the user's scans, before the user's arrangement. */

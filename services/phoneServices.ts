@@ -11,6 +11,7 @@ import { systemBrailleDisplay } from './device/brailleDisplay';
 import { systemCamera } from './device/camera';
 import { systemFilePicker } from './device/filePicker';
 import { systemFileSharer } from './device/fileSharer';
+import { systemFileUploader } from './device/fileUploader';
 import { systemFontScale } from './device/fontScale';
 import { systemHaptics } from './device/haptics';
 import { systemLinks } from './device/links';
@@ -23,7 +24,6 @@ import { createExpoScanFileStore } from './scans/expoScanFileStore';
 import type { Services } from './services';
 import { openExpoSqlConnection } from './storage/expoSqlConnection';
 import { createFtsWordStore, WORD_INDEX_DATABASE_NAME } from './wordSearch/ftsWordStore';
-import { systemFileUploader } from './device/fileUploader';
 
 export function createPhoneServices(apiUrl: string | undefined): Services {
   if (!apiUrl) {

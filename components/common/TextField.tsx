@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
@@ -8,20 +8,31 @@ import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 import { AppText, getInterfaceTextStyle } from './AppText';
 import { FocusedMessage } from './FocusedMessage';
 
+const MULTILINE_MIN_HEIGHT = 240;
+
 interface TextFieldProps extends Pick<
   TextInputProps,
-  'placeholder' | 'inputMode' | 'returnKeyType' | 'autoFocus' | 'autoCapitalize'
+  'placeholder' | 'inputMode' | 'returnKeyType' | 'autoFocus' | 'autoCapitalize' | 'multiline'
 > {
   label: string;
   value: string;
   onChangeText: (value: string) => void;
   onSubmit?: () => void;
   error?: string;
+  /** Replaces the interface type, for a field that holds a book's text. */
+  textStyle?: TextStyle;
   /** A control beside the field, such as its submit button. */
   accessory?: ReactNode;
 }
 
-export function TextField({ label, error, accessory, onSubmit, ...props }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  error,
+  accessory,
+  textStyle,
+  onSubmit,
+  ...props
+}: TextFieldProps): ReactElement {
   const theme = useTheme();
   const formatLabel = useAccessibleLabel();
   const styles = useStyles();
@@ -45,7 +56,13 @@ export function TextField({ label, error, accessory, onSubmit, ...props }: TextF
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           onSubmitEditing={onSubmit}
-          style={[styles.input, { fontFamily, fontSize }, (isFocused || !!error) && styles.activeInput]}
+          style={[
+            styles.input,
+            { fontFamily, fontSize },
+            props.multiline && styles.multiline,
+            textStyle,
+            (isFocused || !!error) && styles.activeInput,
+          ]}
         />
         {accessory}
       </View>
@@ -77,5 +94,6 @@ const useStyles = createStylesHook(({ colors, direction }) => ({
     textAlign: 'start',
     writingDirection: direction,
   },
+  multiline: { minHeight: MULTILINE_MIN_HEIGHT, textAlignVertical: 'top' },
   activeInput: { borderColor: colors.accent, borderWidth: SIZE.emphasizedBorder },
 }));

@@ -15,3 +15,6 @@ export { library } from './library';
 export { reader } from './reader';
 export { search } from './search';
 export { settings } from './settings';
+export { speech } from './speech';
+export { scans } from './scans';
+export { sending } from './sending';

@@ -2,6 +2,7 @@ import { ScanInputError } from '@/domain/ocr/errors';
 import { convertRecognizedBlocks } from '@/domain/scans/blocks';
 import type { ScanPage } from '@/domain/scans/scan';
 import type { Unsubscribe } from '@/services/device/observable';
+import { createObservableValue } from '@/services/device/observableValue';
 import { findPendingPage, readPage, updatePage } from '@/services/storage/scanPages';
 
 import type { ScanServices } from './dependencies';
@@ -13,10 +14,12 @@ const MAX_ATTEMPT_COUNT = 3;
 
 /** Recognises the pending pages one at a time and stores each at once, so that a kill loses at most one page's work. */
 export class RecognitionQueue {
+  /** True after a page could not be stored, until `retry` is called. */
+  readonly isStalled = createObservableValue(false);
+
   private readonly store: ScanStore;
   private readonly services: ScanServices;
   private readonly unsubscribe: Unsubscribe;
-  private readonly stallListeners = new Set<() => void>();
   private activePage: { scanId: string; controller: AbortController } | undefined;
   private state: 'idle' | 'running' | 'stalled' | 'disposed' = 'idle';
 
@@ -26,15 +29,6 @@ export class RecognitionQueue {
     this.unsubscribe = store.subscribe(() => this.handleScansChange());
     this.handleScansChange();
   }
-
-  /** True after a page could not be stored, until `retry` is called. */
-  readonly isStalled = {
-    getValue: (): boolean => this.state === 'stalled',
-    subscribe: (listener: () => void): Unsubscribe => {
-      this.stallListeners.add(listener);
-      return () => this.stallListeners.delete(listener);
-    },
-  };
 
   retry(): void {
     if (this.state === 'stalled') this.setState('idle');
@@ -50,7 +44,7 @@ export class RecognitionQueue {
   private setState(state: RecognitionQueue['state']): void {
     if (this.state === 'disposed') return;
     this.state = state;
-    for (const listener of this.stallListeners) listener();
+    this.isStalled.setValue(state === 'stalled');
   }
 
   private listActiveScanIds(): string[] {

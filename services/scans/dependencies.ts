@@ -2,5 +2,5 @@ import type { Services } from '@/services/services';
 
 export type ScanServices = Pick<
   Services,
-  'recognizer' | 'recognitionRuntime' | 'scanFileStore' | 'createUuid'
+  'recognizer' | 'recognitionRuntime' | 'scanFileStore' | 'createUuid' | 'api' | 'fileUploader' | 'network'
 >;

@@ -1,4 +1,5 @@
 import { getSendStatus, isScanId, type ScanLanguage } from '@/domain/scans/scan';
+import { subscribeToForeground } from '@/services/device/foreground';
 import type { Database } from '@/services/storage/database';
 
 import type { ScanServices } from './dependencies';
@@ -6,6 +7,7 @@ import { RecognitionQueue } from './RecognitionQueue';
 import { ScanBooks } from './ScanBooks';
 import { ScanEditor } from './ScanEditor';
 import { ScanImporter } from './ScanImporter';
+import { ScanSender } from './ScanSender';
 import { ScanStore } from './ScanStore';
 
 type SpeechPermission =
@@ -18,6 +20,7 @@ export interface ScanLibrary {
   importer: ScanImporter;
   editor: ScanEditor;
   recognition: RecognitionQueue;
+  sender: ScanSender;
   /** A scan may be read aloud only while its current text is approved. Any other book may always. */
   getSpeechPermission(bookId: string): SpeechPermission;
   dispose(): void;
@@ -30,6 +33,9 @@ export async function openScanLibrary(services: ScanServices, database: Database
   const books = new ScanBooks(store);
   const importer = new ScanImporter(store, services);
   const recognition = new RecognitionQueue(store, services);
+  const sender = new ScanSender(store, books, services);
+  const unsubscribeFromForeground = subscribeToForeground(() => sender.synchronize());
+  sender.synchronize();
   importer.cleanUp().catch((error: unknown) => console.warn('unused scan files were not deleted', error));
   return {
     store,
@@ -37,6 +43,7 @@ export async function openScanLibrary(services: ScanServices, database: Database
     importer,
     editor: new ScanEditor(store),
     recognition,
+    sender,
     getSpeechPermission(bookId) {
       if (!isScanId(bookId)) return { kind: 'allowed', language: 'he' };
       const scan = store.findScan(bookId);
@@ -46,6 +53,8 @@ export async function openScanLibrary(services: ScanServices, database: Database
     },
     dispose() {
       recognition.dispose();
+      sender.dispose();
+      unsubscribeFromForeground();
     },
   };
 }

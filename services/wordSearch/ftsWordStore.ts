@@ -1,6 +1,7 @@
 import type { Language } from '@/domain/language';
 import { TIER_COUNT } from '@/domain/search/words/documents';
 import type { SqlConnection, SqlValue } from '@/services/storage/database';
+import { createYielder } from '@/services/timeSlice';
 
 import {
   BOOK_KEYS_PER_RANK,
@@ -12,7 +13,6 @@ import {
   SECTION_KEY_COUNT,
 } from './ftsSchema';
 import { buildMatchExpression, encodeBookKey, encodeText } from './ftsTerms';
-import { createYielder } from './timeSlice';
 import type {
   DocumentFilter,
   DocumentLocation,

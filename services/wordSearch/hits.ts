@@ -3,9 +3,9 @@ import { buildContext } from '@/domain/search/words/context';
 import { findDocumentText, type DocumentAddress } from '@/domain/search/words/documents';
 import { parseWordQueries, type WordQuery } from '@/domain/search/words/query';
 import type { InstalledBooks } from '@/services/library/installedBooks';
+import { createYielder } from '@/services/timeSlice';
 
 import type { WordSearchDependencies } from './dependencies';
-import { createYielder } from './timeSlice';
 import type { WordHit, WordHitSource, WordSearchOptions, WordSearchResult } from './types';
 import type { DocumentLocation } from './wordStore';
 

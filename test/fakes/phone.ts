@@ -8,6 +8,7 @@ import { createFtsWordStore } from '@/services/wordSearch/ftsWordStore';
 
 import { createFakeDownloads } from './downloads';
 import { createLibrary } from './library';
+import { createFakePublisher } from './publisher';
 import { createFakeScanning } from './scanning';
 import { createFakeServer } from './server';
 import { createFakeStorage } from './storage';
@@ -32,7 +33,10 @@ export function createPhone({ language = 'en', isScreenReaderEnabled = true, fon
   const storage = createFakeStorage();
   const downloads = createFakeDownloads(server);
   const scanning = createFakeScanning();
+  const publisher = createFakePublisher(server, scanning.fileStore);
   const networkListeners = new Set();
+  const speech = createFakeSpeechServer(server, downloads.transport);
+  const speaker = createFakeSpeaker();
   const keyListeners = new Set();
   const sharedFiles = [];
   const pairedDeviceNames = [];
@@ -41,6 +45,7 @@ export function createPhone({ language = 'en', isScreenReaderEnabled = true, fon
   jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(isScreenReaderEnabled);
   return {
     server,
+    publisher,
     storage,
     downloads,
     scanning,
@@ -70,6 +75,7 @@ export function createPhone({ language = 'en', isScreenReaderEnabled = true, fon
         listPairedDeviceNames: async () => ({ status: 'listed', names: pairedDeviceNames }),
       },
       links: systemLinks,
+      fileUploader: publisher.fileUploader,
       fileSharer: { shareFile: async (file) => void sharedFiles.push(file) },
       transport: downloads.transport,
       fileStore: downloads.fileStore,

@@ -142,6 +142,7 @@ export function createFakeScanning() {
     }),
     recognizer: { recognizePage },
     recognitionRuntime: {
+      decodeImage: async () => ({ width: 1, height: 1, pixels: Uint8Array.of(255) }),
       renderPdfPage: async (uri) => ({
         width: 1,
         height: 1,

@@ -1,0 +1,139 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { ButtonBar } from '@/components/common/ButtonBar';
+import { Group } from '@/components/common/Group';
+import { NavigationHeader } from '@/components/common/NavigationHeader';
+import { Note } from '@/components/common/Note';
+import { Screen, ScreenBody } from '@/components/common/Screen';
+import { SegmentedControl } from '@/components/common/SegmentedControl';
+import { TextField } from '@/components/common/TextField';
+import { useSaveReporter } from '@/components/common/useSaveReporter';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { useLocalization } from '@/context/LanguageContext';
+import { useScanLibrary } from '@/context/ScansContext';
+import { useTheme } from '@/context/ThemeContext';
+import { hasUnsavedPages, isSavedScan, SCAN_LANGUAGES, type Scan } from '@/domain/scans/scan';
+import type { PageSummary } from '@/services/storage/scanPages';
+
+import { PageSelector } from './PageSelector';
+import { ReviewPage } from './ReviewPage';
+import { ReviewShortcuts } from './ReviewShortcuts';
+import { useScanFormatter } from './useScanFormatter';
+
+interface ReviewFormProps {
+  scan: Scan;
+  pages: PageSummary[];
+  onEditBlock: (pageId: number, blockId: number) => void;
+  onRetakePage: (pageId: number) => void;
+  onAddPages: () => void;
+  onDiscard: () => void;
+  onSaved: () => void;
+}
+
+function countHeadingLevels(pages: readonly PageSummary[]): 0 | 1 | 2 {
+  const hasLevel1 = pages.some(({ heading1Count }) => heading1Count > 0);
+  const hasLevel2 = pages.some(({ heading2Count }) => heading2Count > 0);
+  if (hasLevel1 && hasLevel2) return 2;
+  return hasLevel1 || hasLevel2 ? 1 : 0;
+}
+
+/** The review of a scan. It shows one page at a time, so that its cost does not grow with the book. */
+export function ReviewForm({
+  scan,
+  pages,
+  onEditBlock,
+  onRetakePage,
+  onAddPages,
+  onDiscard,
+  onSaved,
+}: ReviewFormProps): ReactElement {
+  const { t } = useLocalization();
+  const { isLargeText } = useTheme();
+  const { editor } = useScanLibrary();
+  const { formatPageCount } = useScanFormatter();
+  const reportSave = useSaveReporter();
+  const [titleText, setTitleText] = useState(scan.title);
+  const [selectedIndex, setSelectedIndex] = useState(hasUnsavedPages(scan) ? scan.savedPageCount : 0);
+  const pageIndex = Math.min(selectedIndex, pages.length - 1);
+  const page = pages[pageIndex];
+  const levelCount = countHeadingLevels(pages);
+  const isTitleTooLong = titleText.length > MAX_NAME_LENGTH;
+
+  function changeTitle(text: string): void {
+    setTitleText(text);
+    const title = normalizeTitle(text);
+    if (title !== '' && text.length <= MAX_NAME_LENGTH) reportSave(editor.setTitle(scan.id, title));
+  }
+
+  function saveScan(): void {
+    // The field may be scrolled out of view, so a missing or overlong title does not block the save.
+    const title = normalizeTitle(titleText).slice(0, MAX_NAME_LENGTH) || t('scans.untitled');
+    reportSave(editor.saveScan(scan.id, title).then(onSaved));
+  }
+
+  const buttons = [
+    { label: t('scans.addPages'), variant: 'outlined', onPress: onAddPages },
+    {
+      label: t(hasUnsavedPages(scan) ? 'scans.review.save' : 'scans.capture.done'),
+      variant: 'filled',
+      onPress: saveScan,
+    },
+  ] as const;
+
+  return (
+    <Screen>
+      <NavigationHeader
+        title={t('scans.review.title')}
+        subtitle={t('scans.review.subtitle', { pages: formatPageCount(pages.length) })}
+      />
+      <ScreenBody>
+        <TextField
+          label={t('scans.review.bookTitle')}
+          value={titleText}
+          placeholder={t('scans.untitled')}
+          returnKeyType="done"
+          error={isTitleTooLong ? t('common.tooLong', { limit: MAX_NAME_LENGTH }) : undefined}
+          onChangeText={changeTitle}
+        />
+
+        <SegmentedControl
+          label={t('scans.review.language')}
+          values={SCAN_LANGUAGES}
+          selectedValue={scan.language}
+          formatValue={(language) => t(`scans.languages.${language}`)}
+          onSelect={(language) => reportSave(editor.setLanguage(scan.id, language))}
+        />
+        <Group title={t(`scans.review.headingLevels${levelCount}`)}>
+          {levelCount === 0 && <Note>{t('scans.review.byPage')}</Note>}
+          <PageSelector pageIndex={pageIndex} pageCount={pages.length} onSelect={setSelectedIndex} />
+          {page && (
+            <ReviewPage
+              key={page.id}
+              scanId={scan.id}
+              summary={page}
+              number={pageIndex + 1}
+              onEditBlock={(blockId) => onEditBlock(page.id, blockId)}
+              onRetake={() => onRetakePage(page.id)}
+            />
+          )}
+        </Group>
+        <ReviewShortcuts pages={pages} pageIndex={pageIndex} onSelect={setSelectedIndex} />
+        {hasUnsavedPages(scan) && (
+          <Button
+            label={t(isSavedScan(scan) ? 'scans.review.discardNew' : 'scans.review.discard')}
+            icon="trash-outline"
+            variant="outlined"
+            onPress={onDiscard}
+          />
+        )}
+        {isLargeText && buttons.map((button) => <Button key={button.label} {...button} />)}
+      </ScreenBody>
+      {!isLargeText && <ButtonBar buttons={[...buttons]} />}
+    </Screen>
+  );
+}
+
+function normalizeTitle(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}

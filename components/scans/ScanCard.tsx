@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/common/Card';
+import type { IconName } from '@/components/common/Icon';
+import { Row } from '@/components/common/Row';
+import { useLocalization } from '@/context/LanguageContext';
+import { getSendStatus, type Scan } from '@/domain/scans/scan';
+
+export const SEND_STATUS_ICONS: Record<ReturnType<typeof getSendStatus>, IconName> = {
+  unsent: 'paper-plane-outline',
+  queued: 'time-outline',
+  rejected: 'alert-circle-outline',
+  sent: 'paper-plane-outline',
+  approved: 'checkmark-circle-outline',
+  declined: 'close-circle-outline',
+  changed: 'paper-plane-outline',
+};
+
+interface ScanCardProps {
+  scan: Scan;
+  onOpen: (screenName: 'ScanReview' | 'AddScan' | 'SendScan') => void;
+}
+
+/** What only a scan offers, with its state at the publisher. */
+export function ScanCard({ scan, onOpen }: ScanCardProps): ReactElement {
+  const { t } = useLocalization();
+  const status = getSendStatus(scan);
+  const isSendable = status === 'unsent' || status === 'changed';
+  return (
+    <Card>
+      <Row
+        icon="create-outline"
+        title={t('scans.edit')}
+        description={t('scans.editDescription')}
+        onPress={() => onOpen('ScanReview')}
+      />
+      <Row icon="add-circle-outline" title={t('scans.addPages')} onPress={() => onOpen('AddScan')} />
+      <Row
+        icon={SEND_STATUS_ICONS[status]}
+        title={t(isSendable ? 'sending.title' : `sending.statuses.${status}`)}
+        description={t(isSendable ? `sending.statuses.${status}` : `sending.summaries.${status}`)}
+        onPress={() => onOpen('SendScan')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,27 @@
+import { MAX_IMAGE_MEGAPIXELS, MAX_PDF_MEGABYTES, MAX_SCAN_PAGE_COUNT } from '@/constants/limits';
+import { useLocalization } from '@/context/LanguageContext';
+import type { PageFailure } from '@/domain/scans/scan';
+import { getPageVerdict, type JudgedPage } from '@/domain/scans/verdict';
+
+interface ScanFormatter {
+  formatFailure: (failure: PageFailure | 'importFailed') => string;
+  formatVerdict: (page: JudgedPage) => string;
+  formatPageCount: (count: number) => string;
+}
+
+export function useScanFormatter(): ScanFormatter {
+  const { t } = useLocalization();
+  return {
+    formatFailure: (failure) =>
+      t(`scans.failures.${failure}`, {
+        megapixels: MAX_IMAGE_MEGAPIXELS,
+        megabytes: MAX_PDF_MEGABYTES,
+        pageLimit: MAX_SCAN_PAGE_COUNT,
+      }),
+    formatVerdict: (page) =>
+      t(`scans.verdicts.${getPageVerdict(page)}`, {
+        edges: (page.quality?.cutOffEdges ?? []).map((edge) => t(`scans.edges.${edge}`)).join(', '),
+      }),
+    formatPageCount: (count) => t('scans.pageCount', { count }),
+  };
+}

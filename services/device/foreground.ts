@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+
+import type { Unsubscribe } from './observable';
+
+/** Calls `listener` each time the app returns to the foreground. */
+export function subscribeToForeground(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}

@@ -1,0 +1,191 @@
+import type { Approval } from '@/domain/library/types';
+import { ScanInputError } from '@/domain/ocr/errors';
+import { getSendStatus, type Scan, type SendState } from '@/domain/scans/scan';
+import { RequestError, type RequestErrorCode } from '@/services/api/client';
+import { fetchApproval, postScan } from '@/services/api/scans';
+import type { Unsubscribe } from '@/services/device/observable';
+import { createObservableValue } from '@/services/device/observableValue';
+import { updateScan } from '@/services/storage/scans';
+
+import type { ScanServices } from './dependencies';
+import type { ScanBooks } from './ScanBooks';
+import type { ScanStore } from './ScanStore';
+import { getBodyContentType, getBodyFileName, isBodyFileName, writeUploadBody } from './uploadBody';
+
+const FIRST_RETRY_DELAY_MS = 15_000;
+const MAX_RETRY_DELAY_MS = 15 * 60_000;
+const PERMANENT_ERROR_CODES: RequestErrorCode[] = [
+  'invalid_request',
+  'limit_exceeded',
+  'unsupported_file_type',
+];
+const ANSWERABLE_STATUSES: ReturnType<typeof getSendStatus>[] = ['sent', 'approved', 'declined'];
+
+interface SendProgress {
+  scanId: string;
+  phase: 'preparing' | 'uploading';
+  fraction: number;
+}
+
+/**
+ * Uploads the scans that the user has agreed to send, and keeps the publisher's answers. The server
+ * identifies an upload by scan id and revision, so repeating one never creates a second copy.
+ */
+export class ScanSender {
+  readonly progress = createObservableValue<SendProgress | undefined>(undefined);
+
+  private readonly store: ScanStore;
+  private readonly books: ScanBooks;
+  private readonly services: ScanServices;
+  private readonly subscriptions: Unsubscribe[];
+  private activeUpload: { bodyFileName: string; controller: AbortController } | undefined;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private isOnline = true;
+
+  constructor(store: ScanStore, books: ScanBooks, services: ScanServices) {
+    this.store = store;
+    this.books = books;
+    this.services = services;
+    this.subscriptions = [
+      store.subscribe(() => this.updateUpload()),
+      services.network.subscribe((isConnected) => {
+        this.isOnline = isConnected;
+        this.synchronize();
+      }),
+    ];
+  }
+
+  /** Records the user's consent to send the current revision of `scan`. */
+  async queueScan({ id, revision }: Scan): Promise<void> {
+    await this.store.applyWrite((database) =>
+      updateScan(database, id, { sendState: 'queued', sentRevision: revision }),
+    );
+    this.retryUploads();
+  }
+
+  async cancelSending(scanId: string): Promise<void> {
+    await this.store.applyWrite((database) =>
+      updateScan(database, scanId, { sendState: null, sentRevision: null }),
+    );
+    if (!this.activeUpload) await this.deleteUnusedBodies();
+  }
+
+  /** Retries the queue now, and asks for the answers that are awaited. */
+  synchronize(): void {
+    this.retryUploads();
+    if (!this.isOnline) return;
+    for (const scan of this.store.getValue().scans) {
+      // A failure leaves the state as it was, and the next call asks again.
+      if (getSendStatus(scan) === 'sent') this.refreshApproval(scan).catch(() => undefined);
+    }
+  }
+
+  /** Asks the server only about a scan that was sent. */
+  async refreshApproval(scan: Scan): Promise<void> {
+    if (!ANSWERABLE_STATUSES.includes(getSendStatus(scan))) return;
+    const sendState = await fetchApproval(this.services.api, scan.id).then(
+      (approval) => convertApproval(scan, approval),
+      (error: unknown): SendState => {
+        if (error instanceof RequestError && error.code === 'not_found') return 'declined';
+        throw error;
+      },
+    );
+    if (sendState !== scan.sendState) await this.recordState(scan, sendState);
+  }
+
+  dispose(): void {
+    this.isOnline = false;
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.retryUploads();
+  }
+
+  private retryUploads(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
+    this.updateUpload();
+  }
+
+  private listQueuedScans(): Scan[] {
+    return this.store.getValue().scans.filter((scan) => getSendStatus(scan) === 'queued');
+  }
+
+  /** Stops an upload that was cancelled, edited or deleted, and starts the next one. */
+  private updateUpload(): void {
+    const sendableScans = this.isOnline ? this.listQueuedScans() : [];
+    if (this.activeUpload) {
+      const { bodyFileName, controller } = this.activeUpload;
+      if (!sendableScans.map(getBodyFileName).includes(bodyFileName)) controller.abort();
+    } else if (sendableScans[0] && !this.retryTimer) {
+      void this.runUpload(sendableScans[0]);
+    }
+  }
+
+  private async runUpload(scan: Scan): Promise<void> {
+    const controller = new AbortController();
+    this.activeUpload = { bodyFileName: getBodyFileName(scan), controller };
+    try {
+      await this.recordState(scan, await this.uploadScan(scan, controller.signal));
+      this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+    } catch {
+      if (!controller.signal.aborted) {
+        this.retryTimer = setTimeout(() => this.retryUploads(), this.retryDelayMs);
+        this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
+      }
+    }
+    await this.deleteUnusedBodies().catch((error: unknown) =>
+      console.warn('upload files were not deleted', error),
+    );
+    this.activeUpload = undefined;
+    this.progress.setValue(undefined);
+    this.updateUpload();
+  }
+
+  /** Resolves to the scan's new state, and rejects if the upload should be tried again. */
+  private async uploadScan(scan: Scan, signal: AbortSignal): Promise<SendState> {
+    const { services, books } = this;
+    const createReporter = (phase: SendProgress['phase']) => (fraction: number) =>
+      this.progress.setValue({ scanId: scan.id, phase, fraction });
+    try {
+      await writeUploadBody(
+        { services, books, database: this.store.database },
+        scan,
+        signal,
+        createReporter('preparing'),
+      );
+      const approval = await postScan(services.api, services.fileUploader, {
+        fileUri: await services.scanFileStore.getFileUri(getBodyFileName(scan)),
+        contentType: getBodyContentType(scan),
+        signal,
+        onProgress: createReporter('uploading'),
+      });
+      return convertApproval(scan, approval);
+    } catch (error) {
+      const isRefused = error instanceof RequestError && PERMANENT_ERROR_CODES.includes(error.code);
+      if (isRefused || error instanceof ScanInputError) return 'rejected';
+      throw error;
+    }
+  }
+
+  private async deleteUnusedBodies(): Promise<void> {
+    const { scanFileStore } = this.services;
+    for (const fileName of (await scanFileStore.listFileNames()).filter(isBodyFileName)) {
+      if (!this.listQueuedScans().map(getBodyFileName).includes(fileName))
+        await scanFileStore.deleteFile(fileName);
+    }
+  }
+
+  /** Does nothing if the user has cancelled or sent another revision since `scan` was read. */
+  private recordState(scan: Scan, sendState: SendState): Promise<void> {
+    return this.store.applyWrite(async (database) => {
+      const current = this.store.findScan(scan.id);
+      if (current?.sentRevision === scan.sentRevision) await updateScan(database, scan.id, { sendState });
+    });
+  }
+}
+
+/** An answer about another revision, as after restoring an older backup, approves nothing here. */
+function convertApproval(scan: Scan, { state, revision }: Approval): SendState {
+  if (revision !== scan.sentRevision) return 'declined';
+  return state === 'pending' ? 'sent' : state;
+}

@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchApp, openBook, relaunchApp } from '../driver';
+import { createPhone } from '../fakes/phone';
+
+function publishGenesis({ server }) {
+  const { categories, books } = server.library.catalog;
+  const category = {
+    id: 'extra',
+    parentId: null,
+    titleEn: 'Extra',
+    titleHe: 'נוסף',
+    order: 99,
+    source: 'publisher',
+  };
+  server.library.catalog = {
+    ...server.library.catalog,
+    categories: [...categories, category],
+    books: books.map((book) =>
+      book.id === 'genesis' ? { ...book, categoryId: 'extra', source: 'publisher' } : book,
+    ),
+  };
+}
+
+it("downloads a publisher's book when it is first opened", async () => {
+  const phone = createPhone();
+  publishGenesis(phone);
+  await launchApp(phone);
+
+  await openBook('Extra', 'Genesis');
+
+  expect(await screen.findByLabelText(/^On your phone/)).toBeOnTheScreen();
+});
+
+it('lists a new category at the next launch', async () => {
+  const phone = await launchApp();
+  await screen.findByRole('button', { name: /^Tanakh/ });
+  publishGenesis(phone);
+
+  await relaunchApp(phone);
+
+  expect(await screen.findByRole('button', { name: 'Extra, 1 book' })).toBeOnTheScreen();
+});
