@@ -14,6 +14,7 @@ import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { ReaderTarget } from '@/domain/reader/position';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useScanLocationRefresh } from '@/hooks/useScanLocationRefresh';
 import { writeLaunchSnapshot } from '@/services/storage/launchSnapshot';
 
 import { AboutScreen } from './AboutScreen';
@@ -70,6 +71,7 @@ export function Navigator({ initialTarget }: { initialTarget: ReaderTarget | und
   const activeReaderRef: ActiveReaderRef = useRef(null);
   useAppCommands(navigationRef, activeReaderRef);
   usePublisherDownloads(navigationRef);
+  useScanLocationRefresh();
 
   function handleStateChange(state: NavigationState | undefined): void {
     // A toast must never follow the user into the Reader.

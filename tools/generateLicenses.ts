@@ -75,7 +75,13 @@ const fonts = Object.entries(FONT_LICENSE_FILES).map(([name, filePath]): License
   names: [name],
   text: readLicenseText(filePath),
 }));
+/** Linked by our native module, so no bundle shows it. */
+const nativeRuntime: LicenseNotice = {
+  license: 'MIT',
+  names: ['ONNX Runtime'],
+  text: readLicenseText('modules/page-recognition/OnnxRuntime-LICENSE.txt'),
+};
 writeFileSync(
   'assets/licenses.json',
-  `${JSON.stringify({ fonts, libraries: listLibraryNotices() }, null, 2)}\n`,
+  `${JSON.stringify({ fonts, libraries: [...listLibraryNotices(), nativeRuntime] }, null, 2)}\n`,
 );

@@ -53,6 +53,8 @@ export function createFakeScanning() {
     recognizedSources: [],
     /** Queues one photo for each result. `takePhoto` rejects once the queue is empty. */
     queuePhotos: (...results) => queuedPhotos.push(...results.map((result) => registerResults([result]))),
+    /** Queues a real image file, for a test that brings its own recogniser. */
+    queuePhotoFile: (bytes) => queuedPhotos.push(bytes),
     /** Queues a PDF for the picker. `results` has one result per page, or is an `Error` for the whole file. */
     queuePdf: (results, { name = 'Sefer.pdf', byteCount } = {}) =>
       scanning.queueFile(name, registerResults(results), byteCount),

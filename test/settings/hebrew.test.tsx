@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { flushUpdates, launchApp, pressButton, swipeSection } from '../driver';
 import { createPhone } from '../fakes/phone';
+import { buildRecognizedPage } from '../fakes/scanning';
 import { listRenderedText } from '../renderedText';
 
 const LICENSE_NAME_PATTERN =
@@ -11,6 +12,7 @@ const FORMAT_PATTERN = /BRF|PEF|nekudot:\/\/\S+|^\S+ תווים חלופיים/g
 const GENESIS = [/^תנ״ך,/, 'בראשית'];
 const READER = [...GENESIS, 'התחלת הלימוד', '1 חומש'];
 const CYCLE_EDITOR = [...READER, 'עריכת סבב 1'];
+const SCAN_REVIEW = ['הוספת ספר', /^צילום,/, 'צילום עמוד', 'צילום חוזר של עמוד 1', 'סיום'];
 const APPEARANCE = ['הגדרות', /^טקסט ומראה/];
 
 /** The buttons that lead to each screen. The previews show a translation, which is content. */
@@ -34,8 +36,21 @@ const PATHS = {
   Rename: [...GENESIS, 'תפריט', 'שינוי שם'],
   Move: [...GENESIS, 'תפריט', 'העברה'],
   'Arrange chapters and their menu': [...GENESIS, 'תפריט', 'סידור הפרקים', 'ב', 'הסרה'],
+  'Read aloud settings': ['הגדרות', /^הקראה,/, 'הורדת הקול', 'הסרת הקול'],
+  'player and Now reading': [...READER, 'הקראה', 'הורדת הקול', /^מוקרא כעת/, '15 דקות'],
+  'fetch of vowels': [...GENESIS, /^הכנה להאזנה/, 'הסרת הניקוד שנוסף'],
   Storage: ['הגדרות', /^אחסון/],
   Restore: ['הגדרות', /^שחזור/],
+  'Add a book': ['הוספת ספר'],
+  Capture: ['הוספת ספר', /^צילום,/, 'צילום עמוד', 'צילום חוזר של עמוד 1'],
+  'scan review and its editor': [...SCAN_REVIEW, 'שלום'],
+  'Send to publisher': [
+    ...SCAN_REVIEW,
+    'שמירה בסריקות שלי',
+    /^שליחה למוציא לאור/,
+    'שליחה',
+    'בדיקה אם יש תשובה',
+  ],
   Search: [/^חיפוש/, /^מקץ/],
   'Daily and Portion': [/^לימוד יומי/, /, פרשת השבוע$/],
   'Schedules and rite': [/^לימוד יומי/, 'סדרי לימוד ונוסח'],
@@ -51,6 +66,7 @@ function listLatinText() {
 
 async function openHebrewScreen(path) {
   const phone = await launchApp(createPhone({ language: 'he' }));
+  phone.scanning.queuePhotos(buildRecognizedPage(['שלום']));
   for (const name of path) await pressButton(name);
   await flushUpdates();
   return phone;

@@ -1,0 +1,26 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useScanLibrary } from '@/context/ScansContext';
+import type { ScanSnapshot } from '@/services/scans/ScanStore';
+
+import { POSITIONS_QUERY_KEY } from './usePositions';
+
+const formatRevisions = ({ scans }: ScanSnapshot): string =>
+  scans.map(({ id, revision }) => `${id} ${revision}`).join();
+
+/** Rereads the bookmarks and positions after a scan is revised or deleted, which moves or deletes its own. */
+export function useScanLocationRefresh(): void {
+  const { store } = useScanLibrary();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    let revisions = formatRevisions(store.getValue());
+    return store.subscribe(() => {
+      const previousRevisions = revisions;
+      revisions = formatRevisions(store.getValue());
+      if (revisions === previousRevisions) return;
+      for (const queryKey of [['bookmarks'], POSITIONS_QUERY_KEY])
+        void queryClient.invalidateQueries({ queryKey });
+    });
+  }, [store, queryClient]);
+}
