@@ -22,6 +22,8 @@ import { usePositions } from '@/hooks/usePositions';
 
 import type { ScreenProps } from './routes';
 
+const SPEECH_COMMANDS: AppCommand[] = [{ type: 'toggleSpeech' }, { type: 'stopSpeech' }];
+
 export function KeysScreen({ navigation }: ScreenProps<'Keys'>): ReactElement {
   const { t } = useLocalization();
   const { cycles } = useCycles();
@@ -89,6 +91,9 @@ export function KeysScreen({ navigation }: ScreenProps<'Keys'>): ReactElement {
       )}
       <Group title={t('keys.assignToCycle')}>
         <Card>{cycleCommands.map(renderCommand)}</Card>
+      </Group>
+      <Group title={t('speech.assignKey')}>
+        <Card>{SPEECH_COMMANDS.map(renderCommand)}</Card>
       </Group>
       <Group title={t('keys.assignToBook')}>
         {bookCommands.length > 0 && <Card>{bookCommands.map(renderCommand)}</Card>}

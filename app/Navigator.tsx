@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useRef, type ReactElement } from 'react';
 
 import { hideToast } from '@/components/common/ToastHost';
+import { renderPlaybackLayout } from '@/components/speech/PlaybackLayout';
 import { ActiveReaderContext, type ActiveReaderRef } from '@/context/ActiveReaderContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
@@ -40,6 +41,7 @@ import { LanguageScreen } from './LanguageScreen';
 import { LayerPickerScreen } from './LayerPickerScreen';
 import { LibraryScreen } from './LibraryScreen';
 import { LicenseScreen } from './LicenseScreen';
+import { ListeningScreen } from './ListeningScreen';
 import { MoveScreen } from './MoveScreen';
 import { PortionScreen } from './PortionScreen';
 import { PrayerBookScreen } from './PrayerBookScreen';
@@ -54,9 +56,11 @@ import { SearchScreen } from './SearchScreen';
 import { SendScanScreen } from './SendScanScreen';
 import { SettingsScreen } from './SettingsScreen';
 import { ShortcutsScreen } from './ShortcutsScreen';
+import { SpeechSettingsScreen } from './SpeechSettingsScreen';
 import { StorageScreen } from './StorageScreen';
 import { TypefaceScreen } from './TypefaceScreen';
 import { useAppCommands } from './useAppCommands';
+import { VoiceLicenseScreen } from './VoiceLicenseScreen';
 import { usePublisherDownloads } from './usePublisherDownloads';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -97,6 +101,7 @@ export function Navigator({ initialTarget }: { initialTarget: ReaderTarget | und
         onStateChange={handleStateChange}
       >
         <Stack.Navigator
+          screenLayout={renderPlaybackLayout}
           screenOptions={{
             headerShown: false,
             title: t('common.appName'),
@@ -130,6 +135,9 @@ export function Navigator({ initialTarget }: { initialTarget: ReaderTarget | und
           <Stack.Screen name="GoToParagraph" component={GoToParagraphScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />
           <Stack.Screen name="Bookmark" component={BookmarkScreen} />
+          <Stack.Screen name="SpeechSettings" component={SpeechSettingsScreen} />
+          <Stack.Screen name="VoiceLicense" component={VoiceLicenseScreen} />
+          <Stack.Screen name="Listening" component={ListeningScreen} />
           <Stack.Screen name="Storage" component={StorageScreen} />
           <Stack.Screen name="ItemMenu" component={ItemMenuScreen} />
           <Stack.Screen name="Rename" component={RenameScreen} />

@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Page } from '@/components/common/Page';
 import { Row } from '@/components/common/Row';
 import { useLocalization } from '@/context/LanguageContext';
+import { useBookListening, useSpeech } from '@/context/SpeechContext';
 import { useRefFormatter } from '@/hooks/useRefFormatter';
 
 import type { ScreenProps } from './routes';
@@ -14,9 +15,26 @@ export function ReaderMenuScreen({ navigation, route }: ScreenProps<'ReaderMenu'
   const { bookId, sectionId, slot } = position;
   const { t } = useLocalization();
   const formatRef = useRefFormatter();
+  const { controller } = useSpeech();
+  const { listeningPosition, isPlaying } = useBookListening(bookId);
   return (
     <Page title={formatRef(position)}>
       <Card>
+        {listeningPosition && !isPlaying && (
+          <Row
+            icon="play-circle-outline"
+            title={t('speech.resume')}
+            description={t('book.positionSummary', {
+              ref: formatRef(listeningPosition),
+              number: listeningPosition.paragraphIndex + 1,
+            })}
+            accessory={false}
+            onPress={() => {
+              void controller.startPlayback(listeningPosition);
+              navigation.goBack();
+            }}
+          />
+        )}
         <Row
           icon="bookmark-outline"
           title={t('reader.actions.bookmark')}
@@ -44,6 +62,12 @@ export function ReaderMenuScreen({ navigation, route }: ScreenProps<'ReaderMenu'
           title={t('settings.appearance')}
           description={t('settings.appearanceDescription')}
           onPress={() => navigation.replace('Appearance')}
+        />
+        <Row
+          icon="volume-high-outline"
+          title={t('speech.settings')}
+          description={t('speech.description')}
+          onPress={() => navigation.replace('SpeechSettings')}
         />
         <Row
           icon="settings-outline"

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ResourceView } from '@/components/common/ResourceView';
 import { Screen, ScreenBody } from '@/components/common/Screen';
@@ -9,12 +10,16 @@ import { ReaderHeader } from '@/components/reader/ReaderHeader';
 import { ReaderNotice } from '@/components/reader/ReaderNotice';
 import { SectionButtons } from '@/components/reader/SectionButtons';
 import { SectionView } from '@/components/reader/SectionView';
+import { PlaybackBar } from '@/components/speech/PlaybackBar';
 import { useCycles } from '@/context/CyclesContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { isEmptyCycle, type Slot } from '@/domain/cycles/cycle';
+import { useActiveReader } from '@/hooks/useActiveReader';
 import { useBackInterceptor } from '@/hooks/useBackInterceptor';
+import { useReadAloud } from '@/hooks/useReadAloud';
 import { useReader } from '@/hooks/useReader';
 import { isOfflineError } from '@/services/api/client';
+import { SPACING } from '@/theme/layout';
 
 import type { ScreenProps } from './routes';
 
@@ -23,10 +28,15 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
   const { cycles } = useCycles();
   const reader = useReader(route.params.target);
   const { state, section, currentStep, position, runCommand } = reader;
+  const readAloud = useReadAloud(reader);
+  const insets = useSafeAreaInsets();
   const openContents = (): void => navigation.navigate('BookDetail', { bookId: state.bookId });
 
   const editCycle = (slot: Slot): void => navigation.navigate('CycleEditor', { slot, bookId: state.bookId });
 
+  useActiveReader((command) =>
+    command.type === 'toggleSpeech' ? readAloud.toggleSpeech() : runCommand(command),
+  );
   useBackInterceptor(!!currentStep && (currentStep.layerIndex > 0 || !!state.status), () =>
     runCommand({ type: 'baseLayer', paragraphIndex: state.paragraphIndex }),
   );
@@ -44,6 +54,7 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
             key={section.data.id}
             section={section.data}
             reader={reader}
+            readAloud={readAloud}
             onGoToParagraph={() => position && navigation.navigate('GoToParagraph', { position })}
           />
           {section.lacksActiveLayers && (
@@ -63,7 +74,6 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
               action={{ icon: 'add', label: t('cycles.buildPrompt'), onPress: () => editCycle(state.slot) }}
             />
           )}
-          <PresetBar activeSlot={state.slot} runCommand={runCommand} onEditCycle={editCycle} />
         </>
       ) : (
         <ScreenBody>
@@ -86,6 +96,19 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
             />
           )}
         </ScreenBody>
+      )}
+      <PlaybackBar
+        visibleSectionId={section.data?.id}
+        focusedFailure={readAloud.buttonFailure}
+        paddingBottom={currentStep ? 0 : insets.bottom + SPACING.xs}
+      />
+      {currentStep && (
+        <PresetBar
+          activeSlot={state.slot}
+          runCommand={runCommand}
+          onEditCycle={editCycle}
+          onReadAloud={readAloud.startFromButton}
+        />
       )}
     </Screen>
   );

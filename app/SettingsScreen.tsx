@@ -29,6 +29,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('Appearance')}
           />
           <Row
+            icon="volume-high-outline"
+            title={t('speech.title')}
+            description={t('speech.description')}
+            onPress={() => navigation.navigate('SpeechSettings')}
+          />
+          <Row
             icon="calendar-outline"
             title={t('daily.settings')}
             description={t('daily.settingsDescription')}

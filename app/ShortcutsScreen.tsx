@@ -29,6 +29,8 @@ export function ShortcutsScreen({ route }: ScreenProps<'Shortcuts'>): ReactEleme
     { type: 'selectSlot', slot: 1 },
     { type: 'nextCycle' },
     { type: 'previousCycle' },
+    { type: 'toggleSpeech' },
+    { type: 'stopSpeech' },
     { type: 'openBook', bookId: usePositions()?.[0]?.bookId ?? 'genesis' },
   ];
 

@@ -7,6 +7,7 @@ import { InstalledBooksContext } from '@/context/InstalledBooksContext';
 import { ScansContext } from '@/context/ScansContext';
 import { DatabaseContext } from '@/context/ServicesContext';
 import { SettingsProvider } from '@/context/SettingsContext';
+import { SpeechProvider } from '@/context/SpeechContext';
 import { WordSearchContext } from '@/context/WordSearchContext';
 import type { UserData } from '@/hooks/useLaunch';
 
@@ -27,7 +28,9 @@ export function UserDataProvider({
             <DownloadsProvider manager={downloads}>
               <ScansContext value={scans}>
                 <InstalledBooksContext value={installedBooks}>
-                  <WordSearchContext value={wordSearch}>{children}</WordSearchContext>
+                  <WordSearchContext value={wordSearch}>
+                    <SpeechProvider speech={userData.speech}>{children}</SpeechProvider>
+                  </WordSearchContext>
                 </InstalledBooksContext>
               </ScansContext>
             </DownloadsProvider>

@@ -5,6 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 import type { ActiveReaderRef } from '@/context/ActiveReaderContext';
 import { useCycles } from '@/context/CyclesContext';
 import { useDatabase, useServices } from '@/context/ServicesContext';
+import { useSpeech } from '@/context/SpeechContext';
 import { resolveSlot } from '@/domain/cycles/slots';
 import { findAssignedCommand, findNumberKeyCommand, type AppCommand } from '@/domain/keys/keyBinding';
 import { isCommandLink, parseCommandLink } from '@/domain/keys/links';
@@ -23,10 +24,19 @@ export function useAppCommands(
   const { links } = useServices();
   const database = useDatabase();
   const { cycles } = useCycles();
+  const { controller, history } = useSpeech();
   const { bindings } = useKeyBindings();
 
+  /** Outside the Reader there is no current paragraph, so speech starts where it last stopped. */
+  function toggleSpeech(): void {
+    const [listeningPosition] = history.getValue();
+    if (!controller.togglePause() && listeningPosition) void controller.startPlayback(listeningPosition);
+  }
+
   async function runAppCommand(command: AppCommand): Promise<void> {
+    if (command.type === 'stopSpeech') return controller.stopPlayback();
     if (command.type !== 'openBook' && activeReaderRef.current) return activeReaderRef.current(command);
+    if (command.type === 'toggleSpeech') return toggleSpeech();
     const positions = await readPositions(database);
     if (command.type === 'openBook') {
       const position = findBookPosition(positions, command.bookId);

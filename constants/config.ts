@@ -15,4 +15,5 @@ export const TEXT_MAX_AGE_MS = 7 * DAY_MS;
 export const PORTION_POSITION_MAX_AGE_MS = 21 * DAY_MS;
 
 export const DOWNLOADS_DIRECTORY_NAME = 'downloads';
+export const VOICES_DIRECTORY_NAME = 'voices';
 export const SCANS_DIRECTORY_NAME = 'scans';

@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 
 import { App } from '@/app/App';
-import { DOWNLOADS_DIRECTORY_NAME, SCANS_DIRECTORY_NAME } from '@/constants/config';
+import { DOWNLOADS_DIRECTORY_NAME, SCANS_DIRECTORY_NAME, VOICES_DIRECTORY_NAME } from '@/constants/config';
 import { createRecognizer } from '@/domain/ocr/recognizer';
 import { createPhoneServices } from '@/services/phoneServices';
 import type { Services } from '@/services/services';
@@ -18,6 +18,7 @@ import { queryFontScale } from './standIns/fontScale';
 import { browserRecognitionRuntime } from './standIns/recognition/runtime';
 import { createBrowserScanFileStore } from './standIns/scanFileStore';
 import { browserScreenReader } from './standIns/screenReader';
+import { browserSpeaker } from './standIns/speaker';
 import { openBrowserSqlConnection } from './standIns/sqlConnection';
 import { createMemoryWordStore } from './standIns/wordStore';
 
@@ -36,6 +37,8 @@ const services: Services = {
   recognizer: createRecognizer(browserRecognitionRuntime),
   scanFileStore: createBrowserScanFileStore(SCANS_DIRECTORY_NAME),
   screenReader: browserScreenReader,
+  speaker: browserSpeaker,
+  voiceFileStore: createBrowserFileStore(VOICES_DIRECTORY_NAME),
 };
 
 registerRootComponent(() => createElement(App, { services }));

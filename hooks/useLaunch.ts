@@ -5,12 +5,13 @@ import { useServices } from '@/context/ServicesContext';
 import type { CyclesBySlot } from '@/domain/cycles/cycle';
 import type { LibraryEdit } from '@/domain/library/arrangement';
 import type { Position } from '@/domain/reader/position';
-import type { StoredSettings } from '@/domain/settings/settings';
+import { parseSettings, type StoredSettings } from '@/domain/settings/settings';
 import { openDownloadManager } from '@/services/downloads/manager';
 import type { DownloadManager } from '@/services/downloads/types';
 import { createInstalledBooks, type InstalledBooks } from '@/services/library/installedBooks';
 import { openScanLibrary, type ScanLibrary } from '@/services/scans/scanLibrary';
 import type { Services } from '@/services/services';
+import { openSpeech, type Speech } from '@/services/speech/speech';
 import { readCycles } from '@/services/storage/cycles';
 import { openDatabase, type Database } from '@/services/storage/database';
 import { readLaunchSnapshot, type LaunchSnapshot } from '@/services/storage/launchSnapshot';
@@ -31,6 +32,7 @@ export interface UserData {
   scans: ScanLibrary;
   installedBooks: InstalledBooks;
   wordSearch: WordSearch;
+  speech: Speech;
   lastPosition: Position | undefined;
 }
 
@@ -51,6 +53,10 @@ async function loadUserData(services: Services): Promise<UserData> {
   const scans = await openScanLibrary(services, database);
   const installedBooks = createInstalledBooks(downloads, scans);
   const wordSearch = openWordSearch({ store: services.wordStore, books: installedBooks });
+  const speech = await openSpeech(
+    { ...services, database, scans, books: installedBooks },
+    { settings: parseSettings(settings, services.systemPreferences), cycles, edits },
+  );
   return {
     database,
     settings,
@@ -60,6 +66,7 @@ async function loadUserData(services: Services): Promise<UserData> {
     scans,
     installedBooks,
     wordSearch,
+    speech,
     lastPosition: positions[0],
   };
 }
@@ -75,6 +82,7 @@ export function useLaunch(): Launch {
   const userData = userDataQuery.data;
   useEffect(
     () => () => {
+      userData?.speech.dispose();
       userData?.wordSearch.dispose();
       userData?.downloads.dispose();
       userData?.scans.dispose();

@@ -7,9 +7,15 @@ import type {
 } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { findReadingParagraph, getParagraphTop, type ScrollGeometry } from '@/domain/reader/scrollGeometry';
+import {
+  findFollowOffset,
+  findReadingParagraph,
+  getParagraphTop,
+  type ScrollGeometry,
+} from '@/domain/reader/scrollGeometry';
 
 import type { RunCommand } from './useReader';
+import { useReducedMotion } from './useReducedMotion';
 import { useIsScreenReaderEnabled } from './useScreenReader';
 
 interface ParagraphScroll {
@@ -21,17 +27,32 @@ interface ParagraphScroll {
 
 /**
  * Keeps the top of the current paragraph in view when heights change (opening, a layer, text size, rotation),
- * and moves the position when the user scrolls that paragraph away.
+ * and moves the position when the user scrolls that paragraph away. Following `spokenIndex` scrolls the page
+ * and leaves the position where it is.
  */
 export function useParagraphScroll(
   paragraphIndex: number,
   focusRequestCount: number,
   runCommand: RunCommand,
+  spokenIndex: number | undefined,
 ): ParagraphScroll {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const geometryRef = useRef<ScrollGeometry>({ paragraphHeights: [], scrollOffset: 0, viewportHeight: 0 });
   const anchorFrameRef = useRef<number>(undefined);
+  const isMotionReduced = useReducedMotion();
+  const lastSpokenIndexRef = useRef<number>(undefined);
+  const followOffsetRef = useRef<number>(undefined);
+
+  useEffect(() => {
+    const previousIndex = lastSpokenIndexRef.current;
+    lastSpokenIndexRef.current = spokenIndex;
+    if (spokenIndex === undefined || previousIndex === undefined || spokenIndex === previousIndex) return;
+    const offset = findFollowOffset(geometryRef.current, spokenIndex, previousIndex);
+    if (offset === undefined) return;
+    followOffsetRef.current = offset;
+    scrollViewRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
+  }, [spokenIndex, isMotionReduced]);
 
   const scrollToParagraph = useLatestCallback((viewportOffset: number) => {
     anchorFrameRef.current = undefined;
@@ -70,7 +91,13 @@ export function useParagraphScroll(
         event.nativeEvent.layout.height || geometryRef.current.viewportHeight;
     },
     handleScroll(event) {
-      geometryRef.current.scrollOffset = event.nativeEvent.contentOffset.y;
+      const previousOffset = geometryRef.current.scrollOffset;
+      const offset = event.nativeEvent.contentOffset.y;
+      geometryRef.current.scrollOffset = offset;
+      // A scroll that follows speech only ever approaches its target, so one that recedes is the user's.
+      const target = followOffsetRef.current;
+      if (target !== undefined && Math.abs(offset - target) <= Math.abs(previousOffset - target)) return;
+      followOffsetRef.current = undefined;
       // A screen reader's position is its cursor, not the scroll offset.
       if (isScreenReaderEnabled || anchorFrameRef.current !== undefined) return;
       const readingIndex = findReadingParagraph(geometryRef.current, paragraphIndex);

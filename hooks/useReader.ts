@@ -1,8 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { useActiveReaderRef } from '@/context/ActiveReaderContext';
 import { useCycles } from '@/context/CyclesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { listSectionSteps, resolveStep, type CycleStep, type CycleSteps } from '@/domain/cycles/steps';
@@ -90,16 +88,6 @@ export function useReader(target: ReaderTarget): Reader {
   const context = { cycles, adjacentSections: outline, paragraphSteps };
   const runCommand = useLatestCallback<RunCommand>((command) =>
     setState((current) => reduceReaderState(resolveLocation(current, sectionData), command, context)),
-  );
-
-  const activeReaderRef = useActiveReaderRef();
-  useFocusEffect(
-    useCallback(() => {
-      activeReaderRef.current = runCommand;
-      return () => {
-        activeReaderRef.current = null;
-      };
-    }, [activeReaderRef, runCommand]),
   );
 
   const [openedTarget, setOpenedTarget] = useState(target);

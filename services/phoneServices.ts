@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { DATABASE_NAME, DOWNLOADS_DIRECTORY_NAME, SCANS_DIRECTORY_NAME } from '@/constants/config';
+import { DATABASE_NAME, DOWNLOADS_DIRECTORY_NAME, SCANS_DIRECTORY_NAME, VOICES_DIRECTORY_NAME } from '@/constants/config';
 import { createRecognizer } from '@/domain/ocr/recognizer';
 import { nativeRecognitionRuntime } from '@/modules/page-recognition';
 
@@ -22,6 +22,7 @@ import { createExpoFileStore } from './downloads/expoFileStore';
 import { expoTransport } from './downloads/expoTransport';
 import { createExpoScanFileStore } from './scans/expoScanFileStore';
 import type { Services } from './services';
+import { createSystemSpeaker } from './speech/systemSpeaker';
 import { openExpoSqlConnection } from './storage/expoSqlConnection';
 import { createFtsWordStore, WORD_INDEX_DATABASE_NAME } from './wordSearch/ftsWordStore';
 
@@ -35,6 +36,8 @@ export function createPhoneServices(apiUrl: string | undefined): Services {
     wordStore: createFtsWordStore(() => openExpoSqlConnection(WORD_INDEX_DATABASE_NAME)),
     transport: expoTransport,
     fileStore: createExpoFileStore(DOWNLOADS_DIRECTORY_NAME),
+    voiceFileStore: createExpoFileStore(VOICES_DIRECTORY_NAME),
+    speaker: createSystemSpeaker(),
     keyValueStore: AsyncStorage,
     systemPreferences: getSystemPreferences(),
     fontScale: systemFontScale,

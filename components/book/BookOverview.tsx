@@ -4,6 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { StateMessage } from '@/components/common/StateMessage';
 import { EmptiedState } from '@/components/library/EmptiedState';
+import { BookListeningCard } from '@/components/speech/BookListeningCard';
 import { useArrangement } from '@/context/ArrangementContext';
 import { useLocalization } from '@/context/LanguageContext';
 import type { BookContents, SectionSummary } from '@/domain/library/types';
@@ -69,6 +70,7 @@ export function BookOverview({
         </>
       )}
       {children}
+      <BookListeningCard contents={contents} />
       <TableOfContents
         contents={contents}
         currentSectionId={position?.sectionId}

@@ -12,7 +12,7 @@ function formatMegabytes(byteCount: number): string {
 interface DownloadFormatter {
   formatSize: (byteCount: number) => string;
   /** Empty until the size of the download is known. */
-  formatProgress: (download: BookDownload) => string;
+  formatProgress: (download: Pick<BookDownload, 'state' | 'downloadedBytes' | 'totalBytes'>) => string;
 }
 
 export function useDownloadFormatter(): DownloadFormatter {

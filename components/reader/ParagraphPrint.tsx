@@ -25,10 +25,17 @@ interface ParagraphPrintProps {
   step: CycleStep;
   steps: CycleSteps;
   isBookmarked: boolean;
+  isSpoken: boolean;
 }
 
 /** What a sighted reader sees of a paragraph. It is hidden from screen readers, which get a label instead. */
-export function ParagraphPrint({ number, step, steps, isBookmarked }: ParagraphPrintProps): ReactElement {
+export function ParagraphPrint({
+  number,
+  step,
+  steps,
+  isBookmarked,
+  isSpoken,
+}: ParagraphPrintProps): ReactElement {
   const theme = useTheme();
   const { heScale, laScale } = useSettings().settings;
   const styles = useStyles();
@@ -49,6 +56,7 @@ export function ParagraphPrint({ number, step, steps, isBookmarked }: ParagraphP
         kind !== 'base' && [styles.layerCard, { borderStartColor: theme.colors[kind] }],
       ]}
     >
+      {isSpoken && <View testID="spokenHighlight" style={styles.highlight} />}
       <View
         style={[
           styles.number,
@@ -79,7 +87,16 @@ export function ParagraphPrint({ number, step, steps, isBookmarked }: ParagraphP
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, needsOutlines }) => ({
+  // Out of the flow, so that the text does not move when it is spoken.
+  highlight: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS.field,
+    borderWidth: needsOutlines ? SIZE.emphasizedBorder : 0,
+    borderColor: colors.accent,
+    backgroundColor: colors.tint,
+  },
   paragraph: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxs },
   withGutter: { flexDirection: 'row' },
   // The padding makes up for the border, so that the text stays in line with the base paragraphs.

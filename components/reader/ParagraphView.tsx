@@ -26,6 +26,7 @@ interface ParagraphViewProps {
   statusText: string | undefined;
   isBookmarked: boolean;
   isPortionEnd: boolean;
+  isSpoken: boolean;
   customActions: readonly LabelledAction[];
   runAction: RunParagraphAction;
   registerParagraph: RegisterParagraph;
@@ -41,6 +42,7 @@ export const ParagraphView = memo(function ParagraphView({
   statusText,
   isBookmarked,
   isPortionEnd,
+  isSpoken,
   customActions,
   runAction,
   registerParagraph,
@@ -81,6 +83,7 @@ export const ParagraphView = memo(function ParagraphView({
           step={step}
           steps={steps}
           isBookmarked={isBookmarked}
+          isSpoken={isSpoken}
         />
         <ParagraphTarget
           nativeId={getParagraphNativeId(paragraphIndex)}

@@ -10,6 +10,7 @@ import { useCycles } from '@/context/CyclesContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
+import { usePlayback } from '@/context/SpeechContext';
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { isEmptyCycle, SLOTS, type Slot } from '@/domain/cycles/cycle';
 import { fitPresetLabel } from '@/domain/display/presetLabel';
@@ -24,9 +25,15 @@ interface PresetBarProps {
   activeSlot: Slot;
   runCommand: RunCommand;
   onEditCycle: (slot: Slot) => void;
+  onReadAloud: () => void;
 }
 
-export function PresetBar({ activeSlot, runCommand, onEditCycle }: PresetBarProps): ReactElement {
+export function PresetBar({
+  activeSlot,
+  runCommand,
+  onEditCycle,
+  onReadAloud,
+}: PresetBarProps): ReactElement {
   const { t, language } = useLocalization();
   const { direction } = useTheme();
   const { cycles } = useCycles();
@@ -35,7 +42,8 @@ export function PresetBar({ activeSlot, runCommand, onEditCycle }: PresetBarProp
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const viewportWidth = useColumnWidth() - SIZE.minTarget - SPACING.md;
+  const viewportWidth = useColumnWidth() - 2 * (SIZE.minTarget + SPACING.xs) - SPACING.md;
+  const hasPlayback = usePlayback((playback) => playback !== null);
 
   function selectSlot(slot: Slot): void {
     haptics.playSelection();
@@ -50,7 +58,7 @@ export function PresetBar({ activeSlot, runCommand, onEditCycle }: PresetBarProp
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, hasPlayback && styles.underPlayer, { paddingBottom: insets.bottom }]}>
       <View style={styles.column}>
         {/* Scroll offsets in a right-to-left layout differ by platform, so the row is reversed instead. */}
         <DirectionView direction="ltr" style={styles.viewport}>
@@ -100,6 +108,13 @@ export function PresetBar({ activeSlot, runCommand, onEditCycle }: PresetBarProp
           label={t('cycles.edit', { slot: activeSlot })}
           onPress={() => onEditCycle(activeSlot)}
         />
+        {/* It stays during playback, so that the screen reader's cursor is not displaced. */}
+        <IconButton
+          icon="volume-high-outline"
+          variant={hasPlayback ? 'outlined' : 'filled'}
+          label={t('speech.title')}
+          onPress={onReadAloud}
+        />
       </View>
     </View>
   );
@@ -112,6 +127,7 @@ const useStyles = createStylesHook(({ colors, direction }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  underPlayer: { borderTopWidth: 0 },
   column: {
     width: '100%',
     maxWidth: SIZE.maxColumnWidth,

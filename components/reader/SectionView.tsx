@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, useCompetingGestures } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 
 import { useCycles } from '@/context/CyclesContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
+import { usePlayback, useSpeech } from '@/context/SpeechContext';
 import { useTheme } from '@/context/ThemeContext';
 import { resolveStep } from '@/domain/cycles/steps';
 import type { Section } from '@/domain/library/types';
@@ -14,7 +15,10 @@ import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { useBookmarks } from '@/hooks/useBookmarks';
 import { useParagraphFocus } from '@/hooks/useParagraphFocus';
 import { useParagraphScroll } from '@/hooks/useParagraphScroll';
+import type { ReadAloud } from '@/hooks/useReadAloud';
+import { useReadAloudGesture } from '@/hooks/useReadAloudGesture';
 import type { Reader } from '@/hooks/useReader';
+import { useIsScreenReaderEnabled } from '@/hooks/useScreenReader';
 import { getSwipeCommand, useSectionSwipe } from '@/hooks/useSectionSwipe';
 import { SIZE } from '@/theme/layout';
 
@@ -26,11 +30,12 @@ import { SectionFooter } from './SectionFooter';
 interface SectionViewProps {
   section: Section;
   reader: Reader;
+  readAloud: ReadAloud;
   onGoToParagraph: () => void;
 }
 
 /** One whole section. It is not virtualised, because a screen reader cannot pan to an unmounted row. */
-export function SectionView({ section, reader, onGoToParagraph }: SectionViewProps): ReactElement {
+export function SectionView({ section, reader, readAloud, onGoToParagraph }: SectionViewProps): ReactElement {
   const { state, paragraphSteps, position, runCommand } = reader;
   const { t, language } = useLocalization();
   const { direction } = useTheme();
@@ -38,10 +43,19 @@ export function SectionView({ section, reader, onGoToParagraph }: SectionViewPro
   const { ReaderView } = useServices().brailleDisplay;
   const { findBookmark, addBookmark } = useBookmarks();
   const formatLabel = useAccessibleLabel();
+  const { controller } = useSpeech();
+  // With a screen reader, speech changes nothing in the section, so it cannot disturb the braille line.
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const spokenIndex = usePlayback((playback) =>
+    !isScreenReaderEnabled && playback?.status !== 'failed' && playback?.position.sectionId === section.id
+      ? playback.position.paragraphIndex
+      : undefined,
+  );
   const { scrollViewRef, handleScroll, handleViewportLayout, setParagraphHeight } = useParagraphScroll(
     state.paragraphIndex,
     state.focusRequestCount,
     runCommand,
+    spokenIndex,
   );
   const { registerParagraph, handleElementFocus } = useParagraphFocus(
     state.paragraphIndex,
@@ -49,13 +63,20 @@ export function SectionView({ section, reader, onGoToParagraph }: SectionViewPro
     runCommand,
   );
   const customActions = useLabelledActions();
-  const swipeGesture = useSectionSwipe(runCommand);
+  const gesture = useCompetingGestures(
+    useSectionSwipe(runCommand),
+    useReadAloudGesture(readAloud.toggleSpeech),
+  );
   const portionEndIndex = findPortionEndIndex(section, state.portion);
   const statusText = formatParagraphStatus(reader, cycles[state.slot], language);
 
   const runAction = useLatestCallback<RunParagraphAction>((action, paragraphIndex) => {
     if (action === 'goToParagraph') {
       onGoToParagraph();
+    } else if (action === 'readAloud') {
+      readAloud.startFromParagraph(paragraphIndex);
+    } else if (action === 'stopSpeech') {
+      controller.stopPlayback();
     } else if (action === 'whereAmI') {
       runCommand({ type: 'showStatus', paragraphIndex, status: 'location' });
     } else if (action !== 'bookmark') {
@@ -78,13 +99,20 @@ export function SectionView({ section, reader, onGoToParagraph }: SectionViewPro
       onLayout={handleViewportLayout}
       contentContainerStyle={styles.content}
     >
-      <GestureDetector gesture={swipeGesture} touchAction="pan-y">
-        <View collapsable={false} style={styles.column}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          collapsable={false}
+          // A second finger cancels the paragraph's press, so that the two-finger tap changes no layer.
+          onStartShouldSetResponderCapture={({ nativeEvent }) => nativeEvent.touches.length > 1}
+          style={styles.column}
+        >
           <ReaderView
             testID="readerView"
             rotorName={formatLabel(t('cycles.title'))}
             onElementFocus={({ nativeEvent }) => handleElementFocus(nativeEvent.nativeId)}
             onPageSwipe={({ nativeEvent }) => runCommand(getSwipeCommand(nativeEvent.direction, direction))}
+            handlesMagicTap
+            onDoubleTapWithTwoFingers={readAloud.toggleSpeech}
             onRotorStep={({ nativeEvent }) => runCommand({ type: `${nativeEvent.direction}Cycle` })}
           >
             {section.paragraphs.map((paragraph, index) => {
@@ -100,6 +128,7 @@ export function SectionView({ section, reader, onGoToParagraph }: SectionViewPro
                     statusText={index === state.paragraphIndex ? statusText : undefined}
                     isPortionEnd={index === portionEndIndex}
                     isBookmarked={!!findBookmark(section.id, index)}
+                    isSpoken={index === spokenIndex}
                     customActions={customActions}
                     runAction={runAction}
                     registerParagraph={registerParagraph}

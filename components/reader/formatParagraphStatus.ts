@@ -12,7 +12,11 @@ export function formatParagraphStatus(
 ): string | undefined {
   if (!state.status || !section.data || !currentStep) return undefined;
   const t = getTranslator(language);
-  if (state.status !== 'location') return t(`reader.${state.status}`);
+  const { status } = state;
+  if (status === 'bookmarked' || status === 'bookmarkFailed') return t(`reader.${status}`);
+  if (status === 'voiceMissing') return t('speech.repeatToDownload');
+  if (status === 'voiceDownloading') return t('speech.voiceDownloading');
+  if (status !== 'location') return t(`speech.failures.${status}`);
   return [
     formatStepName(currentStep, language),
     selectByLanguage(language, outline?.ref, outline?.refHe),

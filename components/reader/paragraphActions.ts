@@ -15,6 +15,8 @@ export const PARAGRAPH_ACTIONS = [
   'bookmark',
   'nextSection',
   'previousSection',
+  'readAloud',
+  'stopSpeech',
 ] as const;
 
 export type ParagraphAction = (typeof PARAGRAPH_ACTIONS)[number];

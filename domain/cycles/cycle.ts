@@ -59,7 +59,7 @@ export function getLayerKey(layer: Layer): string {
   return layer.kind === 'commentary' ? `commentary:${layer.commentator.id}` : layer.kind;
 }
 
-export function listCommentatorIds(cycles: readonly Cycle[]): string[] {
+export function listCommentatorIds(cycles: readonly Pick<Cycle, 'layers'>[]): string[] {
   const commentatorIds = cycles
     .flatMap((cycle) => cycle.layers)
     .flatMap((layer) => (layer.kind === 'commentary' ? [layer.commentator.id] : []));

@@ -14,6 +14,8 @@ export type ShortcutCommand =
   | 'nextCycle'
   | 'previousCycle'
   | 'actions'
+  | 'toggleSpeech'
+  | 'pauseSpeech'
   | 'selectSlot';
 
 export type ShortcutInput =
@@ -36,6 +38,7 @@ const PERKINS_INPUTS: Record<ScreenReaderName, [ShortcutCommand, ShortcutInput][
     ['chooseRotor', { kind: 'chord', dots: '5-6' }],
     ['nextCycle', { kind: 'chord', dots: '6' }],
     ['previousCycle', { kind: 'chord', dots: '3' }],
+    ['toggleSpeech', { kind: 'chord', dots: '1-5-6' }],
   ],
   talkBack: [
     ['nextLayer', { kind: 'dots', dots: '8' }],
@@ -43,6 +46,7 @@ const PERKINS_INPUTS: Record<ScreenReaderName, [ShortcutCommand, ShortcutInput][
     ['nextParagraph', { kind: 'dots', dots: '4-8' }],
     ['previousParagraph', { kind: 'dots', dots: '1-7' }],
     ['actions', { kind: 'chord', dots: '1-3-4' }],
+    ['pauseSpeech', { kind: 'chord', dots: '7-8' }],
   ],
 };
 

@@ -6,6 +6,8 @@ import { slotSchema } from '@/domain/cycles/cycle';
 const appCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('selectSlot'), slot: slotSchema }),
   z.object({ type: z.enum(['nextCycle', 'previousCycle']) }),
+  z.object({ type: z.literal('toggleSpeech') }),
+  z.object({ type: z.literal('stopSpeech') }),
   z.object({ type: z.literal('openBook'), bookId: z.string() }),
 ]);
 
@@ -16,7 +18,7 @@ export const keyBindingSchema = z.object({
 });
 
 export type AppCommand = z.infer<typeof appCommandSchema>;
-export type CycleCommand = Exclude<AppCommand, { type: 'openBook' }>;
+export type CycleCommand = Exclude<AppCommand, { type: 'openBook' | 'toggleSpeech' | 'stopSpeech' }>;
 export type KeyBinding = z.infer<typeof keyBindingSchema>;
 
 export interface KeyPress {

@@ -2,7 +2,11 @@ import { slotSchema } from '@/domain/cycles/cycle';
 
 import type { AppCommand } from './keyBinding';
 
-const LINK_PATTERN = /^nekudot:\/*(cycle|book)\/([^/?#]+)\/?(?:[?#].*)?$/;
+const LINK_PATTERN = /^nekudot:\/*(cycle|book|speech)\/([^/?#]+)\/?(?:[?#].*)?$/;
+const SPEECH_COMMANDS = new Map<string, AppCommand>([
+  ['toggle', { type: 'toggleSpeech' }],
+  ['stop', { type: 'stopSpeech' }],
+]);
 
 /** True for a link that is meant for the app's commands, and not for the development client. */
 export function isCommandLink(url: string): boolean {
@@ -14,6 +18,7 @@ export function parseCommandLink(url: string): AppCommand | undefined {
   // A title as people type it, such as `Bava%20Kamma`, becomes the book's id.
   if (resource === 'book')
     return { type: 'openBook', bookId: argument.replace(/'|%27/g, '').replace(/(%2[0c]|[ ,_+])+/g, '-') };
+  if (resource === 'speech') return SPEECH_COMMANDS.get(argument);
   if (argument === 'next') return { type: 'nextCycle' };
   if (argument === 'previous') return { type: 'previousCycle' };
   const slot = slotSchema.safeParse(Number(argument)).data;
@@ -28,6 +33,10 @@ export function formatCommandLink(command: AppCommand): string {
       return 'nekudot://cycle/next';
     case 'previousCycle':
       return 'nekudot://cycle/previous';
+    case 'toggleSpeech':
+      return 'nekudot://speech/toggle';
+    case 'stopSpeech':
+      return 'nekudot://speech/stop';
     case 'openBook':
       return `nekudot://book/${command.bookId}`;
   }

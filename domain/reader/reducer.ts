@@ -10,12 +10,14 @@ import {
 import type { CycleCommand } from '@/domain/keys/keyBinding';
 import type { AdjacentSections } from '@/domain/library/contents';
 import type { Section } from '@/domain/library/types';
+import type { PlaybackFailure } from '@/domain/speech/playback/position';
 
 import { findSegmentIndex } from './portion';
 import type { PortionMark, ReaderTarget } from './position';
 
 /** What the current paragraph's label can say in place of its text, since the Reader never announces. */
-export type ParagraphStatus = 'location' | 'bookmarked' | 'bookmarkFailed';
+export type ParagraphStatus =
+  'location' | 'bookmarked' | 'bookmarkFailed' | 'voiceDownloading' | PlaybackFailure;
 
 type LayerCommand = { type: 'nextLayer' | 'previousLayer' | 'baseLayer'; paragraphIndex: number };
 

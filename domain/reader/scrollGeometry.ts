@@ -14,6 +14,25 @@ export function getParagraphTop(geometry: ScrollGeometry, paragraphIndex: number
   return top;
 }
 
+/** The part of the previous paragraph that stays in view above a spoken one, in points. */
+const FOLLOW_MARGIN = 48;
+
+/**
+ * Returns the offset that brings the spoken paragraph into view. Returns undefined if it is in view already, or
+ * if the user has scrolled away from `previousIndex`, the paragraph that was spoken before.
+ */
+export function findFollowOffset(
+  geometry: ScrollGeometry,
+  spokenIndex: number,
+  previousIndex: number,
+): number | undefined {
+  if (findReadingParagraph(geometry, previousIndex) !== previousIndex) return undefined;
+  const top = getParagraphTop(geometry, spokenIndex);
+  const bottom = getParagraphTop(geometry, spokenIndex + 1);
+  const isInView = top >= geometry.scrollOffset && bottom <= geometry.scrollOffset + geometry.viewportHeight;
+  return isInView ? undefined : Math.max(0, top - FOLLOW_MARGIN);
+}
+
 /** Returns `currentIndex` while that paragraph is visible, and otherwise the first visible paragraph. */
 export function findReadingParagraph(geometry: ScrollGeometry, currentIndex: number): number {
   const visibleTop = geometry.scrollOffset + MIN_VISIBLE_HEIGHT;

@@ -30,6 +30,8 @@ export const keys = defineMessages({
     shortcutsDescription: 'What your display can send',
     inReader: 'In the Reader',
     commands: {
+      toggleSpeech: 'Read aloud or pause',
+      pauseSpeech: 'Pause or resume reading aloud',
       nextLayer: 'Next layer',
       baseLayer: 'Back to the text',
       nextParagraph: 'Next paragraph',
@@ -86,6 +88,8 @@ export const keys = defineMessages({
     shortcutsDescription: 'מה שהצג שלך יכול לשלוח',
     inReader: 'בזמן הקריאה',
     commands: {
+      toggleSpeech: 'הקראה או השהיה',
+      pauseSpeech: 'השהיית ההקראה והמשכה',
       nextLayer: 'השכבה הבאה',
       baseLayer: 'חזרה לפנים הספר',
       nextParagraph: 'הפסקה הבאה',

@@ -7,11 +7,13 @@ import type { FileStore, RangeResponse, Transport } from './types';
 /** Bounds the memory that a response takes when the network is faster than the disk. */
 const RANGE_BYTE_COUNT = 1024 * 1024;
 
+type FileIdentity = Pick<DownloadFile, 'sha256' | 'byteCount'>;
+
 export interface FileTransfer {
   transport: Transport;
   fileStore: FileStore;
   url: string;
-  file: DownloadFile;
+  file: FileIdentity;
   signal: AbortSignal;
   /** Receives the change in the size of the stored file, which is negative when a corrupt file is deleted. */
   onProgress(byteCount: number): void;
@@ -19,7 +21,7 @@ export interface FileTransfer {
 
 export async function isFileValid(
   fileStore: FileStore,
-  { sha256, byteCount }: DownloadFile,
+  { sha256, byteCount }: FileIdentity,
 ): Promise<boolean> {
   return (
     (await fileStore.getFileSize(sha256)) === byteCount && (await fileStore.computeSha256(sha256)) === sha256

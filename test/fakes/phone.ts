@@ -11,6 +11,8 @@ import { createLibrary } from './library';
 import { createFakePublisher } from './publisher';
 import { createFakeScanning } from './scanning';
 import { createFakeServer } from './server';
+import { createFakeSpeaker } from './speaker';
+import { createFakeSpeechServer } from './speechServer';
 import { createFakeStorage } from './storage';
 
 function captureListeners(emitter) {
@@ -50,6 +52,8 @@ export function createPhone({ language = 'en', isScreenReaderEnabled = true, fon
     downloads,
     scanning,
     networkListeners,
+    speech,
+    speaker,
     keyListeners,
     sharedFiles,
     pairedDeviceNames,
@@ -75,6 +79,8 @@ export function createPhone({ language = 'en', isScreenReaderEnabled = true, fon
         listPairedDeviceNames: async () => ({ status: 'listed', names: pairedDeviceNames }),
       },
       links: systemLinks,
+      speaker,
+      voiceFileStore: speech.voiceFileStore,
       fileUploader: publisher.fileUploader,
       fileSharer: { shareFile: async (file) => void sharedFiles.push(file) },
       transport: downloads.transport,

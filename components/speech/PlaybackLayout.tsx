@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePlayback } from '@/context/SpeechContext';
+import { SPACING } from '@/theme/layout';
+
+import { PlaybackBar } from './PlaybackBar';
+
+interface PlaybackLayoutProps {
+  route: { name: string };
+  children: ReactElement;
+}
+
+/** The navigator's `screenLayout`. The Reader places the player itself, above its preset bar. */
+export function renderPlaybackLayout({ route, children }: PlaybackLayoutProps): ReactElement {
+  return route.name === 'Reader' ? children : <PlaybackLayout route={route}>{children}</PlaybackLayout>;
+}
+
+/** Puts the player under a screen, so that speech can be stopped from anywhere. */
+function PlaybackLayout({ route, children }: PlaybackLayoutProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const hasBar = usePlayback((playback) => {
+    if (playback?.status !== 'failed') return playback !== null;
+    // These screens are where the notice's action leads, and have that action themselves.
+    return !(
+      route.name === 'SendScan' ||
+      (route.name === 'SpeechSettings' && playback.failure === 'voiceMissing')
+    );
+  });
+  return (
+    <View style={styles.layout}>
+      <SafeAreaInsetsContext value={hasBar ? { ...insets, bottom: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+      {hasBar && (
+        <View role="complementary">
+          <PlaybackBar paddingBottom={insets.bottom + SPACING.xs} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layout: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import { useServices } from '@/context/ServicesContext';
+import { useSettings } from '@/context/SettingsContext';
+import { useSpeech } from '@/context/SpeechContext';
+import { getParagraphStart } from '@/domain/speech/playback/position';
+import type { FailedPlayback } from '@/services/speech/PlaybackController';
+
+import type { Reader } from './useReader';
+
+export interface ReadAloud {
+  /** The failure of the last press of the button. Its notice lies beside that button, and takes the cursor. */
+  buttonFailure: FailedPlayback | undefined;
+  startFromButton: () => void;
+  /** A failure replaces the paragraph's label, since the Reader never announces. */
+  startFromParagraph: (paragraphIndex: number) => void;
+  /** Pauses or resumes, or else starts from the current paragraph. */
+  toggleSpeech: () => void;
+}
+
+/** The Reader's ways to start speech. */
+export function useReadAloud({ position, state, runCommand }: Reader): ReadAloud {
+  const { controller, voices } = useSpeech();
+  const { screenReader } = useServices();
+  const { accent } = useSettings().settings;
+  const [buttonFailure, setButtonFailure] = useState<FailedPlayback>();
+
+  async function startPlayback(paragraphIndex: number): Promise<FailedPlayback | undefined> {
+    // Asking again accepts the offer of the download, so that a braille reader need not leave the paragraph.
+    const playback = controller.playback.getValue();
+    if (playback?.status === 'failed' && playback.failure === 'voiceMissing') voices.downloadVoice(accent);
+    return position && controller.startPlayback(getParagraphStart(position, paragraphIndex));
+  }
+
+  const showFailure = useLatestCallback((playback: FailedPlayback | undefined, paragraphIndex: number) => {
+    // The cursor is never pulled back to a paragraph that the user has left in the meantime.
+    const isCurrent =
+      playback?.position.sectionId === position?.sectionId && paragraphIndex === state.paragraphIndex;
+    if (!playback || !isCurrent || !screenReader.isEnabled.getValue()) return;
+    const isDownloading = playback.failure === 'voiceMissing' && !!voices.downloads.getValue()[accent];
+    runCommand({
+      type: 'showStatus',
+      paragraphIndex,
+      status: isDownloading ? 'voiceDownloading' : playback.failure,
+    });
+  });
+
+  function startFromParagraph(paragraphIndex: number): void {
+    runCommand({ type: 'observeParagraph', paragraphIndex });
+    void startPlayback(paragraphIndex).then((playback) => showFailure(playback, paragraphIndex));
+  }
+
+  return {
+    buttonFailure,
+    startFromButton: () => void startPlayback(state.paragraphIndex).then(setButtonFailure),
+    startFromParagraph,
+    toggleSpeech() {
+      if (!controller.togglePause()) startFromParagraph(state.paragraphIndex);
+    },
+  };
+}

@@ -1,0 +1,197 @@
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+
+import {
+  flushUpdates,
+  getParagraph,
+  getParagraphLabel,
+  launchApp,
+  moveCursor,
+  openGenesis,
+  pressButton,
+  pressButtons,
+  relaunchApp,
+  runCustomAction,
+} from '../driver';
+import { createPhone } from '../fakes/phone';
+import {
+  createListenerPhone,
+  findHiddenText,
+  finishUtterances,
+  startListening,
+  waitForUtterance,
+} from './driver';
+
+async function readFromParagraph(phone, paragraphNumber) {
+  await runCustomAction(getParagraph(paragraphNumber), 'Read aloud');
+  await waitForUtterance(phone, `פַסקה ${paragraphNumber}`);
+}
+
+describe('what is read', () => {
+  it('skips English and says so when the phone has no voice for it', async () => {
+    const phone = await createListenerPhone({ readAloudMode: 'withCommentary' });
+    phone.speaker.isEnglishVoiceInstalled = false;
+    await startListening(phone);
+
+    await finishUtterances(phone, 1);
+
+    expect(phone.speaker.listTexts()).toEqual(['פַסקה 1', 'פַסקה 2']);
+    expect(screen.getByText(/^English is skipped/)).toBeOnTheScreen();
+  });
+
+  it('continues into the next chapter without moving the cursor or the Reader', async () => {
+    const phone = await startListening(await createListenerPhone());
+    await readFromParagraph(phone, 14);
+    jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+    await finishUtterances(phone, 2);
+
+    expect(phone.speaker.utterances.at(-1)).toMatchObject({ title: 'Genesis 2', subtitle: 'Verse 2' });
+    expect(screen.getByText(/^End of Genesis 1\./)).toBeOnTheScreen();
+    expect(screen.queryByTestId('spokenHighlight', { includeHiddenElements: true })).toBeNull();
+    expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled();
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+});
+
+describe('controls', () => {
+  it('starts at the current paragraph on the two-finger double tap, and pauses on the next', async () => {
+    const phone = await startListening(await createListenerPhone());
+    await pressButton('Stop reading');
+    await moveCursor(1);
+    await moveCursor(5);
+
+    await fireEvent(screen.getByTestId('readerView'), 'doubleTapWithTwoFingers');
+    await waitForUtterance(phone, 'פַסקה 5');
+    await fireEvent(screen.getByTestId('readerView'), 'doubleTapWithTwoFingers');
+
+    expect(phone.speaker.state).toBe('paused');
+  });
+
+  it('highlights the spoken paragraph, and pauses on the gesture, with no screen reader', async () => {
+    const phone = await startListening(await createListenerPhone({}, { isScreenReaderEnabled: false }));
+    await finishUtterances(phone, 1);
+
+    await act(() => {
+      const gesture = createGestureController('readAloudTap');
+      gesture.begin();
+      gesture.activate();
+      gesture.end();
+    });
+
+    const paragraph = within(screen.getByTestId('paragraph-1'));
+    expect(paragraph.getByTestId('spokenHighlight', { includeHiddenElements: true })).toBeTruthy();
+    expect(phone.speaker.state).toBe('paused');
+  });
+
+  it('plays on after the Reader closes, and stops from another screen', async () => {
+    const phone = await startListening(await createListenerPhone());
+    await pressButtons('Back', 'Back');
+    expect(phone.speaker.state).toBe('playing');
+
+    await pressButton('Stop reading');
+
+    expect(phone.speaker.state).toBe('stopped');
+  });
+
+  it('pauses at the start of the next chapter if the sleep timer says so', async () => {
+    const phone = await startListening(await createListenerPhone());
+    await readFromParagraph(phone, 14);
+    await pressButtons(/^Now reading/, 'End of the chapter');
+
+    await finishUtterances(phone, 1);
+
+    expect(phone.speaker.state).toBe('paused');
+  });
+
+  it('offers the listening position, apart from the reading position, after a relaunch', async () => {
+    const phone = await startListening(await createListenerPhone());
+    await finishUtterances(phone, 4);
+    await pressButton('Back');
+    await flushUpdates();
+    await relaunchApp(phone);
+    await pressButtons(/^Tanakh,/, 'Genesis');
+    expect(await screen.findByText('Genesis 1, paragraph 1')).toBeOnTheScreen();
+
+    await pressButton('Resume listening, Genesis 1, paragraph 5');
+
+    await waitFor(() => expect(phone.speaker.listTexts().slice(4)).toEqual(['פַסקה 5', 'פַסקה 5']));
+  });
+});
+
+describe('vowels', () => {
+  it('gives a refusal as the label of the paragraph on which the action ran', async () => {
+    const phone = await openGenesis();
+    phone.speech.refusedSectionIds = ['genesis.1'];
+
+    await runCustomAction(getParagraph(2), 'Read aloud');
+
+    await waitFor(() => expect(getParagraphLabel(2)).toBe('Vowels needed — connect to read aloud.'));
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+  });
+
+  it('fetches the vowels of a whole book and its commentaries, continuing after a failure', async () => {
+    const phone = await openGenesis();
+    phone.speech.refusedSectionIds = ['genesis.2'];
+    await pressButtons('Back', /^Prepare for listening offline/);
+    await findHiddenText('Some vowels are missing');
+    phone.speech.refusedSectionIds = [];
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText(/^Ready for listening offline/)).toBeOnTheScreen();
+    expect(phone.speech.voweliseRequests).toMatchObject([
+      { sectionId: 'genesis.1', commentatorIds: ['onkelos', 'rashi'] },
+      { sectionId: 'genesis.2' },
+      { sectionId: 'genesis.2' },
+    ]);
+  });
+});
+
+describe('the voice in Settings', () => {
+  async function openSpeechSettings(phone = createPhone()) {
+    await launchApp(phone);
+    await pressButtons('Settings', /^Read aloud,/);
+    return phone;
+  }
+
+  it('plays a sample with the pack of the chosen accent', async () => {
+    const phone = await openSpeechSettings();
+
+    await pressButtons('Chassidish, Accent', 'Download the voice', 'Play a sample');
+
+    await waitFor(() => expect(phone.speaker.utterances).toHaveLength(1));
+    expect(Buffer.from(phone.speaker.request.voicePackBytes).toString('ascii', 0, 10)).toBe('chassidish');
+  });
+
+  it('shows the progress of the download, and pauses and resumes it', async () => {
+    const phone = await openSpeechSettings();
+    phone.speech.stallOffset = 200_000;
+    await pressButton('Download the voice');
+    await screen.findByLabelText('50%, Downloading');
+    await pressButton('Pause');
+    phone.speech.releaseTransfer();
+
+    await pressButton('Resume');
+
+    expect(await screen.findByLabelText('Litvish voice, On your phone, 0.4 MB')).toBeOnTheScreen();
+  });
+
+  it('removes the voice after asking', async () => {
+    const phone = await openSpeechSettings();
+
+    await pressButtons('Download the voice', 'Remove the voice', 'Remove');
+
+    expect(await screen.findByRole('button', { name: 'Download the voice' })).toBeOnTheScreen();
+    expect(phone.speech.voiceFileStore.files.size).toBe(0);
+  });
+
+  it('shows the licence before the download', async () => {
+    await openSpeechSettings();
+
+    await pressButton(/^Voice licence/);
+
+    expect(await screen.findByText('GPL-2.0-or-later')).toBeOnTheScreen();
+  });
+});
