@@ -1,18 +1,8 @@
-const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
-
-/**
- * expo-camera links Google's ML Kit document scanner, which reports usage, and has no plugin option for it.
- * This property and `barcodeScannerEnabled` apply only because package.json builds expo-camera from source.
- */
-function withoutDocumentScanner(config) {
-  return withGradleProperties(config, (gradleConfig) => {
-    gradleConfig.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
-      gradleConfig.modResults,
-      'expo.camera.document-scanner-enabled',
-      'false',
-    );
-    return gradleConfig;
-  });
-}
-
-module.exports = ({ config }) => withoutDocumentScanner(config);
+/** Passes `app.json` through, and stops a release build that would talk to its server without HTTPS. */
+module.exports = ({ config }) => {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+    throw new Error(`a release needs an https:// address in EXPO_PUBLIC_API_URL, but its value is ${apiUrl}`);
+  }
+  return config;
+};

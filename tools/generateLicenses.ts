@@ -1,10 +1,11 @@
 // Writes the licence notices of the fonts, the direct dependencies and every package in the phone bundles.
-import { execFileSync } from 'node:child_process';
 import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import type { LicenseNotice } from '@/domain/licenses';
 import packageManifest from '@/package.json';
+
+import { exportBundles, listBundledSources, listPackageDirectories } from './release/bundles';
 
 const EXPORT_DIRECTORY = 'output/licenses';
 /** For a package that names its licence but ships no copy of it. */
@@ -19,10 +20,6 @@ const FONT_LICENSE_FILES = {
   'Noto Sans Hebrew': 'node_modules/@expo-google-fonts/noto-sans-hebrew/LICENSE_FONT',
   'Noto Serif Hebrew': 'node_modules/@expo-google-fonts/noto-serif-hebrew/LICENSE_FONT',
 };
-
-interface IndexedSourceMap {
-  sections: { map: { sources: string[] } }[];
-}
 
 /** Joins hard-wrapped lines, so that the text wraps to the screen. */
 function readLicenseText(filePath: string): string {
@@ -39,22 +36,13 @@ function readLicenseText(filePath: string): string {
     .join('\n\n');
 }
 
-function listBundledPackageDirectories(): string[] {
-  const options = ['--platform', 'ios', '--platform', 'android', '--source-maps', '--no-bytecode'];
-  execFileSync('npx', ['expo', 'export', ...options, '--output-dir', EXPORT_DIRECTORY], { stdio: 'inherit' });
-  return globSync(`${EXPORT_DIRECTORY}/**/*.map`)
-    .flatMap((mapPath) => (JSON.parse(readFileSync(mapPath, 'utf8')) as IndexedSourceMap).sections)
-    .flatMap((section) => section.map.sources)
-    .flatMap((source) => /node_modules\/(.*node_modules\/)?(@[^/]+\/)?[^/]+/.exec(source)?.[0] ?? []);
-}
-
 function listLibraryNotices(): LicenseNotice[] {
   const dependencyDirectories = Object.keys(packageManifest.dependencies).map(
     (name) => `node_modules/${name}`,
   );
   const noticesByText = new Map<string, LicenseNotice>();
   for (const directory of [
-    ...new Set([...dependencyDirectories, ...listBundledPackageDirectories()]),
+    ...new Set([...dependencyDirectories, ...listPackageDirectories(listBundledSources(EXPORT_DIRECTORY))]),
   ].sort()) {
     const manifestText = readFileSync(path.join(directory, 'package.json'), 'utf8');
     const { name, license: expression } = JSON.parse(manifestText) as { name: string; license: string };
@@ -70,6 +58,7 @@ function listLibraryNotices(): LicenseNotice[] {
   return [...noticesByText.values()];
 }
 
+exportBundles(EXPORT_DIRECTORY);
 const fonts = Object.entries(FONT_LICENSE_FILES).map(([name, filePath]): LicenseNotice => ({
   license: 'OFL-1.1',
   names: [name],

@@ -2,10 +2,12 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
+import { containsHebrew } from '@/domain/text/runs';
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
 import { AppText, getInterfaceTextStyle } from './AppText';
+import { DirectionView } from './DirectionView';
 import { FocusedMessage } from './FocusedMessage';
 
 const MULTILINE_MIN_HEIGHT = 240;
@@ -36,6 +38,7 @@ export function TextField({
   const theme = useTheme();
   const formatLabel = useAccessibleLabel();
   const styles = useStyles();
+  const direction = containsHebrew(props.value) ? 'rtl' : theme.direction;
   const [isFocused, setIsFocused] = useState(false);
   // A line height misplaces the text of a single-line input on iOS.
   const { fontFamily, fontSize } = getInterfaceTextStyle(theme, 'body', props.value);
@@ -45,25 +48,27 @@ export function TextField({
         {label}
       </AppText>
       <View style={styles.inputRow}>
-        <TextInput
-          {...props}
-          aria-label={formatLabel(label)}
-          allowFontScaling={false}
-          autoCorrect={false}
-          keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-          placeholderTextColor={theme.colors.mutedText}
-          selectionColor={theme.colors.accent}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          onSubmitEditing={onSubmit}
-          style={[
-            styles.input,
-            { fontFamily, fontSize },
-            props.multiline && styles.multiline,
-            textStyle,
-            (isFocused || !!error) && styles.activeInput,
-          ]}
-        />
+        <DirectionView direction={direction} style={styles.inputFrame}>
+          <TextInput
+            {...props}
+            aria-label={formatLabel(label)}
+            allowFontScaling={false}
+            autoCorrect={false}
+            keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+            placeholderTextColor={theme.colors.mutedText}
+            selectionColor={theme.colors.accent}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            onSubmitEditing={onSubmit}
+            style={[
+              styles.input,
+              { fontFamily, fontSize, writingDirection: direction },
+              props.multiline && styles.multiline,
+              textStyle,
+              (isFocused || !!error) && styles.activeInput,
+            ]}
+          />
+        </DirectionView>
         {accessory}
       </View>
       {error && (
@@ -75,12 +80,11 @@ export function TextField({
   );
 }
 
-const useStyles = createStylesHook(({ colors, direction }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   field: { gap: SPACING.xs, marginTop: SPACING.xs },
   inputRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  inputFrame: { flex: 1, minWidth: 0 },
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: SIZE.minButtonHeight,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
@@ -92,7 +96,6 @@ const useStyles = createStylesHook(({ colors, direction }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
     textAlign: 'start',
-    writingDirection: direction,
   },
   multiline: { minHeight: MULTILINE_MIN_HEIGHT, textAlignVertical: 'top' },
   activeInput: { borderColor: colors.accent, borderWidth: SIZE.emphasizedBorder },

@@ -41,7 +41,7 @@ export function BlockForm({ page, blockId }: { page: ScanPage; blockId: number }
         label={t('scans.block.text')}
         value={text}
         error={error || undefined}
-        textStyle={{ ...textStyle, direction: 'rtl' }}
+        textStyle={textStyle}
         onChangeText={setText}
       />
       <Note>{t('scans.block.note')}</Note>

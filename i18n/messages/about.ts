@@ -7,7 +7,7 @@ export const about = defineMessages({
     version: 'Version {{version}}',
     privacy: 'Your privacy',
     privacyPromise:
-      'Nekudot has no accounts, no analytics and no tracking. Your cycles, settings and places stay on your phone. The app contacts only our own server, to fetch texts, and sends nothing that identifies you.',
+      'Nekudot has no accounts, no analytics and no tracking. Your cycles, settings, places and scans stay on your phone. The app contacts only our own server, to fetch texts, voices and vowels, and sends nothing that identifies you. A scan leaves the phone only if you choose to send it to the publisher.',
     texts: 'Texts',
     textsCredit:
       'The texts and the links between them come from Sefaria. Each edition is in the public domain or under CC0, CC BY, CC BY-SA or CC BY-NC, and is named with its licence at the end of every section. The links are under CC BY.',
@@ -24,7 +24,7 @@ export const about = defineMessages({
     version: 'גרסה {{version}}',
     privacy: 'הפרטיות שלך',
     privacyPromise:
-      'באפליקציה אין חשבונות, אין איסוף נתונים ואין מעקב. הסבבים, ההגדרות ומקומות הקריאה נשארים בטלפון. היא פונה רק לשרת שלנו, כדי להביא ספרים, ואינה שולחת שום פרט מזהה.',
+      'באפליקציה אין חשבונות, אין איסוף נתונים ואין מעקב. הסבבים, ההגדרות, מקומות הקריאה והסריקות נשארים בטלפון. היא פונה רק לשרת שלנו, כדי להביא ספרים, קולות וניקוד, ואינה שולחת שום פרט מזהה. סריקה יוצאת מהטלפון רק אם בחרת לשלוח אותה למוציא לאור.',
     texts: 'הספרים',
     textsCredit:
       'הספרים והקישורים שביניהם לקוחים ממאגר ספריא. כל מהדורה היא נחלת הכלל או ברישיון CC0, CC BY, CC BY-SA או CC BY-NC, והרישיון מצוין בסוף כל עמוד. הקישורים הם ברישיון CC BY.',
