@@ -37,54 +37,56 @@ function getVowel(letters: readonly Letter[], index: number): Vowel | undefined 
   return hasKamatzKatan(letters, index) ? 'closedKamatz' : VOWELS_BY_POINT[vowel];
 }
 
-function hasFurtivePatach(letters: readonly Letter[], word: string): boolean {
+/** Moves the patach of a final guttural before that letter. */
+function moveFurtivePatach(letters: Letter[], word: string): void {
   const last = letters.at(-1);
-  const isGuttural =
-    last?.character === 'ח' || last?.character === 'ע' || (last?.character === 'ה' && last.hasDagesh);
-  const isWrittenLast = points.extractLetters(word).endsWith(last?.character ?? '');
-  return isGuttural && isWrittenLast && last.vowel === points.PATACH && letters.length > 1;
+  if (letters.length < 2 || last?.vowel !== points.PATACH) return;
+  const isGuttural = 'חע'.includes(last.character) || (last.character === 'ה' && last.hasDagesh);
+  if (!isGuttural || !points.extractLetters(word).endsWith(last.character)) return;
+  letters.splice(-1, 1, { ...last, character: 'א' }, { ...last, vowel: '' });
+}
+
+/** Returns whether the letter at `index` has a segol that is not closed by a doubled letter or a hataf vowel. */
+function hasOpenSegol(letters: readonly Letter[], index: number): boolean {
+  const next = letters[index + 1];
+  return letters[index]?.vowel === points.SEGOL && !next?.hasDagesh && !isReducedVowel(next?.vowel ?? '');
+}
+
+/** Returns the syllables, each with the index of the letter that has its vowel. */
+function listSyllables(letters: readonly Letter[]): (Syllable & { letterIndex: number })[] {
+  const syllables: (Syllable & { letterIndex: number })[] = [];
+  let onset: Consonant[] = [];
+  letters.forEach((letter, letterIndex) => {
+    const consonant = getConsonant(letter);
+    const vowel = getVowel(letters, letterIndex);
+    const last = syllables.at(-1);
+    if (vowel) {
+      syllables.push({ onset: consonant ? [...onset, consonant] : onset, vowel, coda: [], letterIndex });
+      onset = [];
+      return;
+    }
+    const repeatsGlide = consonant === 'j' && (last?.vowel === 'holam' || last?.vowel === 'tsere');
+    if (consonant && !repeatsGlide) (last?.coda ?? onset).push(consonant);
+  });
+  return syllables.length > 0 ? syllables : [{ onset, vowel: 'sheva', coda: [], letterIndex: 0 }];
 }
 
 /** Returns the pronunciation of a normalised, pointed Hebrew or Aramaic word. */
 export function pronounceHebrew(word: string): Pronunciation {
   const letters = parseLetters(word);
-  if (hasFurtivePatach(letters, word)) {
-    const [guttural] = letters.splice(-1, 1, {
-      character: 'א',
-      vowel: points.PATACH,
-      hasDagesh: false,
-      isSin: false,
-    });
-    if (guttural) letters.push({ ...guttural, vowel: '' });
-  }
+  moveFurtivePatach(letters, word);
+  const syllables = listSyllables(letters);
 
   const unstressedCount = countUnstressedLetters(letters, word.startsWith('ו'));
-  const syllables: Syllable[] = [];
-  const stressableIndexes: number[] = [];
-  const openSegolIndexes: number[] = [];
-  let onset: Consonant[] = [];
-  letters.forEach((letter, index) => {
-    const consonant = getConsonant(letter);
-    const vowel = getVowel(letters, index);
-    const last = syllables.at(-1);
-    if (!vowel) {
-      const isRepeatedGlide = consonant === 'j' && (last?.vowel === 'holam' || last?.vowel === 'tsere');
-      if (consonant && !isRepeatedGlide) (last?.coda ?? onset).push(consonant);
-      return;
-    }
-    if (index >= unstressedCount && !isReducedVowel(letter.vowel)) stressableIndexes.push(syllables.length);
-    if (letter.vowel === points.SEGOL && !letters[index + 1]?.hasDagesh)
-      openSegolIndexes.push(syllables.length);
-    syllables.push({ onset: consonant ? [...onset, consonant] : onset, vowel, coda: [] });
-    onset = [];
-  });
-
+  const candidates = syllables.filter(
+    ({ letterIndex }) => letterIndex >= unstressedCount && !isReducedVowel(letters[letterIndex]?.vowel ?? ''),
+  );
   const last = syllables.at(-1);
-  if (!last) return { syllables: [{ onset, vowel: 'sheva', coda: [] }], stressIndex: 0 };
-  if (last.vowel === 'openKamatz' && last.coda.length > 0) last.vowel = 'closedKamatz';
-  const stressIndex = stressableIndexes.at(-2) ?? stressableIndexes.at(-1) ?? syllables.length - 1;
-  const stressed = syllables[stressIndex];
-  if (stressed?.coda.length === 0 && openSegolIndexes.includes(stressIndex))
+  const stressed = candidates.at(-2) ?? candidates.at(-1) ?? last;
+
+  if (last?.vowel === 'openKamatz' && last.coda.length > 0) last.vowel = 'closedKamatz';
+  if (stressed?.coda.length === 0 && hasOpenSegol(letters, stressed.letterIndex)) {
     stressed.vowel = 'stressedOpenSegol';
-  return { syllables, stressIndex };
+  }
+  return { syllables, stressIndex: syllables.findIndex((syllable) => syllable === stressed) };
 }

@@ -1,4 +1,4 @@
-import { DAGESH, HIRIQ, HOLAM, KAMATZ, PATACH, SHEVA, SIN_DOT, VOWEL_POINT } from '../points';
+import { DAGESH, HIRIQ, HOLAM, KAMATZ, PATACH, SEGOL, SHEVA, SIN_DOT, TSERE, VOWEL_POINT } from '../points';
 import type { Consonant } from './phonemes';
 
 /** A consonant of a Hebrew word with the vowel that follows it. Letters that only spell a vowel are merged in. */
@@ -60,7 +60,7 @@ function getVavVowel(vav: Letter, next: Letter | undefined): string | undefined 
 function isSilentYod(previous: Letter, next: Letter | undefined, isNextLast: boolean): boolean {
   if (next?.character === 'ו' && !isBare(next, 'ו')) return next.vowel !== '' && next.vowel !== HOLAM;
   if (next?.character === 'ו') return isNextLast && previous.vowel !== SHEVA;
-  if (previous.vowel >= HIRIQ && previous.vowel < PATACH) return true;
+  if (['', HIRIQ, TSERE, SEGOL].includes(previous.vowel)) return true;
   return next?.character === 'י' || (previous.character === 'י' && next !== undefined);
 }
 
@@ -82,10 +82,12 @@ function isSilent(letter: Letter, previous: Letter, next: Letter | undefined, is
   }
 }
 
-/** Parses a normalised, pointed word. */
-export function parseLetters(word: string): Letter[] {
-  const spelling = PERPETUAL_QERE.reduce((text, [pattern, qere]) => text.replace(pattern, qere), word);
-  const written = (spelling.match(LETTER_PATTERN) ?? []).map(parseLetter);
+/** Returns whether the holam of `vav` is typed on the letter before it. */
+function isAfterOwnHolam(vav: Letter, previous: Letter): boolean {
+  return isBare(vav, 'ו') && previous.vowel === HOLAM && previous.character !== 'ו';
+}
+
+function mergeVowelLetters(written: readonly Letter[]): Letter[] {
   const letters: Letter[] = [];
   written.forEach((letter, index) => {
     const previous = letters.at(-1);
@@ -96,24 +98,33 @@ export function parseLetters(word: string): Letter[] {
       letters.push(isConjunction ? { ...letter, character: 'א', vowel: SHURUK, hasDagesh: false } : letter);
     } else if (vavVowel && !previous.vowel) {
       previous.vowel = vavVowel;
-    } else if (
-      vavVowel === HOLAM &&
-      previous.vowel === HOLAM &&
-      previous.character !== 'ו' &&
-      !letter.vowel
-    ) {
-      // The holam is typed before its vav.
-    } else if (!isSilent(letter, previous, next, index + 2 === written.length)) {
+    } else if (isSilent(letter, previous, next, index + 2 === written.length)) {
+      const spellsVowel = !previous.vowel && written[index - 1] === previous && letter.character !== 'ו';
+      if (spellsVowel) previous.vowel = letter.character === 'י' ? HIRIQ : HOLAM;
+    } else if (!isAfterOwnHolam(letter, previous)) {
       const isShuruk = vavVowel === SHURUK && next?.character !== 'ו';
       letters.push(isShuruk ? { ...letter, vowel: SHURUK } : letter);
-    } else if (!previous.vowel && written[index - 1] === previous && letter.character !== 'ו') {
-      previous.vowel = letter.character === 'י' ? HIRIQ : HOLAM;
     }
   });
-  // A holam that shares its dot with a shin, or that the edition omits, leaves a letter with no vowel.
-  letters.slice(0, -1).forEach((letter, index) => {
-    const isGlide = index > 0 && (letter.character === 'י' || letter.character === 'ו') && !letter.hasDagesh;
-    if (!letter.vowel && !isGlide) letter.vowel = HOLAM;
+  return letters;
+}
+
+/** Some editions omit the holam, above all where it shares its dot with a shin, and others the silent sheva. */
+function restoreOmittedVowels(letters: readonly Letter[]): void {
+  letters.forEach((letter, index) => {
+    const previous = letters[index - 1];
+    const next = letters[index + 1];
+    if (letter.vowel || !next) return;
+    const isGlide = previous !== undefined && 'יו'.includes(letter.character);
+    const closesSyllable = [HIRIQ, SEGOL, PATACH].includes(previous?.vowel ?? '') && next.vowel !== '';
+    if (letter.hasDagesh || !(isGlide || closesSyllable)) letter.vowel = HOLAM;
   });
+}
+
+/** Parses a normalised, pointed word. */
+export function parseLetters(word: string): Letter[] {
+  const spelling = PERPETUAL_QERE.reduce((text, [pattern, qere]) => text.replace(pattern, qere), word);
+  const letters = mergeVowelLetters((spelling.match(LETTER_PATTERN) ?? []).map(parseLetter));
+  restoreOmittedVowels(letters);
   return letters;
 }

@@ -4,13 +4,13 @@ import type { Letter } from './letters';
 const PREFIX_LETTERS = 'ושבלכמד';
 const GUTTURALS = 'אעהחר';
 /** Words that only look as if they began with the article. */
-const FALSE_ARTICLE_PATTERN = /^(?:כמ|במ|כל|כלת|כפ[יתמםו]?|כדי?[םן]?|בד[יםו]|הרי?ם?|הגד|בת[ים])$/;
+const FALSE_ARTICLE_PATTERN = /^(?:כמ|למ|במ|כל|כלת|כפ[יתמםו]?|כדי?[םן]?|בד[יםו]|הרי?ם?|הגד|בת[ים])$/;
 
 function isArticle(letters: readonly Letter[], index: number): boolean {
   const [letter, next] = letters.slice(index);
   if (!letter || !next) return false;
   const isGuttural = GUTTURALS.includes(next.character);
-  const isDoubled = letter.vowel === PATACH && next.hasDagesh;
+  const isDoubled = [PATACH, KAMATZ].includes(letter.vowel) && next.hasDagesh;
   const hasArticleVowel =
     letter.character === 'ה'
       ? isDoubled || (isGuttural && [KAMATZ, PATACH, SEGOL].includes(letter.vowel))

@@ -11,7 +11,7 @@ const HEBREW_SPELLING_PATTERN = new RegExp(
 /** Groups: a letter or digraph, and its points. */
 const GRAPHEME_PATTERN = new RegExp(`(וו|וי(?!${HIRIQ})|יי(?!${HIRIQ})|[א-ת])([^א-ת]*)`, 'g');
 const VOWEL_LETTER_PATTERN = /^(?:[אעי]|ו(?!ו))/;
-const UNSTRESSED_PREFIX_PATTERN = /^(?:גע|בא|פאר|דער|צע|אנט|אר(?=ו[יםנ]|יי|יב|אפ))/;
+const UNSTRESSED_PREFIX_PATTERN = /^(?:גע|בא|פאר|דער|צע|אנט|אזוי|אוועק|אר(?=ו[יםנ]|יי|יב|אפ))/;
 const ONSET_CLUSTER_PATTERN = /^ʃ?[ptkbdgfʃ][lrv]$|^ʃ[ptmn]$/;
 
 /** Returns whether a word of a Yiddish text is spelled by sound, rather than as in Hebrew. */

@@ -95,7 +95,7 @@ function readAlteredName({ text, letters }: Token, neighbors: Neighbors): string
   }
   const reading = text
     .replace(ELOHIM_PATTERN, '$1ק')
-    .replace(EL_PATTERN, '$1ק$2')
+    .replace(EL_PATTERN, `$1ק${DAGESH}$2`)
     .replace(YAH_PATTERN, '$1קָהּ')
     .replace(SHADDAI_PATTERN, '$1שַׁק$2י');
   return reading === text ? undefined : reading;

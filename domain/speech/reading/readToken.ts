@@ -7,7 +7,7 @@ import { getNeighbors, type Neighbors, type Token } from './tokens';
 /** Citations write their numerals with no geresh: after a label, as one letter, or last in brackets. */
 function isBareNumeral({ text, letters, boundary, isBracketed }: Token, { previous }: Neighbors): boolean {
   if (isPointed(text)) return false;
-  const endsCitation = isBracketed && boundary !== 'word' && previous?.isBracketed === true;
+  const endsCitation = isBracketed && boundary !== 'word';
   return letters.length === 1 || ((isNumeralLabel(previous) || endsCitation) && isNumeral(letters));
 }
 
