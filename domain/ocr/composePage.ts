@@ -1,16 +1,19 @@
 import { removeStrayMarks } from './decoding/marks';
-import type { PageFrame } from './detection/pageFrame';
+import { getQuarterTurns, type PageFrame } from './detection/pageFrame';
 import { detectScanLanguage } from './language';
 import { findCutOffEdges, removeFacingPage } from './layout/imageEdges';
-import { attachLabels, separateMargins } from './layout/margins';
+import { separateMargins } from './layout/margins';
 import { orderRegions } from './layout/readingOrder';
 import { groupRegions } from './layout/regions';
-import { isText, judgeLegibility } from './quality';
-import type { Steps } from './steps';
+import { removeNoise, resolveLabels } from './layout/strayLines';
+import { judgeLegibility } from './quality';
+import { mapInSteps, type Steps } from './steps';
 import { createBlock } from './text/blocks';
 import { findParagraphs } from './text/paragraphs';
 import { getLineText, getTypicalBodyHeight, type RecognizedLine, type TextLine } from './textLine';
-import type { RecognizedBlock, RecognizedPage } from './types';
+import type { RecognizedPage } from './types';
+
+const LANGUAGE_SAMPLE_LENGTH = 2000;
 
 /** The lines of a page in one orientation, in the coordinates of `frame`. */
 export interface PageReading {
@@ -26,10 +29,12 @@ export interface PageTranscript extends RecognizedPage {
 }
 
 export function* composePage({ frame, lines, rules }: PageReading): Steps<PageTranscript> {
-  const readLines = lines.filter(isText);
-  const cleanLines = removeStrayMarks(readLines);
+  const legibleLines = yield* removeNoise(lines);
+  const cleanLines = removeStrayMarks(legibleLines);
   yield;
-  const textLines = attachLabels(readLines.map((line, index) => ({ ...line, ...cleanLines[index] })));
+  const textLines = yield* resolveLabels(
+    legibleLines.map((line, index) => ({ ...line, ...cleanLines[index] })),
+  );
   const regions = removeFacingPage(yield* groupRegions(textLines), frame);
   yield;
   const pageLines = regions.flatMap((region) => region.lines);
@@ -37,13 +42,9 @@ export function* composePage({ frame, lines, rules }: PageReading): Steps<PageTr
   const { header, body, footer } = separateMargins(regions, bodyHeight);
   const paragraphs = yield* findParagraphs(yield* orderRegions(body, rules), bodyHeight);
 
-  const text = pageLines.map(getLineText).join(' ');
-  const language = detectScanLanguage(text);
-  const blocks: RecognizedBlock[] = [];
-  for (const paragraph of paragraphs) {
-    yield;
-    blocks.push(createBlock(paragraph, language, bodyHeight));
-  }
+  const text = (yield* mapInSteps(pageLines, getLineText)).join(' ');
+  const language = detectScanLanguage(text.slice(0, LANGUAGE_SAMPLE_LENGTH));
+  const blocks = yield* mapInSteps(paragraphs, (paragraph) => createBlock(paragraph, language, bodyHeight));
   const legibility = judgeLegibility(lines, text);
   const hasText = legibility !== 'noText';
   return {
@@ -51,7 +52,7 @@ export function* composePage({ frame, lines, rules }: PageReading): Steps<PageTr
     blocks: hasText ? blocks : [],
     footer: hasText ? footer.map(getLineText) : [],
     endsMidParagraph: hasText && (paragraphs.at(-1)?.isOpen ?? false),
-    quarterTurns: hasText ? frame.quarterTurns : 0,
+    quarterTurns: hasText ? getQuarterTurns(frame) : 0,
     quality: { legibility, cutOffEdges: hasText ? findCutOffEdges(regions, frame) : [] },
   };
 }

@@ -1,8 +1,9 @@
 import { decodeLines } from './decoding/decodeLines';
+import type { DecodedWord } from './decoding/types';
 import { mapPointToSource, type PageFrame } from './detection/pageFrame';
 import { createImageTensor } from './detection/pageModel';
 import { throwIfAborted } from './steps';
-import { getWidth, interpolateKnot, type RecognizedLine, type TextLine } from './textLine';
+import { getWidth, interpolateKnot, sliceLine, type RecognizedLine, type TextLine } from './textLine';
 import type { GrayscaleImage, RecognitionRuntime, TensorMap } from './types';
 
 /** The geometry of the line model's input, in its pixels. */
@@ -12,6 +13,8 @@ const CELL_WIDTH = 16;
 const MARGIN = 24;
 /** Ink this far beyond a detected end belongs to the line; any further is a rule or the next column. */
 const INK_MARGIN = 14;
+/** In body heights. */
+const MAX_BLANK_END = 2;
 const MAX_LINE_WIDTH = 4096;
 /** Bounds the memory of a batch and the time to decode it. */
 const MAX_BATCH_WIDTH = 8192;
@@ -72,6 +75,20 @@ function describeCurves(lines: readonly TextLine[], frame: PageFrame): TensorMap
   };
 }
 
+/** Show-through can lengthen a detected line, which would hide an indent or a centred heading. */
+function trimToWords(line: TextLine, words: readonly DecodedWord[]): TextLine {
+  if (words.length === 0) return line;
+  const getFrameX = (column: number): number => line.right - (column - MARGIN) * getColumnStep(line);
+  const left = getFrameX(Math.max(...words.map((word) => word.endX)));
+  const right = getFrameX(Math.min(...words.map((word) => word.startX)));
+  const tolerance = MAX_BLANK_END * line.bodyHeight;
+  const span = {
+    left: left - line.left > tolerance && left < line.right ? left : line.left,
+    right: line.right - right > tolerance && right > line.left ? right : line.right,
+  };
+  return getWidth(span) < getWidth(line) ? sliceLine(line, span) : line;
+}
+
 /** Straightens and reads `lines`, which are in the coordinates of `frame`. The result is in any order. */
 export async function readLines(
   runtime: RecognitionRuntime,
@@ -89,7 +106,8 @@ export async function readLines(
     });
     const decodedLines = decodeLines(await runtime.runModel('line', crops), batch.map(getInputWidth));
     for (const [index, line] of batch.entries()) {
-      recognizedLines.push({ ...line, words: [], confidence: 0, ...decodedLines[index] });
+      const decoded = decodedLines[index];
+      if (decoded) recognizedLines.push({ ...trimToWords(line, decoded.words), ...decoded });
     }
   }
   return recognizedLines;

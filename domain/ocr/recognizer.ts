@@ -1,14 +1,11 @@
 import { composePage, type PageReading, type PageTranscript } from './composePage';
-import { addHalfTurn, detectUpright, estimatePose } from './detection/orientation';
-import { fitPageFrame, mapLineToFrame, type PageFrame } from './detection/pageFrame';
-import { detectPoints, type Detection } from './detection/pageModel';
-import { traceLines } from './detection/traceLines';
-import { repairLines } from './layout/repairLines';
+import { locateLines } from './detection/locateLines';
+import { estimateView } from './detection/orientation';
+import type { View } from './detection/pageModel';
 import { getPageConfidence } from './quality';
 import { readLines } from './readLines';
-import { runSteps, throwIfAborted, type Steps } from './steps';
-import type { TextLine } from './textLine';
-import type { GrayscaleImage, PageSource, RecognitionRuntime, Recognizer } from './types';
+import { runSteps, throwIfAborted } from './steps';
+import type { PageSource, RecognitionRuntime, Recognizer } from './types';
 
 /** Just above the photos of 12-megapixel cameras and a tabloid page at 300 dpi, which then need no resizing. */
 const MAX_IMAGE_SIDE = 4500;
@@ -48,29 +45,16 @@ export async function readPage(
   const image = await (source.kind === 'image'
     ? runtime.decodeImage(source.uri, MAX_IMAGE_SIDE)
     : runtime.renderPdfPage(source.uri, source.pageIndex, PDF_LONGER_SIDE));
-  const readDetection = async (detection: Detection): Promise<PageReading> => {
-    const { frame, lines, rules } = await runSteps(locateLines(image, detection), signal);
+  const readView = async (view: View, canTurnOver: boolean): Promise<PageReading> => {
+    throwIfAborted(signal);
+    const { frame, lines, rules } = await locateLines(runtime, image, view, { canTurnOver, signal });
     return { frame, rules, lines: await readLines(runtime, image, frame, lines, signal) };
   };
 
-  const pose = await estimatePose(runtime, image);
-  throwIfAborted(signal);
-  const reading = await readDetection(await detectUpright(runtime, image, pose));
+  const view = await estimateView(runtime, image);
+  const reading = await readView(view, true);
   const confidence = getPageConfidence(reading.lines);
   if (confidence >= MIN_UPRIGHT_CONFIDENCE || reading.lines.length === 0) return reading;
-  const turned = await readDetection(
-    await detectPoints(runtime, image, addHalfTurn(reading.frame.quarterTurns), pose.scale),
-  );
+  const turned = await readView({ ...view, rotation: reading.frame.rotation + Math.PI }, false);
   return getPageConfidence(turned.lines) > confidence ? turned : reading;
-}
-
-function* locateLines(
-  image: GrayscaleImage,
-  detection: Detection,
-): Steps<{ frame: PageFrame; lines: TextLine[]; rules: TextLine[] }> {
-  const fragments = yield* traceLines(detection.textPoints, detection);
-  const rules = yield* traceLines(detection.rulePoints, detection);
-  const frame = yield* fitPageFrame(fragments, image, detection.quarterTurns);
-  const lines = yield* repairLines(fragments.map((line) => mapLineToFrame(line, frame)));
-  return { frame, lines, rules: rules.map((rule) => mapLineToFrame(rule, frame)) };
 }

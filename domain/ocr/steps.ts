@@ -1,10 +1,22 @@
 /** A computation that yields wherever the JavaScript thread may be released. */
 export type Steps<Result> = Generator<void, Result>;
 
-const MAX_SLICE_MS = 12;
+const MAX_SLICE_MS = 10;
 
 export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Error('recognition was aborted');
+}
+
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  map: (item: Item) => Result,
+): Steps<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(map(item));
+    yield;
+  }
+  return results;
 }
 
 /** Runs `steps`, releasing the thread after every `MAX_SLICE_MS`. Rejects once `signal` aborts. */

@@ -56,6 +56,11 @@ export function interpolateKnot(knots: readonly Knot[], x: number): Knot {
   };
 }
 
+export function sliceLine({ knots }: TextLine, { left, right }: Span): TextLine {
+  const innerKnots = knots.filter((knot) => knot.x > left && knot.x < right);
+  return createTextLine([interpolateKnot(knots, left), ...innerKnots, interpolateKnot(knots, right)]);
+}
+
 export function getWidth(span: Span): number {
   return span.right - span.left;
 }

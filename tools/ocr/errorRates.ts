@@ -45,3 +45,29 @@ export function getErrorRate(comparisons: readonly Comparison[], measure: Measur
   }
   return (100 * errorCount) / length;
 }
+
+/** Like `getErrorRate` for letters, but compares each expected passage with its closest part of the actual text. */
+export function getPassageErrorRate(comparisons: readonly Comparison[]): number {
+  let errorCount = 0;
+  let length = 0;
+  for (const { expected, actual } of comparisons) {
+    const passage = normalizeText(expected, 'letters');
+    errorCount += getSubstringDistance(passage, normalizeText(actual, 'letters'));
+    length += passage.length;
+  }
+  return (100 * errorCount) / length;
+}
+
+/** Sellers' algorithm: the least edit distance between `pattern` and any substring of `text`. */
+function getSubstringDistance(pattern: string, text: string): number {
+  let previous = new Int32Array(text.length + 1);
+  for (let row = 1; row <= pattern.length; row += 1) {
+    const current = new Int32Array(text.length + 1).fill(row);
+    for (let column = 1; column <= text.length; column += 1) {
+      const substitution = (previous[column - 1] ?? 0) + (pattern[row - 1] === text[column - 1] ? 0 : 1);
+      current[column] = Math.min(substitution, (previous[column] ?? 0) + 1, (current[column - 1] ?? 0) + 1);
+    }
+    previous = current;
+  }
+  return Math.min(...previous);
+}

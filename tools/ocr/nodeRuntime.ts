@@ -5,8 +5,9 @@ import { fileURLToPath } from 'node:url';
 import type * as Pdfium from '@hyzyla/pdfium';
 import type * as OnnxRuntime from 'onnxruntime-node';
 
-import { MAX_IMAGE_MEGAPIXELS, MAX_PDF_MEGABYTES, MAX_SCAN_PAGE_COUNT } from '@/constants/limits';
+import { MAX_IMAGE_MEGAPIXELS } from '@/constants/limits';
 import { ScanInputError } from '@/domain/ocr/errors';
+import { assertPdfByteCount, assertPdfPageCount } from '@/domain/ocr/inputLimits';
 import type {
   GrayscaleImage,
   ModelName,
@@ -65,18 +66,10 @@ async function renderPdfPage(uri: string, pageIndex: number, longerSide: number)
   const library = await (pdfLibrary ??= PDFiumLibrary.init());
   let document: Pdfium.PDFiumDocument | undefined;
   try {
-    const { size } = await stat(resolvePath(uri));
-    if (size > MAX_PDF_MEGABYTES * 1e6) {
-      throw new ScanInputError('pdfTooLarge', `PDF ${uri} of ${size} bytes exceeds ${MAX_PDF_MEGABYTES} MB`);
-    }
+    assertPdfByteCount((await stat(resolvePath(uri))).size);
     document = await library.loadDocument(await readFile(resolvePath(uri)));
     const pageCount = document.getPageCount();
-    if (pageCount > MAX_SCAN_PAGE_COUNT) {
-      throw new ScanInputError(
-        'tooManyPages',
-        `PDF ${uri} of ${pageCount} pages exceeds ${MAX_SCAN_PAGE_COUNT}`,
-      );
-    }
+    assertPdfPageCount(pageCount);
     return { ...(await renderGrayscale(document.getPage(pageIndex), longerSide)), pageCount };
   } catch (error) {
     if (error instanceof ScanInputError) throw error;

@@ -1,17 +1,15 @@
 import { getMedian, getWeightedQuantile } from '../statistics';
 import type { Steps } from '../steps';
 import { createTextLine, getWidth, type Point, type TextLine } from '../textLine';
-import type { QuarterTurns } from './pageModel';
+import type { RecognizedPage } from '../types';
 
 /** Coordinates around the centre of the image in which lines are level and column edges are vertical. */
 export interface PageFrame {
   /** Of the source image. */
   width: number;
   height: number;
-  quarterTurns: QuarterTurns;
-  /** The direction of the lines in the turned image. */
-  cosine: number;
-  sine: number;
+  /** The clockwise rotation, in radians, that makes the source image upright and its lines level. */
+  rotation: number;
   /** After levelling, a column edge that crosses y = 0 at x has the slope dx/dy = shear + convergence * x. */
   shear: number;
   convergence: number;
@@ -30,60 +28,53 @@ interface EdgeSample {
   slope: number;
 }
 
-/** Maps `line` from the turned image to `frame`. */
-export function mapLineToFrame(line: TextLine, frame: PageFrame): TextLine {
-  const { cosine, sine, shear, convergence } = frame;
-  const [width, height] = frame.quarterTurns % 2 ? [frame.height, frame.width] : [frame.width, frame.height];
+/** Maps `line` to `frame` from the source image rotated by `viewRotation`. */
+export function mapLineToFrame(line: TextLine, frame: PageFrame, viewRotation: number): TextLine {
+  const cosine = Math.cos(frame.rotation - viewRotation);
+  const sine = Math.sin(frame.rotation - viewRotation);
   const knots = line.knots.map((knot) => {
-    const x = (knot.x - width / 2) * cosine + (knot.y - height / 2) * sine;
-    const y = (knot.y - height / 2) * cosine - (knot.x - width / 2) * sine;
-    return { x: (x - shear * y) / (1 + convergence * y), y, bodyHeight: knot.bodyHeight };
+    const x = knot.x * cosine - knot.y * sine;
+    const y = knot.x * sine + knot.y * cosine;
+    return { x: (x - frame.shear * y) / (1 + frame.convergence * y), y, bodyHeight: knot.bodyHeight };
   });
   return createTextLine(knots);
 }
 
-/** Maps a point of `frame` to the source image, before its quarter turns. */
-export function mapPointToSource(frame: PageFrame, frameX: number, frameY: number): Point {
-  const levelX = frameX + (frame.shear + frame.convergence * frameX) * frameY;
-  const x = levelX * frame.cosine - frameY * frame.sine;
-  const y = levelX * frame.sine + frameY * frame.cosine;
-  const centerX = frame.width / 2;
-  const centerY = frame.height / 2;
-  switch (frame.quarterTurns) {
-    case 0:
-      return { x: centerX + x, y: centerY + y };
-    case 1:
-      return { x: centerX + y, y: centerY - x };
-    case 2:
-      return { x: centerX - x, y: centerY - y };
-    case 3:
-      return { x: centerX - y, y: centerY + x };
-  }
+/** Maps a point of `frame` to pixels of the source image. */
+export function mapPointToSource(frame: PageFrame, x: number, y: number): Point {
+  const cosine = Math.cos(frame.rotation);
+  const sine = Math.sin(frame.rotation);
+  const levelX = x + (frame.shear + frame.convergence * x) * y;
+  return {
+    x: frame.width / 2 + levelX * cosine + y * sine,
+    y: frame.height / 2 - levelX * sine + y * cosine,
+  };
+}
+
+export function getQuarterTurns(frame: PageFrame): RecognizedPage['quarterTurns'] {
+  return ([0, 1, 2, 3] as const).at(Math.round(frame.rotation / (Math.PI / 2)) % 4) ?? 0;
 }
 
 function getAngle({ knots, left, right }: TextLine): number {
   return Math.atan2((knots.at(-1)?.y ?? 0) - (knots[0]?.y ?? 0), right - left);
 }
 
-/** Fits skew and perspective to `lines`, which are in pixels of the turned image. */
+/** Returns the prevailing clockwise angle of `lines`, in radians. */
+export function measureSkew(lines: readonly TextLine[]): number {
+  return lines.length > 0 ? getWeightedQuantile(lines, getAngle, getWidth, 0.5) : 0;
+}
+
+/** Fits skew and perspective to `lines`, which are in the source image rotated by `viewRotation`. */
 export function* fitPageFrame(
   lines: readonly TextLine[],
   { width, height }: { width: number; height: number },
-  quarterTurns: QuarterTurns,
+  viewRotation: number,
 ): Steps<PageFrame> {
-  const angle = lines.length > 0 ? getWeightedQuantile(lines, getAngle, getWidth, 0.5) : 0;
-  const level = {
-    width,
-    height,
-    quarterTurns,
-    cosine: Math.cos(angle),
-    sine: Math.sin(angle),
-    shear: 0,
-    convergence: 0,
-  };
+  const level = { width, height, rotation: viewRotation - measureSkew(lines), shear: 0, convergence: 0 };
   const longLines: TextLine[] = [];
   for (const line of lines) {
-    if (getWidth(line) > MIN_EDGE_LINE_WIDTH * line.bodyHeight) longLines.push(mapLineToFrame(line, level));
+    if (getWidth(line) > MIN_EDGE_LINE_WIDTH * line.bodyHeight)
+      longLines.push(mapLineToFrame(line, level, viewRotation));
     yield;
   }
   const samples = [...(yield* sampleEdges(longLines, 0)), ...(yield* sampleEdges(longLines, -1))];

@@ -1,6 +1,4 @@
-import type { GrayscaleImage, RecognitionRuntime, RecognizedPage, Tensor, TensorMap } from '../types';
-
-export type QuarterTurns = RecognizedPage['quarterTurns'];
+import type { GrayscaleImage, RecognitionRuntime, Tensor, TensorMap } from '../types';
 
 /** The offsets of the values of one point in an output of the `page` model. */
 export const POINT = {
@@ -16,14 +14,20 @@ export const POINT = {
 /** The sides of the detector's input are multiples of this. */
 const SIDE_MULTIPLE = 16;
 
-/** Points on the centre curves of lines, ordered by x, in pixels of the turned and resized image. */
+/** How an image is presented to the detector. */
+export interface View {
+  /** Clockwise, in radians. */
+  rotation: number;
+  scale: number;
+}
+
+/** Points on the centre curves of lines, ordered by x, in pixels of `view` from its top left corner. */
 export interface Detection {
+  view: View;
+  width: number;
+  height: number;
   textPoints: Float32Array;
   rulePoints: Float32Array;
-  quarterTurns: QuarterTurns;
-  /** Pixels of the source image for each pixel of the points. */
-  scaleX: number;
-  scaleY: number;
 }
 
 export function createImageTensor({ width, height, pixels }: GrayscaleImage): Tensor {
@@ -36,30 +40,33 @@ function getFloatOutput(outputs: TensorMap, name: string): Float32Array {
   return tensor.data;
 }
 
-function scaleSide(side: number, scale: number): number {
-  return Math.max(1, Math.round((side * scale) / SIDE_MULTIPLE)) * SIDE_MULTIPLE;
+function padSide(side: number): number {
+  return Math.ceil(side / SIDE_MULTIPLE) * SIDE_MULTIPLE;
 }
 
-/** Runs the line detector on `image`, turned clockwise by `quarterTurns` and resized by about `scale`. */
 export async function detectPoints(
   runtime: RecognitionRuntime,
   image: GrayscaleImage,
-  quarterTurns: QuarterTurns,
-  scale: number,
+  view: View,
 ): Promise<Detection> {
-  const width = scaleSide(image.width, scale);
-  const height = scaleSide(image.height, scale);
+  const cosine = Math.cos(view.rotation);
+  const sine = Math.sin(view.rotation);
+  const scaledWidth = image.width * view.scale;
+  const scaledHeight = image.height * view.scale;
+  const width = padSide(scaledWidth * Math.abs(cosine) + scaledHeight * Math.abs(sine));
+  const height = padSide(scaledWidth * Math.abs(sine) + scaledHeight * Math.abs(cosine));
+  const sizes = [Math.ceil(scaledHeight), Math.ceil(scaledWidth), height, width];
+  const transform = [cosine / scaledWidth, sine / scaledWidth, -sine / scaledHeight, cosine / scaledHeight];
   const outputs = await runtime.runModel('page', {
     image: createImageTensor(image),
-    size: { type: 'int32', shape: [2], data: new Int32Array([height, width]) },
-    quarterTurns: { type: 'int32', shape: [1], data: new Int32Array([quarterTurns]) },
+    sizes: { type: 'int32', shape: [2, 2], data: new Int32Array(sizes) },
+    transform: { type: 'float32', shape: [2, 2], data: new Float32Array(transform) },
   });
-  const isSideways = quarterTurns % 2 === 1;
   return {
+    view,
+    width,
+    height,
     textPoints: getFloatOutput(outputs, 'textPoints'),
     rulePoints: getFloatOutput(outputs, 'rulePoints'),
-    quarterTurns,
-    scaleX: isSideways ? image.height / height : image.width / width,
-    scaleY: isSideways ? image.width / width : image.height / height,
   };
 }

@@ -5,6 +5,8 @@ import { POINT, type Detection } from './pageModel';
 /** Points lie on a grid of this many pixels. */
 const GRID_SIZE = 2;
 const MAX_COLUMN_GAP = 2 * GRID_SIZE;
+/** Lets a track follow a steep curve. */
+const MIN_ROW_RADIUS = 2;
 const MIN_POINT_CONFIDENCE = 0.42;
 /** A curve whose best point is below this is show-through or texture. */
 const MIN_PEAK_CONFIDENCE = 0.6;
@@ -22,8 +24,8 @@ interface Track {
   peakConfidence: number;
 }
 
-/** Links `points` into curves, in pixels of the turned source image. */
-export function* traceLines(points: Float32Array, { scaleX, scaleY }: Detection): Steps<TextLine[]> {
+/** Links `points` into curves, in pixels of the rotated source image, from its centre. */
+export function* traceLines(points: Float32Array, { view, width, height }: Detection): Steps<TextLine[]> {
   const tracks = (yield* linkPoints(points))
     .filter((track) => track.peakConfidence >= MIN_PEAK_CONFIDENCE && track.offsets.length > 1)
     .sort((a, b) => b.offsets.length - a.offsets.length)
@@ -32,9 +34,9 @@ export function* traceLines(points: Float32Array, { scaleX, scaleY }: Detection)
   for (const track of tracks) {
     const line = createTextLine(
       fitKnots(points, track.offsets).map(({ x, y, bodyHeight }) => ({
-        x: x * scaleX,
-        y: y * scaleY,
-        bodyHeight: bodyHeight * scaleY,
+        x: (x - width / 2) / view.scale,
+        y: (y - height / 2) / view.scale,
+        bodyHeight: bodyHeight / view.scale,
       })),
     );
     if (line.right - line.left >= MIN_LINE_WIDTH * line.bodyHeight) lines.push(line);
@@ -53,7 +55,10 @@ function* linkPoints(points: Float32Array): Steps<Track[]> {
     if (confidence < MIN_POINT_CONFIDENCE) continue;
     const x = points[offset + POINT.x] ?? 0;
     const row = Math.floor((points[offset + POINT.y] ?? 0) / GRID_SIZE);
-    const rowRadius = Math.max(1, Math.round((0.3 * (points[offset + POINT.bodyHeight] ?? 0)) / GRID_SIZE));
+    const rowRadius = Math.max(
+      MIN_ROW_RADIUS,
+      Math.round((0.3 * (points[offset + POINT.bodyHeight] ?? 0)) / GRID_SIZE),
+    );
     let track = findOpenTrack(tracksByRow, x, row, rowRadius);
     if (!track) {
       track = { lastX: x, offsets: [], peakConfidence: 0 };

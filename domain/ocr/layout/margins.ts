@@ -1,22 +1,13 @@
-// Running heads, page numbers, catchwords and marginal labels. Distances are in body heights.
+// Running heads, page numbers and catchwords. Distances are in body heights.
 import { findDivisionRank } from '../headings';
-import {
-  getCenterX,
-  getDistanceBelow,
-  getLineText,
-  getOverlap,
-  getWidth,
-  type RecognizedLine,
-} from '../textLine';
+import { getCenterX, getLineText, getOverlap, getWidth, type RecognizedLine } from '../textLine';
 import { createRegion, getBoundingBox, type Region } from './regions';
 
 const ARABIC_PAGE_NUMBER = /^[^\u05D0-\u05EAa-z]*\d[^\u05D0-\u05EAa-z]*$/i;
 /** Hundreds, tens and units in that order, so that most short words do not match. */
 const HEBREW_NUMERAL = /^(דף)?(?=.)ת{0,2}[קרש]?(ט[וז]|[יכלמנסעפצ]?[א-ט]?)(ע[אב])?$/;
-const ROW_TOLERANCE = 1.3;
+const ROW_TOLERANCE = 1.5;
 const MAX_HEAD_WORD_COUNT = 8;
-const MAX_LABEL_WIDTH = 4;
-const MAX_LABEL_GAP = 3;
 
 export interface PageParts {
   header: RecognizedLine[];
@@ -106,34 +97,4 @@ export function separateMargins(regions: readonly Region[], bodyHeight: number):
     .flatMap((region) => region.lines.slice(-1))
     .filter((line) => isCatchword(line, remaining));
   return { header, body: removeLines(remaining, catchwords), footer: [...catchwords, ...numbers] };
-}
-
-/** Moves a section number that hangs in the right margin to the start of its line. */
-export function attachLabels(lines: readonly RecognizedLine[]): RecognizedLine[] {
-  const isLabel = (line: RecognizedLine): boolean =>
-    line.words.length === 1 && getWidth(line) < MAX_LABEL_WIDTH * line.bodyHeight;
-  const labelsByLine = new Map<RecognizedLine, RecognizedLine>();
-  for (const label of lines.filter(isLabel)) {
-    const beside = lines.filter(
-      (line) =>
-        Math.abs(getOverlap(line, label)) < MAX_LABEL_GAP * line.bodyHeight &&
-        !isLabel(line) &&
-        Math.abs(getDistanceBelow(line, label)) < 0.7 * line.bodyHeight,
-    );
-    const [line] = beside;
-    const startsColumn = lines.some(
-      (other) =>
-        !isLabel(other) &&
-        Math.abs(other.y - label.y) < 4 * label.bodyHeight &&
-        getOverlap(other, label) > label.bodyHeight / 2,
-    );
-    if (line && line.right < label.right && !startsColumn) labelsByLine.set(line, label);
-  }
-  const labels = new Set(labelsByLine.values());
-  return lines
-    .filter((line) => !labels.has(line))
-    .map((line) => {
-      const label = labelsByLine.get(line);
-      return label ? { ...line, words: [...label.words, ...line.words] } : line;
-    });
 }

@@ -15,6 +15,10 @@ export interface Region extends Box {
 }
 
 const MAX_SIZE_RATIO = 1.28;
+/** Square and Rashi type of different sizes can alternate within a paragraph. */
+const MAX_MIXED_SIZE_RATIO = 1.6;
+/** In body heights. */
+const MIN_MIXED_LINE_WIDTH = 12;
 /** Where a line faces several others, the type size must match this closely to choose among them. */
 const MAX_BRANCH_SIZE_RATIO = 1.13;
 const MAX_PITCH_RATIO = 1.35;
@@ -69,9 +73,14 @@ function selectContinuation(
   // A marginal number beside a full line does not make a second column.
   const widest = Math.max(...row.map((neighbor) => getWidth(neighbor.line)));
   const columns = row.filter((neighbor) => getWidth(neighbor.line) > 0.15 * widest);
-  const maxRatio = columns.length > 1 ? MAX_BRANCH_SIZE_RATIO : MAX_SIZE_RATIO;
+  const getMaxRatio = (other: TextLine): number => {
+    if (columns.length > 1) return MAX_BRANCH_SIZE_RATIO;
+    const isAligned = Math.abs(other.right - line.right) < line.bodyHeight;
+    const isLong = Math.min(getWidth(line), getWidth(other)) > MIN_MIXED_LINE_WIDTH * line.bodyHeight;
+    return isAligned && isLong ? MAX_MIXED_SIZE_RATIO : MAX_SIZE_RATIO;
+  };
   const matches = columns.filter(
-    (neighbor) => getRatio(neighbor.line.bodyHeight, line.bodyHeight) < maxRatio,
+    ({ line: other }) => getRatio(other.bodyHeight, line.bodyHeight) < getMaxRatio(other),
   );
   return matches.length === 1 ? matches[0] : undefined;
 }

@@ -8,6 +8,7 @@ import {
   getOverlap,
   getWidth,
   interpolateKnot,
+  sliceLine,
   type Span,
   type TextLine,
 } from '../textLine';
@@ -16,7 +17,10 @@ import { listNearbyLines } from './neighbors';
 const MAX_SPACE_WIDTH = 4;
 const MAX_ROW_OFFSET = 0.55;
 const MAX_SIZE_RATIO = 1.7;
-const CONTEXT_DISTANCE = 12;
+const CONTEXT_DISTANCE = 16;
+const SAME_SIZE_RATIO = 1.2;
+const MAX_INDENT = 4;
+const MAX_RIVER_LINE_COUNT = 5;
 const ADJACENT_ROW_DISTANCE = 3.2;
 const EDGE_TOLERANCE = 0.6;
 const MIN_COLUMN_WIDTH = 5;
@@ -24,7 +28,7 @@ const MIN_COLUMN_WIDTH = 5;
 const MIN_EDGE_LINE_COUNT = 3;
 
 export function* repairLines(lines: readonly TextLine[]): Steps<TextLine[]> {
-  return yield* splitAtGutters(yield* joinFragments(yield* removeDuplicates(lines)));
+  return yield* joinFragments(yield* splitAtGutters(yield* removeDuplicates(lines)));
 }
 
 /** Large letters can yield two parallel curves; the shorter is dropped. */
@@ -71,16 +75,7 @@ function findContinuation(
     .filter((other) => other.right > line.right && remaining.has(other) && isInSameRow(line, other))
     .sort((a, b) => a.left - b.left);
   if (!next) return undefined;
-  const gap = { left: line.right, right: next.left };
-  const isContinuous = getWidth(gap) < 0.3 * line.bodyHeight;
-  return isContinuous ||
-    !isGutter(
-      gap,
-      line,
-      context.filter((other) => other !== next),
-    )
-    ? next
-    : undefined;
+  return isGutter(line, next, context) ? undefined : next;
 }
 
 function isInSameRow(left: TextLine, right: TextLine): boolean {
@@ -95,28 +90,43 @@ function isInSameRow(left: TextLine, right: TextLine): boolean {
   );
 }
 
-function isGutter(gap: Span, line: TextLine, context: readonly TextLine[]): boolean {
-  const x = (gap.left + gap.right) / 2;
-  const { y } = interpolateKnot(line.knots, x);
-  const tolerance = EDGE_TOLERANCE * line.bodyHeight;
-  const getRowOffset = (other: TextLine): number => interpolateKnot(other.knots, x).y - y;
-  const crossings = context
-    .filter((other) => other.left < gap.left - tolerance && other.right > gap.right + tolerance)
-    .map(getRowOffset);
-  // Only the ends between the nearest lines that cross the gap can belong to the same gutter.
-  const top = Math.max(...crossings.filter((offset) => offset < 0));
-  const bottom = Math.min(...crossings.filter((offset) => offset > 0));
-  const isInGap = (end: number): boolean => end > gap.left - tolerance && end < gap.right + tolerance;
-  const rows = context.filter((other) => {
-    if (!isInGap(other.left) && !isInGap(other.right)) return false;
-    const offset = getRowOffset(other);
-    return offset > top && offset < bottom && getWidth(other) > MIN_COLUMN_WIDTH * other.bodyHeight;
-  });
-  const leftEndCount = rows.filter((other) => isInGap(other.left)).length;
-  const rightEndCount = rows.length - leftEndCount;
-  return (
-    Math.max(leftEndCount, rightEndCount) >= MIN_EDGE_LINE_COUNT || Math.min(leftEndCount, rightEndCount) > 0
+/** Whether the gap between `left` and `right` separates columns, not words. */
+function isGutter(left: TextLine, right: TextLine, context: readonly TextLine[]): boolean {
+  const { bodyHeight } = left;
+  const x = (left.right + right.left) / 2;
+  const { y } = interpolateKnot(left.knots, x);
+  const rows = context
+    .filter((line) => line !== right)
+    .map((line) => ({ line, offset: (interpolateKnot(line.knots, x).y - y) / bodyHeight }));
+  const gap = {
+    left: left.right - EDGE_TOLERANCE * bodyHeight,
+    right: right.left + EDGE_TOLERANCE * bodyHeight,
+  };
+  const isInGap = (end: number): boolean => end > gap.left && end < gap.right;
+
+  // The white channel through the gap ends at the nearest lines that cross it.
+  const crossings = rows.filter(({ line }) => line.left <= gap.left && line.right >= gap.right);
+  const top = Math.max(...crossings.map(({ offset }) => (offset < 0 ? offset : -Infinity)));
+  const bottom = Math.min(...crossings.map(({ offset }) => (offset > 0 ? offset : Infinity)));
+  const channel = rows.filter(
+    ({ line, offset }) =>
+      offset > top && offset < bottom && getWidth(line) > MIN_COLUMN_WIDTH * line.bodyHeight,
   );
+  const rightSide = channel.filter(({ line }) => isInGap(line.left));
+  const leftSide = channel.filter(({ line }) => isInGap(line.right));
+  const edgeLineCount = Math.max(leftSide.length, rightSide.length);
+  if (edgeLineCount > MAX_RIVER_LINE_COUNT) return true;
+
+  // A river of spaces in justified text ends at a line of the same paragraph, which starts at the same edge.
+  const offsets = [0, ...[...leftSide, ...rightSide].map(({ offset }) => offset)];
+  const isRiver = crossings.some(
+    ({ line, offset }) =>
+      offset > Math.min(...offsets) - ADJACENT_ROW_DISTANCE &&
+      offset < Math.max(...offsets) + ADJACENT_ROW_DISTANCE &&
+      line.right > right.right - MAX_INDENT * bodyHeight &&
+      getRatio(line.bodyHeight, bodyHeight) < SAME_SIZE_RATIO,
+  );
+  return !isRiver && leftSide.length + rightSide.length >= 2;
 }
 
 function* splitAtGutters(lines: readonly TextLine[]): Steps<TextLine[]> {
@@ -136,11 +146,6 @@ function* splitAtGutters(lines: readonly TextLine[]): Steps<TextLine[]> {
     yield;
   }
   return parts;
-}
-
-function sliceLine({ knots }: TextLine, { left, right }: Span): TextLine {
-  const innerKnots = knots.filter((knot) => knot.x > left && knot.x < right);
-  return createTextLine([interpolateKnot(knots, left), ...innerKnots, interpolateKnot(knots, right)]);
 }
 
 /** Returns the leftmost gap under `line` that has column edges on both sides, above and below. */
@@ -174,7 +179,7 @@ function isEdgeThrough(line: TextLine, edgeLines: readonly TextLine[]): boolean 
   const offsets = edgeLines.map((other) => getDistanceBelow(line, other) / other.bodyHeight);
   const above = -Math.max(...offsets.filter((offset) => offset < 0));
   const below = Math.min(...offsets.filter((offset) => offset > 0));
-  const isSameSize = edgeLines.some((other) => getRatio(other.bodyHeight, line.bodyHeight) < 1.2);
+  const isSameSize = edgeLines.some((other) => getRatio(other.bodyHeight, line.bodyHeight) < SAME_SIZE_RATIO);
   return (
     isSameSize &&
     Math.min(above, below) < ADJACENT_ROW_DISTANCE &&

@@ -1,5 +1,5 @@
 import type { Region } from '../layout/regions';
-import { getOverlap, getWidth, type RecognizedLine, type Span } from '../textLine';
+import { getLineText, getOverlap, getWidth, type RecognizedLine, type Span } from '../textLine';
 
 /** How a line sits in its column. Distances are in body heights of the line. */
 export interface LineFit {
@@ -10,10 +10,20 @@ export interface LineFit {
   slack: number;
 }
 
+const SENTENCE_END = /[.:!?׃—][\s"'״”“)\]]*$/;
+const MAX_FULL_LINE_SLACK = 1.5;
 const CONTEXT_LINE_COUNT = 4;
 /** A region with fewer lines takes its edges from the text above and below it. */
 const MIN_COLUMN_LINE_COUNT = 4;
 const MAX_COLUMN_DISTANCE = 15;
+
+export function isFull(fit: LineFit): boolean {
+  return fit.slack < MAX_FULL_LINE_SLACK;
+}
+
+export function endsSentence(line: RecognizedLine): boolean {
+  return SENTENCE_END.test(getLineText(line));
+}
 
 function getUnion(spans: readonly Span[]): Span {
   return {

@@ -4,7 +4,8 @@ import type { Region } from '../layout/regions';
 import { getRatio } from '../statistics';
 import type { Steps } from '../steps';
 import { getLineText, getOverlap, getWidth, type RecognizedLine } from '../textLine';
-import { measureLineFits, type LineFit } from './lineFit';
+import { isHeadingLine } from './headingLines';
+import { endsSentence, isFull, measureLineFits, type LineFit } from './lineFit';
 
 export interface Paragraph {
   lines: RecognizedLine[];
@@ -13,131 +14,78 @@ export interface Paragraph {
   isOpen: boolean;
 }
 
-const SENTENCE_END = /[.:!?׃—][\s"'״”“)\]]*$/;
 const MIN_INDENT = 0.9;
-const MAX_FULL_LINE_SLACK = 1.5;
-const MAX_HEADING_WORD_COUNT = 10;
-const MAX_HEADING_LINE_COUNT = 3;
-const LARGE_SIZE = 1.25;
+const MAX_FIRST_LINE_INDENT = 4;
+/** In mid-sentence, a line must stop this much earlier still to end its paragraph. */
+const MID_SENTENCE_MARGIN = 2.5;
+const MAX_JUSTIFIED_SLACK = 0.6;
+const MAX_REGION_GAP = 2;
 const MAX_SIZE_RATIO = 1.2;
+const MAX_COLUMN_WIDTH_RATIO = 1.5;
 
-function isCentered({ indent, slack }: LineFit): boolean {
-  return Math.min(indent, slack) > 2 && Math.abs(indent - slack) < 1.5 + 0.15 * (indent + slack);
+/** Whether the line of `fit` stops short, and not merely because the first word of `next` is too long for it. */
+function endsEarly(fit: LineFit, next: LineFit): boolean {
+  if (isFull(fit)) return false;
+  const { line } = next;
+  const firstWordShare = (line.words[0]?.text.length ?? 0) / getLineText(line).length;
+  const firstWordWidth = (firstWordShare * getWidth(line)) / line.bodyHeight;
+  if (!endsSentence(fit.line)) return fit.slack > firstWordWidth + MID_SENTENCE_MARGIN;
+  return fit.slack > firstWordWidth || next.slack < MAX_JUSTIFIED_SLACK;
 }
 
-function isHeading(
-  fit: LineFit,
-  region: Region,
-  previous: LineFit | undefined,
-  pageBodyHeight: number,
-): boolean {
-  const { line, slack } = fit;
-  const text = getLineText(line);
-  if (line.words.length > MAX_HEADING_WORD_COUNT || !/[\u05D0-\u05EA]/.test(text)) return false;
-  const isApart = region.lines.length <= MAX_HEADING_LINE_COUNT;
-  const relativeSize = line.bodyHeight / (isApart ? pageBodyHeight : region.bodyHeight);
-  const isLarge = relativeSize > LARGE_SIZE;
-  if (isApart && isLarge && (region.lines.length < MAX_HEADING_LINE_COUNT || isCentered(fit))) return true;
-
-  // The last line of a paragraph can be centred too, or start with a division word.
-  const followsBreak =
-    line === region.lines[0] ||
-    !previous ||
-    previous.slack > MAX_FULL_LINE_SLACK ||
-    SENTENCE_END.test(getLineText(previous.line));
-  if (!followsBreak || relativeSize < 0.85) return false;
-  const isDivision = findDivisionRank(text) !== null;
-  if (isDivision && line.words.length <= 3 && slack > 4) return true;
-  if (isCentered(fit)) {
-    const isShort = line.words.length <= 5 && fit.indent > 5;
-    return isLarge || isDivision || (isApart && isShort) || (isShort && !SENTENCE_END.test(text));
-  }
-  return (
-    region.lines.length === 1 &&
-    fit.indent < 4 &&
-    slack > 4 &&
-    relativeSize > 1.12 &&
-    !SENTENCE_END.test(text)
-  );
-}
-
-/** Whether the line of `fit` stops early, although the first word of `next` would have fitted on it. */
-function endsEarly(fit: LineFit, next: RecognizedLine): boolean {
-  const text = getLineText(next);
-  const firstWordWidth = (getWidth(next) * (next.words[0]?.text.length ?? 0)) / text.length / next.bodyHeight;
-  const margin = SENTENCE_END.test(getLineText(fit.line)) ? 0 : 2.5;
-  return fit.slack > Math.max(MAX_FULL_LINE_SLACK, firstWordWidth + margin);
-}
-
-function startsParagraph(previous: LineFit, fit: LineFit, next: LineFit | undefined): boolean {
-  if (endsEarly(previous, fit.line)) return true;
-  const endsSentence = SENTENCE_END.test(getLineText(previous.line));
-  const isIndented = fit.indent > MIN_INDENT && fit.indent > previous.indent - MIN_INDENT;
-  // Under a large opening word or a hanging first line, the indent follows a full line in mid-sentence.
-  if (isIndented && previous.slack > MAX_FULL_LINE_SLACK) return true;
-  const isHanging =
-    next !== undefined && fit.slack < MAX_FULL_LINE_SLACK && Math.abs(next.indent - fit.indent) < MIN_INDENT;
-  if (
-    isIndented &&
-    !isHanging &&
-    (endsSentence ||
-      (previous.indent < MIN_INDENT &&
-        fit.indent < 5 &&
-        next !== undefined &&
-        next.indent < MIN_INDENT &&
-        fit.slack < MAX_FULL_LINE_SLACK))
-  )
-    return true;
-  return (
-    endsSentence &&
-    previous.slack > MAX_FULL_LINE_SLACK &&
-    next !== undefined &&
-    fit.slack < 0.5 &&
-    next.slack < 0.5
-  );
+function startsWithIndent(previous: LineFit, fit: LineFit, next: LineFit | undefined): boolean {
+  if (fit.indent < MIN_INDENT || fit.indent < previous.indent - MIN_INDENT) return false;
+  if (!isFull(previous)) return true;
+  // Other indented lines are those of a hanging paragraph, one beside a large opening word, and a centred last line.
+  const isHanging = next !== undefined && isFull(fit) && Math.abs(next.indent - fit.indent) < MIN_INDENT;
+  if (isHanging) return false;
+  const isTypicalFirstLine =
+    previous.indent < MIN_INDENT && fit.indent < MAX_FIRST_LINE_INDENT && isFull(fit);
+  return endsSentence(previous.line) || isTypicalFirstLine;
 }
 
 /** Whether a paragraph can run on from the end of `previous` into `region`. */
-function canContinue(previous: Region, region: Region, previousLine: RecognizedLine): boolean {
-  if (
-    getRatio(previous.bodyHeight, region.bodyHeight) > MAX_SIZE_RATIO &&
-    region.top - previous.bottom > 1.5 * previous.bodyHeight
-  )
-    return false;
+function canRunOn(previous: Region, region: Region, lastLine: RecognizedLine): boolean {
+  const isSameSize = getRatio(previous.bodyHeight, region.bodyHeight) < MAX_SIZE_RATIO;
   const isNextColumn = getOverlap(previous, region) < 0 || region.top < previous.top;
   if (isNextColumn)
-    return (
-      getRatio(previous.bodyHeight, region.bodyHeight) < MAX_SIZE_RATIO &&
-      getRatio(getWidth(previous), getWidth(region)) < 1.5
-    );
+    return isSameSize && getRatio(getWidth(previous), getWidth(region)) < MAX_COLUMN_WIDTH_RATIO;
   return (
-    !SENTENCE_END.test(getLineText(previousLine)) && region.top - previous.bottom < 2 * previous.bodyHeight
+    isSameSize &&
+    !endsSentence(lastLine) &&
+    region.top - previous.bottom < MAX_REGION_GAP * previous.bodyHeight
+  );
+}
+
+function continuesHeading(previous: RecognizedLine, line: RecognizedLine): boolean {
+  return (
+    getRatio(previous.bodyHeight, line.bodyHeight) < MAX_SIZE_RATIO &&
+    findDivisionRank(getLineText(line)) === null
   );
 }
 
 /** Splits `regions`, which are in reading order, into paragraphs and headings. */
 export function* findParagraphs(regions: readonly Region[], pageBodyHeight: number): Steps<Paragraph[]> {
   const paragraphs: Paragraph[] = [];
-  let previous: { fit: LineFit; region: Region } | undefined;
+  let previous: { fit: LineFit; region: Region; paragraph: Paragraph } | undefined;
   for (const region of regions) {
     const fits = measureLineFits(region, regions);
     for (const [index, fit] of fits.entries()) {
-      const isHeadingLine = isHeading(fit, region, previous?.fit, pageBodyHeight);
-      let paragraph = paragraphs.at(-1);
-      let continues = false;
-      if (previous && paragraph?.isHeading === isHeadingLine) {
-        continues = isHeadingLine
-          ? index > 0 && findDivisionRank(getLineText(fit.line)) === null
-          : (index > 0 || canContinue(previous.region, region, previous.fit.line)) &&
-            !startsParagraph(previous.fit, fit, fits[index + 1]);
+      const isHeading = isHeadingLine(fit, fits[index - 1], region, pageBodyHeight);
+      let paragraph: Paragraph = { lines: [], isHeading, isOpen: false };
+      if (previous?.paragraph.isHeading === isHeading) {
+        const continues = isHeading
+          ? index > 0 && continuesHeading(previous.fit.line, fit.line)
+          : (index > 0 || canRunOn(previous.region, region, previous.fit.line)) &&
+            !endsEarly(previous.fit, fit) &&
+            !startsWithIndent(previous.fit, fit, fits[index + 1]);
+        if (continues) paragraph = previous.paragraph;
       }
-      if (!paragraph || !continues) {
-        paragraph = { lines: [], isHeading: isHeadingLine, isOpen: false };
-        paragraphs.push(paragraph);
-      }
+      if (paragraph.lines.length === 0) paragraphs.push(paragraph);
       paragraph.lines.push(fit.line);
-      paragraph.isOpen = !isHeadingLine && fit.slack < MAX_FULL_LINE_SLACK;
-      previous = { fit, region };
+      // A line on its own may be all that defines the width of its column.
+      paragraph.isOpen = !isHeading && isFull(fit) && (fits.length > 1 || !endsSentence(fit.line));
+      previous = { fit, region, paragraph };
       yield;
     }
   }
