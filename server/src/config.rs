@@ -5,6 +5,7 @@ use std::num::NonZeroU32;
 use std::path::PathBuf;
 
 use clap::{Args, Parser, Subcommand};
+use lettre::message::Mailbox;
 use reqwest::Url;
 
 pub use crate::text::license::License;
@@ -33,6 +34,28 @@ pub enum Command {
     CreateDatabase(DatabaseConfig),
     /// Write the OpenAPI document to standard output
     PrintOpenapi,
+    /// Manage the accounts that can sign in at /publisher
+    Publisher(AccountCommand),
+}
+
+#[derive(Args)]
+pub struct AccountCommand {
+    #[command(flatten)]
+    pub database: DatabaseConfig,
+    #[command(subcommand)]
+    pub action: AccountAction,
+}
+
+#[derive(Subcommand)]
+pub enum AccountAction {
+    /// Create an account. The password is read from the terminal or standard input
+    Create { email: String },
+    /// Change an account's password and end its sessions
+    SetPassword { email: String },
+    /// Delete an account and end its sessions
+    Delete { email: String },
+    /// List the accounts
+    List,
 }
 
 #[derive(Parser)]
@@ -53,6 +76,34 @@ pub struct ServeConfig {
     pub data_directory: PathBuf,
     #[command(flatten)]
     pub provider: ProviderConfig,
+    #[command(flatten)]
+    pub publisher: PublisherConfig,
+}
+
+#[derive(Args, Clone, Default)]
+pub struct PublisherConfig {
+    /// Required. Signs the publisher's tokens: at least 32 random characters, the same on all instances
+    #[arg(
+        long = "publisher-signing-key",
+        env = "PUBLISHER_SIGNING_KEY",
+        hide_env_values = true
+    )]
+    pub signing_key: Option<String>,
+    /// Origin at which the publisher opens this server. Only an http origin lets the cookie travel without TLS
+    #[arg(long, env = "PUBLIC_URL", value_parser = parse_http_url)]
+    pub public_url: Option<Url>,
+    /// Number of reverse proxies in front of this server that append to X-Forwarded-For
+    #[arg(long, env = "TRUSTED_PROXY_COUNT", default_value_t = 0)]
+    pub trusted_proxy_count: usize,
+    /// smtps://USER:PASSWORD@HOST:465, or smtp://USER:PASSWORD@HOST:587?tls=required
+    #[arg(long, env = "SMTP_URL", hide_env_values = true)]
+    pub smtp_url: Option<String>,
+    /// Sender of the mail about a received scan
+    #[arg(long, env = "MAIL_FROM")]
+    pub mail_from: Option<Mailbox>,
+    /// Recipient of the mail about a received scan
+    #[arg(long, env = "MAIL_TO")]
+    pub mail_to: Option<Mailbox>,
 }
 
 #[derive(Args)]

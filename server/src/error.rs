@@ -1,6 +1,7 @@
 //! The one error type of the services, and its HTTP response.
 
 use std::sync::Arc;
+use std::time::Duration;
 
 use axum::Json;
 use axum::extract::rejection::{PathRejection, QueryRejection};
@@ -20,6 +21,22 @@ pub enum AppError {
     NotFound { resource: &'static str, id: String },
     #[error("{0}")]
     InvalidRequest(String),
+    #[error("{0}")]
+    LimitExceeded(String),
+    #[error("page at index {page_index} is not a PNG or JPEG image")]
+    UnsupportedFileType { page_index: u32 },
+    #[error("upload sent no data for {timeout_seconds} s")]
+    UploadTimeout { timeout_seconds: u64 },
+    #[error("client exceeded the limit of {limit}")]
+    RateLimited {
+        limit: &'static str,
+        retry_after: Duration,
+    },
+    #[error("scan {id:?} is not approved")]
+    NotApproved { id: String },
+    /// The resource changed after the client read it.
+    #[error("{0}")]
+    Conflict(String),
     #[error("method {0} is not allowed")]
     MethodNotAllowed(String),
     #[error("provider has no usable text for {reference:?}")]
@@ -39,10 +56,33 @@ pub enum AppError {
 }
 
 impl AppError {
-    fn classify(&self) -> (StatusCode, ErrorCode) {
+    /// The value of the `Retry-After` header, if the error has one.
+    pub(crate) fn retry_after(&self) -> Option<HeaderValue> {
+        let delay = match self {
+            Self::RateLimited { retry_after, .. } => *retry_after,
+            Self::Provider(error) => match **error {
+                ProviderError::RateLimited { retry_after } => retry_after,
+                _ => return None,
+            },
+            _ => return None,
+        };
+        Some(HeaderValue::from(delay.as_secs_f64().ceil() as u64))
+    }
+
+    pub(crate) fn classify(&self) -> (StatusCode, ErrorCode) {
         match self {
             Self::NotFound { .. } => (StatusCode::NOT_FOUND, ErrorCode::NotFound),
             Self::InvalidRequest(_) => (StatusCode::BAD_REQUEST, ErrorCode::InvalidRequest),
+            Self::LimitExceeded(_) => (StatusCode::PAYLOAD_TOO_LARGE, ErrorCode::LimitExceeded),
+            Self::UnsupportedFileType { .. } => (
+                StatusCode::UNSUPPORTED_MEDIA_TYPE,
+                ErrorCode::UnsupportedFileType,
+            ),
+            // Not `invalid_request`, because the same request can succeed on a better connection.
+            Self::UploadTimeout { .. } => (StatusCode::REQUEST_TIMEOUT, ErrorCode::Internal),
+            Self::RateLimited { .. } => (StatusCode::TOO_MANY_REQUESTS, ErrorCode::RateLimited),
+            Self::NotApproved { .. } => (StatusCode::FORBIDDEN, ErrorCode::NotApproved),
+            Self::Conflict(_) => (StatusCode::CONFLICT, ErrorCode::InvalidRequest),
             Self::MethodNotAllowed(_) => {
                 (StatusCode::METHOD_NOT_ALLOWED, ErrorCode::InvalidRequest)
             }
@@ -88,13 +128,8 @@ impl IntoResponse for AppError {
             Json(ApiError { code, message }),
         )
             .into_response();
-        if let Self::Provider(error) = &self
-            && let ProviderError::RateLimited { retry_after } = **error
-        {
-            response.headers_mut().insert(
-                RETRY_AFTER,
-                HeaderValue::from(retry_after.as_secs_f64().ceil() as u64),
-            );
+        if let Some(retry_after) = self.retry_after() {
+            response.headers_mut().insert(RETRY_AFTER, retry_after);
         }
         response
     }
@@ -120,6 +155,12 @@ impl From<sqlx::Error> for AppError {
 impl From<std::io::Error> for AppError {
     fn from(error: std::io::Error) -> Self {
         Self::Internal(format!("I/O operation failed: {error}"))
+    }
+}
+
+impl From<tokio::task::JoinError> for AppError {
+    fn from(error: tokio::task::JoinError) -> Self {
+        Self::Internal(format!("task failed: {error}"))
     }
 }
 

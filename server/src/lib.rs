@@ -2,11 +2,13 @@
 
 pub mod api;
 pub mod config;
-mod error;
+pub mod error;
 mod library;
 pub mod middleware;
 pub mod models;
 mod provider;
+pub mod publisher_command;
+mod publishing;
 pub mod routes;
 pub mod services;
 mod text;

@@ -1,16 +1,22 @@
+use std::convert::Infallible;
 use std::io::IsTerminal;
+use std::net::SocketAddr;
 use std::process::ExitCode;
 
 use anyhow::Context;
-use axum::ServiceExt;
-use axum::serve::ListenerExt;
+use axum::serve::{IncomingStream, ListenerExt};
 use clap::Parser;
 use nekudot_server::config::{Cli, Command, ServeConfig};
+use nekudot_server::middleware::HttpService;
 use nekudot_server::models::database;
+use nekudot_server::publisher_command::run_account_command;
+use nekudot_server::routes;
+use nekudot_server::services::publisher::{PublisherState, changes, mail, maintenance};
 use nekudot_server::services::{AppState, download, scheduler, worker};
-use nekudot_server::{middleware, routes};
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
+use tokio::task::JoinSet;
+use tower::service_fn;
 use tracing_subscriber::EnvFilter;
 
 const DEFAULT_LOG_FILTER: &str = "warn,nekudot_server=info";
@@ -42,13 +48,15 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
         Command::Serve(config) => run_server(*config).await?,
         Command::CreateDatabase(config) => database::create_database(&config.database_url).await?,
         Command::PrintOpenapi => println!("{}", routes::build_openapi().to_pretty_json()?),
+        Command::Publisher(command) => run_account_command(command).await?,
     }
     Ok(())
 }
 
 async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
+    let publisher = PublisherState::new(&config.publisher)?;
     let pool = database::open_pool(&config.database.database_url).await?;
-    let state = AppState::new(pool, &config.provider, &config.data_directory)?;
+    let state = AppState::new(pool, &config.provider, &config.data_directory, publisher)?;
     let listener = TcpListener::bind((config.host, config.port))
         .await
         .with_context(|| format!("cannot listen on {}:{}", config.host, config.port))?;
@@ -57,8 +65,12 @@ async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
 
     let mut scheduler =
         scheduler::start_scheduler(&state, &config.catalog_refresh_schedule).await?;
-    let worker = tokio::spawn(worker::run_worker(state.clone()));
-    let download_worker = tokio::spawn(download::worker::run_worker(state.clone()));
+    let mut workers = JoinSet::new();
+    workers.spawn(worker::run_worker(state.clone()));
+    workers.spawn(download::worker::run_worker(state.clone()));
+    workers.spawn(changes::run_monitor(state.clone()));
+    workers.spawn(mail::run_worker(state.clone()));
+    workers.spawn(maintenance::run_worker(state.clone()));
 
     tracing::info!("listening on http://{}", listener.local_addr()?);
     let listener = listener.tap_io(|stream| {
@@ -66,20 +78,21 @@ async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
             tracing::warn!(%error, "cannot set TCP_NODELAY");
         }
     });
-    axum::serve(
-        listener,
-        middleware::create_service(state).into_make_service(),
-    )
-    .with_graceful_shutdown(async move {
-        tokio::select! {
-            _ = interrupt.recv() => {}
-            _ = terminate.recv() => {}
-        }
-    })
-    .await?;
+    let service = HttpService::new(state);
+    let accept_connection = service_fn(move |stream: IncomingStream<'_, _>| {
+        let peer_address: &SocketAddr = stream.remote_addr();
+        std::future::ready(Ok::<_, Infallible>(service.connect_peer(peer_address.ip())))
+    });
+    axum::serve(listener, accept_connection)
+        .with_graceful_shutdown(async move {
+            tokio::select! {
+                _ = interrupt.recv() => {}
+                _ = terminate.recv() => {}
+            }
+        })
+        .await?;
 
     // An interrupted job is claimed again when its lease ends.
-    worker.abort();
-    download_worker.abort();
+    workers.abort_all();
     Ok(scheduler.shutdown().await?)
 }

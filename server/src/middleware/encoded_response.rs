@@ -73,6 +73,13 @@ impl EncodedResponse {
             .is_some_and(|value| value.as_bytes().starts_with(b"public"))
     }
 
+    pub fn requires_revalidation(&self) -> bool {
+        self.identity
+            .headers
+            .get(CACHE_CONTROL)
+            .is_some_and(|value| value.as_bytes().ends_with(b"no-cache"))
+    }
+
     pub fn max_age(&self) -> Option<Duration> {
         let directives = self.identity.headers.get(CACHE_CONTROL)?.to_str().ok()?;
         let seconds = directives

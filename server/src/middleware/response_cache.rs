@@ -1,7 +1,8 @@
 //! Answers repeated GET requests from memory, before routing.
 //!
 //! A handler opts in with `Cache-Control: public`. Every successful GET gains an ETag and gzip,
-//! except that a response with its own ETag, such as a file, is streamed unchanged.
+//! except that a response with its own ETag, such as a file, is streamed unchanged. A response with
+//! `no-cache` is reused only until the publisher changes a category or a book.
 
 use std::sync::Arc;
 use std::time::{Duration, Instant};
@@ -17,48 +18,58 @@ use moka::policy::EvictionPolicy;
 use moka::sync::Cache;
 use tower::ServiceExt;
 
+use super::PeerAddress;
 use super::encoded_response::EncodedResponse;
 use crate::error::{AppError, AppResult};
+use crate::services::AppState;
+use crate::services::publisher::changes::get_library_version;
 
 const MAX_CACHED_BYTES: u64 = 40 * 1024 * 1024;
 /// Bounds how long a response outlives a refresh of the stored text.
 const RESPONSE_LIFETIME: Duration = Duration::from_secs(600);
 
+struct CacheEntry {
+    response: EncodedResponse,
+    /// The version of the publisher's library, if the response depends on it.
+    library_version: Option<u64>,
+}
+
 /// Ends the life of a response at its own `max-age`, if that comes before `RESPONSE_LIFETIME`.
 struct MaxAgeExpiry;
 
-impl Expiry<String, Arc<EncodedResponse>> for MaxAgeExpiry {
+impl Expiry<String, Arc<CacheEntry>> for MaxAgeExpiry {
     fn expire_after_create(
         &self,
         _target: &String,
-        response: &Arc<EncodedResponse>,
+        entry: &Arc<CacheEntry>,
         _created_at: Instant,
     ) -> Option<Duration> {
-        response.max_age()
+        entry.response.max_age()
     }
 
     fn expire_after_update(
         &self,
         _target: &String,
-        response: &Arc<EncodedResponse>,
+        entry: &Arc<CacheEntry>,
         _updated_at: Instant,
         _remaining: Option<Duration>,
     ) -> Option<Duration> {
-        response.max_age()
+        entry.response.max_age()
     }
 }
 
 pub struct ResponseCache {
     router: Router,
-    responses_by_target: Cache<String, Arc<EncodedResponse>>,
+    state: AppState,
+    responses_by_target: Cache<String, Arc<CacheEntry>>,
 }
 
 impl ResponseCache {
-    pub fn new(router: Router) -> Self {
+    pub fn new(router: Router, state: AppState) -> Self {
         let responses_by_target = Cache::builder()
             .max_capacity(MAX_CACHED_BYTES)
-            .weigher(|target: &String, response: &Arc<EncodedResponse>| {
-                (target.len() + response.byte_count())
+            .weigher(|target: &String, entry: &Arc<CacheEntry>| {
+                (target.len() + entry.response.byte_count())
                     .try_into()
                     .unwrap_or(u32::MAX)
             })
@@ -68,16 +79,25 @@ impl ResponseCache {
             .build();
         Self {
             router,
+            state,
             responses_by_target,
         }
     }
 
-    pub async fn handle_request(self: Arc<Self>, request: Request) -> Response {
+    pub async fn handle_request(
+        self: Arc<Self>,
+        mut request: Request,
+        peer: PeerAddress,
+    ) -> Response {
         if matches!(*request.method(), Method::GET | Method::HEAD)
             && let Some(cached) = self.responses_by_target.get(get_target(&request))
+            && cached
+                .library_version
+                .is_none_or(|version| version == get_library_version(&self.state))
         {
-            return cached.build_response(request.headers());
+            return cached.response.build_response(request.headers());
         }
+        request.extensions_mut().insert(peer);
         // A separate task finishes the import even if the client stops waiting, so its retry is fast.
         let task = tokio::spawn(async move { self.handle_miss(request).await });
         task.await
@@ -93,6 +113,8 @@ impl ResponseCache {
         let is_get = request.method() == Method::GET;
         let target = get_target(&request).to_owned();
         let request_headers = request.headers().clone();
+        // Read before the handler reads, so that a change between the two invalidates the entry.
+        let library_version = get_library_version(&self.state);
 
         let Ok(response) = self.router.clone().oneshot(request).await;
         if !is_get || response.status() != StatusCode::OK || response.headers().contains_key(ETAG) {
@@ -103,7 +125,11 @@ impl ResponseCache {
         let encoded = EncodedResponse::encode(parts.headers, &body).map_err(convert_error)?;
         let response = encoded.build_response(&request_headers);
         if encoded.is_cacheable() {
-            self.responses_by_target.insert(target, Arc::new(encoded));
+            let entry = CacheEntry {
+                library_version: encoded.requires_revalidation().then_some(library_version),
+                response: encoded,
+            };
+            self.responses_by_target.insert(target, Arc::new(entry));
         }
         Ok(response)
     }

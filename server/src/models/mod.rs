@@ -2,13 +2,19 @@
 
 pub(crate) mod aliases;
 pub(crate) mod catalog;
+pub(crate) mod change;
 pub mod database;
 pub(crate) mod download_file;
 pub(crate) mod download_job;
 pub(crate) mod job;
 pub(crate) mod links;
+pub(crate) mod mail_job;
 pub(crate) mod outline;
 pub(crate) mod passage;
+pub(crate) mod publisher_account;
+pub(crate) mod publisher_book;
+pub(crate) mod publisher_category;
+pub(crate) mod scan;
 
 use sqlx::types::Json;
 

@@ -2,9 +2,10 @@ use axum::Json;
 use axum::extract::rejection::PathRejection;
 use axum::extract::{Path, State};
 
-use super::{CACHEABLE, CacheHeader};
+use super::{CACHEABLE, CacheHeader, REVALIDATED, UNCACHEABLE};
 use crate::api::{ApiError, BookContents, Catalog};
 use crate::error::AppResult;
+use crate::services::publisher::library;
 use crate::services::{AppState, catalog, contents};
 
 /// List every category, book and commentator.
@@ -13,12 +14,18 @@ use crate::services::{AppState, catalog, contents};
     path = "/books",
     operation_id = "getCatalog",
     responses(
-        (status = OK, description = "The catalogue.", body = Catalog),
+        (status = OK, description = "The catalogue. `Cache-Control: no-store` means that it lacks the provider's books.", body = Catalog),
         (status = "default", description = "An error.", body = ApiError),
     )
 )]
 pub async fn get_catalog(State(state): State<AppState>) -> AppResult<(CacheHeader, Json<Catalog>)> {
-    Ok((CACHEABLE, Json(catalog::list_books(&state).await?)))
+    let loaded = catalog::list_books(&state).await?;
+    let cache_header = if loaded.is_complete {
+        REVALIDATED
+    } else {
+        UNCACHEABLE
+    };
+    Ok((cache_header, Json(loaded.catalog)))
 }
 
 /// List the sections of a book.
@@ -37,5 +44,8 @@ pub async fn get_book_contents(
     path: Result<Path<String>, PathRejection>,
 ) -> AppResult<(CacheHeader, Json<BookContents>)> {
     let Path(id) = path?;
+    if library::is_publisher_id(&id) {
+        return Ok((REVALIDATED, Json(library::get_contents(&state, &id).await?)));
+    }
     Ok((CACHEABLE, Json(contents::get_contents(&state, &id).await?)))
 }

@@ -11,6 +11,7 @@ use super::sections::{CommentatorQuery, parse_commentator_ids};
 use super::{CacheHeader, UNCACHEABLE};
 use crate::api::{ApiError, DownloadStatus};
 use crate::error::AppResult;
+use crate::services::publisher::library;
 use crate::services::{AppState, download};
 
 const IMMUTABLE: HeaderValue =
@@ -43,7 +44,12 @@ pub async fn get_download_status(
 ) -> AppResult<(StatusCode, CacheHeader, Json<DownloadStatus>)> {
     let (Path(id), Query(query)) = (path?, query?);
     let commentator_ids = parse_commentator_ids(&query.commentators)?;
-    let status = download::get_download_status(&state, &id, &commentator_ids).await?;
+    let status = if library::is_publisher_id(&id) {
+        let manifest = library::get_download_manifest(&state, &id).await?;
+        DownloadStatus::Ready { manifest }
+    } else {
+        download::get_download_status(&state, &id, &commentator_ids).await?
+    };
     let status_code = match status {
         DownloadStatus::Preparing => StatusCode::ACCEPTED,
         DownloadStatus::Ready { .. } => StatusCode::OK,

@@ -3,9 +3,10 @@ use axum::extract::rejection::{PathRejection, QueryRejection};
 use axum::extract::{Path, Query, State};
 use serde::Deserialize;
 
-use super::{CACHEABLE, CacheHeader, UNCACHEABLE};
+use super::{CACHEABLE, CacheHeader, REVALIDATED, UNCACHEABLE};
 use crate::api::{ApiError, Section};
 use crate::error::{AppError, AppResult};
+use crate::services::publisher::library;
 use crate::services::{AppState, section};
 
 /// Nine cycles of thirty layers.
@@ -47,6 +48,9 @@ pub async fn get_section(
 ) -> AppResult<(CacheHeader, Json<Section>)> {
     let (Path(id), Query(query)) = (path?, query?);
     let commentator_ids = parse_commentator_ids(&query.commentators)?;
+    if library::is_publisher_id(&id) {
+        return Ok((REVALIDATED, Json(library::get_section(&state, &id).await?)));
+    }
     let loaded = section::get_section(&state, &id, &commentator_ids).await?;
     let cache_header = if loaded.layer_error.is_none() {
         CACHEABLE

@@ -3,23 +3,33 @@
 use std::sync::Arc;
 
 use super::AppState;
+use super::publisher::library::append_published_books;
 use crate::api;
 use crate::error::{AppError, AppResult};
 use crate::library::catalog::{BookRecord, Catalog, CatalogRecord};
 use crate::models::catalog::{find_catalog, has_catalog, save_catalog};
 use crate::provider::{Priority, ProviderError};
 
-pub async fn list_books(state: &AppState) -> AppResult<api::Catalog> {
-    let catalog = get_catalog(state, Priority::Reader).await?;
-    Ok(api::Catalog {
-        categories: catalog.categories().to_vec(),
-        books: catalog
-            .books()
-            .iter()
-            .map(|book| book.summary.clone())
-            .collect(),
-        commentators: catalog.list_commentators(),
-    })
+pub struct LoadedCatalog {
+    pub catalog: api::Catalog,
+    /// False if it has only the publisher's books, because the provider has never answered.
+    pub is_complete: bool,
+}
+
+pub async fn list_books(state: &AppState) -> AppResult<LoadedCatalog> {
+    let (mut catalog, provider_error) = match get_catalog(state, Priority::Reader).await {
+        Ok(catalog) => (convert_catalog(&catalog), None),
+        Err(error @ AppError::Provider(_)) => (api::Catalog::default(), Some(error)),
+        Err(error) => return Err(error),
+    };
+    append_published_books(state, &mut catalog).await?;
+    match provider_error {
+        Some(error) if catalog.books.is_empty() => Err(error),
+        error => Ok(LoadedCatalog {
+            catalog,
+            is_complete: error.is_none(),
+        }),
+    }
 }
 
 pub(super) async fn get_catalog(state: &AppState, priority: Priority) -> AppResult<Arc<Catalog>> {
@@ -62,4 +72,16 @@ async fn import_catalog(state: &AppState, priority: Priority) -> AppResult<Arc<C
     save_catalog(&state.pool, &record).await?;
     tracing::info!(book_count = record.books.len(), "imported the catalogue");
     Ok(Arc::new(Catalog::new(record)))
+}
+
+fn convert_catalog(catalog: &Catalog) -> api::Catalog {
+    api::Catalog {
+        categories: catalog.categories().to_vec(),
+        books: catalog
+            .books()
+            .iter()
+            .map(|book| book.summary.clone())
+            .collect(),
+        commentators: catalog.list_commentators(),
+    }
 }

@@ -11,6 +11,7 @@ mod links;
 mod outline;
 mod paragraphs;
 mod passage;
+pub mod publisher;
 mod queue;
 pub mod scheduler;
 pub(crate) mod section;

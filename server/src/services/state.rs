@@ -6,6 +6,7 @@ use moka::future::Cache;
 use sqlx::MySqlPool;
 use tokio::sync::Notify;
 
+use super::publisher::PublisherState;
 use crate::config::{License, ProviderConfig};
 use crate::library::catalog::Catalog;
 use crate::library::links::{Link, LinkKind};
@@ -26,6 +27,7 @@ const MAX_CACHED_LINK_COUNT: u64 = 20_000;
 pub struct AppState {
     pub(super) pool: MySqlPool,
     pub(super) data_directory: Arc<Path>,
+    pub(crate) publisher: Arc<PublisherState>,
     /// Wakes the download worker when this instance queues a build.
     pub(super) download_job_signal: Arc<Notify>,
     pub(super) provider: Arc<ProviderClient>,
@@ -42,10 +44,12 @@ impl AppState {
         pool: MySqlPool,
         config: &ProviderConfig,
         data_directory: &Path,
+        publisher: PublisherState,
     ) -> anyhow::Result<Self> {
         Ok(Self {
             pool,
             data_directory: data_directory.into(),
+            publisher: Arc::new(publisher),
             download_job_signal: Arc::default(),
             provider: Arc::new(ProviderClient::new(config)?),
             allowed_licenses: config.allowed_licenses.as_slice().into(),

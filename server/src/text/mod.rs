@@ -3,7 +3,7 @@
 pub mod hebrew;
 pub mod html;
 pub mod license;
-mod plain_text;
+pub mod plain_text;
 pub mod reference;
 mod residue;
 pub mod slug;

@@ -84,7 +84,7 @@ async fn browser_may_send_range_headers(pool: MySqlPool) {
 
     assert_eq!(
         response.headers["access-control-allow-headers"],
-        "if-none-match,if-range,range"
+        "content-type,if-none-match,if-range,range"
     );
 }
 

@@ -11,6 +11,7 @@ mod download_files;
 mod http;
 mod prayer_books;
 mod provider_failures;
+mod publisher;
 mod quoted_verses;
 mod sections;
 mod support;

@@ -32,7 +32,7 @@ pub(super) async fn is_file_intact(state: &AppState, sha256: &str, byte_count: u
 }
 
 /// Returns the SHA-256 of `bytes`. The file gets that name only once it is complete.
-pub(super) async fn write_file(state: &AppState, bytes: Vec<u8>) -> io::Result<String> {
+pub async fn write_file(state: &AppState, bytes: Vec<u8>) -> io::Result<String> {
     let directory = get_directory(state);
     tokio::task::spawn_blocking(move || {
         let sha256 = hex::encode(Sha256::digest(&bytes));
@@ -46,7 +46,7 @@ pub(super) async fn write_file(state: &AppState, bytes: Vec<u8>) -> io::Result<S
     .await?
 }
 
-pub(super) async fn delete_file(state: &AppState, sha256: &str) -> io::Result<()> {
+pub async fn delete_file(state: &AppState, sha256: &str) -> io::Result<()> {
     match tokio::fs::remove_file(get_directory(state).join(sha256)).await {
         Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(()),
         result => result,

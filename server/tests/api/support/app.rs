@@ -1,32 +1,34 @@
+use std::net::Ipv4Addr;
 use std::num::NonZeroU32;
+use std::sync::Arc;
 
 use axum::body::{Body, Bytes, to_bytes};
 use axum::http::{HeaderMap, Request, StatusCode};
 use clap::ValueEnum;
-use nekudot_server::config::{License, ProviderConfig};
-use nekudot_server::middleware::create_service;
+use nekudot_server::config::{License, ProviderConfig, PublisherConfig};
+use nekudot_server::middleware::HttpService;
+use nekudot_server::services::publisher::PublisherState;
 use nekudot_server::services::{AppState, worker};
 use serde_json::Value;
 use sqlx::MySqlPool;
 use tempfile::TempDir;
 use tower::ServiceExt;
-use tower::util::BoxCloneSyncService;
 use wiremock::matchers::path_regex;
 use wiremock::{Mock, MockServer, ResponseTemplate};
 
 use super::BookFixture;
 use super::provider::mount_library;
 
-type Service =
-    BoxCloneSyncService<Request<Body>, axum::response::Response, std::convert::Infallible>;
+pub const SIGNING_KEY: &str = "test-key-0123456789abcdef0123456789abcdef";
 
 pub struct TestApp {
     pub pool: MySqlPool,
-    pub provider: MockServer,
+    pub provider: Arc<MockServer>,
     pub state: AppState,
-    pub data_directory: TempDir,
+    pub data_directory: Arc<TempDir>,
     config: ProviderConfig,
-    service: Service,
+    publisher_config: PublisherConfig,
+    pub service: HttpService,
 }
 
 pub struct TestResponse {
@@ -52,7 +54,18 @@ impl TestApp {
             timeout_ms: 30_000,
             allowed_licenses: License::value_variants().to_vec(),
         };
-        Self::create_instance(pool, provider, config, TempDir::new().unwrap())
+        let publisher_config = PublisherConfig {
+            signing_key: Some(SIGNING_KEY.to_owned()),
+            ..PublisherConfig::default()
+        };
+        let data_directory = Arc::new(TempDir::new().unwrap());
+        Self::create_instance(
+            pool,
+            Arc::new(provider),
+            config,
+            publisher_config,
+            data_directory,
+        )
     }
 
     /// Returns a new instance on the same database and provider, with empty memory caches.
@@ -62,13 +75,29 @@ impl TestApp {
 
     pub fn restart_with(mut self, change_config: impl FnOnce(&mut ProviderConfig)) -> Self {
         change_config(&mut self.config);
-        Self::create_instance(self.pool, self.provider, self.config, self.data_directory)
+        self.add_instance()
+    }
+
+    pub fn configure_publisher(mut self, change_config: impl FnOnce(&mut PublisherConfig)) -> Self {
+        change_config(&mut self.publisher_config);
+        self.add_instance()
+    }
+
+    /// Returns another instance that shares the database, the provider and the data directory.
+    pub fn add_instance(&self) -> Self {
+        Self::create_instance(
+            self.pool.clone(),
+            self.provider.clone(),
+            self.config.clone(),
+            self.publisher_config.clone(),
+            self.data_directory.clone(),
+        )
     }
 
     pub async fn send_request(&self, request: Request<Body>) -> TestResponse {
         let (parts, body) = self
             .service
-            .clone()
+            .connect_peer(Ipv4Addr::LOCALHOST.into())
             .oneshot(request)
             .await
             .unwrap()
@@ -144,18 +173,21 @@ impl TestApp {
 
     fn create_instance(
         pool: MySqlPool,
-        provider: MockServer,
+        provider: Arc<MockServer>,
         config: ProviderConfig,
-        data_directory: TempDir,
+        publisher_config: PublisherConfig,
+        data_directory: Arc<TempDir>,
     ) -> Self {
-        let state = AppState::new(pool.clone(), &config, data_directory.path()).unwrap();
-        let service = BoxCloneSyncService::new(create_service(state.clone()));
+        let publisher = PublisherState::new(&publisher_config).unwrap();
+        let state = AppState::new(pool.clone(), &config, data_directory.path(), publisher).unwrap();
+        let service = HttpService::new(state.clone());
         Self {
             pool,
             provider,
             state,
             data_directory,
             config,
+            publisher_config,
             service,
         }
     }

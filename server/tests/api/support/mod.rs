@@ -1,13 +1,18 @@
 mod app;
 mod book;
+pub mod console;
 pub mod download;
 pub mod library;
+mod multipart;
 mod provider;
+pub mod scan;
+pub mod smtp;
 
-pub use app::TestApp;
+pub use app::{SIGNING_KEY, TestApp, TestResponse};
 pub use book::{
     BookFixture, VersionFixture, build_branch, build_default_leaf, build_leaf, build_link,
 };
+pub use multipart::MultipartBody;
 
 use serde_json::Value;
 

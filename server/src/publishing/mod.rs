@@ -1,0 +1,8 @@
+//! The text of scans and of the publisher's books. Nothing here performs I/O.
+
+pub mod manuscript;
+pub mod names;
+pub mod numbering;
+pub mod presentation;
+pub mod scan_manifest;
+pub mod text;

@@ -1,0 +1,123 @@
+//! Validates the manifest of an uploaded scan.
+
+use std::collections::HashSet;
+use std::sync::LazyLock;
+
+use regex::Regex;
+
+use super::names::{MAX_NAME_LENGTH, normalize_name};
+use super::text::{Heading, MAX_SECTION_COUNT, TextParagraph, TextSection};
+use crate::api::{ScanLanguage, ScanManifest, ScanSection};
+use crate::error::{AppError, AppResult};
+
+const MAX_PAGE_COUNT: u32 = 2000;
+
+static SCAN_ID: LazyLock<Regex> = LazyLock::new(|| {
+    Regex::new("^scan-[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$").expect("pattern is valid")
+});
+static SECTION_KEY: LazyLock<Regex> =
+    LazyLock::new(|| Regex::new("^[A-Za-z0-9._-]{1,100}$").expect("pattern is valid"));
+
+/// A valid manifest without its text.
+pub struct ScanHeader {
+    pub id: String,
+    pub revision: u32,
+    pub title: String,
+    pub language: ScanLanguage,
+    pub page_count: u32,
+}
+
+pub fn validate_manifest(manifest: ScanManifest) -> AppResult<(ScanHeader, Vec<TextSection>)> {
+    let header = ScanHeader {
+        title: validate_name("title", &manifest.title)?.unwrap_or_default(),
+        id: manifest.book_id,
+        revision: manifest.revision,
+        language: manifest.language,
+        page_count: manifest.page_count,
+    };
+    require(
+        SCAN_ID.is_match(&header.id),
+        "bookId must be scan- and a lower-case UUID",
+    )?;
+    require(header.revision >= 1, "revision must be at least 1")?;
+    require(!header.title.is_empty(), "title must not be blank")?;
+    require(header.page_count >= 1, "pageCount must be at least 1")?;
+    if header.page_count > MAX_PAGE_COUNT {
+        let message = format!(
+            "pageCount is {}; the limit is {MAX_PAGE_COUNT}",
+            header.page_count
+        );
+        return Err(AppError::LimitExceeded(message));
+    }
+    if manifest.sections.len() > MAX_SECTION_COUNT {
+        let section_count = manifest.sections.len();
+        let message =
+            format!("sections has {section_count} items; the limit is {MAX_SECTION_COUNT}");
+        return Err(AppError::LimitExceeded(message));
+    }
+
+    let sections = manifest
+        .sections
+        .into_iter()
+        .map(|section| validate_section(&header, section));
+    let sections = sections.collect::<AppResult<Vec<_>>>()?;
+    let keys: HashSet<&str> = sections
+        .iter()
+        .map(|section| section.key.as_str())
+        .collect();
+    require(keys.len() == sections.len(), "section ids must be unique")?;
+    Ok((header, sections))
+}
+
+fn validate_section(header: &ScanHeader, section: ScanSection) -> AppResult<TextSection> {
+    let key = section
+        .id
+        .strip_prefix(&format!("{}.", header.id))
+        .unwrap_or_default();
+    require(
+        SECTION_KEY.is_match(key),
+        "a section id must be bookId, a dot and up to 100 of A-Z a-z 0-9 . _ -",
+    )?;
+    require(
+        section
+            .paragraphs
+            .iter()
+            .all(|paragraph| paragraph.page_index < header.page_count),
+        "pageIndex must be less than pageCount",
+    )?;
+    Ok(TextSection {
+        key: key.to_owned(),
+        heading: Heading {
+            group_label: validate_name("groupLabel", &section.group_label.unwrap_or_default())?,
+            label: validate_name("label", &section.label)?,
+            part_index: 0,
+        },
+        paragraphs: section
+            .paragraphs
+            .into_iter()
+            .map(|paragraph| TextParagraph {
+                text: paragraph.text,
+                spans: Vec::new(),
+                page_index: Some(paragraph.page_index),
+            })
+            .collect(),
+    })
+}
+
+/// Returns `None` for a blank name.
+fn validate_name(field_name: &str, name: &str) -> AppResult<Option<String>> {
+    let name = normalize_name(name).ok_or_else(|| {
+        AppError::LimitExceeded(format!(
+            "{field_name} exceeds the limit of {MAX_NAME_LENGTH} characters"
+        ))
+    })?;
+    Ok(Some(name).filter(|name| !name.is_empty()))
+}
+
+fn require(is_valid: bool, message: &str) -> AppResult<()> {
+    if is_valid {
+        Ok(())
+    } else {
+        Err(AppError::InvalidRequest(message.to_owned()))
+    }
+}

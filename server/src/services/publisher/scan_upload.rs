@@ -1,0 +1,138 @@
+//! Streams an uploaded scan to disk, and stores it once it is complete and valid.
+
+use std::fs::File;
+use std::io::{BufReader, Seek};
+use std::path::Path;
+
+use bytes::Bytes;
+use futures_util::{Stream, TryStreamExt};
+use imagesize::ImageType;
+use tempfile::TempDir;
+use tokio::io::AsyncWriteExt;
+
+use super::changes::commit_change;
+use super::content::{
+    commit_directory, create_staging_directory, delete_content, get_page_path, write_text,
+};
+use super::rate_limit::ClientKey;
+use super::scans::get_approval;
+use crate::api::Approval;
+use crate::error::{AppError, AppResult};
+use crate::models::change::{Topic, begin_change};
+use crate::models::mail_job::enqueue_job;
+use crate::models::scan::{find_scan, save_scan};
+use crate::publishing::scan_manifest::{ScanHeader, validate_manifest};
+use crate::services::AppState;
+
+const MAX_PAGE_MEGAPIXELS: usize = 110;
+
+/// Dropping it deletes what was written so far.
+pub struct ScanUpload {
+    directory: TempDir,
+    header: ScanHeader,
+    received_page_count: u32,
+}
+
+pub fn count_upload(state: &AppState, client: ClientKey) -> AppResult<()> {
+    state.publisher.scan_upload_limit.count_request(client)
+}
+
+impl ScanUpload {
+    pub async fn start(
+        state: &AppState,
+        manifest: impl Stream<Item = AppResult<Bytes>>,
+    ) -> AppResult<Self> {
+        let directory = create_staging_directory(state).await?;
+        let manifest_path = directory.path().join("manifest.json");
+        write_stream(&manifest_path, manifest).await?;
+        let task = tokio::task::spawn_blocking(move || {
+            let manifest = serde_json::from_reader(BufReader::new(File::open(&manifest_path)?))
+                .map_err(|error| {
+                    AppError::InvalidRequest(format!("manifest is invalid: {error}"))
+                })?;
+            std::fs::remove_file(manifest_path)?;
+            let (header, sections) = validate_manifest(manifest)?;
+            write_text(directory.path(), sections)?;
+            Ok(Self {
+                directory,
+                header,
+                received_page_count: 0,
+            })
+        });
+        task.await?
+    }
+
+    pub async fn add_page(&mut self, image: impl Stream<Item = AppResult<Bytes>>) -> AppResult<()> {
+        let page_index = self.received_page_count;
+        self.received_page_count += 1;
+        if self.received_page_count > self.header.page_count {
+            return Err(self.create_page_count_error());
+        }
+        let path = get_page_path(self.directory.path(), page_index);
+        write_stream(&path, image).await?;
+        tokio::task::spawn_blocking(move || validate_page(&path, page_index)).await?
+    }
+
+    /// Stores the scan unless the same or a higher revision is stored.
+    pub async fn finish(self, state: &AppState) -> AppResult<Approval> {
+        if self.received_page_count != self.header.page_count {
+            return Err(self.create_page_count_error());
+        }
+        let Self {
+            directory, header, ..
+        } = self;
+        let mut transaction = begin_change(&state.pool, &[Topic::Scans]).await?;
+        let previous = find_scan(&mut *transaction, &header.id).await?;
+        if previous
+            .as_ref()
+            .is_some_and(|scan| scan.revision >= header.revision)
+        {
+            transaction.rollback().await?;
+            return get_approval(state, &header.id).await;
+        }
+        let content_id = commit_directory(state, directory).await?;
+        save_scan(&mut transaction, &header, &content_id).await?;
+        enqueue_job(&mut transaction, &header.id, header.revision).await?;
+        commit_change(state, transaction).await?;
+        if let Some(previous) = previous {
+            delete_content(state, &previous.content_id).await;
+        }
+        get_approval(state, &header.id).await
+    }
+
+    fn create_page_count_error(&self) -> AppError {
+        AppError::InvalidRequest(format!(
+            "pageCount is {}, but {} page fields were received",
+            self.header.page_count, self.received_page_count
+        ))
+    }
+}
+
+async fn write_stream(path: &Path, chunks: impl Stream<Item = AppResult<Bytes>>) -> AppResult<()> {
+    let mut file = tokio::fs::File::create(path).await?;
+    let mut chunks = std::pin::pin!(chunks);
+    while let Some(chunk) = chunks.try_next().await? {
+        file.write_all(&chunk).await?;
+    }
+    file.flush().await?;
+    Ok(file.sync_all().await?)
+}
+
+/// Reads the type and the size from the image's header. The declared type and file name are ignored.
+fn validate_page(path: &Path, page_index: u32) -> AppResult<()> {
+    let mut reader = BufReader::new(File::open(path)?);
+    let image_type = imagesize::reader_type(&mut reader);
+    reader.rewind()?;
+    let (Ok(ImageType::Png | ImageType::Jpeg), Ok(size)) =
+        (image_type, imagesize::reader_size(reader))
+    else {
+        return Err(AppError::UnsupportedFileType { page_index });
+    };
+    if size.width.saturating_mul(size.height) > MAX_PAGE_MEGAPIXELS * 1_000_000 {
+        return Err(AppError::LimitExceeded(format!(
+            "page at index {page_index} has {}x{} pixels; the limit is {MAX_PAGE_MEGAPIXELS} megapixels",
+            size.width, size.height
+        )));
+    }
+    Ok(())
+}

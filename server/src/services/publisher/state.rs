@@ -1,0 +1,43 @@
+use std::num::NonZeroU32;
+
+use governor::Quota;
+use reqwest::Url;
+use tokio::sync::{Semaphore, watch};
+
+use super::mail::Mailer;
+use super::rate_limit::ClientRateLimit;
+use super::sessions::SigningKey;
+use crate::config::PublisherConfig;
+use crate::models::change::ChangeCounters;
+
+const SIGN_IN_QUOTA: Quota = Quota::per_minute(NonZeroU32::new(10).unwrap());
+const SCAN_UPLOAD_QUOTA: Quota = Quota::per_hour(NonZeroU32::new(30).unwrap());
+/// Each check takes 19 MB of memory.
+const MAX_CONCURRENT_PASSWORD_CHECK_COUNT: usize = 2;
+
+pub struct PublisherState {
+    pub(crate) public_url: Option<Url>,
+    pub(crate) trusted_proxy_count: usize,
+    pub(super) signing_key: SigningKey,
+    pub(super) mailer: Option<Mailer>,
+    pub(super) counters: watch::Sender<ChangeCounters>,
+    pub(super) sign_in_limit: ClientRateLimit,
+    pub(super) scan_upload_limit: ClientRateLimit,
+    pub(super) password_check_permits: Semaphore,
+}
+
+impl PublisherState {
+    /// Fails if the signing key is weak or the mail settings are invalid.
+    pub fn new(config: &PublisherConfig) -> anyhow::Result<Self> {
+        Ok(Self {
+            public_url: config.public_url.clone(),
+            trusted_proxy_count: config.trusted_proxy_count,
+            signing_key: SigningKey::new(config.signing_key.as_deref().unwrap_or_default())?,
+            mailer: Mailer::from_config(config)?,
+            counters: watch::Sender::default(),
+            sign_in_limit: ClientRateLimit::new(SIGN_IN_QUOTA, "10 sign-in attempts a minute"),
+            scan_upload_limit: ClientRateLimit::new(SCAN_UPLOAD_QUOTA, "30 scan uploads an hour"),
+            password_check_permits: Semaphore::new(MAX_CONCURRENT_PASSWORD_CHECK_COUNT),
+        })
+    }
+}

@@ -1,0 +1,10 @@
+mod access;
+mod book_forms;
+mod books;
+mod categories;
+mod decisions;
+mod escaping;
+mod live_queue;
+mod mail;
+mod rate_limits;
+mod scan_uploads;

@@ -1,0 +1,248 @@
+use std::fs::{self, File};
+use std::io;
+use std::time::SystemTime;
+
+use axum::body::{Body, Bytes};
+use futures_util::future::join_all;
+use futures_util::stream;
+use nekudot_server::services::publisher::maintenance::remove_expired_data;
+use serde_json::{Value, json};
+use sqlx::MySqlPool;
+
+use crate::support::console::Console;
+use crate::support::scan::*;
+use crate::support::{MultipartBody, TestApp, pluck_values};
+
+const SCAN_FILES: [&str; 4] = ["outline.json", "page-0", "page-1", "paragraphs.jsonl"];
+const NO_FILES: [&str; 0] = [];
+
+fn build_sections(id: &str, page_index: u32, section_count: usize) -> Value {
+    let section = json!({ "id": id, "groupLabel": null, "label": "", "paragraphs": [{ "text": "א", "pageIndex": page_index }] });
+    json!({ "sections": vec![section; section_count] })
+}
+
+#[sqlx::test]
+async fn new_scan_is_pending(pool: MySqlPool) {
+    let app = TestApp::start(pool, &[]).await;
+
+    let response = send_scan(&app, json!({})).await;
+
+    let expected = json!({ "ttsApproved": false, "state": "pending", "revision": 1 });
+    assert_eq!(
+        (response.parse_json(), app.get_json(APPROVAL_URI).await),
+        (expected.clone(), expected)
+    );
+}
+
+#[sqlx::test]
+async fn concurrent_uploads_to_two_instances_store_one_copy(pool: MySqlPool) {
+    let app = TestApp::start(pool, &[]).await;
+    let other = app.add_instance();
+
+    let responses =
+        join_all([&app, &other, &app, &other].map(|app| send_scan(app, json!({})))).await;
+
+    assert!(responses.iter().all(|response| response.status == 200));
+    assert_eq!(list_stored_files(&app), SCAN_FILES);
+}
+
+#[sqlx::test]
+async fn only_a_higher_revision_replaces_an_approved_scan(pool: MySqlPool) {
+    let console = Console::start(pool).await;
+    send_scan(&console.app, json!({ "revision": 2 })).await;
+    console.decide_scan("2", "approve").await;
+
+    for (revision, expected) in [
+        (
+            2,
+            json!({ "ttsApproved": true, "state": "approved", "revision": 2 }),
+        ),
+        (
+            1,
+            json!({ "ttsApproved": true, "state": "approved", "revision": 2 }),
+        ),
+        (
+            3,
+            json!({ "ttsApproved": false, "state": "pending", "revision": 3 }),
+        ),
+    ] {
+        let response = send_scan(&console.app, json!({ "revision": revision })).await;
+
+        assert_eq!(response.parse_json(), expected);
+        assert_eq!(list_stored_files(&console.app), SCAN_FILES);
+    }
+}
+
+#[sqlx::test]
+async fn invalid_upload_is_refused_and_leaves_no_file(pool: MySqlPool) {
+    let app = TestApp::start(pool, &[]).await;
+    let section_id = format!("{SCAN_ID}.a");
+    let build_one_page = |bytes: &[u8]| {
+        start_scan_body(json!({ "pageCount": 1, "sections": [] })).add_file("page", "1.png", bytes)
+    };
+
+    for (name, body, expected) in [
+        (
+            "no manifest",
+            MultipartBody::default().add_file("page", "1.jpg", JPEG_HEADER),
+            "invalid_request",
+        ),
+        (
+            "not JSON",
+            MultipartBody::default().add_text("manifest", "{"),
+            "invalid_request",
+        ),
+        (
+            "book id",
+            build_scan_body(json!({ "bookId": "scan-../..", "sections": [] })),
+            "invalid_request",
+        ),
+        (
+            "revision",
+            build_scan_body(json!({ "revision": 0 })),
+            "invalid_request",
+        ),
+        (
+            "language",
+            build_scan_body(json!({ "language": "en" })),
+            "invalid_request",
+        ),
+        (
+            "blank title",
+            build_scan_body(json!({ "title": " " })),
+            "invalid_request",
+        ),
+        (
+            "foreign section",
+            build_scan_body(build_sections("genesis.1", 0, 1)),
+            "invalid_request",
+        ),
+        (
+            "repeated section",
+            build_scan_body(build_sections(&section_id, 0, 2)),
+            "invalid_request",
+        ),
+        (
+            "page index",
+            build_scan_body(build_sections(&section_id, 2, 1)),
+            "invalid_request",
+        ),
+        (
+            "missing page",
+            build_scan_body(json!({ "pageCount": 3 })),
+            "invalid_request",
+        ),
+        (
+            "extra page",
+            build_scan_body(json!({})).add_file("page", "3.jpg", JPEG_HEADER),
+            "invalid_request",
+        ),
+        (
+            "unknown field",
+            build_scan_body(json!({})).add_text("other", ""),
+            "invalid_request",
+        ),
+        (
+            "endless preamble",
+            MultipartBody(vec![b'a'; 2 << 20]),
+            "invalid_request",
+        ),
+        (
+            "long title",
+            build_scan_body(json!({ "title": "א".repeat(201) })),
+            "limit_exceeded",
+        ),
+        (
+            "page count",
+            build_scan_body(json!({ "pageCount": 2001 })),
+            "limit_exceeded",
+        ),
+        (
+            "pixel count",
+            build_one_page(&build_png_header(11_000, 10_001)),
+            "limit_exceeded",
+        ),
+        (
+            "SVG",
+            build_one_page(b"<svg xmlns='http://www.w3.org/2000/svg'/>"),
+            "unsupported_file_type",
+        ),
+        ("empty page", build_one_page(b""), "unsupported_file_type"),
+    ] {
+        let response = app.send_request(body.into_request("/scans")).await;
+
+        assert_eq!(response.parse_json()["code"], expected, "{name}");
+        assert_eq!(list_stored_files(&app), NO_FILES, "{name}");
+    }
+    assert_eq!(app.get_error(APPROVAL_URI).await, (404, json!("not_found")));
+}
+
+#[sqlx::test]
+async fn declared_length_over_the_limit_is_refused_before_the_body(pool: MySqlPool) {
+    let app = TestApp::start(pool, &[]).await;
+    let body = Body::from_stream(stream::pending::<io::Result<Bytes>>());
+    let request =
+        MultipartBody::start_request("/scans").header("content-length", 500 * 1024 * 1024 + 1);
+
+    let response = app.send_request(request.body(body).unwrap()).await;
+
+    assert_eq!(
+        response.parse_json(),
+        json!({ "code": "limit_exceeded", "message": "request body exceeds the limit of 500 MB" })
+    );
+}
+
+#[sqlx::test]
+async fn interrupted_upload_leaves_the_stored_revision(pool: MySqlPool) {
+    let app = TestApp::start(pool, &[]).await;
+    send_scan(&app, json!({})).await;
+    let chunks = [
+        Ok(build_scan_body(json!({ "revision": 2 })).0),
+        Err(io::Error::other("connection reset")),
+    ];
+    let body = Body::from_stream(stream::iter(chunks));
+
+    app.send_request(MultipartBody::start_request("/scans").body(body).unwrap())
+        .await;
+
+    assert_eq!(app.get_json(APPROVAL_URI).await["revision"], 1);
+    assert_eq!(list_stored_files(&app), SCAN_FILES);
+}
+
+#[sqlx::test]
+async fn maintenance_deletes_only_abandoned_uploads(pool: MySqlPool) {
+    let app = TestApp::start(pool, &[]).await;
+    for (name, time) in [
+        ("abandoned", SystemTime::UNIX_EPOCH),
+        ("active", SystemTime::now()),
+    ] {
+        let directory = app.data_directory.path().join("staging").join(name);
+        fs::create_dir_all(&directory).unwrap();
+        fs::write(directory.join(name), "").unwrap();
+        File::open(directory).unwrap().set_modified(time).unwrap();
+    }
+
+    remove_expired_data(&app.state).await.unwrap();
+
+    assert_eq!(list_stored_files(&app), ["active"]);
+}
+
+#[sqlx::test]
+async fn approved_scan_is_not_public(pool: MySqlPool) {
+    let console = Console::start(pool).await;
+    send_scan(&console.app, json!({})).await;
+
+    console.decide_scan("1", "approve").await;
+
+    assert_eq!(
+        pluck_values(&console.app.get_json("/books").await["books"], "/id"),
+        json!(["genesis"])
+    );
+    for uri in [
+        format!("/books/{SCAN_ID}/sections"),
+        format!("/books/{SCAN_ID}/download"),
+        format!("/sections/{SCAN_ID}.a"),
+    ] {
+        assert_eq!(console.app.get_error(&uri).await, (404, json!("not_found")));
+    }
+}
