@@ -1,3 +1,4 @@
+import { TEST_LOGIN } from './publisher/login';
 import { startBackend } from './stack/backend';
 import { getDatabaseUrl } from './stack/database';
 import { runScript } from './stack/environment';
@@ -16,7 +17,7 @@ runScript(async () => {
 
   const source = getTextSource();
   const databaseUrl = getDatabaseUrl(getDatabaseSuffix(source));
-  const { apiUrl, processes } = await startBackend({
+  const { apiUrl, mailInboxUrl, processes } = await startBackend({
     source,
     databaseUrl,
     host: '0.0.0.0',
@@ -57,6 +58,8 @@ runScript(async () => {
   console.log(`
 Browser preview  http://localhost:${DEVELOPMENT_PORTS.preview}
 Server           ${apiUrl} (from a phone: ${phoneApiUrl})
+Publisher        ${apiUrl}/publisher (${TEST_LOGIN.email}, password ${TEST_LOGIN.password})
+Mail inbox       ${mailInboxUrl}
 Texts            ${source.kind === 'mock' ? source.corpusDirectory : source.baseUrl}
 Database         ${databaseUrl.host}${databaseUrl.pathname}
 `);

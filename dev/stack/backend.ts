@@ -1,6 +1,12 @@
 import { randomBytes } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
 import getPort from 'get-port';
+
+import { startMailCatcher } from '@/dev/publisher/mailCatcher';
+import { seedPublisher } from '@/dev/publisher/seed';
 
 import { buildServer, type BuildProfile } from './cargo';
 import { runCommand, TYPESCRIPT_ARGUMENTS } from './commands';
@@ -22,10 +28,13 @@ interface BackendOptions {
   profile: BuildProfile;
   /** Further environment variables for the server. */
   settings?: Record<string, string>;
+  /** Leaves out the test login, the sample book and the sample scans. */
+  skipsPublisherSeed?: boolean;
 }
 
 export interface Backend {
   apiUrl: string;
+  mailInboxUrl: string;
   serverProcessId: number | undefined;
   processes: ProcessGroup;
 }
@@ -41,7 +50,7 @@ export async function prepareServer(databaseUrl: URL, profile: BuildProfile): Pr
   return executable;
 }
 
-/** Starts the server and its provider, and resolves when the server answers. */
+/** Starts the server, its provider and its mail catcher, and resolves when the publisher's side is seeded. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { source, databaseUrl, host, port } = options;
   const executable = await prepareServer(databaseUrl, options.profile);
@@ -51,18 +60,23 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
       source.kind === 'mock'
         ? await startMockProvider(processes, source.corpusDirectory)
         : { SEFARIA_BASE_URL: source.baseUrl };
+    const mailCatcher = await startMailCatcher(processes);
+    const apiUrl = buildLoopbackUrl(port);
     const serverProcessId = processes.start('server', executable, [], {
       env: {
         ...options.settings,
         ...providerSettings,
+        ...mailCatcher.settings,
+        PUBLISHER_SIGNING_KEY: process.env.PUBLISHER_SIGNING_KEY || randomBytes(32).toString('hex'),
+        PUBLIC_URL: apiUrl,
         DATABASE_URL: databaseUrl.href,
         HOST: host,
         PORT: `${port}`,
       },
     });
-    const apiUrl = buildLoopbackUrl(port);
     await processes.waitUntilReady(`${apiUrl}/health`);
-    return { apiUrl, serverProcessId, processes };
+    if (!options.skipsPublisherSeed) await seedPublisher(executable, databaseUrl, apiUrl);
+    return { apiUrl, mailInboxUrl: mailCatcher.inboxUrl, serverProcessId, processes };
   } catch (error) {
     await processes.stop();
     throw error;
@@ -83,16 +97,19 @@ async function startMockProvider(
   return { SEFARIA_BASE_URL: baseUrl, SEFARIA_REQUESTS_PER_MINUTE: `${MOCK_REQUESTS_PER_MINUTE}` };
 }
 
-type TemporaryBackendOptions = Partial<Pick<BackendOptions, 'port' | 'profile' | 'settings'>> & {
+type TemporaryBackendOptions = Partial<
+  Pick<BackendOptions, 'port' | 'profile' | 'settings' | 'skipsPublisherSeed'>
+> & {
   corpusDirectory: string;
 };
 
-/** Runs `task` against the mock provider and a server on a new database, which is dropped afterwards. */
+/** Runs `task` against the mock provider and a server on a new database and data directory, both deleted afterwards. */
 export async function runWithTemporaryBackend(
   options: TemporaryBackendOptions,
   task: (backend: Backend) => Promise<void>,
 ): Promise<void> {
   const databaseUrl = getDatabaseUrl(`tmp_${randomBytes(4).toString('hex')}`);
+  const dataDirectory = await mkdtemp(join(tmpdir(), 'nekudot-data-'));
   let backend: Backend | undefined;
   try {
     backend = await startBackend({
@@ -101,11 +118,17 @@ export async function runWithTemporaryBackend(
       host: LOOPBACK_HOST,
       port: options.port ?? (await getPort({ host: LOOPBACK_HOST })),
       profile: options.profile ?? 'dev',
-      settings: { RUST_LOG: process.env.RUST_LOG ?? 'warn', ...options.settings },
+      settings: {
+        RUST_LOG: process.env.RUST_LOG ?? 'warn',
+        DATA_DIRECTORY: dataDirectory,
+        ...options.settings,
+      },
+      skipsPublisherSeed: options.skipsPublisherSeed,
     });
     await task(backend);
   } finally {
     await backend?.processes.stop();
+    await rm(dataDirectory, { recursive: true, force: true });
     await dropDatabase(databaseUrl);
   }
 }

@@ -4,15 +4,20 @@ import { describe, it } from 'node:test';
 import { fetchCatalog } from './support/api';
 import { booksWithText, catalogBooks } from './support/corpus';
 
+async function fetchProviderBooks() {
+  const { books } = await fetchCatalog();
+  return books.filter(({ source }) => source === 'provider');
+}
+
 describe('GET /books', () => {
-  it('lists 6,606 books with distinct ids', async () => {
-    const { books } = await fetchCatalog();
+  it('lists 6,606 of the provider’s books with distinct ids', async () => {
+    const books = await fetchProviderBooks();
 
     assert.equal(new Set(books.map(({ id }) => id)).size, 6606);
   });
 
   it("lists exactly the titles of the provider's table of contents", async () => {
-    const { books } = await fetchCatalog();
+    const books = await fetchProviderBooks();
 
     assert.deepEqual(
       books.map(({ titleEn }) => titleEn).sort(),
