@@ -10,7 +10,7 @@ import { SpeedRow } from '@/components/speech/SpeedRow';
 import { useLocalization } from '@/context/LanguageContext';
 import { usePlayback } from '@/context/SpeechContext';
 import { useRefFormatter } from '@/hooks/useRefFormatter';
-import { isEnglishSkipped } from '@/services/speech/PlaybackController';
+import { isEnglishSkipped } from '@/services/speech/playback';
 
 import { openReader, type ScreenProps } from './routes';
 
@@ -51,7 +51,7 @@ export function ListeningScreen({ navigation }: ScreenProps<'Listening'>): React
           }
         />
       </Card>
-      {isEnglishSkipped(playback) && <Note>{t('speech.englishSkipped')}</Note>}
+      {isEnglishSkipped(playback) && <Note>{t('speech.failures.noEnglishVoice')}</Note>}
       <Card>
         <SpeedRow />
         <Row

@@ -50,6 +50,12 @@ export function ReaderMenuScreen({ navigation, route }: ScreenProps<'ReaderMenu'
           onPress={() => navigation.replace('GoToParagraph', { position })}
         />
         <Row
+          icon="time-outline"
+          title={t('history.title')}
+          description={t('history.description')}
+          onPress={() => navigation.replace('History')}
+        />
+        <Row
           icon="share-outline"
           title={t('brailleExport.title')}
           description={t('brailleExport.description')}

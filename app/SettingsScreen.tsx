@@ -82,6 +82,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('Storage')}
           />
           <Row
+            icon="shield-checkmark-outline"
+            title={t('backup.title')}
+            description={t('backup.description')}
+            onPress={() => navigation.navigate('Backup')}
+          />
+          <Row
             icon="arrow-undo-outline"
             title={t('arrangement.restore')}
             description={t('arrangement.restoreDescription')}

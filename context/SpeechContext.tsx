@@ -3,7 +3,7 @@ import { createContext, useEffect, useSyncExternalStore, type ReactElement, type
 import type { Accent } from '@/domain/speech/accent';
 import type { ListeningPosition } from '@/domain/speech/playback/position';
 import type { Observable } from '@/services/device/observable';
-import type { Playback } from '@/services/speech/PlaybackController';
+import type { Playback } from '@/services/speech/playback';
 import type { Speech } from '@/services/speech/speech';
 import type { VoiceDownload } from '@/services/speech/VoiceLibrary';
 

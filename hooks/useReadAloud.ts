@@ -1,11 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useSpeech } from '@/context/SpeechContext';
 import { getParagraphStart } from '@/domain/speech/playback/position';
-import type { FailedPlayback } from '@/services/speech/PlaybackController';
+import type { FailedPlayback } from '@/services/speech/playback';
 
 import type { Reader } from './useReader';
 
@@ -26,6 +26,17 @@ export function useReadAloud({ position, state, runCommand }: Reader): ReadAloud
   const { accent } = useSettings().settings;
   const [buttonFailure, setButtonFailure] = useState<FailedPlayback>();
 
+  function isAwaitingDownload({ failure }: FailedPlayback): boolean {
+    return failure === 'voiceMissing' && !!voices.downloads.getValue()[accent];
+  }
+
+  // A notice does not follow the user to another page, unless it shows the voice's download.
+  const dismissFailure = useLatestCallback(() => {
+    const playback = controller.playback.getValue();
+    if (playback?.status === 'failed' && !isAwaitingDownload(playback)) controller.stopPlayback();
+  });
+  useEffect(() => dismissFailure, [state.sectionId, dismissFailure]);
+
   async function startPlayback(paragraphIndex: number): Promise<FailedPlayback | undefined> {
     // Asking again accepts the offer of the download, so that a braille reader need not leave the paragraph.
     const playback = controller.playback.getValue();
@@ -38,11 +49,10 @@ export function useReadAloud({ position, state, runCommand }: Reader): ReadAloud
     const isCurrent =
       playback?.position.sectionId === position?.sectionId && paragraphIndex === state.paragraphIndex;
     if (!playback || !isCurrent || !screenReader.isEnabled.getValue()) return;
-    const isDownloading = playback.failure === 'voiceMissing' && !!voices.downloads.getValue()[accent];
     runCommand({
       type: 'showStatus',
       paragraphIndex,
-      status: isDownloading ? 'voiceDownloading' : playback.failure,
+      status: isAwaitingDownload(playback) ? 'voiceDownloading' : playback.failure,
     });
   });
 

@@ -114,7 +114,7 @@ export function useReader(target: ReaderTarget): Reader {
       },
     [sectionData, slot, paragraphIndex, currentStep, portion],
   );
-  const hasPositionSaveFailed = usePositionSaver(position);
+  const hasPositionSaveFailed = usePositionSaver(position, target);
 
   return {
     state,

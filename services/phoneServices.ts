@@ -1,7 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import { DATABASE_NAME, DOWNLOADS_DIRECTORY_NAME, SCANS_DIRECTORY_NAME, VOICES_DIRECTORY_NAME } from '@/constants/config';
+import {
+  DATABASE_NAME,
+  DOWNLOADS_DIRECTORY_NAME,
+  SCANS_DIRECTORY_NAME,
+  VOICES_DIRECTORY_NAME,
+} from '@/constants/config';
 import { createRecognizer } from '@/domain/ocr/recognizer';
 import { nativeRecognitionRuntime } from '@/modules/page-recognition';
 

@@ -35,14 +35,14 @@ export function PresetBar({
   onReadAloud,
 }: PresetBarProps): ReactElement {
   const { t, language } = useLocalization();
-  const { direction } = useTheme();
+  const { direction, isLargeText } = useTheme();
   const { cycles } = useCycles();
   const { cellCount } = useSettings().settings;
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const viewportWidth = useColumnWidth() - 2 * (SIZE.minTarget + SPACING.xs) - SPACING.md;
+  const viewportWidth = useColumnWidth() - (isLargeText ? 1 : 2) * (SIZE.minTarget + SPACING.xs) - SPACING.md;
   const hasPlayback = usePlayback((playback) => playback !== null);
 
   function selectSlot(slot: Slot): void {
@@ -56,6 +56,16 @@ export function PresetBar({
       animated: false,
     });
   }
+
+  // In large type it scrolls with the slots, which would otherwise have room for only one.
+  const editButton = (
+    <IconButton
+      icon="create-outline"
+      variant="outlined"
+      label={t('cycles.edit', { slot: activeSlot })}
+      onPress={() => onEditCycle(activeSlot)}
+    />
+  );
 
   return (
     <View style={[styles.bar, hasPlayback && styles.underPlayer, { paddingBottom: insets.bottom }]}>
@@ -100,14 +110,10 @@ export function PresetBar({
                 </Touchable>
               );
             })}
+            {isLargeText && editButton}
           </ScrollView>
         </DirectionView>
-        <IconButton
-          icon="create-outline"
-          variant="outlined"
-          label={t('cycles.edit', { slot: activeSlot })}
-          onPress={() => onEditCycle(activeSlot)}
-        />
+        {!isLargeText && editButton}
         {/* It stays during playback, so that the screen reader's cursor is not displaced. */}
         <IconButton
           icon="volume-high-outline"

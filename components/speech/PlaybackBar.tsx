@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { useLocalization } from '@/context/LanguageContext';
 import { usePlayback } from '@/context/SpeechContext';
-import { createStylesHook, useTheme } from '@/context/ThemeContext';
-import { isEnglishSkipped, type FailedPlayback } from '@/services/speech/PlaybackController';
+import { createStylesHook } from '@/context/ThemeContext';
+import { isEnglishSkipped, type FailedPlayback } from '@/services/speech/playback';
 import { SIZE, SPACING } from '@/theme/layout';
 
 import { PlaybackNotice } from './PlaybackNotice';
@@ -29,7 +29,6 @@ export function PlaybackBar({
 }: PlaybackBarProps): ReactElement | null {
   const navigation = useNavigation<Navigation>();
   const { t } = useLocalization();
-  const { isLargeText } = useTheme();
   const playback = usePlayback((current) => current);
   const styles = useStyles();
   if (!playback) return null;
@@ -50,12 +49,7 @@ export function PlaybackBar({
               onOpenPlayer={() => navigation.navigate('Listening')}
             />
             {visibleSectionId && isEnglishSkipped(playback) && (
-              <AppText
-                variant="caption"
-                color="mutedText"
-                numberOfLines={isLargeText ? 1 : undefined}
-                style={styles.note}
-              >
+              <AppText variant="caption" color="mutedText" style={styles.note}>
                 {t('speech.englishSkipped')}
               </AppText>
             )}

@@ -22,11 +22,8 @@ function PlaybackLayout({ route, children }: PlaybackLayoutProps): ReactElement 
   const insets = useSafeAreaInsets();
   const hasBar = usePlayback((playback) => {
     if (playback?.status !== 'failed') return playback !== null;
-    // These screens are where the notice's action leads, and have that action themselves.
-    return !(
-      route.name === 'SendScan' ||
-      (route.name === 'SpeechSettings' && playback.failure === 'voiceMissing')
-    );
+    // That screen offers the voice itself.
+    return route.name !== 'SpeechSettings' || playback.failure !== 'voiceMissing';
   });
   return (
     <View style={styles.layout}>

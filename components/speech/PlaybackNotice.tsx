@@ -11,7 +11,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { useSpeech, useVoiceDownload } from '@/context/SpeechContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { PlaybackFailure } from '@/domain/speech/playback/position';
-import type { FailedPlayback } from '@/services/speech/PlaybackController';
+import type { FailedPlayback } from '@/services/speech/playback';
 import { SPACING } from '@/theme/layout';
 
 import { useSpeechFormatter } from './useSpeechFormatter';
@@ -53,7 +53,10 @@ export function PlaybackNotice({ playback, takesFocus, onSendScan }: PlaybackNot
         <Button
           label={t('speech.sendScan')}
           icon="send-outline"
-          onPress={() => onSendScan(position.bookId)}
+          onPress={() => {
+            controller.stopPlayback();
+            onSendScan(position.bookId);
+          }}
         />
       );
     }

@@ -10,7 +10,7 @@ import { useSettings } from '@/context/SettingsContext';
 import { useSpeech, useSpeechValue } from '@/context/SpeechContext';
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { useRefFormatter } from '@/hooks/useRefFormatter';
-import type { ActivePlayback } from '@/services/speech/PlaybackController';
+import type { ActivePlayback } from '@/services/speech/playback';
 import { formatCue } from '@/services/speech/utterances';
 import { SIZE, SPACING } from '@/theme/layout';
 

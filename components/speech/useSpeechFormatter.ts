@@ -1,7 +1,7 @@
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
-import { getRemainingMinutes, type SleepTimer } from '@/domain/speech/playback/sleepTimer';
 import type { PlaybackFailure } from '@/domain/speech/playback/position';
+import { getRemainingMinutes, type SleepTimer } from '@/domain/speech/playback/sleepTimer';
 
 export function formatSpeed(speed: number): string {
   return `${speed}×`;

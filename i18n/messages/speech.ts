@@ -21,7 +21,7 @@ export const speech = defineMessages({
     resume: 'Resume listening',
     pauseListening: 'Pause listening',
     settings: 'Read-aloud settings',
-    englishSkipped: 'English is skipped: this phone has no male English voice that works offline.',
+    englishSkipped: 'English is skipped: no voice for it.',
     failures: {
       voiceMissing: 'Download the {{accent}} voice once to read aloud anywhere.',
       vowelsNeeded: 'Vowels needed — connect to read aloud.',
@@ -99,7 +99,7 @@ export const speech = defineMessages({
     resume: 'המשך ההאזנה',
     pauseListening: 'השהיית ההאזנה',
     settings: 'הגדרות ההקראה',
-    englishSkipped: 'האנגלית אינה מוקראת: אין בטלפון קול גברי באנגלית שפועל בלי חיבור.',
+    englishSkipped: 'האנגלית אינה מוקראת: אין לה קול.',
     failures: {
       voiceMissing: 'מורידים פעם אחת את הקול בהברה {{accent}}, ומאזינים בכל מקום.',
       vowelsNeeded: 'נדרש ניקוד — יש להתחבר לרשת כדי להקריא.',

@@ -3,10 +3,11 @@ import type { LibraryEdit } from '@/domain/library/arrangement';
 import type { Settings } from '@/domain/settings/settings';
 import { resolvePlaybackOptions, type PlaybackOptions } from '@/domain/speech/playback/options';
 import { findNextParagraph, findPreviousParagraph } from '@/domain/speech/playback/passages';
-import type { ListeningPosition, PlaybackFailure } from '@/domain/speech/playback/position';
+import type { ListeningPosition } from '@/domain/speech/playback/position';
 import { NO_SLEEP_TIMER } from '@/domain/speech/playback/sleepTimer';
 
 import type { ListeningHistory } from './ListeningHistory';
+import type { ActivePlayback, FailedPlayback, Playback } from './playback';
 import { loadScript, PlaybackError, type ScriptSources } from './script';
 import { ScriptReader, type Cue } from './ScriptReader';
 import { SleepTimerStore } from './SleepTimerStore';
@@ -14,27 +15,6 @@ import type { Speaker, SpeechRequest } from './speaker';
 import { createUtterance, getCuePosition } from './utterances';
 import { ValueStore } from './ValueStore';
 import type { VoiceLibrary } from './VoiceLibrary';
-
-export interface ActivePlayback {
-  status: 'playing' | 'paused';
-  position: ListeningPosition;
-  /** Absent until the first passage is heard. */
-  cue?: Cue;
-  hasEnglishFailed?: boolean;
-}
-
-export interface FailedPlayback {
-  status: 'failed';
-  position: ListeningPosition;
-  failure: PlaybackFailure;
-}
-
-/** Null while nothing is being read. */
-export type Playback = ActivePlayback | FailedPlayback | null;
-
-export function isEnglishSkipped(playback: NonNullable<Playback>): boolean {
-  return playback.status !== 'failed' && !!(playback.cue?.script.skipsEnglish || playback.hasEnglishFailed);
-}
 
 export interface PlaybackPreferences {
   settings: Settings;

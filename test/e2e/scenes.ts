@@ -2,12 +2,14 @@ import { selectByLanguage } from '@/domain/language';
 
 import { PATHS, type AppDriver } from './AppDriver';
 import { SCAN_SCENES } from './scanScenes';
+import { SPEECH_SCENES } from './speechScenes';
 
 const CHAPTER_ONE = ['1', 'א'] as const;
 
 /** Each screen and state, as the steps that reach it from Library. Screenshots and accessibility checks share them. */
 export const SCENES: Record<string, (app: AppDriver) => Promise<void>> = {
   ...SCAN_SCENES,
+  ...SPEECH_SCENES,
   async library(app) {
     await app.startReading('berakhot');
     for (let depth = 0; depth <= PATHS.berakhot.length; depth += 1) await app.press(app.t('common.back'));

@@ -14,7 +14,6 @@ import {
   relaunchApp,
   runCustomAction,
 } from '../driver';
-import { createPhone } from '../fakes/phone';
 import {
   createListenerPhone,
   findHiddenText,
@@ -22,6 +21,8 @@ import {
   startListening,
   waitForUtterance,
 } from './driver';
+import { createPhone } from '../fakes/phone';
+import { saveScan } from '../scans/driver';
 
 async function readFromParagraph(phone, paragraphNumber) {
   await runCustomAction(getParagraph(paragraphNumber), 'Read aloud');
@@ -53,6 +54,17 @@ describe('what is read', () => {
     expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled();
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
+});
+
+it('plays no audio for an unapproved scan, and leads to sending it', async () => {
+  const phone = await saveScan();
+  await pressButtons('Start reading', 'Read aloud');
+  await screen.findByLabelText('Awaiting approval for reading aloud.');
+
+  await pressButton('Send for approval');
+
+  expect(await screen.findByRole('heading', { name: /^Send to/ })).toBeOnTheScreen();
+  expect(phone.speaker.utterances).toEqual([]);
 });
 
 describe('controls', () => {

@@ -4,6 +4,7 @@ import { DEFAULT_CYCLES } from '@/domain/cycles/defaultCycles';
 import { parseSettings } from '@/domain/settings/settings';
 import { createDurationTimer } from '@/domain/speech/playback/sleepTimer';
 import { openSpeech } from '@/services/speech/speech';
+import { ValueStore } from '@/services/speech/ValueStore';
 import { openDatabase } from '@/services/storage/database';
 
 import { createPhone } from '../fakes/phone';
@@ -25,9 +26,12 @@ async function launchSpeech({
     edits,
   };
   const database = await openDatabase(phone.storage.connection);
-  const scans = { getSpeechPermission: () => ({ kind: 'allowed', language }) };
+  const scans = {
+    store: new ValueStore({ scans: [{ id: 'genesis' }] }),
+    getSpeechPermission: () => ({ kind: 'allowed', language }),
+  };
   const speech = await openSpeech({ ...phone.services, database, scans, books: NO_BOOKS }, preferences);
-  return { ...speech, phone, preferences, speaker: phone.speaker };
+  return { ...speech, phone, scans, preferences, speaker: phone.speaker };
 }
 
 async function launchWithVoice(options) {
@@ -195,6 +199,18 @@ describe('vowels', () => {
     expect(app.phone.speech.voweliseRequests).toEqual([
       { bookId: 'genesis', sectionId: 'genesis.1', commentatorIds: [] },
     ]);
+  });
+
+  it('stops, and forgets the position and the vowels, when the book is a scan that is deleted', async () => {
+    const app = await launchWithVoice();
+    await listen(app, 1);
+
+    app.scans.store.setValue({ scans: [] });
+    await flushPromises();
+
+    expect(app.speaker.state).toBe('stopped');
+    expect(app.history.getValue()).toEqual([]);
+    expect(await app.phone.storage.connection.queryRows('SELECT * FROM vowelled_sections', [])).toEqual([]);
   });
 
   it('stops before a chapter whose vowels are refused', async () => {
