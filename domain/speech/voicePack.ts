@@ -6,10 +6,10 @@ import { PHONES } from './synthesis/phones';
 
 /** "NKVP", read as a little-endian integer. */
 export const PACK_SIGNATURE = 0x50564b4e;
-export const PACK_VERSION = 1;
+export const PACK_VERSION = 2;
 /** The signature, the version and the byte count of the JSON header, as 32-bit integers. */
 export const PREAMBLE_BYTE_COUNT = 12;
-/** A unit is the indexes of its first pitch mark, of the mark between its two phones, and of its last mark. */
+/** A unit is the indexes of its first pitch mark, of the first mark of its second phone, and of its end mark. */
 export const UNIT_FIELD_COUNT = 3;
 
 const headerSchema = z.object({

@@ -14,8 +14,8 @@ export interface Recording {
 }
 
 export interface DiphoneGroup {
-  hasDiphone(name: string): boolean;
-  decodeDiphone(name: string): Recording;
+  hasDiphone: (name: string) => boolean;
+  decodeDiphone: (name: string) => Recording;
 }
 
 function decodeMuLaw(byte: number): number {

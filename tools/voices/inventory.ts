@@ -1,70 +1,45 @@
-import { PHONES, type Phone } from '@/domain/speech/synthesis/phones';
+import { PHONES } from '@/domain/speech/synthesis/phones';
 import type { VoicePack } from '@/domain/speech/voicePack';
 
 import type { DiphoneGroup } from './festivalGroup';
+import { joinGrains, SAMPLE_RATE } from './grains';
+import { selectUnit } from './selection';
+import { shapeUnit } from './shaping';
+import { smoothJoins } from './smoothing';
+import { trimUnit } from './trimming';
+import type { Unit } from './units';
 
-const SOURCE_NAMES: Partial<Record<Phone, string>> = {
-  ɛ: 'e',
-  ə: 'e',
-  ɔ: 'o',
-  i: 'i:',
-  ts: 'c',
-  ʃ: 's~',
-  x: 'ch',
-};
-const SUBSTITUTES: Record<string, string> = {
-  b: 'p',
-  d: 't',
-  g: 'k',
-  v: 'f',
-  z: 's',
-  h: 'ch',
-  'i:': 'j',
-  n: 'n*',
-};
+/** The synthesiser reads the start of the samples for silence, and up to a period past the last unit. */
+const MARGIN_SAMPLE_COUNT = 512;
+/** Brings the vowels to about -16 dBFS. A unit that would then pass `MAX_AMPLITUDE` gets less. */
+const OUTPUT_GAIN = 1.5;
+const MAX_AMPLITUDE = 32000;
 
-export function buildInventory(
-  group: DiphoneGroup,
-): Pick<VoicePack, 'sampleRate' | 'units' | 'marks' | 'samples'> {
+type Inventory = Omit<VoicePack, 'accent' | 'license'>;
+
+function assembleInventory(sourceUnits: readonly Unit[]): Inventory {
   const units: number[] = [];
   const marks: number[] = [];
-  const samples: number[] = new Array<number>(1024).fill(0);
-  for (const first of PHONES) {
-    for (const second of PHONES) {
-      const [left, right] = [SOURCE_NAMES[first] ?? first, SOURCE_NAMES[second] ?? second];
-      const names = [
-        `${left}-${right}`,
-        `${SUBSTITUTES[left]}-${right}`,
-        `${left}-${SUBSTITUTES[right]}`,
-        `${left}-f`,
-      ];
-      const recording = group.decodeDiphone(names.find((name) => group.hasDiphone(name)) ?? '#-#');
-      const lastIndex = Math.min(recording.marks.length - 1, recording.boundaryIndex + 10);
-      const firstIndex = Math.max(0, recording.boundaryIndex - 10);
-      const start = recording.marks[firstIndex - 1] ?? 0;
-      units.push(
-        marks.length,
-        marks.length + recording.boundaryIndex - firstIndex,
-        marks.length + lastIndex - firstIndex,
-      );
-      marks.push(
-        ...recording.marks
-          .slice(firstIndex, lastIndex + 1)
-          .map((mark) => samples.length + ((mark - start) >> 1)),
-      );
-      for (
-        let index = start;
-        index < (recording.marks[lastIndex + 1] ?? recording.samples.length);
-        index += 2
-      ) {
-        samples.push(0.8 * ((recording.samples[index] ?? 0) + (recording.samples[index + 1] ?? 0)));
-      }
-    }
+  const samples = new Array<number>(MARGIN_SAMPLE_COUNT).fill(0);
+  for (const { left, right } of sourceUnits) {
+    // The outer grains are doubled, so that the first and last marks have a full period on each side.
+    const joined = joinGrains([...left.slice(0, 1), ...left, ...right, ...right.slice(-1)]);
+    units.push(marks.length, marks.length + left.length, marks.length + left.length + right.length);
+    marks.push(...joined.marks.slice(1).map((mark) => samples.length + mark));
+    const gain = Math.min(OUTPUT_GAIN, MAX_AMPLITUDE / Math.max(...joined.samples.map(Math.abs)));
+    samples.push(...joined.samples.map((sample) => Math.round(gain * sample)));
   }
   return {
-    sampleRate: 22050,
+    sampleRate: SAMPLE_RATE,
     units: Int32Array.from(units),
     marks: Int32Array.from(marks),
-    samples: Int16Array.from(samples),
+    samples: Int16Array.from(samples.concat(new Array<number>(MARGIN_SAMPLE_COUNT).fill(0))),
   };
+}
+
+/** Builds a unit for every ordered pair of phones. Both accents use the same ones. */
+export function buildInventory(group: DiphoneGroup): Inventory {
+  const units = PHONES.flatMap((first) => PHONES.map((second) => trimUnit(selectUnit(group, first, second))));
+  smoothJoins(units);
+  return assembleInventory(units.map(shapeUnit));
 }

@@ -1,7 +1,9 @@
 import type { Accent } from '../accent';
 import type { Phrase } from '../phrases';
-import { SILENCE, type Phone } from './phones';
-import { listPhonemes, type Pronunciation } from '../pronunciation/phonemes';
+import { GLIDE, GLOTTAL_STOP, SILENCE, type Phone } from './phones';
+import { VOWEL_PHONEMES, type Pronunciation, type Syllable, type VowelPhoneme } from '../pronunciation/phonemes';
+
+type Sound = Exclude<Phone, typeof SILENCE>;
 
 /** A phone with its duration at speed 1 and the pitch at its end. */
 export interface Segment {
@@ -11,45 +13,102 @@ export interface Segment {
 }
 
 // prettier-ignore
-const DURATIONS_MS: Record<Phone, number> = {
-  '#': 10, a: 120, ɛ: 110, i: 105, ɔ: 120, u: 105, ə: 65, p: 95, t: 90, k: 100, b: 75, d: 70, g: 75, ts: 125,
-  f: 100, s: 115, ʃ: 120, x: 105, h: 70, v: 65, z: 85, m: 75, n: 70, l: 65, r: 60, j: 65,
+const DURATIONS_MS: Record<Sound, number> = {
+  ʔ: 40, ɪ: 75, a: 126, ɛ: 115, i: 109, ɔ: 126, u: 109, ə: 69,
+  p: 109, t: 103, k: 115, b: 86, d: 80, g: 86, ts: 144,
+  f: 115, s: 132, ʃ: 138, x: 121, h: 80, v: 75, z: 98, m: 86, n: 80, l: 75, r: 69, j: 75,
 };
-const PAUSES_MS: Record<Phrase['boundary'], number> = {
-  word: 10,
-  minor: 150,
-  major: 300,
-  sentence: 550,
-  question: 550,
+const DURATION_FACTORS = {
+  phraseOnset: 1.3,
+  stressedOnset: 1.05,
+  stressedVowel: 1.2,
+  unstressedVowel: 0.9,
+  diphthongStart: 0.9,
+  finalRhyme: 1.25,
+  finalOpenVowel: 1.35,
 };
 
-export function planSegments(
-  words: readonly Pronunciation[],
-  boundary: Phrase['boundary'],
-  accent: Accent,
-): Segment[] {
-  const segments: Segment[] = [];
-  for (const { syllables, stressIndex } of words) {
-    syllables.forEach((syllable, index) => {
-      for (const phoneme of listPhonemes(syllable, accent)) {
-        const phones = (phoneme === 'ts' ? [phoneme] : [...phoneme.replace('e', 'ɛ')]) as Phone[];
-        for (const phone of phones) {
-          const isStressed = index === stressIndex;
-          segments.push({
-            phone,
-            durationMs: DURATIONS_MS[phone] * (isStressed ? 1.1 : 0.9),
-            pitchHz: isStressed ? 145 : 130,
-          });
-        }
-      }
-    });
-  }
-  segments.forEach((segment, index) => {
-    segment.pitchHz *= 1.04 - (0.17 * index) / segments.length;
-  });
+/** Near the speaker's own pitch, because a larger change distorts the recording. */
+const BASE_PITCH_HZ = 135;
+const STRESS_PITCH_FACTOR = 1.12;
+
+interface Intonation {
+  pauseMs: number;
+  /** The share by which the pitch falls from the start of the phrase to its end. */
+  fall: number;
+  /** The share by which the pitch rises over the last syllable. */
+  finalRise: number;
+}
+
+const INTONATIONS: Record<Phrase['boundary'], Intonation> = {
+  word: { pauseMs: 45, fall: 0.07, finalRise: 0.04 },
+  minor: { pauseMs: 180, fall: 0.1, finalRise: 0.1 },
+  major: { pauseMs: 330, fall: 0.13, finalRise: 0.04 },
+  sentence: { pauseMs: 600, fall: 0.165, finalRise: 0 },
+  question: { pauseMs: 600, fall: 0.07, finalRise: 0.28 },
+};
+
+// prettier-ignore
+const PHONES_BY_VOWEL: Record<VowelPhoneme, readonly Sound[]> = {
+  a: ['a'], ɛ: ['ɛ'], i: ['i'], ɔ: ['ɔ'], u: ['u'], ə: ['ə'], aj: ['a', GLIDE], ej: ['ɛ', GLIDE], ɔj: ['ɔ', GLIDE],
+};
+
+interface SyllablePosition {
+  isStressed: boolean;
+  /** Whether a pause follows. */
+  isFinal: boolean;
+}
+
+function createSegment(phone: Sound, durationFactor: number, isRaised = false): Segment {
+  const pitchHz = BASE_PITCH_HZ * (isRaised ? STRESS_PITCH_FACTOR : 1);
+  return { phone, durationMs: DURATIONS_MS[phone] * durationFactor, pitchHz };
+}
+
+function planSyllable(syllable: Syllable, accent: Accent, { isStressed, isFinal }: SyllablePosition): Segment[] {
+  const vowelPhones = PHONES_BY_VOWEL[VOWEL_PHONEMES[accent][syllable.vowel]];
+  const endsInGlide = vowelPhones.length === 1 && syllable.coda[0] === 'j';
+  const nucleus: readonly Sound[] = endsInGlide ? [...vowelPhones, GLIDE] : vowelPhones;
+  const coda = syllable.coda.slice(endsInGlide ? 1 : 0);
+
+  const finalFactor = coda.length > 0 ? DURATION_FACTORS.finalRhyme : DURATION_FACTORS.finalOpenVowel;
+  const rhymeFactor = isFinal ? finalFactor : 1;
+  const vowelFactor = rhymeFactor * DURATION_FACTORS[isStressed ? 'stressedVowel' : 'unstressedVowel'];
+  const onsetFactor = isStressed ? DURATION_FACTORS.stressedOnset : 1;
   return [
-    { phone: SILENCE, durationMs: DURATIONS_MS[SILENCE], pitchHz: 130 },
-    ...segments,
-    { phone: SILENCE, durationMs: PAUSES_MS[boundary], pitchHz: 115 },
+    ...syllable.onset.map((phone) => createSegment(phone, onsetFactor, isStressed)),
+    ...nucleus.map((phone, index) => {
+      const shareFactor = index < nucleus.length - 1 ? DURATION_FACTORS.diphthongStart : 1;
+      return createSegment(phone, vowelFactor * shareFactor, isStressed);
+    }),
+    ...coda.map((phone) => createSegment(phone, rhymeFactor)),
   ];
+}
+
+/** Gives each phone of a phrase its duration and pitch, and adds the pause that `boundary` calls for. */
+export function planSegments(words: readonly Pronunciation[], boundary: Phrase['boundary'], accent: Accent): Segment[] {
+  const segments: Segment[] = [];
+  let lastSyllableStart = 0;
+  words.forEach(({ syllables, stressIndex }, wordIndex) => {
+    const isLastWord = wordIndex === words.length - 1;
+    syllables.forEach((syllable, index) => {
+      // A word of one syllable leans on the next word.
+      const isStressed = index === stressIndex && (syllables.length > 1 || isLastWord);
+      const isFinal = isLastWord && index === syllables.length - 1 && boundary !== 'word';
+      const planned = planSyllable(syllable, accent, { isStressed, isFinal });
+      const previous = segments.at(-1);
+      // Without a break, two like vowels would be heard as one.
+      const isHiatus = syllable.onset.length === 0 && previous?.phone === planned[0]?.phone;
+      if (isHiatus) segments.push(createSegment(GLOTTAL_STOP, 1));
+      if (!previous && planned[0] && syllable.onset.length > 0) planned[0].durationMs *= DURATION_FACTORS.phraseOnset;
+      lastSyllableStart = segments.length;
+      segments.push(...planned);
+    });
+  });
+
+  const { pauseMs, fall, finalRise } = INTONATIONS[boundary];
+  segments.forEach((segment, index) => {
+    const riseShare = Math.max(0, index + 1 - lastSyllableStart) / (segments.length - lastSyllableStart);
+    segment.pitchHz *= (1 - (fall * (index + 1)) / segments.length) * (1 + finalRise * riseShare);
+  });
+  return [...segments, { phone: SILENCE, durationMs: pauseMs, pitchHz: BASE_PITCH_HZ }];
 }
