@@ -91,6 +91,9 @@ form[aria-busy] .button {
   color: var(--muted-text);
   font-size: 0.9375rem;
 }
+.row-text .badge {
+  margin-top: 0.25rem;
+}
 .row-actions {
   display: flex;
   gap: 0.5rem;
@@ -196,6 +199,18 @@ select {
   background: var(--surface);
   color: inherit;
   font: inherit;
+}
+select {
+  appearance: none;
+  padding-inline-end: 2.75rem;
+  background-image:
+    linear-gradient(45deg, transparent 50%, var(--accent) 50%),
+    linear-gradient(135deg, var(--accent) 50%, transparent 50%);
+  background-position:
+    right 1.5rem center,
+    right 1.125rem center;
+  background-size: 0.375rem 0.375rem;
+  background-repeat: no-repeat;
 }
 input[type='file'] {
   padding: 0.75rem;

@@ -107,7 +107,12 @@ main.sign-in {
   gap: 1rem;
   margin-bottom: 0.25rem;
 }
-.page-header h1 + p {
+.title-row {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+}
+.page-header :is(h1, .title-row) + p {
   margin-top: 0.5rem;
 }
 .actions,
@@ -196,8 +201,10 @@ main.sign-in {
 }
 .contents h3 {
   padding: 0.75rem 0.625rem 0.25rem;
-  color: var(--muted-text);
-  font-size: 0.9375rem;
+  font-size: inherit;
+}
+.contents h3 ~ a {
+  padding-inline-start: 1.5rem;
 }
 .contents a {
   display: block;

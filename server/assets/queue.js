@@ -49,7 +49,8 @@ function openSocket() {
   const socket = new WebSocket(url);
   socket.addEventListener('message', ({ data }) => {
     showConnection('Live', 'approved');
-    if (String(JSON.parse(data).version) !== document.getElementById('queue').dataset.version) requestReload();
+    if (String(JSON.parse(data).version) !== document.getElementById('queue').dataset.version)
+      requestReload();
   });
   socket.addEventListener('close', () => {
     showConnection('Reconnecting…', '');

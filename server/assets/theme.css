@@ -52,7 +52,11 @@
 body {
   background: var(--background);
   color: var(--text);
-  font: 1.0625rem/1.45 Latin, Hebrew, system-ui, sans-serif;
+  font:
+    1.0625rem/1.45 Latin,
+    Hebrew,
+    system-ui,
+    sans-serif;
   overflow-wrap: anywhere;
 }
 
@@ -63,7 +67,9 @@ h1 {
 h1 small {
   margin-inline-start: 0.4em;
   color: var(--muted-text);
-  font: 0.85em Reading, serif;
+  font:
+    0.85em Reading,
+    serif;
 }
 h2 {
   font-size: 1.1875rem;
@@ -71,6 +77,9 @@ h2 {
 a {
   color: inherit;
   text-decoration: none;
+}
+time {
+  white-space: nowrap;
 }
 :focus-visible {
   outline: 3px solid var(--accent);
@@ -106,7 +115,10 @@ a {
   font-size: 1.125rem;
 }
 .reading p:is(:lang(he), :lang(yi)) {
-  font: 1.5rem/1.75 Reading, Hebrew, serif;
+  font:
+    1.5rem/1.75 Reading,
+    Hebrew,
+    serif;
 }
 .reading h3 {
   color: var(--accent);

@@ -13,8 +13,8 @@
     <h1>{{ ui::name(book_title) }}{% if let Some(title) = book.titles.second_title() %} <small>{{ ui::name(title) }}</small>{% endif %}</h1>
     <p class="muted">
       {{ ui::book_badge(book) }} {{ ui::name(category.titles.english_or_hebrew()) }} ·
-      {{ outline.len() }} section{{ outline.len()|pluralize }} ·
-      {{ count_paragraphs() }} paragraph{{ count_paragraphs()|pluralize }}
+      {{ outline.len() }}&nbsp;section{{ outline.len()|pluralize }} ·
+      {{ count_paragraphs() }}&nbsp;paragraph{{ count_paragraphs()|pluralize }}
     </p>
   </div>
   <form class="actions" method="post" action="{{ path }}/status">

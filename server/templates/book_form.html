@@ -46,7 +46,7 @@
   {% if has_file %}
   <div class="field">
     <label for="file">File</label>
-    <p class="muted" id="file-hint">Plain text (.txt) or Markdown (.md), up to 50 MB.</p>
+    <p class="muted" id="file-hint">Plain text (.txt) or Markdown (.md), up to 50&nbsp;MB.</p>
     <input id="file" name="file" type="file" accept=".txt,.md,.markdown,text/plain,text/markdown" required aria-describedby="file-hint{% if errors.file.is_some() %} file-error" aria-invalid="true{% endif %}">
     {{ ui::field_error("file", errors.file) }}
   </div>

@@ -21,9 +21,8 @@
       {{ ui::icon("book") }}
       <span class="row-text">
         <b>{{ ui::name(book.titles.english_or_hebrew()) }}</b>
-        {% if let Some(title) = book.titles.second_title() %}<span>{{ ui::name(title) }}</span>{% endif %}
+        <span>{{ ui::book_badge(book) }}{% if let Some(title) = book.titles.second_title() %} {{ ui::name(title) }}{% endif %}</span>
       </span>
-      {{ ui::book_badge(book) }}
       {{ ui::icon("next") }}
     </a>
   </li>

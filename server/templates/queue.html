@@ -7,10 +7,9 @@
 <script type="module" src="/publisher/assets/queue.js"></script>
 <header class="page-header">
   <div>
-    <h1>Scans</h1>
+    <div class="title-row"><h1>Scans</h1><p id="connection" class="badge" role="status"></p></div>
     <p class="muted">Readers send their scans here. Only those that you approve are read aloud.</p>
   </div>
-  <p id="connection" class="badge" role="status"></p>
 </header>
 {{ ui::notice_banner(notice) }}
 <p id="announcement" class="visually-hidden" role="status"></p>

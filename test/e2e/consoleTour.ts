@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect } from '@playwright/test';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
 
 import { PENDING_SCAN, SAMPLE_BOOK } from '@/dev/publisher/samples';
 import { sendSampleScan } from '@/dev/publisher/scanUpload';
@@ -10,6 +11,15 @@ import { SERVER_URL, type ConsoleDriver } from './ConsoleDriver';
 const WINDOWS_1255_TEXT = Buffer.from([0xf9, 0xec, 0xe5, 0xed]);
 
 type VisitPage = (name: string) => Promise<void>;
+
+/** Lists the violations that axe-core finds, and content that is wider than the viewport. */
+export async function listAccessibilityFaults(page: Page): Promise<string[]> {
+  // The console has no frames, so axe-core needs no second page in which to merge their results.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const faults = violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
+  const overflow = await page.evaluate(() => document.documentElement.scrollWidth - window.innerWidth);
+  return overflow > 0 ? [...faults, `content overflows by ${overflow} px`] : faults;
+}
 
 /** Uses every page of the console, calls `inspectPage` on each, and deletes all that it created. */
 export async function tourConsole(driver: ConsoleDriver, inspectPage: VisitPage): Promise<void> {
