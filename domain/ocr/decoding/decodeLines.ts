@@ -1,4 +1,5 @@
 import type { TensorMap } from '../types';
+import { searchWord, type Emission, type SearchResult } from './beamSearch';
 import {
   BLANK,
   CANDIDATE_COUNT,
@@ -8,48 +9,47 @@ import {
   readFrames,
   type Frames,
 } from './frames';
+import { isHebrewLetter } from './letterModel';
 import { restoreLogicalOrder } from './logicalOrder';
 import type { DecodedLine, DecodedWord } from './types';
 
 export type { DecodedLine, DecodedWord } from './types';
 
-const DOUBTFUL_CONFIDENCE = 0.75;
+const DOUBTFUL_CONFIDENCE = 0.85;
+const MIN_SPACE_PROBABILITY = 0.5;
+/** A frame with less than this keeps its other symbols, even next to a space. */
+const MIN_SPACE_SHARE = 0.15;
 /** The model emits a symbol near the middle of its glyph. */
 const GLYPH_HALF_WIDTH = 8;
-const ALEF = 0x5d0;
-const TAV = 0x5ea;
 
-interface Emission {
-  codePoint: number;
-  probability: number;
-  frame: number;
+function getSpaceProbability(frames: Frames, frame: number): number {
+  for (let index = frame * CANDIDATE_COUNT; index < (frame + 1) * CANDIDATE_COUNT; index++) {
+    if (frames.symbols[index] === SPACE) return frames.symbolProbabilities[index] ?? 0;
+  }
+  return 0;
 }
 
-/** Collapses the best symbol of each frame by the CTC rule, keeping the most probable frame of each symbol. */
-function listEmissions(frames: Frames, startFrame: number, endFrame: number): Emission[] {
-  const emissions: Emission[] = [];
-  let current: Emission | null = null;
+/** Searches each word separately, so that the alternatives of one do not crowd out those of the next. */
+function searchWords(frames: Frames, startFrame: number, endFrame: number): SearchResult[] {
+  const results: SearchResult[] = [];
+  let wordStartFrame = startFrame;
+  let previousProbability = 0;
   for (let frame = startFrame; frame < endFrame; frame++) {
-    const codePoint = frames.symbols[frame * CANDIDATE_COUNT] ?? BLANK;
-    if (codePoint === BLANK) {
-      current = null;
-      continue;
+    // The probability of one space can be spread over two frames.
+    const probability = getSpaceProbability(frames, frame);
+    if (probability >= MIN_SPACE_SHARE && probability + previousProbability > MIN_SPACE_PROBABILITY) {
+      results.push(searchWord(frames, wordStartFrame, frame));
+      wordStartFrame = frame + 1;
     }
-    const probability = frames.symbolProbabilities[frame * CANDIDATE_COUNT] ?? 0;
-    if (current === null || current.codePoint !== codePoint) {
-      current = { codePoint, probability, frame };
-      emissions.push(current);
-    } else if (probability > current.probability) {
-      current.probability = probability;
-      current.frame = frame;
-    }
+    previousProbability = probability;
   }
-  return emissions;
+  results.push(searchWord(frames, wordStartFrame, endFrame));
+  return results;
 }
 
 function readCluster(frames: Frames, { codePoint, frame }: Emission): string {
   let cluster = String.fromCharCode(codePoint);
-  if (codePoint < ALEF || codePoint > TAV) return cluster;
+  if (!isHebrewLetter(codePoint)) return cluster;
   for (let group = 0; group < MARK_GROUP_COUNT; group++) {
     const mark = frames.marks[frame * MARK_GROUP_COUNT + group] ?? BLANK;
     if (mark !== BLANK) cluster += String.fromCharCode(mark);
@@ -60,32 +60,27 @@ function readCluster(frames: Frames, { codePoint, frame }: Emission): string {
 function decodeLine(frames: Frames, lineIndex: number, width: number): DecodedLine {
   const startFrame = lineIndex * frames.frameCount;
   const endFrame = startFrame + Math.min(frames.frameCount, Math.ceil(width / FRAME_WIDTH));
+  const getX = ({ frame }: Emission): number => (frame - startFrame + 0.5) * FRAME_WIDTH;
   const words: DecodedWord[] = [];
-  let word: DecodedWord | null = null;
   let probabilitySum = 0;
   let symbolCount = 0;
-  for (const emission of listEmissions(frames, startFrame, endFrame)) {
-    if (emission.codePoint === SPACE) {
-      word = null;
-      continue;
+  for (const { emissions, confidence } of searchWords(frames, startFrame, endFrame)) {
+    const first = emissions[0];
+    const last = emissions[emissions.length - 1];
+    if (first === undefined || last === undefined) continue;
+    let text = '';
+    for (const emission of emissions) {
+      text += readCluster(frames, emission);
+      probabilitySum += emission.probability * (frames.uprightProbabilities[emission.frame] ?? 0);
     }
-    const x = (emission.frame - startFrame + 0.5) * FRAME_WIDTH;
-    if (word === null) {
-      word = {
-        text: '',
-        confidence: 1,
-        isDoubtful: false,
-        startX: Math.max(0, x - GLYPH_HALF_WIDTH),
-        endX: x,
-      };
-      words.push(word);
-    }
-    word.text += readCluster(frames, emission);
-    word.confidence = Math.min(word.confidence, emission.probability);
-    word.isDoubtful = word.confidence < DOUBTFUL_CONFIDENCE;
-    word.endX = Math.min(width, x + GLYPH_HALF_WIDTH);
-    probabilitySum += emission.probability * (frames.uprightProbabilities[emission.frame] ?? 0);
-    symbolCount++;
+    symbolCount += emissions.length;
+    words.push({
+      text,
+      confidence,
+      isDoubtful: confidence < DOUBTFUL_CONFIDENCE,
+      startX: Math.max(0, getX(first) - GLYPH_HALF_WIDTH),
+      endX: Math.min(width, getX(last) + GLYPH_HALF_WIDTH),
+    });
   }
   return {
     words: restoreLogicalOrder(words),

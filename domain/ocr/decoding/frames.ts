@@ -18,14 +18,21 @@ export interface Frames {
   symbolProbabilities: Float32Array;
   /** `MARK_GROUP_COUNT` code points for each frame, in NFD order. They belong to the frame's letter. */
   marks: Int32Array;
-  markProbabilities: Float32Array;
   /** The probability that the frame is part of upright text. */
   uprightProbabilities: Float32Array;
+  /** The table of `letterModel.ts`. It is a constant of the graph, so that one asset holds both models. */
+  letterCosts: Uint8Array;
 }
 
 function getIntegers(outputs: TensorMap, name: string): Int32Array {
   const tensor = outputs[name];
   if (tensor?.type !== 'int32') throw new Error(`The line model has no int32 output named ${name}.`);
+  return tensor.data;
+}
+
+function getBytes(outputs: TensorMap, name: string): Uint8Array {
+  const tensor = outputs[name];
+  if (tensor?.type !== 'uint8') throw new Error(`The line model has no uint8 output named ${name}.`);
   return tensor.data;
 }
 
@@ -41,7 +48,7 @@ export function readFrames(outputs: TensorMap): Frames {
     symbols: getIntegers(outputs, 'symbols'),
     symbolProbabilities: getFloats(outputs, 'symbolProbabilities'),
     marks: getIntegers(outputs, 'marks'),
-    markProbabilities: getFloats(outputs, 'markProbabilities'),
     uprightProbabilities: getFloats(outputs, 'uprightProbabilities'),
+    letterCosts: getBytes(outputs, 'letterCosts'),
   };
 }

@@ -5,9 +5,10 @@ import random
 import cv2
 import numpy as np
 
+from fonts import BODY_HEIGHT
 from network import LINE_HEIGHT
 from typeface import create_smooth_noise
-from typesetting import CANVAS_HEIGHT, draw_stamp
+from typesetting import BODY_TOP, CANVAS_HEIGHT, draw_stamp
 
 NOISE_TEXTURE = create_smooth_noise(256, 4096, 3.5)
 
@@ -26,15 +27,25 @@ def add_neighbours(canvas: np.ndarray, neighbours: list[np.ndarray], is_pointed:
             draw_stamp(canvas, neighbour, left, round(direction * pitch))
 
 
+def add_column_rule(canvas: np.ndarray) -> None:
+    """Draws a vertical rule, possibly broken, in the margin before or after the text."""
+    text_columns = np.flatnonzero(canvas[BODY_TOP : BODY_TOP + BODY_HEIGHT].any(axis=0))
+    if text_columns.size == 0:
+        return
+    gap = random.randint(8, 40)
+    x = int(random.choice([text_columns[0] - gap, text_columns[-1] + gap]))
+    top, bottom = random.choice([0, 0, 18]), random.choice([CANVAS_HEIGHT, CANVAS_HEIGHT, 100])
+    cv2.line(canvas, (x, top), (x + random.randint(-2, 2), bottom), 255, random.randint(1, 5))
+
+
 def add_dirt(canvas: np.ndarray) -> None:
     height, width = canvas.shape
+    if random.random() < 0.15:
+        add_column_rule(canvas)
     if random.random() < 0.3:
         for _ in range(random.randint(1, width // 40)):
             radius = random.choice([0, 1, 1, 1, 2, 2, 3])
             cv2.circle(canvas, (random.randrange(width), random.randrange(height)), radius, 255, -1)
-    if random.random() < 0.08:
-        x = random.choice([random.randint(0, 4), width - random.randint(1, 8)])
-        cv2.line(canvas, (x, 0), (x + random.randint(-2, 2), height), 255, random.randint(1, 5))
     if random.random() < 0.04:
         y = random.choice([random.randint(8, 24), random.randint(82, 104)])
         cv2.line(canvas, (random.randrange(width), y), (width, y + random.randint(-3, 3)), 255, random.randint(1, 4))
@@ -54,10 +65,9 @@ def simulate_printing(canvas: np.ndarray, severity: float) -> np.ndarray:
     return np.clip((ink - threshold) * random.uniform(2, 6) + 0.5, 0, 1)
 
 
-def extract_line(ink: np.ndarray) -> np.ndarray:
-    """Halves the resolution, with the scale, offset and curvature errors of the line finder."""
-    ink = cv2.resize(ink, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)
-    width = ink.shape[1]
+def extract_line(ink: np.ndarray, width: int) -> np.ndarray:
+    """Reduces `ink` to `width`, with the scale, offset and curvature errors of the line finder."""
+    ink = cv2.resize(ink, (width, CANVAS_HEIGHT // 2))
     rows, columns = np.indices((LINE_HEIGHT, width), np.float32)
     rows -= LINE_HEIGHT / 2
     columns += rows * random.gauss(0, 0.045)
@@ -65,6 +75,14 @@ def extract_line(ink: np.ndarray) -> np.ndarray:
     rows += CANVAS_HEIGHT / 4 + random.gauss(0, 1.2)
     rows += create_smooth_noise(1, width, random.uniform(60, 250)) * random.uniform(0, 1.3)
     return cv2.remap(ink, columns, rows, cv2.INTER_LINEAR)
+
+
+def compress_image(ink: np.ndarray) -> np.ndarray:
+    """Adds JPEG artefacts, and clips the paper to 0 as background normalisation does."""
+    pixels = (ink * 150 + 50).astype(np.uint8)
+    _, encoded = cv2.imencode(".jpg", pixels, [cv2.IMWRITE_JPEG_QUALITY, random.randint(45, 95)])
+    decoded = cv2.imdecode(encoded, cv2.IMREAD_GRAYSCALE).astype(np.float32)
+    return np.clip((decoded - random.uniform(45, 80)) / random.uniform(90, 150), 0, 1)
 
 
 def simulate_capture(ink: np.ndarray, show_through: np.ndarray, minimum_resolution: float) -> np.ndarray:
@@ -79,12 +97,15 @@ def simulate_capture(ink: np.ndarray, show_through: np.ndarray, minimum_resoluti
         ink = cv2.resize(ink, None, fx=resolution, fy=resolution, interpolation=cv2.INTER_AREA)
         if resolution > 0.6 and random.random() < 0.3:
             ink = (ink > random.uniform(0.3, 0.5)).astype(np.float32)
-        elif random.random() < 0.4:
-            ink = cv2.GaussianBlur(ink, (3, 3), random.uniform(0.3, 0.6))
+        elif random.random() < 0.6:
+            ink = compress_image(cv2.GaussianBlur(ink, (3, 3), random.uniform(0.3, 0.65)))
         ink = cv2.resize(ink, (width, height))
     elif random.random() < 0.4:
         ink = cv2.GaussianBlur(ink, (7, 7), random.uniform(0.3, 1.2), sigmaY=random.uniform(0.3, 1.2))
-    if random.random() < 0.6:
+    if random.random() < 0.25:
+        # Uneven inking fades parts of single letters.
+        ink = ink * np.clip(1 + create_smooth_noise(height, width, random.uniform(7, 20)) * 0.2, 0.35, 1.2)
+    if random.random() < 0.5:
         ink = ink * (random.uniform(0.4, 1.3) * (1 + 0.1 * create_smooth_noise(1, width, 120)))
         noise = cv2.resize(sample_noise(height * 2, width * 2), (width, height), interpolation=cv2.INTER_NEAREST)
         ink += noise * (0.07 * random.random() ** 2) + random.uniform(-0.08, 0.1)

@@ -7,12 +7,13 @@ import torch
 from torch import Tensor, nn
 
 from alphabet import MARK_GROUPS, SYMBOLS
+from letter_model import build_letter_costs
 from network import LINE_HEIGHT, LineNetwork, load_network
 from paths import CHECKPOINT_PATH, REPOSITORY_DIRECTORY
 
 CANDIDATE_COUNT = 3
-# Each has the shape [batch, frame, 3], except the last: [batch, frame, 1].
-OUTPUT_NAMES = ["symbols", "symbolProbabilities", "marks", "markProbabilities", "uprightProbabilities"]
+# domain/ocr/decoding/frames.ts describes the outputs.
+FRAME_OUTPUT_NAMES = ["symbols", "symbolProbabilities", "marks", "uprightProbabilities"]
 
 
 def get_code_points(characters: str, indices: Tensor) -> Tensor:
@@ -23,19 +24,18 @@ class ExportedNetwork(nn.Module):
     def __init__(self, network: LineNetwork) -> None:
         super().__init__()
         self.network = network
+        self.register_buffer("letter_costs", torch.from_numpy(build_letter_costs()))
 
     def forward(self, lines: Tensor) -> tuple[Tensor, ...]:
         predictions = self.network(lines)
         symbols = predictions.symbol_log_probabilities.topk(CANDIDATE_COUNT)
-        marks = [group.max(2) for group in predictions.mark_log_probabilities]
+        marks = [group.argmax(2) for group in predictions.mark_log_probabilities]
         return (
             get_code_points(SYMBOLS, symbols.indices),
             symbols.values.exp(),
-            torch.stack(
-                [get_code_points(group, mark.indices) for group, mark in zip(MARK_GROUPS, marks, strict=True)], 2
-            ),
-            torch.stack([mark.values for mark in marks], 2).exp(),
+            torch.stack([get_code_points(group, mark) for group, mark in zip(MARK_GROUPS, marks, strict=True)], 2),
             predictions.upright_logits.sigmoid(),
+            self.letter_costs.clone(),
         )
 
 
@@ -50,8 +50,9 @@ def export_network() -> None:
         (torch.zeros(1, 1, LINE_HEIGHT, 256),),
         temporary_path,
         input_names=["lines"],
-        output_names=OUTPUT_NAMES,
-        dynamic_axes={"lines": {0: "batch", 3: "width"}} | {name: {0: "batch", 1: "frame"} for name in OUTPUT_NAMES},
+        output_names=[*FRAME_OUTPUT_NAMES, "letterCosts"],
+        dynamic_axes={"lines": {0: "batch", 3: "width"}}
+        | {name: {0: "batch", 1: "frame"} for name in FRAME_OUTPUT_NAMES},
         opset_version=17,
         dynamo=False,
     )

@@ -20,7 +20,11 @@ FONT_PATTERNS: dict[FontStyle, dict[str, float]] = {
     "square": {
         "Mekorot-Vilna.ttf": 8,
         "Mekorot-Vilna-Bold.ttf": 4,
-        "DrugulinCLM-Bold.pfa": 7,
+        "RommVilna-*": 9,
+        "Shlomo.ttf": 2,
+        "Hadassah.ttf": 2,
+        "NesherGadol.ttf": 1,
+        "DrugulinCLM-Bold.pfa": 5,
         "FrankRuehlCLM-Medium.ttf": 7,
         "FrankRuehlCLM-Bold.ttf": 3,
         "FrankRuehlCLM-*Oblique.ttf": 0.5,
@@ -58,7 +62,15 @@ FONT_PATTERNS: dict[FontStyle, dict[str, float]] = {
         "NotoSansHebrew-*.ttf": 0.7,
         "DejaVuSans.ttf": 0.7,
     },
-    "rashi": {"Mekorot-Rashi.ttf": 6, "NotoRashiHebrew-Regular.ttf": 3, "NotoRashiHebrew-Bold.ttf": 1},
+    "rashi": {
+        "Mekorot-Rashi.ttf": 5,
+        "MekorotRashi.ttf": 5,
+        "NotoRashiHebrew-Regular.ttf": 4,
+        "NotoRashiHebrew-Bold.ttf": 2,
+        "MeldoRashi.otf": 0.5,
+        "Mashkit.ttf": 0.7,
+        "FarissolCLM-BoldItalic.otf": 0.3,
+    },
     "latin": {
         "OldStandard-*.ttf": 4,
         "LiberationSerif-*.ttf": 3,
@@ -128,10 +140,15 @@ def load_font(path: Path) -> tuple[ImageFont.FreeTypeFont, int]:
 
 
 @cache
+def draw_missing_character(font: ImageFont.FreeTypeFont) -> np.ndarray:
+    return draw_character(font, "\uffff", 250)
+
+
+@cache
 def render_glyph(path: Path, character: str) -> Glyph | None:
     """Returns None if the font lacks `character`."""
     font, ascent = load_font(path)
     pixels = draw_character(font, character, 250)
-    if np.array_equal(pixels, draw_character(font, "\uffff", 250)):
+    if np.array_equal(pixels, draw_missing_character(font)):
         return None
     return crop_glyph(pixels, 250 - ascent)

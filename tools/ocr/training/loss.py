@@ -8,7 +8,8 @@ from torch.nn.utils.rnn import pad_sequence
 from alphabet import encode_cluster, split_clusters
 from network import FramePredictions
 
-UPRIGHT_LOSS_WEIGHT = 0.5
+MARK_LOSS_WEIGHT = 0.9
+UPRIGHT_LOSS_WEIGHT = 3
 
 
 def gather_classes(log_probabilities: Tensor, classes: Tensor) -> Tensor:
@@ -51,6 +52,6 @@ def compute_losses(predictions: FramePredictions, labels: list[str | None]) -> T
     upright_losses = functional.binary_cross_entropy_with_logits(
         predictions.upright_logits[:, :, 0], is_upright, reduction="none"
     ).mean(1)
-    return torch.stack([symbol_losses * is_labelled, 0.6 * mark_losses, 6 * UPRIGHT_LOSS_WEIGHT * upright_losses]).mean(
-        1
-    )
+    return torch.stack(
+        [symbol_losses * is_labelled, MARK_LOSS_WEIGHT * mark_losses, UPRIGHT_LOSS_WEIGHT * upright_losses]
+    ).mean(1)

@@ -1,6 +1,7 @@
 """Transcribed lines of the newspaper HaZefira, straightened along their baselines."""
 
 import csv
+import html
 import re
 from dataclasses import dataclass
 from pathlib import Path
@@ -89,8 +90,9 @@ def read_page(table_path: Path, split: Split) -> list[NewspaperLine]:
     lines = []
     for row in rows:
         baseline = np.array([point.split(",") for point in row["baseline"].split()], float)
-        text = remove_space_before_punctuation(remove_marks(normalize_text(row["text"])))
-        if len(baseline) < 2 or not text or re.search("[А-я]", row["text"]):
+        text = remove_space_before_punctuation(remove_marks(normalize_text(html.unescape(row["text"]))))
+        # The transcription has no consistent order for Latin words.
+        if len(baseline) < 2 or not text or re.search("[A-Za-zА-я]", html.unescape(row["text"])):
             continue
         left, _, right, _ = map(int, row["box"].split(","))
         canvas = straighten_line(page, baseline[np.argsort(baseline[:, 0])], left, right)

@@ -37,14 +37,16 @@ def position_marks_below(letter: str, width: int, marks: list[Glyph], gap: float
     top = BODY_HEIGHT + gap
     if letter in "ךן":
         right, top = right - (4 if letter == "ך" else 12), BODY_HEIGHT * random.uniform(0.45, 0.75)
+    # Some printers keep the vowel centred and set the accent beside it.
+    right -= random.random() * sum(mark.pixels.shape[1] for mark in marks[1:]) / 3
     positioned_marks = []
     for mark in marks:
-        right -= mark.pixels.shape[1] + 2
+        right -= mark.pixels.shape[1] + random.uniform(1, 3)
         positioned_marks.append((mark, right + 1, top))
     return positioned_marks
 
 
-def position_marks(cluster: str, width: int, typeface: Typeface) -> list[PositionedMark]:
+def position_marks(cluster: str, width: int, typeface: Typeface, is_yiddish: bool) -> list[PositionedMark]:
     """Returns the marks of `cluster`, whose letter is `width` pixels wide."""
     letter = cluster[0]
     marks_below, positioned_marks = [], []
@@ -65,4 +67,5 @@ def position_marks(cluster: str, width: int, typeface: Typeface) -> list[Positio
             is_raised = character not in POSITIONS_ABOVE and HOLAM in cluster and letter == "ו"
             top = -mark_height - 0.7 * typeface.mark_gap - 1 - 6 * is_raised
             positioned_marks.append((mark, x * width - mark_width / 2, top))
-    return positioned_marks + position_marks_below(letter, width, marks_below, typeface.mark_gap)
+    gap = typeface.alef_mark_gap if is_yiddish and letter == "א" else typeface.mark_gap
+    return positioned_marks + position_marks_below(letter, width, marks_below, gap)

@@ -10,12 +10,17 @@ import numpy as np
 from alphabet import MARKS
 from degradation import add_dirt, add_neighbours, extract_line, simulate_capture, simulate_printing
 from fonts import render_glyph
+from scanned_words import choose_page_letters, load_words, set_scanned_line
 from text_sampling import TEXT_STYLE_WEIGHTS, sample_text
 from typeface import Typeface, choose_font, create_smooth_noise
 from typesetting import BODY_TOP, CANVAS_HEIGHT, Line, draw_stamp, set_line
 
 RASHI_RATES = {"rabbinic": 0.5, "unpointed": 0.35, "modern": 0.3, "random": 0.35, "pointed": 0.06, "yiddish": 0.03}
 TYPEFACE_POOL_SIZE = 200
+SCANNED_LETTER_RATES = {"square": 0.22, "rashi": 0.4}
+SCANNED_LINE_RATE = 0.15
+NON_TEXT_RATE = 0.012
+UPSIDE_DOWN_RATE = 0.02
 
 
 @dataclass
@@ -46,13 +51,14 @@ def draw_non_text(width: int) -> Line:
 
 class SampleGenerator:
     def __init__(self) -> None:
-        self.typefaces = {style: deque([Typeface(style)], TYPEFACE_POOL_SIZE) for style in ("square", "rashi")}
+        self.typefaces = {style: deque(maxlen=TYPEFACE_POOL_SIZE) for style in ("square", "rashi")}
         self.recent_canvases = deque([np.zeros((CANVAS_HEIGHT, 64), np.uint8)], 8)
 
     def choose_typeface(self, is_rashi: bool) -> Typeface:
         style = "rashi" if is_rashi else "square"
         if len(self.typefaces[style]) < TYPEFACE_POOL_SIZE or random.random() < 0.02:
-            self.typefaces[style].append(Typeface(style))
+            scanned_letters = choose_page_letters(is_rashi) if random.random() < SCANNED_LETTER_RATES[style] else {}
+            self.typefaces[style].append(Typeface(style, scanned_letters))
         return random.choice(self.typefaces[style])
 
     def set_synthetic_line(self, width: int) -> Line:
@@ -62,7 +68,8 @@ class SampleGenerator:
             text = " ".join(text.split()[: random.randint(1, 2)])
         rashi_rate = RASHI_RATES.get(style, 0)
         second_typeface = self.choose_typeface(random.random() < rashi_rate) if random.random() < 0.17 else None
-        line = set_line(text, width, self.choose_typeface(random.random() < rashi_rate), second_typeface)
+        typeface = self.choose_typeface(random.random() < rashi_rate)
+        line = set_line(text, width, typeface, second_typeface, is_yiddish=style == "yiddish")
         self.recent_canvases.append(line.pixels.copy())
         if random.random() < 0.7:
             add_neighbours(line.pixels, random.choices(self.recent_canvases, k=2), style in ("pointed", "cantillated"))
@@ -71,12 +78,16 @@ class SampleGenerator:
     def create_sample(self, width: int) -> Sample:
         draw = random.random()
         canvas_width = round(2 * width * random.uniform(0.88, 1.18))
-        line = draw_non_text(canvas_width) if draw < 0.012 else self.set_synthetic_line(canvas_width)
+        is_scanned = draw < SCANNED_LINE_RATE and bool(load_words(is_rashi=True))
+        if is_scanned:
+            line = set_scanned_line(canvas_width, is_rashi=random.random() < 0.15)
+        else:
+            line = draw_non_text(canvas_width) if draw > 1 - NON_TEXT_RATE else self.set_synthetic_line(canvas_width)
         is_pointed = sum(character in MARKS for character in line.label) > 0.25 * len(line.label)
         add_dirt(line.pixels)
-        ink = simulate_printing(line.pixels, random.random() * (0.8 if is_pointed else 1))
-        ink = extract_line(cv2.resize(ink, (2 * width, CANVAS_HEIGHT)))
-        ink = simulate_capture(ink, random.choice(self.recent_canvases), 0.55 if is_pointed else 0.36)
-        if random.random() < 0.025:
+        ink = simulate_printing(line.pixels, random.random() * (0.5 if is_scanned else 0.8 if is_pointed else 1))
+        ink = extract_line(ink, width)
+        ink = simulate_capture(ink, random.choice(self.recent_canvases), 0.55 if is_pointed or is_scanned else 0.36)
+        if random.random() < UPSIDE_DOWN_RATE:
             return Sample(ink[::-1], None)
         return Sample(ink[:, ::-1], line.label)

@@ -15,10 +15,10 @@ TEXT_STYLE_WEIGHTS = {
     "cantillated": 13,
     "yiddish": 21,
     "random": 3,
-    "english": 2,
+    "english": 3,
 }
 WORD_COUNT = 24
-SUFFIXES = [*",,,,,,....::;!?'*", "...", " —", " !", " ?", " :", " .", " ;", " ,", "*)", ")", "!!", '"', '",', '".']
+SUFFIXES = [*",,,,,,....::;;;!!?'*", "...", " —", " !", " ?", " :", " .", " ;", " ,", "*)", ")", "!!", '"', '",', '".']
 ENCLOSURES = ("()", "()", "[]", '""', '„"', '„"', "''")
 # Substitutions that turn the YIVO spelling into the spellings of older books.
 OLD_YIDDISH_RULES = (
@@ -52,7 +52,7 @@ def sample_yiddish() -> str:
     if random.random() < 0.5:
         text = sample_passage("yiddish")
     else:
-        words = random.choice([load_word_list("yid"), list_pointed_yiddish_words()])
+        words = load_word_list("yid") if random.random() < 0.75 else list_pointed_yiddish_words()
         running_words = sample_passage("yiddish").split()
         text = " ".join(random.choice(words) if random.random() < 0.65 else word for word in running_words)
         text = re.sub(f"א(?![{MARKS}וי])(?=\\w)", lambda _: "א" + random.choice("\u05b7\u05b8"), text)
@@ -119,7 +119,10 @@ def sample_text(style: str) -> str:
         case "pointed" if random.random() < 0.2:
             return remove_accents(sample_passage("cantillated")).replace("׀", "")
         case "cantillated":
-            return re.sub(" ?׀", " ׀", sample_passage("cantillated"))
+            return re.sub(" ?׀", random.choice(["׀", " ׀"]), sample_passage("cantillated"))
+        case "english":
+            words = sample_passage("english").split()
+            return " ".join(random.choice([word, word, word.title(), word.title(), word.upper()]) for word in words)
         case _:
             text = sample_passage(style)
     rate = random.choice([0.2, 0.6, 1.5])

@@ -2,11 +2,11 @@
 
 import random
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
-from alphabet import HEBREW_LETTERS, remove_accents, reverse_left_to_right_runs, split_clusters
+from alphabet import ACCENTS, HEBREW_LETTERS, MARKS, remove_accents, reverse_left_to_right_runs, split_clusters
 from fonts import BODY_HEIGHT, Glyph
 from pointing import position_marks
 from typeface import ALEF_LAMED_LIGATURE, STRETCHABLE_LETTERS, Typeface, scale_glyph, stretch_glyph
@@ -33,6 +33,7 @@ class Setting:
     letter_gap: float
     jitter: float
     has_old_forms: bool
+    is_yiddish: bool
 
 
 def choose_letter_glyph(cluster: str, is_near_word_end: bool, setting: Setting) -> Glyph | None:
@@ -47,14 +48,14 @@ def set_word(word: str, setting: Setting) -> tuple[list[Stamp], float, str]:
         word = word.replace("אל", ALEF_LAMED_LIGATURE)
     stamps: list[Stamp] = []
     offset, label, scale = 0.0, "", setting.scale
-    clusters = split_clusters(word)
+    clusters = split_clusters(word.lstrip(MARKS + ACCENTS))
     for index, cluster in enumerate(clusters):
         glyph = choose_letter_glyph(cluster, index >= len(clusters) - 2, setting)
         if glyph is None:
             continue
         width = glyph.pixels.shape[1]
         is_letter = cluster[0] in HEBREW_LETTERS
-        if cluster[0] in ".,:;!?׃" and index > 0:
+        if cluster[0] in ".,:;!?׃׀" and index > 0:
             offset += random.choice([0, 1, 2, 4, 9])
         # Narrow letters are cast on a wider body to make room for their points.
         padding = random.uniform(0, 4) if len(cluster) > 1 and width < 20 else 0
@@ -62,8 +63,8 @@ def set_word(word: str, setting: Setting) -> tuple[list[Stamp], float, str]:
         drop = random.gauss(0, setting.jitter)
         parts = [(glyph, 0.0, float(glyph.top))]
         if is_letter and len(cluster) > 1:
-            is_digraph = cluster == "י\u05b7" and label.endswith("י") and len(word) < 1.7 * len(clusters)
-            for mark, left, top in position_marks(cluster, width, setting.typeface):
+            is_digraph = cluster == "י\u05b7" and label.endswith("י") and setting.is_yiddish
+            for mark, left, top in position_marks(cluster, width, setting.typeface, setting.is_yiddish):
                 shift = width / 2 + 1 if is_digraph else 0
                 rise = random.choice([0, 14]) if is_digraph else 0
                 parts.append((mark, left + shift + random.gauss(0, 1.2), top - rise + random.gauss(0, 0.7)))
@@ -76,43 +77,58 @@ def set_word(word: str, setting: Setting) -> tuple[list[Stamp], float, str]:
     return stamps, offset - setting.letter_gap, label.replace(ALEF_LAMED_LIGATURE, "אל")
 
 
+def break_word(word: str) -> str:
+    """Returns the part of `word` before a line break, with its hyphen."""
+    if "־" in word:
+        return word[: word.index("־") + 1]
+    return "".join(split_clusters(word)[: random.randint(2, 3)]) + random.choice("־־-")
+
+
 def draw_stamp(canvas: np.ndarray, pixels: np.ndarray, left: int, top: int) -> None:
     visible = pixels[max(0, -top) :, max(0, -left) :]
     target = canvas[max(0, top) : max(0, top) + visible.shape[0], max(0, left) : max(0, left) + visible.shape[1]]
     np.maximum(target, visible[: target.shape[0], : target.shape[1]], out=target)
 
 
-def set_line(text: str, width: int, typeface: Typeface, second_typeface: Typeface | None) -> Line:
+def set_line(text: str, width: int, typeface: Typeface, second_typeface: Typeface | None, is_yiddish: bool) -> Line:
     """Fills `width` canvas pixels with words of `text`, alternating between the typefaces if two are given."""
     canvas = np.zeros((CANVAS_HEIGHT, width), np.uint8)
     letter_gap = random.uniform(0.5, 6.5)
-    word_gap = letter_gap + random.choice([random.uniform(8, 16), random.uniform(12, 28), random.uniform(14, 44)])
+    word_gap = letter_gap + random.choice([random.uniform(6, 15), random.uniform(12, 28), random.uniform(14, 44)])
     jitter, has_old_forms = random.choice([0, 0.4, 0.9]), random.random() < 0.15
-    settings = [Setting(typeface, 1, letter_gap, jitter, has_old_forms)]
+    settings = [Setting(typeface, 1, letter_gap, jitter, has_old_forms, is_yiddish)]
     if second_typeface:
-        scale = random.choice([random.uniform(0.62, 1), random.uniform(0.9, 1.45)])
-        settings.append(Setting(second_typeface, scale, letter_gap * scale, jitter, False))
+        scale = random.choice([random.uniform(0.55, 1), random.uniform(0.9, 1.45)])
+        settings.append(replace(settings[0], typeface=second_typeface, scale=scale, letter_gap=letter_gap * scale))
     elif random.random() < 0.07:
         spaced_gap = letter_gap + random.uniform(7, 20)
-        settings.append(Setting(typeface, 1, spaced_gap, jitter, False))
+        settings.append(replace(settings[0], letter_gap=spaced_gap))
         word_gap = spaced_gap * random.uniform(1.7, 2.4)
     alignment = random.choice([0, 0.5, 1, 1])
     offset, labels, overflow_count = random.choice([random.uniform(4, 30), random.uniform(20, 56)]), [], 0
     for word in reverse_left_to_right_runs(text).split():
         if random.random() < 0.4:
             settings.reverse()
-        stamps, word_width, label = set_word(word, settings[0])
+        is_note_reference = len(word) == 1 and word.isalnum() and random.random() < 0.3
+        setting = replace(settings[0], scale=random.uniform(0.5, 0.7)) if is_note_reference else settings[0]
+        stamps, word_width, label = set_word(word, setting)
+        is_broken = offset + word_width > width - 4 and random.random() < 0.15
+        if is_broken:
+            stamps, word_width, label = set_word(break_word(word), setting)
         if offset + word_width > width - 4:
             overflow_count += 1
             if overflow_count > 2 or offset > width - 60:
                 break
             continue
-        body_top = BODY_TOP + BODY_HEIGHT * (1 - settings[0].scale) * alignment
+        body_top = BODY_TOP + (-6 if is_note_reference else BODY_HEIGHT * (1 - setting.scale) * alignment)
+        offset -= is_note_reference * random.uniform(0, 0.6) * word_gap
         for pixels, right, top in stamps:
             draw_stamp(canvas, pixels, round(width - offset - right) - pixels.shape[1], round(body_top + top))
         offset += word_width + word_gap * random.uniform(0.85, 1.25) + (random.random() < 0.015) * 90
-        labels.append(label)
-    return Line(canvas, remove_space_before_punctuation(" ".join(filter(None, labels))))
+        labels.append(label.replace("׀", " ׀"))
+        if is_broken:
+            break
+    return Line(canvas, remove_space_before_punctuation(" ".join(" ".join(labels).split())))
 
 
 def remove_space_before_punctuation(text: str) -> str:
