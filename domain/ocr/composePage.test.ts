@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { buildColumn, buildCurve, buildLine, composeLines, summarizeBlocks } from '@/test/fakes/pageLayout';
 
 const RIGHT = { left: 10, right: 300 };
@@ -186,4 +188,25 @@ describe('quality', () => {
 
     expect(page.quality.legibility).toBe(expected);
   });
+});
+
+it('never repeats a line, however the lines overlap', async () => {
+  const placement = fc.record({
+    left: fc.integer({ min: -500, max: 400 }),
+    width: fc.integer({ min: 3, max: 600 }),
+    y: fc.integer({ min: -200, max: 200 }),
+    bodyHeight: fc.integer({ min: 4, max: 40 }),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(placement, { maxLength: 40, size: 'max' }), async (placements) => {
+      const lines = placements.map((options, index) =>
+        buildLine(`שורה${index}ארוכה`, { ...options, right: options.left + options.width }),
+      );
+
+      const words = (await composeLines(lines)).blocks.flatMap((block) => block.text.split(' '));
+
+      expect(new Set(words).size).toBe(words.length);
+    }),
+  );
 });

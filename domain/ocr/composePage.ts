@@ -13,6 +13,7 @@ import { findParagraphs } from './text/paragraphs';
 import { getLineText, getTypicalBodyHeight, type RecognizedLine, type TextLine } from './textLine';
 import type { RecognizedPage } from './types';
 
+const MAX_SAMPLE_LINE_COUNT = 60;
 const LANGUAGE_SAMPLE_LENGTH = 2000;
 
 /** The lines of a page in one orientation, in the coordinates of `frame`. */
@@ -28,13 +29,21 @@ export interface PageTranscript extends RecognizedPage {
   footer: string[];
 }
 
+/** Works on interleaved samples of the page, each of which is short enough for one step and still typical of it. */
+function* cleanMarks(lines: readonly RecognizedLine[]): Steps<RecognizedLine[]> {
+  const sampleCount = Math.ceil(lines.length / MAX_SAMPLE_LINE_COUNT);
+  const cleanLines: RecognizedLine[] = [];
+  for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex += 1) {
+    const sample = lines.filter((_, index) => index % sampleCount === sampleIndex);
+    const cleaned = removeStrayMarks(sample);
+    cleanLines.push(...sample.map((line, index) => ({ ...line, ...cleaned[index] })));
+    yield;
+  }
+  return cleanLines;
+}
+
 export function* composePage({ frame, lines, rules }: PageReading): Steps<PageTranscript> {
-  const legibleLines = yield* removeNoise(lines);
-  const cleanLines = removeStrayMarks(legibleLines);
-  yield;
-  const textLines = yield* resolveLabels(
-    legibleLines.map((line, index) => ({ ...line, ...cleanLines[index] })),
-  );
+  const textLines = yield* resolveLabels(yield* cleanMarks(yield* removeNoise(lines)));
   const regions = removeFacingPage(yield* groupRegions(textLines), frame);
   yield;
   const pageLines = regions.flatMap((region) => region.lines);

@@ -15,6 +15,9 @@ const MAX_SAMPLE_COUNT = 1000;
 /** The detector follows lines up to about 25 degrees. Beyond that, no preview is confident or stands out. */
 const MIN_TEXT_AREA_RATIO = 4;
 const MIN_MEAN_CONFIDENCE = 0.82;
+/** Far more than sideways text yields, so a preview that has it needs no comparison. */
+const DECISIVE_TEXT_AREA = 8000;
+const DECISIVE_CONFIDENCE = 0.86;
 
 interface DetectionSummary {
   view: View;
@@ -58,8 +61,10 @@ export async function estimateView(runtime: RecognitionRuntime, image: Grayscale
   const pixelCount = image.width * image.height;
   const maxPreviewScale = Math.min(image.width, image.height) < MIN_PAGE_SIDE ? 0.5 : 1;
   const previewScale = Math.min(maxPreviewScale, Math.sqrt(PREVIEW_PIXEL_COUNT / pixelCount));
-  const comparePreviews = async (rotation: number): Promise<[DetectionSummary, DetectionSummary]> => {
+  const comparePreviews = async (rotation: number): Promise<[DetectionSummary, DetectionSummary?]> => {
     const first = summarizeDetection(await detectPoints(runtime, image, { rotation, scale: previewScale }));
+    const fillsPreview = first.textArea > DECISIVE_TEXT_AREA && first.meanConfidence > DECISIVE_CONFIDENCE;
+    if (fillsPreview) return [first];
     const view = { rotation: rotation + Math.PI / 2, scale: previewScale };
     const second = summarizeDetection(await detectPoints(runtime, image, view));
     return second.textArea > first.textArea ? [second, first] : [first, second];
@@ -67,7 +72,8 @@ export async function estimateView(runtime: RecognitionRuntime, image: Grayscale
 
   const [straight, other] = await comparePreviews(0);
   const isClear =
-    straight.textArea > MIN_TEXT_AREA_RATIO * other.textArea && straight.meanConfidence > MIN_MEAN_CONFIDENCE;
+    straight.textArea > MIN_TEXT_AREA_RATIO * (other?.textArea ?? 0) &&
+    straight.meanConfidence > MIN_MEAN_CONFIDENCE;
   const [diagonal] = isClear ? [straight] : await comparePreviews(Math.PI / 4);
   const best = diagonal.textArea > straight.textArea ? diagonal : straight;
   // A page that looks empty in the previews may have type that is too small for them.

@@ -7,6 +7,8 @@ const ARABIC_PAGE_NUMBER = /^[^\u05D0-\u05EAa-z]*\d[^\u05D0-\u05EAa-z]*$/i;
 /** Hundreds, tens and units in that order, so that most short words do not match. */
 const HEBREW_NUMERAL = /^(דף)?(?=.)ת{0,2}[קרש]?(ט[וז]|[יכלמנסעפצ]?[א-ט]?)(ע[אב])?$/;
 const ROW_TOLERANCE = 1.5;
+const MAX_WATERMARK_WORD_COUNT = 4;
+const MAX_CORNER_MARK_WIDTH = 4;
 const MAX_HEAD_WORD_COUNT = 8;
 
 export interface PageParts {
@@ -42,7 +44,8 @@ function findHeader(regions: readonly Region[], bodyHeight: number): RecognizedL
   const [first] = row;
   if (!first) return [];
   const text = getLineText(first);
-  if (row.length > 1) return row.length > 2 || row.some(isPageNumber) ? row : [];
+  if (row.length > 1)
+    return row.length > 2 || row.some((line) => isPageNumber(line) || isCornerMark(line, regions)) ? row : [];
   // A line on its own may be a heading, and losing one is worse than keeping a running head.
   const hasOuterNumber = /^\d+ |\D \d+$/.test(text) && findDivisionRank(text) === null;
   const isSmall = first.bodyHeight < 0.88 * bodyHeight && findDivisionRank(text) === null;
@@ -50,9 +53,23 @@ function findHeader(regions: readonly Region[], bodyHeight: number): RecognizedL
   return isNumber || isSmall || (hasOuterNumber && first.bodyHeight < 1.1 * bodyHeight) ? row : [];
 }
 
+/** A library's mark under a scanned page, such as "Digitized by Google". */
+function isWatermark(line: RecognizedLine): boolean {
+  return (
+    line.words.length <= MAX_WATERMARK_WORD_COUNT &&
+    !/[\u05D0-\u05EA]{3}/.test(getLineText(line)) &&
+    /[a-z]{3}/i.test(getLineText(line))
+  );
+}
+
 function isCentered(line: RecognizedLine, regions: readonly Region[]): boolean {
   const page = getBoundingBox(regions);
   return Math.abs(getCenterX(line) - getCenterX(page)) < 0.3 * getWidth(page);
+}
+
+/** A page number that may have been misread. */
+function isCornerMark(line: RecognizedLine, regions: readonly Region[]): boolean {
+  return getWidth(line) < MAX_CORNER_MARK_WIDTH * line.bodyHeight && !isCentered(line, regions);
 }
 
 /** A catchword is the next page's first word, alone under the left end of the last line. */
@@ -64,7 +81,8 @@ function isCatchword(line: RecognizedLine, regions: readonly Region[]): boolean 
   const isUnderLeftEnd = (region: Region): boolean =>
     region.lines.length > 1 &&
     getWidth(region) > 3 * getWidth(line) &&
-    Math.abs(region.left - line.left) < 3 * line.bodyHeight &&
+    line.left > region.left - line.bodyHeight &&
+    line.right < region.left + getWidth(region) / 3 &&
     Math.abs(region.bottom - line.y) < 4 * line.bodyHeight;
   return !hasTextBelow && regions.some(isUnderLeftEnd);
 }
@@ -88,10 +106,10 @@ export function separateMargins(regions: readonly Region[], bodyHeight: number):
     (line) => line.y > pageBottom - 2 * bodyHeight && ARABIC_PAGE_NUMBER.test(getLineText(line)),
   );
   // The last word of a paragraph can look like a Hebrew numeral, but it is not centred.
-  const footNumerals = listOuterRow(regions, 'bottom', bodyHeight).filter(
-    (line) => isPageNumber(line) && isCentered(line, regions),
+  const footMarks = listOuterRow(regions, 'bottom', bodyHeight).filter(
+    (line) => (isPageNumber(line) && isCentered(line, regions)) || isWatermark(line),
   );
-  const numbers = [...new Set([...footNumbers, ...footNumerals])];
+  const numbers = [...new Set([...footNumbers, ...footMarks])];
   const remaining = removeLines(regions, [...header, ...numbers]);
   const catchwords = remaining
     .flatMap((region) => region.lines.slice(-1))

@@ -19,6 +19,8 @@ const MAX_ROW_OFFSET = 0.55;
 const MAX_SIZE_RATIO = 1.7;
 const CONTEXT_DISTANCE = 16;
 const SAME_SIZE_RATIO = 1.2;
+const HEADLINE_SIZE_RATIO = 1.3;
+const MAX_HEADLINE_SPACE = 1.5;
 const MAX_INDENT = 4;
 const MAX_RIVER_LINE_COUNT = 5;
 const ADJACENT_ROW_DISTANCE = 3.2;
@@ -112,8 +114,12 @@ function isGutter(left: TextLine, right: TextLine, context: readonly TextLine[])
     ({ line, offset }) =>
       offset > top && offset < bottom && getWidth(line) > MIN_COLUMN_WIDTH * line.bodyHeight,
   );
-  const rightSide = channel.filter(({ line }) => isInGap(line.left));
-  const leftSide = channel.filter(({ line }) => isInGap(line.right));
+  // A space in a headline can lie over the gutter of smaller type.
+  const isNarrow = right.left - left.right < MAX_HEADLINE_SPACE * bodyHeight;
+  const isLike = (line: TextLine, fragment: TextLine): boolean =>
+    !isNarrow || fragment.bodyHeight < HEADLINE_SIZE_RATIO * line.bodyHeight;
+  const rightSide = channel.filter(({ line }) => isInGap(line.left) && isLike(line, right));
+  const leftSide = channel.filter(({ line }) => isInGap(line.right) && isLike(line, left));
   const edgeLineCount = Math.max(leftSide.length, rightSide.length);
   if (edgeLineCount > MAX_RIVER_LINE_COUNT) return true;
 
@@ -126,7 +132,9 @@ function isGutter(left: TextLine, right: TextLine, context: readonly TextLine[])
       line.right > right.right - MAX_INDENT * bodyHeight &&
       getRatio(line.bodyHeight, bodyHeight) < SAME_SIZE_RATIO,
   );
-  return !isRiver && leftSide.length + rightSide.length >= 2;
+  return (
+    !isRiver && (edgeLineCount >= MIN_EDGE_LINE_COUNT || Math.min(leftSide.length, rightSide.length) > 0)
+  );
 }
 
 function* splitAtGutters(lines: readonly TextLine[]): Steps<TextLine[]> {

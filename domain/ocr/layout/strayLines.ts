@@ -21,7 +21,7 @@ const SURE_CONFIDENCE = 0.9;
 
 const MAX_LABEL_WIDTH = 5;
 const MAX_LABEL_GAP = 6;
-const MAX_VERSE_NUMBER_WIDTH = 2.5;
+const MAX_VERSE_NUMBER_WIDTH = 3;
 const MAX_VERSE_NUMBER_GAP = 2;
 
 function countCharacters(line: RecognizedLine): number {
@@ -64,7 +64,9 @@ export function* resolveLabels(lines: readonly RecognizedLine[]): Steps<Recogniz
     const context = listNearbyLines(longLines, label, 6);
     // The last word of a paragraph is short too, but the lines around it cover it.
     const coveringLines = context.filter((line) => getOverlap(line, label) > 0.6 * getWidth(label));
-    if (coveringLines.length > context.length / 4) continue;
+    const isOutsideText = coveringLines.length <= context.length / 4;
+    // A verse number is still marginal where the detector has joined the neighbouring numbers to their lines.
+    const isAtLeftEdge = coveringLines.every((line) => label.left - line.left < line.bodyHeight);
     const findBeside = (maxGap: number, maxOffset: number): RecognizedLine | undefined =>
       context.find(
         (line) =>
@@ -73,17 +75,16 @@ export function* resolveLabels(lines: readonly RecognizedLine[]): Steps<Recogniz
       );
     const labelledLine = findBeside(MAX_LABEL_GAP, 0.7);
     const isBareNumber = /^\d+$/.test(getLineText(label));
+    const isNarrow = getWidth(label) < MAX_VERSE_NUMBER_WIDTH * label.bodyHeight;
     if (
+      isOutsideText &&
+      !isBareNumber &&
       labelledLine &&
       labelledLine.right < label.right &&
-      !isBareNumber &&
       !labelsByLine.has(labelledLine)
     ) {
       labelsByLine.set(labelledLine, label);
-    } else if (
-      getWidth(label) < MAX_VERSE_NUMBER_WIDTH * label.bodyHeight &&
-      findBeside(MAX_VERSE_NUMBER_GAP, 1.4)
-    ) {
+    } else if ((isOutsideText || isAtLeftEdge) && isNarrow && findBeside(MAX_VERSE_NUMBER_GAP, 1.4)) {
       verseNumbers.push(label);
     }
   }

@@ -2,22 +2,16 @@
 import { findDivisionRank } from '../headings';
 import type { Region } from '../layout/regions';
 import { getLineText } from '../textLine';
-import { endsSentence, isFull, type LineFit } from './lineFit';
+import { endsSentence, isCentered, isFull, type LineFit } from './lineFit';
 
 const MAX_WORD_COUNT = 10;
 const MAX_SHORT_WORD_COUNT = 5;
 const MAX_DIVISION_WORD_COUNT = 3;
 const MAX_LINE_COUNT = 3;
-const MIN_CENTERING_MARGIN = 2;
 const MIN_SHORT_LINE_SLACK = 4;
 
 /** Body heights relative to that of the text around. */
 const RELATIVE_SIZES = { min: 0.85, raised: 1.12, large: 1.25 };
-
-function isCentered({ indent, slack }: LineFit): boolean {
-  const tolerance = 1.5 + 0.15 * (indent + slack);
-  return Math.min(indent, slack) > MIN_CENTERING_MARGIN && Math.abs(indent - slack) < tolerance;
-}
 
 /** `previous` is the line before that of `fit` in `region`. */
 export function isHeadingLine(

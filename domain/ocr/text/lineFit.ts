@@ -12,6 +12,7 @@ export interface LineFit {
 
 const SENTENCE_END = /[.:!?׃—][\s"'״”“)\]]*$/;
 const MAX_FULL_LINE_SLACK = 1.5;
+const MIN_CENTERING_MARGIN = 1.5;
 const CONTEXT_LINE_COUNT = 4;
 /** A region with fewer lines takes its edges from the text above and below it. */
 const MIN_COLUMN_LINE_COUNT = 4;
@@ -19,6 +20,11 @@ const MAX_COLUMN_DISTANCE = 15;
 
 export function isFull(fit: LineFit): boolean {
   return fit.slack < MAX_FULL_LINE_SLACK;
+}
+
+export function isCentered({ indent, slack }: LineFit): boolean {
+  const tolerance = 1.5 + 0.15 * (indent + slack);
+  return Math.min(indent, slack) > MIN_CENTERING_MARGIN && Math.abs(indent - slack) < tolerance;
 }
 
 export function endsSentence(line: RecognizedLine): boolean {

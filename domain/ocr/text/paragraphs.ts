@@ -5,7 +5,7 @@ import { getRatio } from '../statistics';
 import type { Steps } from '../steps';
 import { getLineText, getOverlap, getWidth, type RecognizedLine } from '../textLine';
 import { isHeadingLine } from './headingLines';
-import { endsSentence, isFull, measureLineFits, type LineFit } from './lineFit';
+import { endsSentence, isCentered, isFull, measureLineFits, type LineFit } from './lineFit';
 
 export interface Paragraph {
   lines: RecognizedLine[];
@@ -25,7 +25,9 @@ const MAX_COLUMN_WIDTH_RATIO = 1.5;
 
 /** Whether the line of `fit` stops short, and not merely because the first word of `next` is too long for it. */
 function endsEarly(fit: LineFit, next: LineFit): boolean {
-  if (isFull(fit)) return false;
+  // A date or a signature is set against the left edge.
+  if (isFull(fit)) return fit.indent > getWidth(fit.line) / fit.line.bodyHeight;
+  if (isCentered(fit) && isCentered(next)) return endsSentence(fit.line);
   const { line } = next;
   const firstWordShare = (line.words[0]?.text.length ?? 0) / getLineText(line).length;
   const firstWordWidth = (firstWordShare * getWidth(line)) / line.bodyHeight;
@@ -35,7 +37,7 @@ function endsEarly(fit: LineFit, next: LineFit): boolean {
 
 function startsWithIndent(previous: LineFit, fit: LineFit, next: LineFit | undefined): boolean {
   if (fit.indent < MIN_INDENT || fit.indent < previous.indent - MIN_INDENT) return false;
-  if (!isFull(previous)) return true;
+  if (!isFull(previous)) return !(isCentered(previous) && isCentered(fit));
   // Other indented lines are those of a hanging paragraph, one beside a large opening word, and a centred last line.
   const isHanging = next !== undefined && isFull(fit) && Math.abs(next.indent - fit.indent) < MIN_INDENT;
   if (isHanging) return false;
