@@ -1,22 +1,28 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AppFrame } from '@/components/common/AppFrame';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { ToastHost } from '@/components/common/ToastHost';
 import { QueryProvider } from '@/context/QueryProvider';
+import { ReloadContext } from '@/context/ReloadContext';
 import { ServicesContext, useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { getLatestPosition, type ReaderTarget } from '@/domain/reader/position';
 import { parseSettings } from '@/domain/settings/settings';
 import { useLaunch } from '@/hooks/useLaunch';
+import { getTranslator } from '@/i18n/translator';
 import type { Services } from '@/services/services';
+import { writeLaunchSnapshot } from '@/services/storage/launchSnapshot';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 
 import { LaunchScreen } from './LaunchScreen';
 import { Navigator } from './Navigator';
+import { RecoveryScreen } from './RecoveryScreen';
+import { RestoredScreen } from './RestoredScreen';
 import { UserDataProvider } from './UserDataProvider';
 
 void preventAutoHideAsync();
@@ -36,8 +42,8 @@ export function App({ services }: { services: Services }): ReactElement {
 }
 
 function Launcher(): ReactElement | null {
-  const { systemPreferences } = useServices();
-  const { snapshot, userData } = useLaunch();
+  const { keyValueStore, systemPreferences } = useServices();
+  const { snapshot, refreshSnapshot, userData, reloadCause, reload } = useLaunch();
   // If a font fails to load, the system's font takes its place.
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const canRender = !!snapshot && (areFontsLoaded || !!fontError);
@@ -47,28 +53,58 @@ function Launcher(): ReactElement | null {
   }, [canRender]);
 
   if (!canRender) return null;
+  const settings = parseSettings(snapshot.settings, systemPreferences);
   if (!userData.data) {
     return (
-      <AppFrame settings={parseSettings(snapshot.settings, systemPreferences)}>
+      <AppFrame settings={settings}>
         <LaunchScreen hasFailed={!!userData.error} onRetry={userData.retry} />
       </AppFrame>
     );
   }
-  const { lastPosition } = userData.data;
-  const initialTarget = snapshot.isReaderOpen
-    ? getLatestPosition(lastPosition, snapshot.lastPosition)
-    : undefined;
+  const initialTarget =
+    snapshot.isReaderOpen && !reloadCause
+      ? getLatestPosition(userData.data.lastPosition, snapshot.lastPosition)
+      : undefined;
+
+  /** Each screen has its own boundary, so this handles only the errors outside them. */
+  function handleRenderError(): void {
+    void writeLaunchSnapshot(keyValueStore, 'isReaderOpen', false).then(refreshSnapshot);
+  }
+  const recoveryScreen = (
+    <AppFrame settings={settings}>
+      <RecoveryScreen
+        action={{
+          label: getTranslator(settings.uiLang)('recovery.openLibrary'),
+          onPress: () => reload('renderError'),
+        }}
+      />
+    </AppFrame>
+  );
   return (
-    <UserDataProvider userData={userData.data}>
-      <Main initialTarget={initialTarget} />
-    </UserDataProvider>
+    <ErrorBoundary renderFallback={() => recoveryScreen} onError={handleRenderError}>
+      <ReloadContext value={reload}>
+        <UserDataProvider userData={userData.data}>
+          <Main initialTarget={initialTarget} isRestored={reloadCause === 'restore'} />
+        </UserDataProvider>
+      </ReloadContext>
+    </ErrorBoundary>
   );
 }
 
-function Main({ initialTarget }: { initialTarget: ReaderTarget | undefined }): ReactElement {
+interface MainProps {
+  initialTarget: ReaderTarget | undefined;
+  isRestored: boolean;
+}
+
+function Main({ initialTarget, isRestored }: MainProps): ReactElement {
+  const [isRestoredScreenOpen, setIsRestoredScreenOpen] = useState(isRestored);
   return (
     <AppFrame settings={useSettings().settings}>
-      <Navigator initialTarget={initialTarget} />
+      {isRestoredScreenOpen ? (
+        <RestoredScreen onClose={() => setIsRestoredScreenOpen(false)} />
+      ) : (
+        <Navigator initialTarget={initialTarget} />
+      )}
       <ToastHost />
     </AppFrame>
   );

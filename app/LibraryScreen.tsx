@@ -67,7 +67,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
         </View>
         <UnfinishedScans onOpen={(scanId) => navigation.navigate('ScanReview', { scanId })} />
         {lastPosition && (
-          <ContinueReadingCard position={lastPosition} onPress={() => openReader(navigation, lastPosition)} />
+          <ContinueReadingCard
+            position={lastPosition}
+            onPress={() => openReader(navigation, lastPosition)}
+            onOpenHistory={() => navigation.navigate('History')}
+          />
         )}
         <DailyCard onPress={() => navigation.navigate('Daily')} />
         <ResourceView resource={catalog} skeleton="rows">

@@ -22,6 +22,7 @@ import { AboutScreen } from './AboutScreen';
 import { AddScanScreen } from './AddScanScreen';
 import { AppearanceScreen } from './AppearanceScreen';
 import { ArrangeSectionsScreen } from './ArrangeSectionsScreen';
+import { BackupScreen } from './BackupScreen';
 import { BookDetailScreen } from './BookDetailScreen';
 import { BookmarkScreen } from './BookmarkScreen';
 import { BrailleScreen } from './BrailleScreen';
@@ -34,6 +35,7 @@ import { DailySettingsScreen } from './DailySettingsScreen';
 import { DisplaySetupScreen } from './DisplaySetupScreen';
 import { ExportScreen } from './ExportScreen';
 import { GoToParagraphScreen } from './GoToParagraphScreen';
+import { HistoryScreen } from './HistoryScreen';
 import { ItemMenuScreen } from './ItemMenuScreen';
 import { KeyCaptureScreen } from './KeyCaptureScreen';
 import { KeysScreen } from './KeysScreen';
@@ -52,6 +54,7 @@ import { RestoreArrangementScreen } from './RestoreArrangementScreen';
 import type { RouteParams } from './routes';
 import { ScanBlockScreen } from './ScanBlockScreen';
 import { ScanReviewScreen } from './ScanReviewScreen';
+import { ScreenBoundary } from './ScreenBoundary';
 import { SearchScreen } from './SearchScreen';
 import { SendScanScreen } from './SendScanScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -101,7 +104,7 @@ export function Navigator({ initialTarget }: { initialTarget: ReaderTarget | und
         onStateChange={handleStateChange}
       >
         <Stack.Navigator
-          screenLayout={renderPlaybackLayout}
+          screenLayout={(props) => <ScreenBoundary>{renderPlaybackLayout(props)}</ScreenBoundary>}
           screenOptions={{
             headerShown: false,
             title: t('common.appName'),
@@ -138,6 +141,8 @@ export function Navigator({ initialTarget }: { initialTarget: ReaderTarget | und
           <Stack.Screen name="SpeechSettings" component={SpeechSettingsScreen} />
           <Stack.Screen name="VoiceLicense" component={VoiceLicenseScreen} />
           <Stack.Screen name="Listening" component={ListeningScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="Storage" component={StorageScreen} />
           <Stack.Screen name="ItemMenu" component={ItemMenuScreen} />
           <Stack.Screen name="Rename" component={RenameScreen} />

@@ -9,7 +9,7 @@ import { DatabaseContext } from '@/context/ServicesContext';
 import { SettingsProvider } from '@/context/SettingsContext';
 import { SpeechProvider } from '@/context/SpeechContext';
 import { WordSearchContext } from '@/context/WordSearchContext';
-import type { UserData } from '@/hooks/useLaunch';
+import type { UserData } from '@/services/userData';
 
 /** Provides everything that was opened or read at launch. */
 export function UserDataProvider({

@@ -30,6 +30,8 @@ export type RouteParams = {
 
   Bookmark: { location: BookmarkLocation };
   Storage: undefined;
+  Backup: undefined;
+  History: undefined;
   ItemMenu: { item: MenuItem };
   Rename: { item: MenuItem };
   Move: { item: MenuItem };

@@ -8,3 +8,6 @@ export const MAX_IMAGE_MEGAPIXELS = 110;
 export const MAX_PDF_MEGABYTES = 500;
 export const MAX_SCAN_PAGE_COUNT = 2000;
 export const MAX_SCAN_UPLOAD_MEGABYTES = 500;
+
+export const MAX_VISIT_COUNT = 100;
+export const MAX_BACKUP_MEGABYTES = 500;

@@ -6,30 +6,37 @@ import useLatestCallback from 'use-latest-callback';
 
 import { POSITION_DEBOUNCE_MS } from '@/constants/config';
 import { useDatabase, useServices } from '@/context/ServicesContext';
-import type { UnsavedPosition } from '@/domain/reader/position';
+import type { ReaderTarget, UnsavedPosition } from '@/domain/reader/position';
 import { writeLaunchSnapshot } from '@/services/storage/launchSnapshot';
 import { writePosition } from '@/services/storage/positions';
+import { recordVisit } from '@/services/storage/visits';
 
 import { POSITIONS_QUERY_KEY } from './usePositions';
 
 /**
  * Stores each new `position` after a debounce, and at once when the app leaves the foreground or the
- * screen loses focus. Returns true while the latest write has failed.
+ * screen loses focus. `target` is where the Reader was last opened, so a new one marks a jump in the history.
+ * Returns true while the latest write has failed.
  */
-export function usePositionSaver(position: UnsavedPosition | undefined): boolean {
+export function usePositionSaver(position: UnsavedPosition | undefined, target: ReaderTarget): boolean {
   const { keyValueStore } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
-  const pendingPositionRef = useRef<UnsavedPosition>(undefined);
+  const pendingRef = useRef<{ position: UnsavedPosition; target: ReaderTarget }>(undefined);
+  const savedTargetRef = useRef<ReaderTarget>(undefined);
   const [hasFailed, setHasFailed] = useState(false);
 
   const flushPosition = useLatestCallback(async () => {
-    if (!pendingPositionRef.current) return;
-    const savedPosition = { ...pendingPositionRef.current, updatedAt: new Date().toISOString() };
-    pendingPositionRef.current = undefined;
+    const pending = pendingRef.current;
+    if (!pending) return;
+    const savedPosition = { ...pending.position, updatedAt: new Date().toISOString() };
+    const isJump = pending.target !== savedTargetRef.current;
+    pendingRef.current = undefined;
+    savedTargetRef.current = pending.target;
     void writeLaunchSnapshot(keyValueStore, 'lastPosition', savedPosition);
     try {
       await writePosition(database, savedPosition);
+      await recordVisit(database, savedPosition, isJump);
       setHasFailed(false);
     } catch (error) {
       console.warn(`position in section ${savedPosition.sectionId} was not written`, error);
@@ -38,15 +45,15 @@ export function usePositionSaver(position: UnsavedPosition | undefined): boolean
   });
 
   useEffect(() => {
-    // The last position is stored at once if another book or portion opens, or a section that may never arrive.
-    const pending = pendingPositionRef.current;
-    if (position?.bookId !== pending?.bookId || position?.portion?.key !== pending?.portion?.key)
+    // The last position is stored at once when the user jumps or leaves its section, so that it can be retraced.
+    const pending = pendingRef.current;
+    if (position?.sectionId !== pending?.position.sectionId || target !== pending?.target)
       void flushPosition();
     if (!position) return;
-    pendingPositionRef.current = position;
+    pendingRef.current = { position, target };
     const timer = setTimeout(flushPosition, POSITION_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [position, flushPosition]);
+  }, [position, target, flushPosition]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (appState) => {

@@ -18,3 +18,6 @@ export { settings } from './settings';
 export { speech } from './speech';
 export { scans } from './scans';
 export { sending } from './sending';
+export { backup } from './backup';
+export { history } from './history';
+export { recovery } from './recovery';

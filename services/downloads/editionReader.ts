@@ -66,7 +66,8 @@ export class EditionReader {
     if (!sha256) return undefined;
     const file = await this.openFile(sha256);
     const location = file.index[key];
-    if (!location) return undefined;
+    // The index is a plain object, in which a key such as `constructor` finds an inherited function.
+    if (!Array.isArray(location)) return undefined;
     const [offset, byteCount, documentIndex] = location;
     if (file.lastBlock?.offset !== offset) {
       const bytes = await this.fileStore.readBytes(sha256, file.firstBlockOffset + offset, byteCount);

@@ -1,5 +1,6 @@
 import type { Approval } from '@/domain/library/types';
 import { ScanInputError } from '@/domain/ocr/errors';
+import { getNextRevision } from '@/domain/scans/revisionNumber';
 import { getSendStatus, type Scan, type SendState } from '@/domain/scans/scan';
 import { RequestError, type RequestErrorCode } from '@/services/api/client';
 import { fetchApproval, postScan } from '@/services/api/scans';
@@ -57,10 +58,14 @@ export class ScanSender {
   }
 
   /** Records the user's consent to send the current revision of `scan`. */
-  async queueScan({ id, revision }: Scan): Promise<void> {
-    await this.store.applyWrite((database) =>
-      updateScan(database, id, { sendState: 'queued', sentRevision: revision }),
-    );
+  async queueScan({ id, revision, sendState }: Scan): Promise<void> {
+    await this.store.applyWrite((database) => {
+      // After a restore the server may hold a later revision, and would decline this one again.
+      const isRenumbered = sendState === 'declined' && this.store.findScan(id)?.revision === revision;
+      const sentRevision = isRenumbered ? getNextRevision(revision, new Date()) : revision;
+      const changes = { sendState: 'queued', sentRevision } as const;
+      return updateScan(database, id, isRenumbered ? { ...changes, revision: sentRevision } : changes);
+    });
     this.retryUploads();
   }
 

@@ -1,12 +1,14 @@
 import { createBookmark } from '@/domain/reader/bookmark';
 import { describeScanSection, formatScanSectionId } from '@/domain/scans/book';
 import { buildScanOutline, locateBlock, type ScanOutline } from '@/domain/scans/outline';
+import { getNextRevision } from '@/domain/scans/revisionNumber';
 import type { Scan } from '@/domain/scans/scan';
-import { deleteBookmark, readBookmarks, writeBookmark } from '@/services/storage/bookmarks';
+import { deleteBookmark, readBookmarks, writeMovedBookmarks } from '@/services/storage/bookmarks';
 import type { Database } from '@/services/storage/database';
 import { readPositions, writePosition } from '@/services/storage/positions';
 import { listOutlineBlocks } from '@/services/storage/scanPages';
-import { incrementScanRevision } from '@/services/storage/scans';
+import { updateScan } from '@/services/storage/scans';
+import { readVisits, updateVisit } from '@/services/storage/visits';
 
 interface Location {
   sectionId: string;
@@ -14,8 +16,8 @@ interface Location {
 }
 
 /**
- * Runs `changeText`, which changes the saved text of `scan`, as a new revision. The book's bookmarks and
- * position follow their paragraphs, since a changed heading moves those to other sections.
+ * Runs `changeText`, which changes the saved text of `scan`, as a new revision. The book's bookmarks,
+ * position and visits follow their paragraphs, since a changed heading moves those to other sections.
  */
 export async function reviseScan(
   database: Database,
@@ -26,7 +28,7 @@ export async function reviseScan(
     buildScanOutline(await listOutlineBlocks(database, scan.id));
   const oldOutline = await readOutline();
   // The revision comes first: if the app is killed between the writes, no changed text keeps its approval.
-  await incrementScanRevision(database, scan.id);
+  await updateScan(database, scan.id, { revision: getNextRevision(scan.revision, new Date()) });
   await changeText();
   const newOutline = await readOutline();
 
@@ -44,16 +46,16 @@ export async function reviseScan(
   }
 
   const oldBookmarks = (await readBookmarks(database)).filter(({ bookId }) => bookId === scan.id);
-  const newIds = new Set<string>();
-  for (const bookmark of oldBookmarks) {
-    const moved = {
-      ...createBookmark(relocate(bookmark), new Date(bookmark.createdAt)),
-      label: bookmark.label,
-    };
-    await writeBookmark(database, moved);
-    newIds.add(moved.id);
-  }
+  const movedBookmarks = oldBookmarks.map((bookmark) => ({
+    ...createBookmark(relocate(bookmark), new Date(bookmark.createdAt)),
+    label: bookmark.label,
+  }));
+  await writeMovedBookmarks(database, movedBookmarks);
+  const newIds = new Set(movedBookmarks.map(({ id }) => id));
   for (const { id } of oldBookmarks) if (!newIds.has(id)) await deleteBookmark(database, id);
   const position = (await readPositions(database)).find(({ bookId }) => bookId === scan.id);
   if (position) await writePosition(database, relocate(position));
+  for (const visit of await readVisits(database)) {
+    if (visit.bookId === scan.id) await updateVisit(database, relocate(visit));
+  }
 }

@@ -7,6 +7,7 @@ import { describeScanSection, formatScanSectionId } from '@/domain/scans/book';
 import { encodePng } from '@/domain/scans/png';
 import type { Scan } from '@/domain/scans/scan';
 import { RequestError } from '@/services/api/client';
+import { concatenateBytes } from '@/services/concatenateBytes';
 import type { Database } from '@/services/storage/database';
 import { listPageSummaries, type PageSummary } from '@/services/storage/scanPages';
 import { createYielder } from '@/services/timeSlice';
@@ -122,14 +123,4 @@ async function decodePage(
   return source.kind === 'pdf'
     ? recognitionRuntime.renderPdfPage(source.uri, source.pageIndex, PAGE_SIDE_PIXELS)
     : recognitionRuntime.decodeImage(source.uri, PAGE_SIDE_PIXELS);
-}
-
-function concatenateBytes(parts: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(parts.reduce((byteCount, part) => byteCount + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
 }

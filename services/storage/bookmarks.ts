@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Bookmark } from '@/domain/reader/bookmark';
 
@@ -14,6 +14,23 @@ export async function writeBookmark(database: Database, bookmark: Bookmark): Pro
     .insert(bookmarksTable)
     .values(bookmark)
     .onConflictDoUpdate({ target: bookmarksTable.id, set: bookmark });
+}
+
+/** Writes all in one statement, so that a kill cannot leave one overwritten by another that takes its id. */
+export async function writeMovedBookmarks(database: Database, bookmarks: Bookmark[]): Promise<void> {
+  if (bookmarks.length === 0) return;
+  await database
+    .insert(bookmarksTable)
+    .values(bookmarks)
+    .onConflictDoUpdate({
+      target: bookmarksTable.id,
+      set: {
+        ref: sql`excluded.ref`,
+        refHe: sql`excluded.ref_he`,
+        label: sql`excluded.label`,
+        createdAt: sql`excluded.created_at`,
+      },
+    });
 }
 
 export async function deleteBookmark(database: Database, id: string): Promise<void> {

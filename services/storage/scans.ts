@@ -3,10 +3,15 @@ import { eq, getTableColumns, notInArray, sql } from 'drizzle-orm';
 import type { Scan } from '@/domain/scans/scan';
 
 import type { Database } from './database';
+import { deleteListeningPosition } from './listeningPositions';
 import { scanPagesTable, scansTable } from './scansSchema';
-import { bookmarksTable, libraryEditsTable, positionsTable } from './schema';
+import { bookmarksTable, keyBindingsTable, libraryEditsTable, positionsTable } from './schema';
+import { visitsTable } from './visitsSchema';
+import { deleteBookVowels } from './vowels';
 
-type ScanChanges = Partial<Pick<Scan, 'title' | 'language' | 'isPaused' | 'sendState' | 'sentRevision'>>;
+type ScanChanges = Partial<
+  Pick<Scan, 'title' | 'language' | 'revision' | 'isPaused' | 'sendState' | 'sentRevision'>
+>;
 
 /** Returns the scans that have a page, the oldest first. */
 export function readScans(database: Database): Promise<Scan[]> {
@@ -36,14 +41,7 @@ export async function updateScan(database: Database, id: string, changes: ScanCh
   await database.update(scansTable).set(changes).where(eq(scansTable.id, id));
 }
 
-export async function incrementScanRevision(database: Database, id: string): Promise<void> {
-  await database
-    .update(scansTable)
-    .set({ revision: sql`${scansTable.revision} + 1` })
-    .where(eq(scansTable.id, id));
-}
-
-/** Deletes the scans that have no page, with the bookmarks, positions and edits that refer to them. */
+/** Deletes the scans that have no page, each after the rows that refer to it, so that a kill leaves none behind. */
 export async function deleteEmptyScans(database: Database): Promise<void> {
   const isEmpty = notInArray(
     scansTable.id,
@@ -52,6 +50,10 @@ export async function deleteEmptyScans(database: Database): Promise<void> {
   for (const { id } of await database.select({ id: scansTable.id }).from(scansTable).where(isEmpty)) {
     await database.delete(bookmarksTable).where(eq(bookmarksTable.bookId, id));
     await database.delete(positionsTable).where(eq(positionsTable.bookId, id));
+    await database.delete(visitsTable).where(eq(visitsTable.bookId, id));
+    await database.delete(keyBindingsTable).where(sql`${keyBindingsTable.command} ->> 'bookId' = ${id}`);
+    await deleteListeningPosition(database, id);
+    await deleteBookVowels(database, id);
     await database.delete(libraryEditsTable).where(sql`instr(${libraryEditsTable.targetId}, ${id}) = 1`);
     await database.delete(scansTable).where(eq(scansTable.id, id));
   }

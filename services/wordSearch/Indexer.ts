@@ -31,6 +31,7 @@ export class Indexer {
   private isPassRequested = false;
   private isRunning = false;
   private isDisposed = false;
+  private lastRun = Promise.resolve();
 
   constructor({ store, books }: WordSearchDependencies) {
     this.store = store;
@@ -44,10 +45,12 @@ export class Indexer {
     if (this.currentStatus.hasFailed && !this.isRunning) this.requestPass();
   }
 
-  dispose(): void {
+  /** Resolves once the store is no longer being written to. */
+  dispose(): Promise<void> {
     this.isDisposed = true;
     this.unsubscribe();
     this.listeners.clear();
+    return this.lastRun;
   }
 
   private handleBooksChange(): void {
@@ -60,7 +63,7 @@ export class Indexer {
   /** A running pass stops after its current section, and the next one resumes from the stored progress. */
   private requestPass(): void {
     this.isPassRequested = true;
-    if (!this.isRunning) void this.runPasses();
+    if (!this.isRunning) this.lastRun = this.runPasses();
     this.publishStatus();
   }
 

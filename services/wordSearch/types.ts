@@ -48,5 +48,5 @@ export interface WordSearch {
   /** Any `query` is valid. Rejects only if the index or a downloaded book is unreadable. */
   searchWords(query: string, options: WordSearchOptions): Promise<WordSearchResult>;
   status: Observable<WordIndexStatus>;
-  dispose(): void;
+  dispose(): Promise<void>;
 }

@@ -1,6 +1,7 @@
 import { selectByLanguage } from '@/domain/language';
 
 import { PATHS, type AppDriver } from './AppDriver';
+import { BACKUP_SCENES } from './backupScenes';
 import { SCAN_SCENES } from './scanScenes';
 import { SPEECH_SCENES } from './speechScenes';
 
@@ -85,6 +86,7 @@ export const SCENES: Record<string, (app: AppDriver) => Promise<void>> = {
     await app.downloadGenesis();
     await app.openSettings(app.t('downloads.storage'));
   },
+  ...BACKUP_SCENES,
   'search-empty': (app) => app.press(app.t('search.title')),
   async search(app) {
     await app.search(app.t('search.examples.daf'));

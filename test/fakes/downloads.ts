@@ -61,7 +61,7 @@ function encodeBlock(documents) {
 }
 
 /** Encodes `[key, document]` pairs in the format of docs/downloads.md. */
-function encodeFile(entries) {
+export function encodeFile(entries) {
   const index = {};
   const blocks = [];
   let offset = 0;

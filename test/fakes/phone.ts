@@ -30,8 +30,13 @@ function addListener(listeners, listener) {
 }
 
 /** A phone with a fresh install. The screen reader, Back and link adapters and the Reader's native view are the production ones. */
-export function createPhone({ language = 'en', isScreenReaderEnabled = true, fontScale = 1 } = {}) {
-  const server = createFakeServer(createLibrary());
+export function createPhone({
+  language = 'en',
+  isScreenReaderEnabled = true,
+  fontScale = 1,
+  library = createLibrary(),
+} = {}) {
+  const server = createFakeServer(library);
   const storage = createFakeStorage();
   const downloads = createFakeDownloads(server);
   const scanning = createFakeScanning();
@@ -82,7 +87,11 @@ export function createPhone({ language = 'en', isScreenReaderEnabled = true, fon
       speaker,
       voiceFileStore: speech.voiceFileStore,
       fileUploader: publisher.fileUploader,
-      fileSharer: { shareFile: async (file) => void sharedFiles.push(file) },
+      fileSharer: {
+        shareFile: async (file) => void sharedFiles.push(file),
+        shareStoredFile: async ({ uri, ...file }) =>
+          void sharedFiles.push({ ...file, content: scanning.fileStore.files.get(uri.split('/').at(-1)) }),
+      },
       transport: downloads.transport,
       fileStore: downloads.fileStore,
       wordStore: createFtsWordStore(async () => wordConnection),

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { FocusedMessage } from '@/components/common/FocusedMessage';
+import { InfoRow } from '@/components/common/InfoRow';
+import { Note } from '@/components/common/Note';
+import { useLocalization } from '@/context/LanguageContext';
+import type { RecordCounts, RecordKind } from '@/domain/backup/records';
+import { formatCivilDate, getCivilDate } from '@/domain/schedules/dates';
+import { useRecordCounts } from '@/hooks/useRecordCounts';
+import type { BackupSummary } from '@/services/backup/readBackup';
+
+/** Settings are not counted, because their number means nothing to the user. */
+const KINDS_BY_CATEGORY = {
+  scans: ['scan'],
+  pages: ['scanPage'],
+  bookmarks: ['bookmark'],
+  positions: ['position', 'portionPosition', 'listeningPosition'],
+  history: ['visit'],
+  cycles: ['cycle'],
+  keys: ['keyBinding'],
+  arrangement: ['libraryEdit'],
+} satisfies Record<string, RecordKind[]>;
+
+type Category = keyof typeof KINDS_BY_CATEGORY;
+
+function countCategory(counts: RecordCounts, category: Category): number {
+  return KINDS_BY_CATEGORY[category].reduce((sum, kind) => sum + (counts[kind] ?? 0), 0);
+}
+
+interface RestoreQuestionProps {
+  backup: BackupSummary;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Sets what a backup holds beside what it would replace. */
+export function RestoreQuestion({ backup, onConfirm, onCancel }: RestoreQuestionProps): ReactElement {
+  const { t, language } = useLocalization();
+  const phoneCounts = useRecordCounts();
+  const date = formatCivilDate(getCivilDate(new Date(backup.createdAt)), language);
+  const rows = (Object.keys(KINDS_BY_CATEGORY) as Category[])
+    .map((category) => ({
+      category,
+      backupCount: countCategory(backup.counts, category),
+      phoneCount: phoneCounts ? countCategory(phoneCounts, category) : '…',
+    }))
+    .filter(({ backupCount, phoneCount }) => backupCount > 0 || Number(phoneCount) > 0);
+  return (
+    <>
+      <FocusedMessage role="heading" variant="heading">
+        {t('backup.question', { date })}
+      </FocusedMessage>
+      <AppText color="mutedText">{t('backup.questionMessage')}</AppText>
+      <Card>
+        {rows.map(({ category, backupCount, phoneCount }) => (
+          <InfoRow
+            key={category}
+            title={t(`backup.categories.${category}`)}
+            description={t('backup.counts', { backupCount, phoneCount })}
+          />
+        ))}
+        <InfoRow title={t('settings.title')} description={t('backup.settingsReplaced')} />
+        {!backup.hasPageFiles && <InfoRow title={t('backup.images')} description={t('backup.noImages')} />}
+      </Card>
+      <Note>{t('backup.downloadsKept')}</Note>
+      <Button label={t('backup.replace')} onPress={onConfirm} />
+      <Button label={t('common.cancel')} variant="outlined" onPress={onCancel} />
+    </>
+  );
+}
