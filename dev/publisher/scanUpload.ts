@@ -1,9 +1,9 @@
 import { join } from 'node:path';
 
+import type { components } from '@/domain/api.generated';
 import sharp from 'sharp';
 
 import { REPOSITORY_ROOT } from '@/dev/stack/environment';
-import type { components } from '@/domain/api.generated';
 
 import type { SampleScan } from './samples';
 

@@ -7,7 +7,7 @@ import { sendSampleScan } from './scanUpload';
 
 /** Does nothing if the database has the test login, so that changes made in the console survive a restart. */
 export async function seedPublisher(executable: string, databaseUrl: URL, apiUrl: string): Promise<void> {
-  const options = { env: { DATABASE_URL: databaseUrl.href }, encoding: 'utf8' } as const;
+  const options = { env: { ...process.env, DATABASE_URL: databaseUrl.href }, encoding: 'utf8' } as const;
   if (execFileSync(executable, ['publisher', 'list'], options).includes(TEST_LOGIN.email)) return;
   const input = TEST_LOGIN.password;
   execFileSync(executable, ['publisher', 'create', TEST_LOGIN.email], { ...options, input });
