@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,7 +11,7 @@ import { QueryProvider } from '@/context/QueryProvider';
 import { ReloadContext } from '@/context/ReloadContext';
 import { ServicesContext, useServices } from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
-import { getLatestPosition, type ReaderTarget } from '@/domain/reader/position';
+import { getLatestPosition } from '@/domain/reader/position';
 import { parseSettings } from '@/domain/settings/settings';
 import { useLaunch } from '@/hooks/useLaunch';
 import { getTranslator } from '@/i18n/translator';
@@ -20,9 +20,8 @@ import { writeLaunchSnapshot } from '@/services/storage/launchSnapshot';
 import { FONT_ASSETS } from '@/theme/fontAssets';
 
 import { LaunchScreen } from './LaunchScreen';
-import { Navigator } from './Navigator';
+import { Navigator, type InitialRoute } from './Navigator';
 import { RecoveryScreen } from './RecoveryScreen';
-import { RestoredScreen } from './RestoredScreen';
 import { UserDataProvider } from './UserDataProvider';
 
 void preventAutoHideAsync();
@@ -65,6 +64,7 @@ function Launcher(): ReactElement | null {
     snapshot.isReaderOpen && !reloadCause
       ? getLatestPosition(userData.data.lastPosition, snapshot.lastPosition)
       : undefined;
+  const readerRoute = initialTarget && ({ name: 'Reader', params: { target: initialTarget } } as const);
 
   /** Each screen has its own boundary, so this handles only the errors outside them. */
   function handleRenderError(): void {
@@ -84,27 +84,17 @@ function Launcher(): ReactElement | null {
     <ErrorBoundary renderFallback={() => recoveryScreen} onError={handleRenderError}>
       <ReloadContext value={reload}>
         <UserDataProvider userData={userData.data}>
-          <Main initialTarget={initialTarget} isRestored={reloadCause === 'restore'} />
+          <Main initialRoute={reloadCause === 'restore' ? { name: 'Restored' } : readerRoute} />
         </UserDataProvider>
       </ReloadContext>
     </ErrorBoundary>
   );
 }
 
-interface MainProps {
-  initialTarget: ReaderTarget | undefined;
-  isRestored: boolean;
-}
-
-function Main({ initialTarget, isRestored }: MainProps): ReactElement {
-  const [isRestoredScreenOpen, setIsRestoredScreenOpen] = useState(isRestored);
+function Main({ initialRoute }: { initialRoute: InitialRoute | undefined }): ReactElement {
   return (
     <AppFrame settings={useSettings().settings}>
-      {isRestoredScreenOpen ? (
-        <RestoredScreen onClose={() => setIsRestoredScreenOpen(false)} />
-      ) : (
-        <Navigator initialTarget={initialTarget} />
-      )}
+      <Navigator initialRoute={initialRoute} />
       <ToastHost />
     </AppFrame>
   );

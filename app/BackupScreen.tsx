@@ -4,6 +4,7 @@ import { BackupFailure } from '@/components/backup/BackupFailure';
 import { BackupProgress } from '@/components/backup/BackupProgress';
 import { RestoreQuestion } from '@/components/backup/RestoreQuestion';
 import { AppText } from '@/components/common/AppText';
+import { ButtonBar } from '@/components/common/ButtonBar';
 import { Card } from '@/components/common/Card';
 import { Group } from '@/components/common/Group';
 import { InfoRow } from '@/components/common/InfoRow';
@@ -24,8 +25,16 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
   const { formatSize } = useDownloadFormatter();
   const backup = useBackup();
   const { state, resetState } = backup;
+  const answerBar = (
+    <ButtonBar
+      buttons={[
+        { label: t('common.cancel'), variant: 'outlined', onPress: resetState },
+        { label: t('backup.confirm'), onPress: backup.confirmRestore },
+      ]}
+    />
+  );
   return (
-    <Page title={t('backup.title')}>
+    <Page title={t('backup.title')} bottom={state.status === 'confirming' && answerBar}>
       {state.status === 'idle' && (
         <>
           <AppText color="mutedText">{t('backup.introduction')}</AppText>
@@ -73,7 +82,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
         />
       )}
       {state.status === 'confirming' && (
-        <RestoreQuestion backup={state.backup} onConfirm={backup.confirmRestore} onCancel={resetState} />
+        <RestoreQuestion backup={state.backup} phoneCounts={state.phoneCounts} />
       )}
       {state.status === 'failed' && <BackupFailure failure={state} backup={backup} />}
     </Page>

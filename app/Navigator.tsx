@@ -51,6 +51,7 @@ import { ReaderMenuScreen } from './ReaderMenuScreen';
 import { ReaderScreen } from './ReaderScreen';
 import { RenameScreen } from './RenameScreen';
 import { RestoreArrangementScreen } from './RestoreArrangementScreen';
+import { RestoredScreen } from './RestoredScreen';
 import type { RouteParams } from './routes';
 import { ScanBlockScreen } from './ScanBlockScreen';
 import { ScanReviewScreen } from './ScanReviewScreen';
@@ -68,8 +69,10 @@ import { usePublisherDownloads } from './usePublisherDownloads';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-/** `initialTarget` opens the Reader there, with Library behind it. */
-export function Navigator({ initialTarget }: { initialTarget: ReaderTarget | undefined }): ReactElement {
+export type InitialRoute = { name: 'Reader'; params: { target: ReaderTarget } } | { name: 'Restored' };
+
+/** Opens on `initialRoute`, with Library behind it. */
+export function Navigator({ initialRoute }: { initialRoute: InitialRoute | undefined }): ReactElement {
   const { colors, direction, isDark } = useTheme();
   const { t } = useLocalization();
   const { keyValueStore } = useServices();
@@ -96,11 +99,7 @@ export function Navigator({ initialTarget }: { initialTarget: ReaderTarget | und
           dark: isDark,
           colors: { ...DefaultTheme.colors, background: colors.background },
         }}
-        initialState={
-          initialTarget && {
-            routes: [{ name: 'Library' }, { name: 'Reader', params: { target: initialTarget } }],
-          }
-        }
+        initialState={initialRoute && { routes: [{ name: 'Library' }, initialRoute] }}
         onStateChange={handleStateChange}
       >
         <Stack.Navigator
@@ -142,6 +141,7 @@ export function Navigator({ initialTarget }: { initialTarget: ReaderTarget | und
           <Stack.Screen name="VoiceLicense" component={VoiceLicenseScreen} />
           <Stack.Screen name="Listening" component={ListeningScreen} />
           <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Restored" component={RestoredScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="Storage" component={StorageScreen} />
           <Stack.Screen name="ItemMenu" component={ItemMenuScreen} />

@@ -4,8 +4,10 @@ import { Screen, ScreenBody } from '@/components/common/Screen';
 import { StateMessage } from '@/components/common/StateMessage';
 import { useLocalization } from '@/context/LanguageContext';
 
+import type { ScreenProps } from './routes';
+
 /** The first screen after a restore, in the restored language and theme. */
-export function RestoredScreen({ onClose }: { onClose: () => void }): ReactElement {
+export function RestoredScreen({ navigation }: ScreenProps<'Restored'>): ReactElement {
   const { t } = useLocalization();
   return (
     <Screen>
@@ -14,7 +16,7 @@ export function RestoredScreen({ onClose }: { onClose: () => void }): ReactEleme
           icon="checkmark-outline"
           title={t('backup.restored.title')}
           message={t('backup.restored.message')}
-          action={{ label: t('recovery.openLibrary'), onPress: onClose }}
+          action={{ label: t('recovery.openLibrary'), onPress: navigation.goBack }}
         />
       </ScreenBody>
     </Screen>

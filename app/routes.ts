@@ -31,6 +31,7 @@ export type RouteParams = {
   Bookmark: { location: BookmarkLocation };
   Storage: undefined;
   Backup: undefined;
+  Restored: undefined;
   History: undefined;
   ItemMenu: { item: MenuItem };
   Rename: { item: MenuItem };

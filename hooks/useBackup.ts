@@ -2,9 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useReload } from '@/context/ReloadContext';
 import { useScanLibrary } from '@/context/ScansContext';
-import { useServices } from '@/context/ServicesContext';
+import { useDatabase, useServices } from '@/context/ServicesContext';
 import { useSpeech } from '@/context/SpeechContext';
 import { BackupError, type BackupErrorCode } from '@/domain/backup/errors';
+import type { RecordCounts } from '@/domain/backup/records';
 import {
   discardBackup,
   openBackup,
@@ -13,6 +14,7 @@ import {
   type OpenedBackup,
 } from '@/services/backup/backups';
 import type { TaskOptions } from '@/services/backup/BackupTask';
+import { countRecords } from '@/services/storage/backupRecords';
 
 /** Mail and cloud apps label a zip file in any of these ways. */
 const ARCHIVE_MIME_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
@@ -23,7 +25,7 @@ export type BackupState =
   | { status: 'idle' }
   | { status: 'running'; operation: BackupOperation; percent: number }
   | { status: 'shared'; byteCount: number; hasPageFiles: boolean }
-  | { status: 'confirming'; backup: OpenedBackup }
+  | { status: 'confirming'; backup: OpenedBackup; phoneCounts: RecordCounts }
   | { status: 'failed'; operation: BackupOperation; cause: BackupErrorCode | 'storage' };
 
 export interface Backup {
@@ -41,6 +43,7 @@ const IDLE: BackupState = { status: 'idle' };
 export function useBackup(): Backup {
   const services = { ...useServices(), scans: useScanLibrary() };
   const { controller: playbackController } = useSpeech();
+  const database = useDatabase();
   const reload = useReload();
   const [state, setState] = useState(IDLE);
   const controllerRef = useRef<AbortController>(undefined);
@@ -84,9 +87,10 @@ export function useBackup(): Backup {
       runOperation('checking', async (options) => {
         const pickedFile = await services.filePicker.pickFile(ARCHIVE_MIME_TYPES);
         if (!pickedFile) return IDLE;
+        const phoneCounts = await countRecords(database);
         const backup = await openBackup(services, pickedFile, options);
         openedBackupRef.current = backup;
-        return { status: 'confirming', backup };
+        return { status: 'confirming', backup, phoneCounts };
       }),
     confirmRestore() {
       const backup = openedBackupRef.current;

@@ -24,24 +24,28 @@ export function usePositionSaver(position: UnsavedPosition | undefined, target: 
   const queryClient = useQueryClient();
   const pendingRef = useRef<{ position: UnsavedPosition; target: ReaderTarget }>(undefined);
   const savedTargetRef = useRef<ReaderTarget>(undefined);
+  const lastWriteRef = useRef(Promise.resolve());
   const [hasFailed, setHasFailed] = useState(false);
 
+  /** Resolves once every position so far is stored. */
   const flushPosition = useLatestCallback(async () => {
     const pending = pendingRef.current;
-    if (!pending) return;
+    if (!pending) return lastWriteRef.current;
     const savedPosition = { ...pending.position, updatedAt: new Date().toISOString() };
     const isJump = pending.target !== savedTargetRef.current;
     pendingRef.current = undefined;
     savedTargetRef.current = pending.target;
     void writeLaunchSnapshot(keyValueStore, 'lastPosition', savedPosition);
-    try {
-      await writePosition(database, savedPosition);
-      await recordVisit(database, savedPosition, isJump);
-      setHasFailed(false);
-    } catch (error) {
-      console.warn(`position in section ${savedPosition.sectionId} was not written`, error);
-      setHasFailed(true);
-    }
+    // Visits are recorded in order, because each is compared with the one before. The position does not wait.
+    const visitWrite = lastWriteRef.current.then(() => recordVisit(database, savedPosition, isJump));
+    lastWriteRef.current = Promise.all([writePosition(database, savedPosition), visitWrite]).then(
+      () => setHasFailed(false),
+      (error: unknown) => {
+        console.warn(`position in section ${savedPosition.sectionId} was not written`, error);
+        setHasFailed(true);
+      },
+    );
+    return lastWriteRef.current;
   });
 
   useEffect(() => {

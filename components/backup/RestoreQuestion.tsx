@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { FocusedMessage } from '@/components/common/FocusedMessage';
 import { InfoRow } from '@/components/common/InfoRow';
@@ -9,7 +8,6 @@ import { Note } from '@/components/common/Note';
 import { useLocalization } from '@/context/LanguageContext';
 import type { RecordCounts, RecordKind } from '@/domain/backup/records';
 import { formatCivilDate, getCivilDate } from '@/domain/schedules/dates';
-import { useRecordCounts } from '@/hooks/useRecordCounts';
 import type { BackupSummary } from '@/services/backup/readBackup';
 
 /** Settings are not counted, because their number means nothing to the user. */
@@ -32,22 +30,20 @@ function countCategory(counts: RecordCounts, category: Category): number {
 
 interface RestoreQuestionProps {
   backup: BackupSummary;
-  onConfirm: () => void;
-  onCancel: () => void;
+  phoneCounts: RecordCounts;
 }
 
 /** Sets what a backup holds beside what it would replace. */
-export function RestoreQuestion({ backup, onConfirm, onCancel }: RestoreQuestionProps): ReactElement {
+export function RestoreQuestion({ backup, phoneCounts }: RestoreQuestionProps): ReactElement {
   const { t, language } = useLocalization();
-  const phoneCounts = useRecordCounts();
   const date = formatCivilDate(getCivilDate(new Date(backup.createdAt)), language);
   const rows = (Object.keys(KINDS_BY_CATEGORY) as Category[])
     .map((category) => ({
       category,
       backupCount: countCategory(backup.counts, category),
-      phoneCount: phoneCounts ? countCategory(phoneCounts, category) : '…',
+      phoneCount: countCategory(phoneCounts, category),
     }))
-    .filter(({ backupCount, phoneCount }) => backupCount > 0 || Number(phoneCount) > 0);
+    .filter(({ backupCount, phoneCount }) => backupCount > 0 || phoneCount > 0);
   return (
     <>
       <FocusedMessage role="heading" variant="heading">
@@ -66,8 +62,6 @@ export function RestoreQuestion({ backup, onConfirm, onCancel }: RestoreQuestion
         {!backup.hasPageFiles && <InfoRow title={t('backup.images')} description={t('backup.noImages')} />}
       </Card>
       <Note>{t('backup.downloadsKept')}</Note>
-      <Button label={t('backup.replace')} onPress={onConfirm} />
-      <Button label={t('common.cancel')} variant="outlined" onPress={onCancel} />
     </>
   );
 }

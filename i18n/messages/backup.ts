@@ -19,13 +19,13 @@ export const backup = defineMessages({
     contentsNote: 'Downloaded books and voices are left out, since you can download them again.',
     progress: { saving: 'Making the backup', checking: 'Checking the file', restoring: 'Restoring' },
     progressNotes: {
-      saving: 'Making the backup. Stay on this screen, then choose where to keep it.',
-      checking: 'Checking the file. Nothing changes until you confirm.',
-      restoring: 'Restoring. If you cancel, nothing changes.',
+      saving: 'Stay on this screen, then choose where to keep it.',
+      checking: 'Nothing changes until you confirm.',
+      restoring: 'If you cancel, nothing changes.',
     },
     shared: {
       title: 'Backup made',
-      message: 'The file has {{size}}. It protects you once it is saved somewhere other than this phone.',
+      message: 'The file is {{size}}. It protects you once it is saved somewhere other than this phone.',
       again: 'Save another copy',
     },
     question: 'Restore the backup of {{date}}?',
@@ -45,7 +45,7 @@ export const backup = defineMessages({
     images: 'Page images',
     noImages: 'None in this backup. Those on this phone are deleted.',
     downloadsKept: 'Downloaded books and voices stay as they are.',
-    replace: 'Replace with backup',
+    confirm: 'Restore',
     restored: {
       title: 'Backup restored',
       message:
@@ -100,9 +100,9 @@ export const backup = defineMessages({
     contentsNote: 'ספרים וקולות שהורדו אינם נכללים, כי אפשר להוריד אותם שוב.',
     progress: { saving: 'הכנת הגיבוי', checking: 'בדיקת הקובץ', restoring: 'שחזור' },
     progressNotes: {
-      saving: 'הגיבוי בהכנה. יש להישאר במסך הזה, ואז לבחור היכן לשמור אותו.',
-      checking: 'הקובץ נבדק. דבר לא ישתנה לפני האישור.',
-      restoring: 'השחזור מתבצע. אם מבטלים, דבר אינו משתנה.',
+      saving: 'יש להישאר במסך הזה, ואז לבחור היכן לשמור אותו.',
+      checking: 'דבר לא ישתנה לפני האישור.',
+      restoring: 'אם מבטלים, דבר אינו משתנה.',
     },
     shared: {
       title: 'הגיבוי מוכן',
@@ -126,7 +126,7 @@ export const backup = defineMessages({
     images: 'תמונות העמודים',
     noImages: 'אינן בגיבוי הזה. אלה שבטלפון יימחקו.',
     downloadsKept: 'ספרים וקולות שהורדו נשארים כמו שהם.',
-    replace: 'החלפה בגיבוי',
+    confirm: 'שחזור',
     restored: {
       title: 'הגיבוי שוחזר',
       message: 'הכול חזר למקומו. סריקה שהמתינה לשליחה תישלח רק לאחר אישור חדש.',

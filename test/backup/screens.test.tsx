@@ -56,7 +56,7 @@ it('deletes its copy of the file if the user declines', async () => {
 it('shows the restored data with no restart', async () => {
   await pickFile(backupFile.content);
 
-  await pressButtons('Replace with backup', 'Go to Library');
+  await pressButtons('Restore', 'Go to Library');
 
   expect(await screen.findByRole('button', { name: /^Genesis 1, Continue reading/ })).toBeOnTheScreen();
 });
@@ -69,7 +69,7 @@ it('asks in Hebrew, and then returns in the language of the backup', async () =>
   await findHeading(/^לשחזר/);
   const latinText = listRenderedText().filter((text) => /[A-Za-z]/.test(text));
 
-  await pressButton('החלפה בגיבוי');
+  await pressButton('שחזור');
 
   expect(latinText).toEqual([]);
   expect(await findHeading('Backup restored')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ it('says that nothing has changed when the disk is full', async () => {
   await findHeading(/^Restore the backup/);
   phone.storage.mode = 'full';
 
-  await pressButton('Replace with backup');
+  await pressButton('Restore');
 
   expect(await screen.findByText(/^Free some space.*Nothing on your phone has changed\.$/)).toBeOnTheScreen();
 });
@@ -124,7 +124,7 @@ it('keeps the text of scans that are too large for a backup with their images', 
   await pickFile(phone.sharedFiles[0].content);
   await screen.findByLabelText(/^Page images, None in this backup/);
 
-  await pressButtons('Replace with backup', 'Go to Library', /^My scans/, 'Sefer', 'Start reading');
+  await pressButtons('Restore', 'Go to Library', /^My scans/, 'Sefer', 'Start reading');
 
   expect(await screen.findByRole('article', { name: 'יסוד החסידות' })).toBeOnTheScreen();
 });

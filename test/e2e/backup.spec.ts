@@ -17,7 +17,7 @@ test('a backup carries a bookmark to another phone', async ({ page, browser }) =
 
   await newApp.openSettings('Backup');
   await pickBackupFile(newApp, backupPath);
-  await newApp.press('Replace with backup');
+  await newApp.press('Restore');
   await newApp.press('Go to Library');
 
   await newApp.openBook('genesis');

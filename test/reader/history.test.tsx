@@ -8,6 +8,7 @@ import {
   getFocusedLabel,
   getParagraphLabel,
   launchApp,
+  moveToBackground,
   openGenesis,
   pressButton,
   pressButtons,
@@ -53,6 +54,23 @@ it('returns to the paragraph from which the user jumped within a section', async
   await pressButton('Genesis 1, Paragraph 3 of 14');
 
   await waitFor(() => expect(getFocusedLabel()).toBe(getParagraphLabel(3)));
+});
+
+it('records each visit once when storage is slower than the user', async () => {
+  const phone = await openGenesis();
+  const { connection } = phone.storage;
+  const { queryRows } = connection;
+  const { promise, resolve } = Promise.withResolvers();
+  connection.queryRows = (...args) => promise.then(() => queryRows(...args));
+  for (const paragraphNumber of [2, 3]) {
+    await pressCycleChord(paragraphNumber);
+    await moveToBackground(phone);
+  }
+
+  resolve();
+
+  await pressButtons('More', /^History/);
+  await waitFor(() => expect(listVisitLabels()).toEqual(['Genesis 1, Paragraph 3 of 14']));
 });
 
 it('is empty once clearing is confirmed', async () => {

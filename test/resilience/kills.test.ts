@@ -63,7 +63,6 @@ async function checkRandomKills(scenario, checkOutcome) {
     });
     outcome.device.dispose();
   }
-  process.stderr.write(`POINTS ${pointCount}\n`);
 }
 
 const readSchema = ({ storage }) =>
