@@ -163,7 +163,7 @@ describe('properties', () => {
     chartName: fc.constantFrom(...CHART_NAMES),
   });
 
-  function assertProperty(check) {
+  async function assertProperty(check) {
     const property = fc.property(sectionTexts, exportOptions, (textsBySection, options) => {
       const sections = textsBySection.map((texts) =>
         buildSection({
@@ -173,32 +173,32 @@ describe('properties', () => {
       );
       check({ sections, options, file: exportSections(sections, options) });
     });
-    fc.assert(property, { seed: 20270110, numRuns: 200 });
+    await fc.assert(property, { seed: 20270110, numRuns: 200 });
   }
 
-  it('no row overflows', () => {
-    assertProperty(({ file, options }) => {
+  it('no row overflows', async () => {
+    await assertProperty(({ file, options }) => {
       const rows = parseBrfPages(file).flat();
       expect(rows.filter((row) => row.length > options.cellsPerLine)).toEqual([]);
     });
   });
 
-  it('every page has exactly linesPerPage rows', () => {
-    assertProperty(({ file, options }) => {
+  it('every page has exactly linesPerPage rows', async () => {
+    await assertProperty(({ file, options }) => {
       expect(parseBrfPages(file).filter((rows) => rows.length !== options.linesPerPage)).toEqual([]);
     });
   });
 
-  it('every page ends with its number after three blank cells', () => {
-    assertProperty(({ file }) => {
+  it('every page ends with its number after three blank cells', async () => {
+    await assertProperty(({ file }) => {
       parseBrfPages(file).forEach((rows, index) => {
         expect(rows.at(-1)).toMatch(new RegExp(` {3}${translateToCells(`${index + 1}`, 'ueb')}$`));
       });
     });
   });
 
-  it('no cell is lost, added or moved', () => {
-    assertProperty(({ file, sections, options }) => {
+  it('no cell is lost, added or moved', async () => {
+    await assertProperty(({ file, sections, options }) => {
       const texts = sections.flatMap(({ ref, paragraphs }) => [
         ref,
         ...paragraphs.map(({ number, textHe }) => `${number} ${textHe}`),
@@ -208,16 +208,16 @@ describe('properties', () => {
     });
   });
 
-  it('BRF and PEF hold the same cells', () => {
-    assertProperty(({ file, sections, options }) => {
+  it('BRF and PEF hold the same cells', async () => {
+    await assertProperty(({ file, sections, options }) => {
       expect(parsePefPages(exportSections(sections, { ...options, format: 'pef' }))).toEqual(
         parseBrfPages(file),
       );
     });
   });
 
-  it('BRF holds only Braille ASCII, line endings and form feeds', () => {
-    assertProperty(({ file }) => {
+  it('BRF holds only Braille ASCII, line endings and form feeds', async () => {
+    await assertProperty(({ file }) => {
       expect(file).toMatch(/^(([ -_]*\r\n)+\f)+$/);
     });
   });

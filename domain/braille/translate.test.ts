@@ -62,9 +62,9 @@ describe('IHBC', () => {
     expect(translateToCells(text, 'ihbc')).toBe('⠗⠩⠴⠚');
   });
 
-  it('gives the same cells for every order of the marks of a letter', () => {
+  it('gives the same cells for every order of the marks of a letter', async () => {
     const marks = ['\u05BC', '\u05C2', '\u05B8', '\u0591', '\u05BD'];
-    fc.assert(
+    await fc.assert(
       fc.property(fc.shuffledSubarray(marks, { minLength: marks.length }), (shuffled) => {
         expect(translateToCells(`ש${shuffled.join('')}ם`, 'ihbc')).toBe('⠐⠱⠣⠍⠆');
       }),
@@ -141,8 +141,8 @@ describe.each(CHART_NAMES)('the chart %s', (chartName) => {
     ).toEqual([]);
   });
 
-  it('writes only six-dot cells and spaces for any text', () => {
-    fc.assert(
+  it('writes only six-dot cells and spaces for any text', async () => {
+    await fc.assert(
       fc.property(fc.string({ unit: 'binary' }), (text) => {
         expect(translateToCells(text, chartName)).toMatch(/^[ \u2801-\u283F]*$/);
       }),

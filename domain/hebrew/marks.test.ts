@@ -63,8 +63,8 @@ describe('for any text', () => {
       .replace(/[\p{Mn}\u200D]/gu, '')
       .match(/[א-ת]+/g);
 
-  it('no mode changes a letter or merges two words', () => {
-    assert(
+  it('no mode changes a letter or merges two words', async () => {
+    await assert(
       property(text, options, (input, markOptions) => {
         expect(listWords(stripMarks(input, markOptions))).toEqual(listWords(input));
       }),
@@ -72,8 +72,8 @@ describe('for any text', () => {
     );
   });
 
-  it('plain mode with the dots off leaves nothing in U+0591 to U+05C7', () => {
-    assert(
+  it('plain mode with the dots off leaves nothing in U+0591 to U+05C7', async () => {
+    await assert(
       property(text, (input) => {
         expect(stripMarks(input, { vowelMode: 'plain', showDots: false })).not.toMatch(/[\u0591-\u05C7]/);
       }),

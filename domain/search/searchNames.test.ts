@@ -282,14 +282,14 @@ describe('without aliases', () => {
   });
 });
 
-it('returns only books of the catalogue for any text', () => {
+it('returns only books of the catalogue for any text', async () => {
   const bookIds = books.map((book) => book.id);
   const word = fc.oneof(
     fc.string({ unit: 'grapheme' }),
     fc.constantFrom('rashi', 'ב', 'daf', '3', 'on', 'constructor'),
   );
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(word), (words) =>
       searchNames(defaultIndex, words.join(' '), 10).every(({ bookId }) => bookIds.includes(bookId)),
     ),
