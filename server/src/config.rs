@@ -4,11 +4,13 @@ use std::net::IpAddr;
 use std::num::NonZeroU32;
 use std::path::PathBuf;
 
-use clap::{Args, Parser, Subcommand};
+use clap::{ArgAction, Args, Parser, Subcommand};
 use lettre::message::Mailbox;
 use reqwest::Url;
 
 pub use crate::text::license::License;
+
+const DEFAULT_DATA_DIRECTORY: &str = "server/data";
 
 #[derive(Parser)]
 #[command(version, about)]
@@ -34,8 +36,19 @@ pub enum Command {
     CreateDatabase(DatabaseConfig),
     /// Write the OpenAPI document to standard output
     PrintOpenapi,
+    /// Train the vowelizer from the stored texts now, and replace its model
+    TrainVowelizer(TrainingConfig),
     /// Manage the accounts that can sign in at /publisher
     Publisher(AccountCommand),
+}
+
+#[derive(Args)]
+pub struct TrainingConfig {
+    #[command(flatten)]
+    pub database: DatabaseConfig,
+    /// The server's data directory
+    #[arg(long, env = "DATA_DIRECTORY", default_value = DEFAULT_DATA_DIRECTORY)]
+    pub data_directory: PathBuf,
 }
 
 #[derive(Args)]
@@ -72,8 +85,11 @@ pub struct ServeConfig {
     #[arg(long, env = "CATALOG_REFRESH_SCHEDULE", default_value = "0 17 3 * * *")]
     pub catalog_refresh_schedule: String,
     /// Directory of the files that the server writes, shared by all instances
-    #[arg(long, env = "DATA_DIRECTORY", default_value = "server/data")]
+    #[arg(long, env = "DATA_DIRECTORY", default_value = DEFAULT_DATA_DIRECTORY)]
     pub data_directory: PathBuf,
+    /// Whether this instance trains the vowelizer when that is due
+    #[arg(long, env = "TRAIN_VOWELIZER", default_value_t = true, action = ArgAction::Set)]
+    pub train_vowelizer: bool,
     #[command(flatten)]
     pub provider: ProviderConfig,
     #[command(flatten)]

@@ -4,7 +4,7 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use axum::Json;
-use axum::extract::rejection::{PathRejection, QueryRejection};
+use axum::extract::rejection::{JsonRejection, PathRejection, QueryRejection};
 use axum::http::header::{CACHE_CONTROL, RETRY_AFTER};
 use axum::http::{HeaderValue, StatusCode};
 use axum::response::{IntoResponse, Response};
@@ -34,6 +34,8 @@ pub enum AppError {
     },
     #[error("scan {id:?} is not approved")]
     NotApproved { id: String },
+    #[error("vowelizer has no trained model yet")]
+    ModelNotReady { retry_after: Duration },
     /// The resource changed after the client read it.
     #[error("{0}")]
     Conflict(String),
@@ -59,7 +61,9 @@ impl AppError {
     /// The value of the `Retry-After` header, if the error has one.
     pub(crate) fn retry_after(&self) -> Option<HeaderValue> {
         let delay = match self {
-            Self::RateLimited { retry_after, .. } => *retry_after,
+            Self::RateLimited { retry_after, .. } | Self::ModelNotReady { retry_after } => {
+                *retry_after
+            }
             Self::Provider(error) => match **error {
                 ProviderError::RateLimited { retry_after } => retry_after,
                 _ => return None,
@@ -82,6 +86,9 @@ impl AppError {
             Self::UploadTimeout { .. } => (StatusCode::REQUEST_TIMEOUT, ErrorCode::Internal),
             Self::RateLimited { .. } => (StatusCode::TOO_MANY_REQUESTS, ErrorCode::RateLimited),
             Self::NotApproved { .. } => (StatusCode::FORBIDDEN, ErrorCode::NotApproved),
+            Self::ModelNotReady { .. } => {
+                (StatusCode::SERVICE_UNAVAILABLE, ErrorCode::ModelNotReady)
+            }
             Self::Conflict(_) => (StatusCode::CONFLICT, ErrorCode::InvalidRequest),
             Self::MethodNotAllowed(_) => {
                 (StatusCode::METHOD_NOT_ALLOWED, ErrorCode::InvalidRequest)
@@ -113,7 +120,7 @@ impl AppError {
 impl IntoResponse for AppError {
     fn into_response(self) -> Response {
         let (status, code) = self.classify();
-        if status.is_server_error() {
+        if status.is_server_error() && !matches!(self, Self::ModelNotReady { .. }) {
             tracing::error!(error = %self, "request failed");
         }
         // The cause of an internal error can name hosts and SQL, so it stays in the log.
@@ -167,6 +174,12 @@ impl From<tokio::task::JoinError> for AppError {
 impl From<Arc<AppError>> for AppError {
     fn from(error: Arc<AppError>) -> Self {
         Arc::unwrap_or_clone(error)
+    }
+}
+
+impl From<JsonRejection> for AppError {
+    fn from(rejection: JsonRejection) -> Self {
+        Self::InvalidRequest(rejection.body_text())
     }
 }
 

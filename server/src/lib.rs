@@ -12,3 +12,8 @@ mod publishing;
 pub mod routes;
 pub mod services;
 mod text;
+
+// For `examples/vowelise_text.rs`, which prepares its corpus as the server does.
+pub use library::genre::classify_genre;
+pub use text::html::{TextKind, parse_segment};
+pub use text::slug::create_slug;

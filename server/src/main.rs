@@ -6,13 +6,13 @@ use std::process::ExitCode;
 use anyhow::Context;
 use axum::serve::{IncomingStream, ListenerExt};
 use clap::Parser;
-use nekudot_server::config::{Cli, Command, ServeConfig};
+use nekudot_server::config::{Cli, Command, ServeConfig, TrainingConfig};
 use nekudot_server::middleware::HttpService;
 use nekudot_server::models::database;
 use nekudot_server::publisher_command::run_account_command;
 use nekudot_server::routes;
 use nekudot_server::services::publisher::{PublisherState, changes, mail, maintenance};
-use nekudot_server::services::{AppState, download, scheduler, worker};
+use nekudot_server::services::{AppState, download, scheduler, vowels, worker};
 use tokio::net::TcpListener;
 use tokio::signal::unix::{SignalKind, signal};
 use tokio::task::JoinSet;
@@ -48,8 +48,16 @@ async fn run_command(command: Command) -> anyhow::Result<()> {
         Command::Serve(config) => run_server(*config).await?,
         Command::CreateDatabase(config) => database::create_database(&config.database_url).await?,
         Command::PrintOpenapi => println!("{}", routes::build_openapi().to_pretty_json()?),
+        Command::TrainVowelizer(config) => run_training(config).await?,
         Command::Publisher(command) => run_account_command(command).await?,
     }
+    Ok(())
+}
+
+async fn run_training(config: TrainingConfig) -> anyhow::Result<()> {
+    let pool = database::open_pool(&config.database.database_url).await?;
+    let outcome = vowels::training::train_vowelizer(&pool, &config.data_directory).await?;
+    tracing::info!(?outcome, "vowelizer training ended");
     Ok(())
 }
 
@@ -71,6 +79,12 @@ async fn run_server(config: ServeConfig) -> anyhow::Result<()> {
     workers.spawn(changes::run_monitor(state.clone()));
     workers.spawn(mail::run_worker(state.clone()));
     workers.spawn(maintenance::run_worker(state.clone()));
+    if config.train_vowelizer {
+        workers.spawn(vowels::worker::run_worker(
+            state.clone(),
+            config.database.database_url,
+        ));
+    }
 
     tracing::info!("listening on http://{}", listener.local_addr()?);
     let listener = listener.tap_io(|stream| {

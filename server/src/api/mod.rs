@@ -7,6 +7,8 @@ mod download;
 mod scan;
 mod section;
 mod status;
+mod voice;
+mod vowels;
 
 pub use aliases::{AliasCatalog, BookAliases};
 pub use catalog::{Book, Catalog, Category, Commentator, Source};
@@ -18,3 +20,5 @@ pub use section::{
     TextStyle,
 };
 pub use status::{ApiError, ErrorCode, Health, HealthStatus};
+pub use voice::{Accent, Voice, VoiceList};
+pub use vowels::VoweliseRequest;

@@ -35,5 +35,7 @@ pub enum ErrorCode {
     UnsupportedFileType,
     /// The publisher has not approved the scan for reading aloud.
     NotApproved,
+    /// The server has no model for adding vowels yet.
+    ModelNotReady,
     Internal,
 }

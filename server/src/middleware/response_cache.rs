@@ -1,6 +1,6 @@
 //! Answers repeated GET requests from memory, before routing.
 //!
-//! A handler opts in with `Cache-Control: public`. Every successful GET gains an ETag and gzip,
+//! A handler opts in with `Cache-Control: public`. Every successful GET or JSON response gains an ETag and gzip,
 //! except that a response with its own ETag, such as a file, is streamed unchanged. A response with
 //! `no-cache` is reused only until the publisher changes a category or a book.
 
@@ -10,7 +10,7 @@ use std::time::{Duration, Instant};
 use axum::Router;
 use axum::body::to_bytes;
 use axum::extract::Request;
-use axum::http::header::ETAG;
+use axum::http::header::{CONTENT_TYPE, ETAG};
 use axum::http::{Method, StatusCode};
 use axum::response::{IntoResponse, Response};
 use moka::Expiry;
@@ -117,14 +117,21 @@ impl ResponseCache {
         let library_version = get_library_version(&self.state);
 
         let Ok(response) = self.router.clone().oneshot(request).await;
-        if !is_get || response.status() != StatusCode::OK || response.headers().contains_key(ETAG) {
+        let is_json = response
+            .headers()
+            .get(CONTENT_TYPE)
+            .is_some_and(|value| value == "application/json");
+        if !(is_get || is_json)
+            || response.status() != StatusCode::OK
+            || response.headers().contains_key(ETAG)
+        {
             return Ok(response);
         }
         let (parts, body) = response.into_parts();
         let body = to_bytes(body, usize::MAX).await.map_err(convert_error)?;
         let encoded = EncodedResponse::encode(parts.headers, &body).map_err(convert_error)?;
         let response = encoded.build_response(&request_headers);
-        if encoded.is_cacheable() {
+        if is_get && encoded.is_cacheable() {
             let entry = CacheEntry {
                 library_version: encoded.requires_revalidation().then_some(library_version),
                 response: encoded,

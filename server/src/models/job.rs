@@ -23,9 +23,11 @@ pub enum JobKind {
 pub enum JobPriority {
     Catalog = 0,
     OpenedText = 1,
-    Aliases = 2,
-    DefaultCycleText = 3,
-    Links = 4,
+    /// The books of the vowelizer's first model.
+    TrainingText = 2,
+    Aliases = 3,
+    DefaultCycleText = 4,
+    Links = 5,
 }
 
 #[derive(Debug, sqlx::FromRow)]
@@ -113,4 +115,14 @@ pub async fn delete_job(pool: &MySqlPool, job: &Job) -> sqlx::Result<()> {
         .execute(pool)
         .await?;
     Ok(())
+}
+
+/// Whether a job of `priority` is waiting or running, other than one that is being retried.
+pub async fn has_pending_job(pool: &MySqlPool, priority: JobPriority) -> sqlx::Result<bool> {
+    sqlx::query_scalar(
+        "SELECT EXISTS (SELECT 1 FROM import_jobs WHERE priority = ? AND failure_count = 0)",
+    )
+    .bind(priority as u8)
+    .fetch_one(pool)
+    .await
 }

@@ -15,6 +15,8 @@ pub(crate) mod publisher_account;
 pub(crate) mod publisher_book;
 pub(crate) mod publisher_category;
 pub(crate) mod scan;
+pub(crate) mod vowelized_layer;
+pub(crate) mod vowelizer_model;
 
 use sqlx::types::Json;
 

@@ -67,3 +67,18 @@ pub async fn save_passage(
     .await?;
     Ok(())
 }
+
+pub async fn count_segments(pool: &MySqlPool) -> sqlx::Result<u64> {
+    sqlx::query_scalar("SELECT CAST(COALESCE(SUM(segment_count), 0) AS UNSIGNED) FROM passages")
+        .fetch_one(pool)
+        .await
+}
+
+/// Lists the id and the book id of each passage with text, in a fixed order that mixes the books.
+pub async fn list_shuffled_passages(pool: &MySqlPool) -> sqlx::Result<Vec<(String, String)>> {
+    sqlx::query_as(
+        "SELECT id, book_id FROM passages WHERE segment_count > 0 ORDER BY CRC32(id), id",
+    )
+    .fetch_all(pool)
+    .await
+}

@@ -2,6 +2,7 @@
 
 use sqlx::{MySqlConnection, MySqlExecutor};
 
+use super::vowelized_layer::delete_layers;
 use crate::api;
 use crate::publishing::names::Titles;
 
@@ -87,6 +88,7 @@ pub async fn save_book(connection: &mut MySqlConnection, book: &BookRecord) -> s
 }
 
 pub async fn delete_book(connection: &mut MySqlConnection, id: &str) -> sqlx::Result<()> {
+    delete_layers(connection, id).await?;
     sqlx::query("DELETE FROM publisher_books WHERE id = ?")
         .bind(id)
         .execute(connection)

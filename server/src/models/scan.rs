@@ -3,6 +3,7 @@
 use chrono::{DateTime, Utc};
 use sqlx::{MySqlConnection, MySqlExecutor, MySqlPool};
 
+use super::vowelized_layer::delete_layers;
 use crate::api::{ApprovalState, ScanLanguage};
 use crate::publishing::scan_manifest::ScanHeader;
 
@@ -123,6 +124,7 @@ pub async fn save_published_book_id(
 }
 
 pub async fn delete_scan(connection: &mut MySqlConnection, id: &str) -> sqlx::Result<()> {
+    delete_layers(connection, id).await?;
     sqlx::query("DELETE FROM scans WHERE id = ?")
         .bind(id)
         .execute(connection)

@@ -27,6 +27,10 @@ pub struct ScanHeader {
     pub page_count: u32,
 }
 
+pub fn is_scan_id(id: &str) -> bool {
+    SCAN_ID.is_match(id)
+}
+
 pub fn validate_manifest(manifest: ScanManifest) -> AppResult<(ScanHeader, Vec<TextSection>)> {
     let header = ScanHeader {
         title: validate_name("title", &manifest.title)?.unwrap_or_default(),
@@ -36,7 +40,7 @@ pub fn validate_manifest(manifest: ScanManifest) -> AppResult<(ScanHeader, Vec<T
         page_count: manifest.page_count,
     };
     require(
-        SCAN_ID.is_match(&header.id),
+        is_scan_id(&header.id),
         "bookId must be scan- and a lower-case UUID",
     )?;
     require(header.revision >= 1, "revision must be at least 1")?;

@@ -100,7 +100,7 @@ pub async fn get_download_file(
     Ok(response)
 }
 
-fn matches_cached_copy(headers: &HeaderMap, sha256: &str) -> bool {
+pub(super) fn matches_cached_copy(headers: &HeaderMap, sha256: &str) -> bool {
     let mut values = headers.get_all(IF_NONE_MATCH).iter();
     values.any(|value| {
         value
@@ -112,10 +112,16 @@ fn matches_cached_copy(headers: &HeaderMap, sha256: &str) -> bool {
 /// `ServeFile` ignores `If-Range`, so it receives `Range` only if the validator matches.
 fn build_file_request(headers: &HeaderMap, etag: &HeaderValue) -> Request {
     let mut request = Request::new(Body::empty());
-    if let Some(range) = headers.get(RANGE)
-        && headers.get(IF_RANGE).is_none_or(|tag| tag == etag)
-    {
+    if let Some(range) = find_applicable_range(headers, etag) {
         request.headers_mut().insert(RANGE, range.clone());
     }
     request
+}
+
+pub(super) fn find_applicable_range<'a>(
+    headers: &'a HeaderMap,
+    etag: &HeaderValue,
+) -> Option<&'a HeaderValue> {
+    let is_current = headers.get(IF_RANGE).is_none_or(|tag| tag == etag);
+    headers.get(RANGE).filter(|_| is_current)
 }

@@ -9,6 +9,8 @@ mod health;
 mod scans;
 mod sections;
 mod upload;
+mod voices;
+mod vowels;
 
 use axum::Router;
 use axum::http::header::CACHE_CONTROL;
@@ -65,6 +67,10 @@ fn register_routes() -> OpenApiRouter<AppState> {
         .routes(routes!(downloads::get_download_status))
         .routes(routes!(downloads::get_download_file))
         .routes(routes!(scans::get_approval))
+        .routes(routes!(voices::list_voices))
+        .routes(routes!(voices::get_voice_license))
+        .routes(routes!(voices::get_voice_pack))
+        .routes(routes!(vowels::vowelize_section))
 }
 
 async fn reject_unknown_route(uri: Uri) -> AppError {

@@ -66,12 +66,15 @@ pub(super) fn parse_commentator_ids(list: &str) -> AppResult<Vec<&str>> {
         .map(str::trim)
         .filter(|id| !id.is_empty())
         .collect();
-    if ids.len() > MAX_COMMENTATOR_COUNT {
-        let message = format!(
-            "commentators has {} ids; the limit is {MAX_COMMENTATOR_COUNT}",
-            ids.len()
-        );
+    validate_commentator_count(ids.len())?;
+    Ok(ids)
+}
+
+pub(super) fn validate_commentator_count(id_count: usize) -> AppResult<()> {
+    if id_count > MAX_COMMENTATOR_COUNT {
+        let message =
+            format!("commentators has {id_count} ids; the limit is {MAX_COMMENTATOR_COUNT}");
         return Err(AppError::InvalidRequest(message));
     }
-    Ok(ids)
+    Ok(())
 }

@@ -17,6 +17,8 @@ pub mod scheduler;
 pub(crate) mod section;
 mod state;
 mod verses;
+pub(crate) mod voices;
+pub mod vowels;
 pub mod worker;
 
 pub use state::AppState;

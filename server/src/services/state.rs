@@ -3,8 +3,9 @@ use std::sync::Arc;
 use std::time::Duration;
 
 use moka::future::Cache;
+use nekudot_vowelizer::Model;
 use sqlx::MySqlPool;
-use tokio::sync::Notify;
+use tokio::sync::{Notify, Semaphore};
 
 use super::publisher::PublisherState;
 use crate::config::{License, ProviderConfig};
@@ -37,6 +38,10 @@ pub struct AppState {
     pub(super) outline_cache: Cache<String, Arc<Outline>>,
     pub(super) passage_cache: Cache<String, Arc<Passage>>,
     pub(super) link_cache: Cache<(String, LinkKind), Arc<Vec<Link>>>,
+    /// By the model's SHA-256.
+    pub(super) vowelizer_cache: Cache<String, Arc<Model>>,
+    /// One for each processor, so that a burst of requests does not crowd out the other routes.
+    pub(super) vowelizer_permits: Arc<Semaphore>,
 }
 
 impl AppState {
@@ -63,6 +68,13 @@ impl AppState {
             }),
             passage_cache: create_cache(MAX_CACHED_PASSAGE_BYTES, Passage::estimate_byte_count),
             link_cache: create_cache(MAX_CACHED_LINK_COUNT, Vec::len),
+            vowelizer_cache: Cache::builder()
+                .max_capacity(1)
+                .eviction_policy(moka::policy::EvictionPolicy::lru())
+                .build(),
+            vowelizer_permits: Arc::new(Semaphore::new(
+                std::thread::available_parallelism()?.get(),
+            )),
         })
     }
 }

@@ -16,3 +16,5 @@ mod quoted_verses;
 mod sections;
 mod support;
 mod versions;
+mod voices;
+mod vowels;

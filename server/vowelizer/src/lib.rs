@@ -1,0 +1,40 @@
+//! Learns from vowelled Hebrew and Aramaic, and adds vowels to text that has none.
+//! `docs/vowelising.md` describes the design.
+
+mod beam_search;
+mod candidates;
+mod concordance;
+mod context;
+mod context_model;
+mod corpus;
+mod document;
+mod embedding_model;
+mod embedding_table;
+mod evidence;
+mod examples;
+mod fragments;
+mod genre;
+mod glyph;
+mod hash;
+mod hash_index;
+mod letter_features;
+mod letter_model;
+mod lexicon;
+mod math;
+mod model;
+mod networks;
+mod numerals;
+mod ranker;
+mod sentence;
+mod sources;
+mod spelling;
+mod tokenizer;
+mod training;
+mod word;
+mod word_features;
+
+pub use corpus::Corpus;
+pub use document::{Insertion, Vowelizer, apply_insertions};
+pub use genre::Genre;
+pub use model::{FORMAT_VERSION, Model};
+pub use training::train_model;

@@ -1,0 +1,58 @@
+//! The trained model and its file format.
+
+use std::io::{Error, ErrorKind, Read, Result, Write};
+
+use borsh::{BorshDeserialize, BorshSerialize};
+
+use crate::evidence::Scorers;
+use crate::ranker::Ranker;
+use crate::sentence::Sentence;
+use crate::spelling::hash_pronunciation;
+use crate::word::Word;
+
+/// Increase it with every change to the features, the hashes or the stored fields.
+pub const FORMAT_VERSION: u32 = 1;
+const TIE_BREAK_WEIGHT: f32 = 0.01;
+
+#[derive(BorshSerialize, BorshDeserialize)]
+pub struct Model {
+    pub(crate) scorers: Scorers,
+    pub(crate) ranker: Ranker,
+}
+
+impl Model {
+    pub fn write_to(&self, mut writer: &mut dyn Write) -> Result<()> {
+        FORMAT_VERSION.serialize(&mut writer)?;
+        self.serialize(&mut writer)?;
+        writer.flush()
+    }
+
+    pub fn read_from(mut reader: &mut dyn Read) -> Result<Self> {
+        let format_version = u32::deserialize_reader(&mut reader)?;
+        if format_version != FORMAT_VERSION {
+            let message =
+                format!("model has format version {format_version}, expected {FORMAT_VERSION}");
+            return Err(Error::new(ErrorKind::InvalidData, message));
+        }
+        borsh::from_reader(&mut reader)
+    }
+
+    /// Chooses the likeliest pronunciation of the word at `index`, and then its likeliest marks.
+    pub(crate) fn choose_reading(&self, sentence: &Sentence, index: usize) -> Word {
+        let evidence = self.scorers.gather_evidence(sentence, index);
+        if let [word] = evidence.words[..] {
+            return word;
+        }
+        let probabilities = self.ranker.compute_probabilities(&evidence);
+        let pronunciations: Vec<u32> = evidence.words.iter().map(hash_pronunciation).collect();
+        let compute_score = |index: usize| {
+            let same_sound = (0..pronunciations.len())
+                .filter(|&other| pronunciations[other] == pronunciations[index]);
+            same_sound.map(|other| probabilities[other]).sum::<f32>()
+                + TIE_BREAK_WEIGHT * probabilities[index]
+        };
+        let best_index = (0..evidence.words.len())
+            .max_by(|&left, &right| compute_score(left).total_cmp(&compute_score(right)));
+        best_index.map_or(sentence.tokens[index].word, |index| evidence.words[index])
+    }
+}
