@@ -64,8 +64,8 @@ import { SpeechSettingsScreen } from './SpeechSettingsScreen';
 import { StorageScreen } from './StorageScreen';
 import { TypefaceScreen } from './TypefaceScreen';
 import { useAppCommands } from './useAppCommands';
-import { VoiceLicenseScreen } from './VoiceLicenseScreen';
 import { usePublisherDownloads } from './usePublisherDownloads';
+import { VoiceLicenseScreen } from './VoiceLicenseScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 

@@ -51,6 +51,7 @@ export function RestoreQuestion({ backup, phoneCounts }: RestoreQuestionProps): 
       </FocusedMessage>
       <AppText color="mutedText">{t('backup.questionMessage')}</AppText>
       <Card>
+        {!backup.hasPageFiles && <InfoRow title={t('backup.images')} description={t('backup.noImages')} />}
         {rows.map(({ category, backupCount, phoneCount }) => (
           <InfoRow
             key={category}
@@ -59,7 +60,6 @@ export function RestoreQuestion({ backup, phoneCounts }: RestoreQuestionProps): 
           />
         ))}
         <InfoRow title={t('settings.title')} description={t('backup.settingsReplaced')} />
-        {!backup.hasPageFiles && <InfoRow title={t('backup.images')} description={t('backup.noImages')} />}
       </Card>
       <Note>{t('backup.downloadsKept')}</Note>
     </>
