@@ -60,9 +60,12 @@ describe('splitPhrases', () => {
     expect(describePhrases('וְאֶת־בנו [בָּנָ֖יו] וְאֶת')).toEqual([['ואת בניו ואת', 'sentence']]);
   });
 
-  it.each(['טוֹב׃ (ס)', 'טוֹב׃ {פ}', 'טוֹב׃ פ', 'טוֹב ׀ * (good)'])('skips the signs and Latin text of %s', (text) => {
-    expect(describePhrases(text)).toEqual([['טוב', 'sentence']]);
-  });
+  it.each(['טוֹב׃ (ס)', 'טוֹב׃ {פ}', 'טוֹב׃ פ', 'טוֹב ׀ * (good)'])(
+    'skips the signs and Latin text of %s',
+    (text) => {
+      expect(describePhrases(text)).toEqual([['טוב', 'sentence']]);
+    },
+  );
 
   it.each(['', ' … ', 'Only English.'])('has no phrase for "%s"', (text) => {
     expect(describePhrases(text)).toEqual([]);

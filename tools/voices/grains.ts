@@ -22,7 +22,11 @@ export interface Grain {
   period: number;
 }
 
-export function createGrain(getSample: (offset: number) => number, period: number, nextPeriod: number): Grain {
+export function createGrain(
+  getSample: (offset: number) => number,
+  period: number,
+  nextPeriod: number,
+): Grain {
   const signal = new Float64Array(FFT_SIZE);
   for (let offset = 1 - period; offset < nextPeriod; offset += 1) {
     const weight = 0.5 + 0.5 * Math.cos((Math.PI * offset) / (offset < 0 ? period : nextPeriod));
@@ -36,7 +40,8 @@ export function createGrain(getSample: (offset: number) => number, period: numbe
 /** Returns the level in dB at each bin, averaged over a band of `widthHz` that widens with frequency. */
 export function measureEnvelope({ spectrum, period }: Grain, widthHz: number): Float64Array {
   const powers = new Float64Array(BIN_COUNT);
-  for (let bin = 0; bin < BIN_COUNT; bin += 1) powers[bin] = (spectrum[2 * bin]! ** 2 + spectrum[2 * bin + 1]! ** 2) / period;
+  for (let bin = 0; bin < BIN_COUNT; bin += 1)
+    powers[bin] = (spectrum[2 * bin]! ** 2 + spectrum[2 * bin + 1]! ** 2) / period;
   for (let pass = 0; pass < 2; pass += 1) {
     const sums = new Float64Array(BIN_COUNT + 1);
     for (let bin = 0; bin < BIN_COUNT; bin += 1) sums[bin + 1] = sums[bin]! + powers[bin]!;
@@ -53,7 +58,8 @@ export function measureEnvelope({ spectrum, period }: Grain, widthHz: number): F
 /** Returns the RMS level in dB of the frequencies above `minHz`. */
 export function measureLevel({ spectrum, period }: Grain, minHz = 0): number {
   let energy = 0;
-  for (let index = 2 * Math.round(minHz / BIN_HZ); index < spectrum.length; index += 1) energy += spectrum[index]! ** 2;
+  for (let index = 2 * Math.round(minHz / BIN_HZ); index < spectrum.length; index += 1)
+    energy += spectrum[index]! ** 2;
   return 10 * Math.log10(energy / (BIN_COUNT * WINDOW_POWER * period) + POWER_FLOOR);
 }
 
@@ -88,7 +94,11 @@ export function joinGrains(grains: readonly Grain[]): { samples: Float64Array; m
     fft.completeSpectrum(spectrum);
     fft.inverseTransform(signal, spectrum);
     const mark = marks[index]!;
-    for (let time = Math.max(0, mark - FFT_SIZE / 2); time < Math.min(samples.length, mark + FFT_SIZE / 2); time += 1) {
+    for (
+      let time = Math.max(0, mark - FFT_SIZE / 2);
+      time < Math.min(samples.length, mark + FFT_SIZE / 2);
+      time += 1
+    ) {
       samples[time]! += signal[2 * ((time - mark + FFT_SIZE) % FFT_SIZE)]!;
     }
   });

@@ -14,6 +14,8 @@ const MARGIN_SAMPLE_COUNT = 512;
 /** Brings the vowels to about -16 dBFS. A unit that would then pass `MAX_AMPLITUDE` gets less. */
 const OUTPUT_GAIN = 1.5;
 const MAX_AMPLITUDE = 32000;
+/** About 20 ms of the steady part of an s, counted from its end. */
+const FRICATION_GRAIN_RANGE = [-6, -4] as const;
 
 type Inventory = Omit<VoicePack, 'accent' | 'license'>;
 
@@ -41,5 +43,6 @@ function assembleInventory(sourceUnits: readonly Unit[]): Inventory {
 export function buildInventory(group: DiphoneGroup): Inventory {
   const units = PHONES.flatMap((first) => PHONES.map((second) => trimUnit(selectUnit(group, first, second))));
   smoothJoins(units);
-  return assembleInventory(units.map(shapeUnit));
+  const frication = selectUnit(group, 's', 'a').left.slice(...FRICATION_GRAIN_RANGE);
+  return assembleInventory(units.map((unit, index) => shapeUnit(unit, index, frication)));
 }

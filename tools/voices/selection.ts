@@ -57,7 +57,8 @@ function buildVoicedEnding(phone: Phone, { left, right }: Halves): Grain[] {
 }
 
 export function selectUnit(group: DiphoneGroup, first: Phone, second: Phone): Unit {
-  const left = SOURCE_PHONES[first] ?? first;
+  // A dark l dies away with the resonance of u, which the clear Czech l lacks.
+  const left = first === 'l' && second === SILENCE ? 'u' : (SOURCE_PHONES[first] ?? first);
   const right = SOURCE_PHONES[second] ?? second;
   const readFirstOf = (names: string[]): Halves =>
     readHalves(group, names.find(group.hasDiphone) ?? SILENT_DIPHONE);

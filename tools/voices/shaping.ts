@@ -19,6 +19,7 @@ type FormantMove = readonly [fromHz: number, toHz: number];
 interface Shape {
   formantMoves?: readonly FormantMove[];
   gainDb?: number;
+  bassDb?: number;
   /** For a stop, this applies to the release. */
   trebleDb?: number;
   /** Periods of breath between the release and a vowel or liquid. */
@@ -30,11 +31,16 @@ interface Shape {
 const SHAPES: Partial<Record<Phone, Shape>> = {
   // Czech has no schwa, so its e is centralised.
   ə: { formantMoves: [[580, 480], [1680, 1450], [2520, 2500]] },
+  // Kamatz is more open than Czech o.
+  ɔ: { formantMoves: [[530, 590], [890, 920], [2540, 2540]] },
   // The dark l of Yiddish.
-  l: { formantMoves: [[500, 470], [1200, 950], [2400, 2550]], gainDb: -3, trebleDb: -6 },
-  r: { trebleDb: -6 },
-  // Czech h is voiced.
+  l: { formantMoves: [[500, 470], [1200, 780], [2400, 2700]], gainDb: -3, bassDb: 4, trebleDb: -6 },
+  // Still a tap, with the low third formant that tells it from d and l.
+  r: { formantMoves: [[520, 480], [1450, 1250], [2300, 1800]], trebleDb: -6 },
+  u: { bassDb: 7 },
+  // Czech h is voiced. Once it is whispered, x must be the stronger of the two.
   h: { isWhispered: true },
+  x: { gainDb: 4 },
   // Strong voicing makes these sound like nasals.
   v: { gainDb: -5 },
   b: { gainDb: -6 },
@@ -50,7 +56,9 @@ const FORMANT_BAND_HZ = 100;
 const MAX_FORMANT_GAIN_DB = 24;
 /** Frequencies outside this range stay in place when formants move. */
 const FORMANT_RANGE_HZ = [150, 4500] as const;
-const TREBLE_SHELF_HZ = [700, 2200] as const;
+const BASS_HZ = 300;
+const MIDRANGE_HZ = 700;
+const TREBLE_HZ = 2200;
 /** A gain fades in over this many periods from the phone boundary. */
 const GAIN_RAMP_COUNT = 3;
 const NOISE_AMPLITUDE = 1000;
@@ -58,6 +66,7 @@ const BREATH_BAND_HZ = 150;
 const BREATH_CORNER_HZ = 1500;
 const BREATH_SLOPE_DB_PER_OCTAVE = 12;
 const ASPIRATION_DB = -6;
+const FRICATION_DB = -6;
 const WHISPER_VOICE_DB = -20;
 
 /** Returns the piecewise linear function through `points`, which ascend in x, at `x`. */
@@ -107,24 +116,33 @@ function shapeHalf(unit: Unit, half: 'left' | 'right', seed: number): Grain[] {
   if (!shape) return unit[half];
   const isRelease = isStop(phone) && half === 'left';
   const trebleDb = isStop(phone) && !isRelease ? 0 : (shape.trebleDb ?? 0);
-  const shelf = [[TREBLE_SHELF_HZ[0], 0] as const, [TREBLE_SHELF_HZ[1], trebleDb] as const];
+  const equalizer = [
+    [BASS_HZ, shape.bassDb ?? 0],
+    [MIDRANGE_HZ, 0],
+    [TREBLE_HZ, trebleDb],
+  ] as const;
 
   return mapHalf(unit, half, (source, depth, distance) => {
     let grain = source;
-    if (shape.formantMoves) grain = moveFormants(grain, shape.formantMoves, neighbor === SILENCE ? 1 : (1 + depth) / 2);
+    if (shape.formantMoves)
+      grain = moveFormants(grain, shape.formantMoves, neighbor === SILENCE ? 1 : (1 + depth) / 2);
     if (shape.isWhispered) {
       const voice = amplifyGrain(grain, WHISPER_VOICE_DB * Math.min(1, 0.3 + 1.4 * depth));
       grain = addGrains(voice, createBreath(grain, seed + distance));
     }
     const share = isRelease || neighbor === SILENCE ? 1 : Math.min(1, (distance + 1) / GAIN_RAMP_COUNT);
-    return filterGrain(grain, (bin) => share * ((shape.gainDb ?? 0) + interpolate(shelf, bin * BIN_HZ)));
+    return filterGrain(grain, (bin) => share * ((shape.gainDb ?? 0) + interpolate(equalizer, bin * BIN_HZ)));
   });
 }
 
-export function shapeUnit(unit: Unit, unitIndex: number): Unit {
+/** `frication` is a moment of s, which the release of a t gets so that it is not taken for k or p. */
+export function shapeUnit(unit: Unit, unitIndex: number, frication: readonly Grain[]): Unit {
   const seed = unitIndex * 7919;
   const left = shapeHalf(unit, 'left', seed);
   const right = shapeHalf(unit, 'right', seed + 100);
+  if (unit.first === 't' && isVowel(unit.second)) {
+    left.splice(-1, 0, ...frication.map((grain) => amplifyGrain(grain, FRICATION_DB)));
+  }
   const isBeforeSonorant = isVowel(unit.second) || ['l', 'r', 'j'].includes(unit.second);
   const aspirationCount = isBeforeSonorant ? (SHAPES[unit.first]?.aspirationCount ?? 0) : 0;
   // The first period of a vowel is weak, so the breath takes its formants from those after it.

@@ -39,7 +39,9 @@ function alignOnset(unit: Unit): Unit {
   const grains = [...unit.left, ...unit.right];
   const levels = listLevels(grains);
   const peak = Math.max(...levels);
-  const silentIndex = levels.slice(0, levels.indexOf(peak)).findLastIndex((level) => level <= peak - AUDIBLE_RANGE_DB);
+  const silentIndex = levels
+    .slice(0, levels.indexOf(peak))
+    .findLastIndex((level) => level <= peak - AUDIBLE_RANGE_DB);
   const startIndex = Math.max(1, silentIndex + 1);
   return { ...unit, left: grains.slice(0, startIndex), right: grains.slice(startIndex) };
 }
@@ -51,7 +53,9 @@ function alignEnding(unit: Unit): Unit {
   const threshold = Math.max(...levels) - AUDIBLE_RANGE_DB;
   const endIndex = Math.min(grains.length - 1, levels.findLastIndex((level) => level > threshold) + 1);
   const ending = takeEnd(grains.slice(0, endIndex), unit.first === 'r' ? FINAL_R_MS : ENDING_MS);
-  const left = ending.map((grain, index) => amplifyGrain(grain, ENDING_FADE_DB * (index / ending.length) ** 2));
+  const left = ending.map((grain, index) =>
+    amplifyGrain(grain, ENDING_FADE_DB * (index / ending.length) ** 2),
+  );
   const right = grains.slice(endIndex).map((grain) => amplifyGrain(grain, ENDING_FADE_DB / 2));
   return { ...unit, left, right };
 }
@@ -59,14 +63,18 @@ function alignEnding(unit: Unit): Unit {
 /** Returns the closure of an unvoiced stop, without the burst that some recordings end with. */
 function takeClosure(grains: readonly Grain[]): Grain[] {
   const levels = listLevels(grains, BURST_MIN_HZ);
-  const burstIndex = levels.findIndex((level, index) => level >= Math.min(...levels.slice(0, index)) + CLOSURE_RISE_DB);
+  const burstIndex = levels.findIndex(
+    (level, index) => level >= Math.min(...levels.slice(0, index)) + CLOSURE_RISE_DB,
+  );
   return burstIndex < 0 ? [...grains] : grains.slice(0, Math.max(1, burstIndex - 1));
 }
 
 /** Returns an unvoiced stop from just before its burst. */
 function takeRelease(grains: readonly Grain[]): Grain[] {
   const levels = listLevels(grains, BURST_MIN_HZ);
-  const rises = levels.map((level, index) => level - Math.min(...levels.slice(Math.max(0, index - 2), index)));
+  const rises = levels.map(
+    (level, index) => level - Math.min(...levels.slice(Math.max(0, index - 2), index)),
+  );
   const burstIndex = rises.findIndex((rise) => rise >= Math.min(BURST_RISE_DB, Math.max(...rises)));
   return takeEnd(grains.slice(Math.max(0, burstIndex - 2)), MAX_RELEASE_MS);
 }
@@ -87,7 +95,8 @@ export function trimUnit(source: Unit): Unit {
     return { ...ending, right: trimRight(ending) };
   }
   const unit = first === SILENCE && isAudible(second) ? alignOnset(source) : source;
-  const left = isStop(first) && !isVoiced(first) ? takeRelease(unit.left) : takeEnd(unit.left, HALF_DURATIONS_MS[first]);
+  const left =
+    isStop(first) && !isVoiced(first) ? takeRelease(unit.left) : takeEnd(unit.left, HALF_DURATIONS_MS[first]);
   const right = trimRight(unit);
   return { ...unit, left: left.length > 0 ? left : right.slice(0, 1), right };
 }

@@ -8,45 +8,48 @@ function transcribe(text: string, accent: Accent = 'litvish', language: SpeechLa
 
 describe('the two accents', () => {
   const examples: [word: string, litvish: string, chassidish: string][] = [
-['בְּרֵאשִׁית', 'bəˈrejʃis', 'bəˈrajʃis'],
-['רוּחַ', 'ˈruax', 'ˈriax'],
-['בָּרָא', 'ˈbɔrɔ', 'ˈburu'],
-['מִזְבֵּחַ', 'mizˈbejax', 'mizˈbajax'],
-['הַשָּׁמַיִם', 'haʃɔˈmajim', 'haʃuˈmajim'],
-['מִצְוֹת', 'ˈmitsvɔjs', 'ˈmitsvɔjs'],
-['הָאָרֶץ', 'hɔˈɔrɛts', 'huˈurɛts'],
-['יִשְׁמְרוּ', 'ˈjiʃməru', 'ˈjiʃməri'],
-['בָּרוּךְ', 'ˈbɔrux', 'ˈburix'],
-['הַלְלוּ', 'ˈhaləlu', 'ˈhaləli'],
-['אַתָּה', 'ˈatɔ', 'ˈatu'],
-['יַעֲקֹב', 'ˈjaakɔjv', 'ˈjaakɔjv'],
-['מֶלֶךְ', 'ˈmɛlɛx', 'ˈmejlɛx'],
-['סֻכָּה', 'ˈsukɔ', 'ˈsiku'],
-['הָעוֹלָם', 'hɔˈɔjlɔm', 'huˈɔjlɔm'],
-['דְּבָרָיו', 'dəˈvɔrɔv', 'dəˈvurɔv'],
-['תּוֹרָה', 'ˈtɔjrɔ', 'ˈtɔjru'],
-['יְרוּשָׁלִַם', 'jəruʃɔˈlajim', 'jəriʃuˈlajim'],
-['שַׁבָּת', 'ˈʃabɔs', 'ˈʃabɔs'],
-['אָמֵן', 'ˈɔmejn', 'ˈumajn'],
-['יִשְׂרָאֵל', 'jisˈrɔejl', 'jisˈruajl'],
-['גְּמָרָא', 'gəˈmɔrɔ', 'gəˈmuru'],
-['מֹשֶׁה', 'ˈmɔjʃɛ', 'ˈmɔjʃɛ'],
-['רַבָּנַן', 'raˈbɔnan', 'raˈbunan'],
-['חָכְמָה', 'ˈxɔxmɔ', 'ˈxɔxmu'],
-['דְּאוֹרַיְיתָא', 'dəɔjˈrajsɔ', 'dəɔjˈrajsu'],
-['כָּל', 'kɔl', 'kɔl'],
-['מַאי', 'maj', 'maj'],
-['שָׁמְרוּ', 'ˈʃɔmru', 'ˈʃumri'],
-['תְּפִילִּין', 'təˈfilin', 'təˈfilin'],
+    ['בְּרֵאשִׁית', 'bəˈrejʃis', 'bəˈrajʃis'],
+    ['רוּחַ', 'ˈruax', 'ˈriax'],
+    ['בָּרָא', 'ˈbɔrɔ', 'ˈburu'],
+    ['מִזְבֵּחַ', 'mizˈbejax', 'mizˈbajax'],
+    ['הַשָּׁמַיִם', 'haʃɔˈmajim', 'haʃuˈmajim'],
+    ['מִצְוֹת', 'ˈmitsvɔjs', 'ˈmitsvɔjs'],
+    ['הָאָרֶץ', 'hɔˈɔrɛts', 'huˈurɛts'],
+    ['יִשְׁמְרוּ', 'ˈjiʃməru', 'ˈjiʃməri'],
+    ['בָּרוּךְ', 'ˈbɔrux', 'ˈburix'],
+    ['הַלְלוּ', 'ˈhaləlu', 'ˈhaləli'],
+    ['אַתָּה', 'ˈatɔ', 'ˈatu'],
+    ['יַעֲקֹב', 'ˈjaakɔjv', 'ˈjaakɔjv'],
+    ['מֶלֶךְ', 'ˈmɛlɛx', 'ˈmejlɛx'],
+    ['סֻכָּה', 'ˈsukɔ', 'ˈsiku'],
+    ['הָעוֹלָם', 'hɔˈɔjlɔm', 'huˈɔjlɔm'],
+    ['דְּבָרָיו', 'dəˈvɔrɔv', 'dəˈvurɔv'],
+    ['תּוֹרָה', 'ˈtɔjrɔ', 'ˈtɔjru'],
+    ['יְרוּשָׁלִַם', 'jəruʃɔˈlajim', 'jəriʃuˈlajim'],
+    ['שַׁבָּת', 'ˈʃabɔs', 'ˈʃabɔs'],
+    ['אָמֵן', 'ˈɔmejn', 'ˈumajn'],
+    ['יִשְׂרָאֵל', 'jisˈrɔejl', 'jisˈruajl'],
+    ['גְּמָרָא', 'gəˈmɔrɔ', 'gəˈmuru'],
+    ['מֹשֶׁה', 'ˈmɔjʃɛ', 'ˈmɔjʃɛ'],
+    ['רַבָּנַן', 'raˈbɔnan', 'raˈbunan'],
+    ['חָכְמָה', 'ˈxɔxmɔ', 'ˈxɔxmu'],
+    ['דְּאוֹרַיְיתָא', 'dəɔjˈrajsɔ', 'dəɔjˈrajsu'],
+    ['כָּל', 'kɔl', 'kɔl'],
+    ['מַאי', 'maj', 'maj'],
+    ['שָׁמְרוּ', 'ˈʃɔmru', 'ˈʃumri'],
+    ['תְּפִילִּין', 'təˈfilin', 'təˈfilin'],
   ];
 
   it.each(examples)('reads %s as %s in Litvish', (word, expected) => {
     expect(transcribe(word, 'litvish')).toBe(expected);
   });
 
-  it.each(examples.map(([word, , expected]) => [word, expected]))('reads %s as %s in Chassidish', (word, expected) => {
-    expect(transcribe(word, 'chassidish')).toBe(expected);
-  });
+  it.each(examples.map(([word, , expected]) => [word, expected]))(
+    'reads %s as %s in Chassidish',
+    (word, expected) => {
+      expect(transcribe(word, 'chassidish')).toBe(expected);
+    },
+  );
 });
 
 describe('a pointed word', () => {

@@ -89,7 +89,8 @@ const fadesByLength = new Map<number, number[]>();
 /** Returns the rising half of a Hann window. */
 function getFade(length: number): number[] {
   const fade =
-    fadesByLength.get(length) ?? Array.from({ length }, (_, index) => 0.5 - 0.5 * Math.cos((Math.PI * index) / length));
+    fadesByLength.get(length) ??
+    Array.from({ length }, (_, index) => 0.5 - 0.5 * Math.cos((Math.PI * index) / length));
   fadesByLength.set(length, fade);
   return fade;
 }

@@ -1,7 +1,12 @@
 import type { Accent } from '../accent';
 import type { Phrase } from '../phrases';
 import { GLIDE, GLOTTAL_STOP, SILENCE, type Phone } from './phones';
-import { VOWEL_PHONEMES, type Pronunciation, type Syllable, type VowelPhoneme } from '../pronunciation/phonemes';
+import {
+  VOWEL_PHONEMES,
+  type Pronunciation,
+  type Syllable,
+  type VowelPhoneme,
+} from '../pronunciation/phonemes';
 
 type Sound = Exclude<Phone, typeof SILENCE>;
 
@@ -64,7 +69,11 @@ function createSegment(phone: Sound, durationFactor: number, isRaised = false): 
   return { phone, durationMs: DURATIONS_MS[phone] * durationFactor, pitchHz };
 }
 
-function planSyllable(syllable: Syllable, accent: Accent, { isStressed, isFinal }: SyllablePosition): Segment[] {
+function planSyllable(
+  syllable: Syllable,
+  accent: Accent,
+  { isStressed, isFinal }: SyllablePosition,
+): Segment[] {
   const vowelPhones = PHONES_BY_VOWEL[VOWEL_PHONEMES[accent][syllable.vowel]];
   const endsInGlide = vowelPhones.length === 1 && syllable.coda[0] === 'j';
   const nucleus: readonly Sound[] = endsInGlide ? [...vowelPhones, GLIDE] : vowelPhones;
@@ -85,7 +94,11 @@ function planSyllable(syllable: Syllable, accent: Accent, { isStressed, isFinal 
 }
 
 /** Gives each phone of a phrase its duration and pitch, and adds the pause that `boundary` calls for. */
-export function planSegments(words: readonly Pronunciation[], boundary: Phrase['boundary'], accent: Accent): Segment[] {
+export function planSegments(
+  words: readonly Pronunciation[],
+  boundary: Phrase['boundary'],
+  accent: Accent,
+): Segment[] {
   const segments: Segment[] = [];
   let lastSyllableStart = 0;
   words.forEach(({ syllables, stressIndex }, wordIndex) => {
@@ -99,7 +112,8 @@ export function planSegments(words: readonly Pronunciation[], boundary: Phrase['
       // Without a break, two like vowels would be heard as one.
       const isHiatus = syllable.onset.length === 0 && previous?.phone === planned[0]?.phone;
       if (isHiatus) segments.push(createSegment(GLOTTAL_STOP, 1));
-      if (!previous && planned[0] && syllable.onset.length > 0) planned[0].durationMs *= DURATION_FACTORS.phraseOnset;
+      if (!previous && planned[0] && syllable.onset.length > 0)
+        planned[0].durationMs *= DURATION_FACTORS.phraseOnset;
       lastSyllableStart = segments.length;
       segments.push(...planned);
     });

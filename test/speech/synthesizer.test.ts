@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import type { Phrase } from './phrases';
-import { synthesizePhrase } from './synthesizer';
-import { parseVoicePack } from './voicePack';
+import type { Phrase } from '@/domain/speech/phrases';
+import { synthesizePhrase } from '@/domain/speech/synthesizer';
+import { parseVoicePack } from '@/domain/speech/voicePack';
 
 const litvish = parseVoicePack(readFileSync('server/assets/voices/litvish.pack'));
 const chassidish = parseVoicePack(readFileSync('server/assets/voices/chassidish.pack'));
@@ -19,7 +19,8 @@ describe('synthesizePhrase', () => {
   const phrase = buildPhrase('בָּרוּךְ אַתָּה');
 
   it.each([0.5, 2])('divides the duration by a speed of %d', (speed) => {
-    const ratio = synthesizePhrase(litvish, phrase, 1).length / synthesizePhrase(litvish, phrase, speed).length;
+    const ratio =
+      synthesizePhrase(litvish, phrase, 1).length / synthesizePhrase(litvish, phrase, speed).length;
 
     expect(ratio).toBeCloseTo(speed, 2);
   });
@@ -34,7 +35,10 @@ describe('synthesizePhrase', () => {
     ['major', 300],
     ['sentence', 600],
   ] as const)('ends a phrase at a %s boundary with about %d ms of silence', (boundary, expectedMs) => {
-    expect(measurePauseMs(synthesizePhrase(litvish, buildPhrase('שָׁם', boundary), 1))).toBeCloseTo(expectedMs, -2);
+    expect(measurePauseMs(synthesizePhrase(litvish, buildPhrase('שָׁם', boundary), 1))).toBeCloseTo(
+      expectedMs,
+      -2,
+    );
   });
 
   it('speaks in the accent of the pack', () => {

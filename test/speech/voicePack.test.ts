@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { ACCENTS } from './accent';
-import { parseVoicePack } from './voicePack';
+import { ACCENTS } from '@/domain/speech/accent';
+import { parseVoicePack } from '@/domain/speech/voicePack';
 
 function readPackBytes(accent = 'litvish'): Uint8Array {
   return new Uint8Array(readFileSync(`server/assets/voices/${accent}.pack`));
@@ -39,7 +39,9 @@ describe('parseVoicePack', () => {
   });
 
   it('rejects a damaged header', () => {
-    expect(() => parseVoicePack(readPackBytes().fill(0, 12, 20))).toThrow('header of the voice pack is invalid');
+    expect(() => parseVoicePack(readPackBytes().fill(0, 12, 20))).toThrow(
+      'header of the voice pack is invalid',
+    );
   });
 
   it('rejects a truncated file', () => {
