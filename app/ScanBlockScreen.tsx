@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Page } from '@/components/common/Page';
 import { BlockForm } from '@/components/scans/BlockForm';
-import { PagePicture } from '@/components/scans/PagePicture';
+import { PageImage } from '@/components/scans/PageImage';
 import { useLocalization } from '@/context/LanguageContext';
 import { useScanPage } from '@/hooks/useScanPages';
 
@@ -15,7 +15,7 @@ export function ScanBlockScreen({ route }: ScreenProps<'ScanBlock'>): ReactEleme
   return (
     <Page title={t('scans.block.title')}>
       {page && <BlockForm page={page} blockId={blockId} />}
-      {page && <PagePicture page={page} />}
+      {page && <PageImage page={page} />}
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MenuItem } from '@/components/arrangement/menuItem';
@@ -102,4 +103,15 @@ export function closeItemScreens(
     );
   });
   navigation.pop(firstIndex < 0 ? 1 : routes.length - firstIndex);
+}
+
+/** Takes the Reader and its menu out of the stack, under the current screen, if they show the book with `bookId`. */
+export function closeReader(navigation: ScreenProps<'ScanReview'>['navigation'], bookId: string): void {
+  const state = navigation.getState();
+  const routes = state.routes.filter(({ params = {} }) => {
+    const location = ('target' in params && params.target) || ('position' in params && params.position);
+    return !location || location.bookId !== bookId;
+  });
+  if (routes.length < state.routes.length)
+    navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
 }

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useScanLibrary } from '@/context/ScansContext';
+import { useServices } from '@/context/ServicesContext';
 import type { Scan } from '@/domain/scans/scan';
+import { refreshApproval } from '@/services/scans/approvals';
 
 interface ApprovalRefresh {
   refresh: () => void;
@@ -10,10 +12,11 @@ interface ApprovalRefresh {
 
 /** Asks for the publisher's answer about `scan` when the screen opens, if the scan was sent. */
 export function useApprovalRefresh(scan: Scan | undefined): ApprovalRefresh {
-  const { sender } = useScanLibrary();
+  const { api } = useServices();
+  const { store } = useScanLibrary();
   const { refetch, isFetching, isError } = useQuery({
     queryKey: ['approval', scan?.id],
-    queryFn: async () => (scan ? sender.refreshApproval(scan).then(() => null) : null),
+    queryFn: async () => (scan ? refreshApproval(api, store, scan).then(() => null) : null),
     staleTime: 0,
   });
   const settledStatus = isError ? 'failed' : 'checked';

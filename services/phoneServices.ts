@@ -21,6 +21,7 @@ import { systemFontScale } from './device/fontScale';
 import { systemHaptics } from './device/haptics';
 import { systemLinks } from './device/links';
 import { createSystemNetworkMonitor } from './device/network';
+import { systemScreenLock } from './device/screenLock';
 import { createSystemScreenReader } from './device/screenReader';
 import { getSystemPreferences } from './device/systemPreferences';
 import { createExpoFileStore } from './downloads/expoFileStore';
@@ -49,6 +50,7 @@ export function createPhoneServices(apiUrl: string | undefined): Services {
     screenReader: createSystemScreenReader(),
     backButton: systemBackButton,
     haptics: systemHaptics,
+    screenLock: systemScreenLock,
     brailleDisplay: systemBrailleDisplay,
     links: systemLinks,
     fileSharer: systemFileSharer,

@@ -12,6 +12,7 @@ import type { Haptics } from './device/haptics';
 import type { LinkSource } from './device/links';
 import type { NetworkMonitor } from './device/network';
 import type { Observable } from './device/observable';
+import type { ScreenLock } from './device/screenLock';
 import type { ScreenReader } from './device/screenReader';
 import type { FileStore, Transport } from './downloads/types';
 import type { ScanFileStore } from './scans/types';
@@ -33,6 +34,7 @@ export interface Services {
   screenReader: ScreenReader;
   backButton: BackButton;
   haptics: Haptics;
+  screenLock: ScreenLock;
   network: NetworkMonitor;
   brailleDisplay: BrailleDisplay;
   links: LinkSource;

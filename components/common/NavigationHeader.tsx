@@ -19,6 +19,7 @@ interface NavigationHeaderProps {
   title?: string;
   subtitle?: string | null;
   takesFocus?: boolean;
+  takesFocusOnMount?: boolean;
   actions?: ComponentProps<typeof IconButton>[];
 }
 
@@ -27,6 +28,7 @@ export function NavigationHeader({
   title,
   subtitle,
   takesFocus,
+  takesFocusOnMount,
   actions = [],
 }: NavigationHeaderProps): ReactElement {
   const navigation = useNavigation();
@@ -46,7 +48,11 @@ export function NavigationHeader({
       </View>
       <View style={styles.titleArea}>
         {title && (
-          <ScreenHeading label={[title, subtitle].filter(Boolean).join(', ')} takesFocus={takesFocus}>
+          <ScreenHeading
+            label={[title, subtitle].filter(Boolean).join(', ')}
+            takesFocus={takesFocus}
+            takesFocusOnMount={takesFocusOnMount}
+          >
             <AppText variant="barTitle" isCentered>
               {title}
             </AppText>

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewInstance, type ViewStyle } from 'react-native';
 
 import { useServices } from '@/context/ServicesContext';
@@ -9,6 +9,8 @@ interface ScreenHeadingProps {
   label: string;
   /** False on a screen that puts the screen reader's cursor somewhere else. */
   takesFocus?: boolean;
+  /** True if the heading replaces another on a screen that is already open, so that no transition will end. */
+  takesFocusOnMount?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -17,6 +19,7 @@ interface ScreenHeadingProps {
 export function ScreenHeading({
   label,
   takesFocus = true,
+  takesFocusOnMount = false,
   style,
   children,
 }: ScreenHeadingProps): ReactElement {
@@ -29,6 +32,13 @@ export function ScreenHeading({
     hasAppearedRef.current = true;
     if (shouldFocus && viewRef.current) screenReader.setFocus(viewRef.current);
   });
+  useEffect(() => {
+    if (!takesFocusOnMount) return;
+    const frame = requestAnimationFrame(() => {
+      if (viewRef.current && screenReader.isEnabled.getValue()) screenReader.setFocus(viewRef.current);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [takesFocusOnMount, screenReader]);
   return (
     <View ref={viewRef} accessible role="heading" aria-label={formatLabel(label)} style={style}>
       <View aria-hidden>{children}</View>

@@ -41,7 +41,7 @@ export function CaptureControls({
         />
       </View>
       <Touchable
-        accessibilityRole="button"
+        role="button"
         label={t('scans.capture.shutter')}
         isDisabled={!isReady}
         onPress={onTakePhoto}

@@ -5,30 +5,29 @@ import { AppText } from '@/components/common/AppText';
 import { FocusedMessage } from '@/components/common/FocusedMessage';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { useLocalization } from '@/context/LanguageContext';
-import { getPageVerdict, type JudgedPage, type PageVerdict } from '@/domain/scans/verdict';
+import { getQualityStatus, type RatedPage } from '@/domain/scans/qualityStatus';
 import { SIZE, SPACING } from '@/theme/layout';
 
+import { QUALITY_ICONS } from './icons';
 import { useScanFormatter } from './useScanFormatter';
-
-export const VERDICT_ICONS: Record<PageVerdict, IconName> = {
-  pending: 'hourglass-outline',
-  readable: 'checkmark-circle-outline',
-  unclear: 'alert-circle-outline',
-  cutOff: 'crop-outline',
-  noText: 'alert-circle-outline',
-  failed: 'alert-circle-outline',
-};
 
 interface CaptureStatusProps {
   error: string | undefined;
   retakeNumber: number | undefined;
-  lastPhoto: (JudgedPage & { number: number }) | undefined;
+  lastPhoto: (RatedPage & { number: number }) | undefined;
+  /** The numbers of the other photos that were not readable. */
+  problemNumbers: number[];
 }
 
 /** Says in words what the viewfinder cannot show a blind user. A result takes the screen reader's cursor. */
-export function CaptureStatus({ error, retakeNumber, lastPhoto }: CaptureStatusProps): ReactElement {
+export function CaptureStatus({
+  error,
+  retakeNumber,
+  lastPhoto,
+  problemNumbers,
+}: CaptureStatusProps): ReactElement {
   const { t } = useLocalization();
-  const { formatVerdict } = useScanFormatter();
+  const { formatQuality } = useScanFormatter();
 
   function describeStatus(): { icon: IconName; message: string; takesFocus: boolean } {
     if (error) return { icon: 'alert-circle-outline', message: error, takesFocus: true };
@@ -37,12 +36,17 @@ export function CaptureStatus({ error, retakeNumber, lastPhoto }: CaptureStatusP
       return { icon: 'camera-reverse-outline', message, takesFocus: true };
     }
     if (!lastPhoto) return { icon: 'scan-outline', message: t('scans.capture.hint'), takesFocus: false };
-    const verdict = getPageVerdict(lastPhoto);
+    const status = getQualityStatus(lastPhoto);
+    // The next photo may be taken before the result of the last, which must still be reported.
+    const problems =
+      problemNumbers.length > 0
+        ? t('scans.capture.earlierProblems', { numbers: problemNumbers.join(', ') })
+        : undefined;
     const page = t('scans.page', { number: lastPhoto.number });
     return {
-      icon: VERDICT_ICONS[verdict],
-      message: `${formatVerdict(lastPhoto)}. ${page}. ${t(`scans.advice.${verdict}`)}`,
-      takesFocus: verdict !== 'pending',
+      icon: QUALITY_ICONS[status],
+      message: [`${formatQuality(lastPhoto)}. ${page}.`, problems ?? t(`scans.advice.${status}`)].join(' '),
+      takesFocus: status !== 'pending' || !!problems,
     };
   }
 

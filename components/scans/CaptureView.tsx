@@ -12,14 +12,15 @@ import { useScanLibrary } from '@/context/ScansContext';
 import { useServices } from '@/context/ServicesContext';
 import { createStylesHook } from '@/context/ThemeContext';
 import { ScanInputError } from '@/domain/ocr/errors';
-import { getPageVerdict } from '@/domain/scans/verdict';
+import { getQualityStatus } from '@/domain/scans/qualityStatus';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { usePageSummaries } from '@/hooks/useScanPages';
 import type { ViewfinderHandle } from '@/services/device/camera';
 import { RADIUS, SIZE } from '@/theme/layout';
 
 import { CaptureControls } from './CaptureControls';
-import { CaptureStatus, VERDICT_ICONS } from './CaptureStatus';
+import { CaptureStatus } from './CaptureStatus';
+import { QUALITY_ICONS } from './icons';
 import { useScanFormatter } from './useScanFormatter';
 
 /** The sensor's shape in portrait, so that the viewfinder shows all that the photo will hold. */
@@ -35,7 +36,7 @@ interface CaptureViewProps {
   onDone: () => void;
 }
 
-/** The viewfinder, the verdict on the last photo, the shutter, and the photos so far. */
+/** The viewfinder, the status on the last photo, the shutter, and the photos so far. */
 export function CaptureView({
   scanId,
   initialRetakePageId,
@@ -45,7 +46,7 @@ export function CaptureView({
   const { t } = useLocalization();
   const { camera, haptics } = useServices();
   const { importer } = useScanLibrary();
-  const { formatVerdict, formatFailure } = useScanFormatter();
+  const { formatQuality, formatFailure } = useScanFormatter();
   const reportSave = useSaveReporter();
   const styles = useStyles();
   const window = useWindowDimensions();
@@ -63,6 +64,10 @@ export function CaptureView({
     .reverse();
   const retakeTarget = photos.find(({ id }) => id === retakePageId);
   const lastPhoto = photos.find(({ id }) => id === retakenPageId) ?? photos[0];
+  const problemNumbers = photos
+    .filter((photo) => photo !== lastPhoto && !['pending', 'readable'].includes(getQualityStatus(photo)))
+    .map(({ number }) => number)
+    .reverse();
   const aspectRatio = window.height >= window.width ? PHOTO_ASPECT_RATIO : 1 / PHOTO_ASPECT_RATIO;
   const height = Math.min(window.height * VIEWFINDER_HEIGHT_FRACTION, columnWidth / aspectRatio);
 
@@ -98,7 +103,12 @@ export function CaptureView({
           style={styles.viewfinder}
         />
       </View>
-      <CaptureStatus error={error} retakeNumber={retakeTarget?.number} lastPhoto={lastPhoto} />
+      <CaptureStatus
+        error={error}
+        retakeNumber={retakeTarget?.number}
+        lastPhoto={lastPhoto}
+        problemNumbers={problemNumbers}
+      />
       <CaptureControls
         isReady={cameraState !== 'starting'}
         isTorchOn={isTorchOn}
@@ -121,8 +131,8 @@ export function CaptureView({
               <ActionRow
                 key={id}
                 title={t('scans.page', { number })}
-                description={formatVerdict(page)}
-                leading={<Icon name={VERDICT_ICONS[getPageVerdict(page)]} />}
+                description={formatQuality(page)}
+                leading={<Icon name={QUALITY_ICONS[getQualityStatus(page)]} />}
                 onPress={() => setRetakePageId(id)}
                 actions={[
                   {

@@ -21,7 +21,8 @@ export function RecognitionProgress({
   const { t } = useLocalization();
   const { importer, recognition } = useScanLibrary();
   const reportSave = useSaveReporter();
-  const isStalled = useSyncExternalStore(recognition.isStalled.subscribe, recognition.isStalled.getValue);
+  const isStalled =
+    useSyncExternalStore(recognition.state.subscribe, recognition.state.getValue) === 'stalled';
   const total = scan.pageCount - scan.savedPageCount;
   const finishedCount = total - scan.pendingPageCount;
   const pageLabel = t('scans.pageOf', { number: finishedCount + 1, total });
@@ -43,7 +44,7 @@ export function RecognitionProgress({
           <FocusedMessage role="alert" variant="strong" color="accent">
             {t('scans.progress.stalled')}
           </FocusedMessage>
-          <Button label={t('common.retry')} onPress={() => recognition.retry()} />
+          <Button label={t('common.retry')} onPress={() => recognition.retryRecognition()} />
         </>
       )}
       <Button

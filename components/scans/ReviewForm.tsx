@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { ButtonBar } from '@/components/common/ButtonBar';
@@ -21,9 +21,15 @@ import { ReviewPage } from './ReviewPage';
 import { ReviewShortcuts } from './ReviewShortcuts';
 import { useScanFormatter } from './useScanFormatter';
 
+/** A new title reindexes the book, so it is stored only when the user stops typing. */
+const TITLE_DEBOUNCE_MS = 1000;
+
 interface ReviewFormProps {
   scan: Scan;
   pages: PageSummary[];
+  /** Undefined selects the first page that is not saved yet. */
+  selectedIndex: number | undefined;
+  onSelectPage: (pageIndex: number) => void;
   onEditBlock: (pageId: number, blockId: number) => void;
   onRetakePage: (pageId: number) => void;
   onAddPages: () => void;
@@ -42,6 +48,8 @@ function countHeadingLevels(pages: readonly PageSummary[]): 0 | 1 | 2 {
 export function ReviewForm({
   scan,
   pages,
+  selectedIndex,
+  onSelectPage,
   onEditBlock,
   onRetakePage,
   onAddPages,
@@ -54,8 +62,12 @@ export function ReviewForm({
   const { formatPageCount } = useScanFormatter();
   const reportSave = useSaveReporter();
   const [titleText, setTitleText] = useState(scan.title);
-  const [selectedIndex, setSelectedIndex] = useState(hasUnsavedPages(scan) ? scan.savedPageCount : 0);
-  const pageIndex = Math.min(selectedIndex, pages.length - 1);
+  const titleTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const firstUnsavedIndex = Math.max(
+    0,
+    pages.findIndex(({ state }) => state !== 'saved'),
+  );
+  const pageIndex = Math.min(selectedIndex ?? firstUnsavedIndex, pages.length - 1);
   const page = pages[pageIndex];
   const levelCount = countHeadingLevels(pages);
   const isTitleTooLong = titleText.length > MAX_NAME_LENGTH;
@@ -63,27 +75,25 @@ export function ReviewForm({
   function changeTitle(text: string): void {
     setTitleText(text);
     const title = normalizeTitle(text);
-    if (title !== '' && text.length <= MAX_NAME_LENGTH) reportSave(editor.setTitle(scan.id, title));
+    clearTimeout(titleTimerRef.current);
+    if (title === '' || text.length > MAX_NAME_LENGTH) return;
+    titleTimerRef.current = setTimeout(() => reportSave(editor.setTitle(scan.id, title)), TITLE_DEBOUNCE_MS);
   }
 
   function saveScan(): void {
+    clearTimeout(titleTimerRef.current);
     // The field may be scrolled out of view, so a missing or overlong title does not block the save.
     const title = normalizeTitle(titleText).slice(0, MAX_NAME_LENGTH) || t('scans.untitled');
     reportSave(editor.saveScan(scan.id, title).then(onSaved));
   }
 
-  const buttons = [
-    { label: t('scans.addPages'), variant: 'outlined', onPress: onAddPages },
-    {
-      label: t(hasUnsavedPages(scan) ? 'scans.review.save' : 'scans.capture.done'),
-      variant: 'filled',
-      onPress: saveScan,
-    },
-  ] as const;
+  const addButton = { label: t('scans.addPages'), variant: 'outlined', onPress: onAddPages } as const;
+  const saveLabel = t(hasUnsavedPages(scan) ? 'scans.review.save' : 'scans.capture.done');
 
   return (
     <Screen>
       <NavigationHeader
+        takesFocusOnMount
         title={t('scans.review.title')}
         subtitle={t('scans.review.subtitle', { pages: formatPageCount(pages.length) })}
       />
@@ -106,7 +116,7 @@ export function ReviewForm({
         />
         <Group title={t(`scans.review.headingLevels${levelCount}`)}>
           {levelCount === 0 && <Note>{t('scans.review.byPage')}</Note>}
-          <PageSelector pageIndex={pageIndex} pageCount={pages.length} onSelect={setSelectedIndex} />
+          <PageSelector pageIndex={pageIndex} pageCount={pages.length} onSelect={onSelectPage} />
           {page && (
             <ReviewPage
               key={page.id}
@@ -118,7 +128,7 @@ export function ReviewForm({
             />
           )}
         </Group>
-        <ReviewShortcuts pages={pages} pageIndex={pageIndex} onSelect={setSelectedIndex} />
+        <ReviewShortcuts pages={pages} pageIndex={pageIndex} onSelect={onSelectPage} />
         {hasUnsavedPages(scan) && (
           <Button
             label={t(isSavedScan(scan) ? 'scans.review.discardNew' : 'scans.review.discard')}
@@ -127,9 +137,10 @@ export function ReviewForm({
             onPress={onDiscard}
           />
         )}
-        {isLargeText && buttons.map((button) => <Button key={button.label} {...button} />)}
+        {isLargeText && <Button {...addButton} />}
+        {isLargeText && <Button label={saveLabel} onPress={saveScan} />}
       </ScreenBody>
-      {!isLargeText && <ButtonBar buttons={[...buttons]} />}
+      {!isLargeText && <ButtonBar buttons={[addButton, { label: saveLabel, onPress: saveScan }]} />}
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { StateMessage } from '@/components/common/StateMessage';
 import { useSaveReporter } from '@/components/common/useSaveReporter';
 import { useLocalization } from '@/context/LanguageContext';
 import { useScanLibrary } from '@/context/ScansContext';
-import { getPageVerdict } from '@/domain/scans/verdict';
+import { getQualityStatus } from '@/domain/scans/qualityStatus';
 import { useScanPage } from '@/hooks/useScanPages';
 import type { PageSummary } from '@/services/storage/scanPages';
 
@@ -33,13 +33,13 @@ export function ReviewPage({
 }: ReviewPageProps): ReactElement {
   const { t } = useLocalization();
   const { editor, importer } = useScanLibrary();
-  const { formatFailure, formatVerdict } = useScanFormatter();
+  const { formatFailure, formatQuality } = useScanFormatter();
   const reportSave = useSaveReporter();
   const page = useScanPage(summary.id);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isPhoto = summary.pdfPageIndex === null;
   // Only a camera cuts a page off; a PDF's text may simply run to its edge.
-  const hasWarning = isPhoto ? getPageVerdict(summary) !== 'readable' : summary.blockCount === 0;
+  const hasWarning = isPhoto ? getQualityStatus(summary) !== 'readable' : summary.blockCount === 0;
 
   if (isConfirmingDeletion) {
     return (
@@ -57,7 +57,7 @@ export function ReviewPage({
     <Card>
       {hasWarning && (
         <InfoRow
-          title={formatVerdict(summary)}
+          title={formatQuality(summary)}
           description={summary.failure ? formatFailure(summary.failure) : t('scans.page', { number })}
         />
       )}
@@ -71,6 +71,14 @@ export function ReviewPage({
           }
         />
       ))}
+      {summary.failure === 'recognitionFailed' && (
+        <Row
+          icon="refresh"
+          title={t('scans.review.readAgain')}
+          accessory={false}
+          onPress={() => reportSave(importer.retryFailedPages(scanId))}
+        />
+      )}
       {isPhoto && summary.state !== 'saved' && (
         <Row
           icon="camera-reverse-outline"

@@ -1,20 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
-import type { IconName } from '@/components/common/Icon';
 import { Row } from '@/components/common/Row';
 import { useLocalization } from '@/context/LanguageContext';
 import { getSendStatus, type Scan } from '@/domain/scans/scan';
 
-export const SEND_STATUS_ICONS: Record<ReturnType<typeof getSendStatus>, IconName> = {
-  unsent: 'paper-plane-outline',
-  queued: 'time-outline',
-  rejected: 'alert-circle-outline',
-  sent: 'paper-plane-outline',
-  approved: 'checkmark-circle-outline',
-  declined: 'close-circle-outline',
-  changed: 'paper-plane-outline',
-};
+import { SEND_STATUS_ICONS } from './icons';
 
 interface ScanCardProps {
   scan: Scan;

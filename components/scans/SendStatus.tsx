@@ -12,7 +12,7 @@ import { useScanLibrary } from '@/context/ScansContext';
 import type { Scan, SendState } from '@/domain/scans/scan';
 import { useApprovalRefresh } from '@/hooks/useApprovalRefresh';
 
-import { SEND_STATUS_ICONS } from './ScanCard';
+import { SEND_STATUS_ICONS } from './icons';
 
 interface SendStatusProps {
   scan: Scan;
@@ -27,10 +27,10 @@ export function SendStatus({ scan, status, onResend, onClose }: SendStatusProps)
   const reportSave = useSaveReporter();
   const progress = useSyncExternalStore(sender.progress.subscribe, sender.progress.getValue);
   const approval = useApprovalRefresh(scan);
-  const [hasAsked, setHasAsked] = useState(false);
+  const [hasRequestedApproval, setHasRequestedApproval] = useState(false);
 
   function checkApproval(): void {
-    setHasAsked(true);
+    setHasRequestedApproval(true);
     approval.refresh();
   }
 
@@ -63,7 +63,7 @@ export function SendStatus({ scan, status, onResend, onClose }: SendStatusProps)
         action={{ label: t('sending.done'), onPress: onClose }}
         secondaryAction={secondaryActions[status]}
       />
-      {status === 'sent' && hasAsked && approval.status !== 'checking' && (
+      {status === 'sent' && hasRequestedApproval && approval.status !== 'checking' && (
         <FocusedMessage color="mutedText" isCentered>
           {t(approval.status === 'failed' ? 'sending.checkFailed' : 'sending.checked')}
         </FocusedMessage>

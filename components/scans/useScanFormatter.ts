@@ -1,11 +1,11 @@
 import { MAX_IMAGE_MEGAPIXELS, MAX_PDF_MEGABYTES, MAX_SCAN_PAGE_COUNT } from '@/constants/limits';
 import { useLocalization } from '@/context/LanguageContext';
+import { getQualityStatus, type RatedPage } from '@/domain/scans/qualityStatus';
 import type { PageFailure } from '@/domain/scans/scan';
-import { getPageVerdict, type JudgedPage } from '@/domain/scans/verdict';
 
 interface ScanFormatter {
   formatFailure: (failure: PageFailure | 'importFailed') => string;
-  formatVerdict: (page: JudgedPage) => string;
+  formatQuality: (page: RatedPage) => string;
   formatPageCount: (count: number) => string;
 }
 
@@ -18,8 +18,8 @@ export function useScanFormatter(): ScanFormatter {
         megabytes: MAX_PDF_MEGABYTES,
         pageLimit: MAX_SCAN_PAGE_COUNT,
       }),
-    formatVerdict: (page) =>
-      t(`scans.verdicts.${getPageVerdict(page)}`, {
+    formatQuality: (page) =>
+      t(`scans.qualities.${getQualityStatus(page)}`, {
         edges: (page.quality?.cutOffEdges ?? []).map((edge) => t(`scans.edges.${edge}`)).join(', '),
       }),
     formatPageCount: (count) => t('scans.pageCount', { count }),

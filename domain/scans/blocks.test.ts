@@ -25,3 +25,9 @@ it('deletes a block whose text is cleared', () => {
 it('treats the words of an edited block as checked', () => {
   expect(applyBlockEdit(BLOCKS, 0, { kind: 'paragraph', text: 'אחת' })[0].doubtfulWords).toEqual([]);
 });
+
+it('keeps the doubtful words when only the kind changes', () => {
+  expect(applyBlockEdit(BLOCKS, 0, { kind: 'heading1', text: 'אחד' })[0].doubtfulWords).toEqual([
+    { start: 0, end: 3 },
+  ]);
+});

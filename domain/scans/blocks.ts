@@ -19,7 +19,8 @@ export function convertRecognizedBlocks(blocks: readonly RecognizedBlock[]): Sca
 }
 
 /**
- * Replaces the block with `blockId`, whose words then count as checked. Each further line of `edit.text`
+ * Replaces the block with `blockId`, whose words then count as checked unless only its kind changes.
+ * Each further line of `edit.text`
  * becomes a new paragraph, and an empty text deletes the block.
  */
 export function applyBlockEdit(blocks: readonly ScanBlock[], blockId: number, edit: BlockEdit): ScanBlock[] {
@@ -27,12 +28,13 @@ export function applyBlockEdit(blocks: readonly ScanBlock[], blockId: number, ed
     .split(/[\n\r\u2028\u2029]/)
     .map((line) => line.replace(/\s+/g, ' ').trim())
     .filter((line) => line !== '');
+  const keepsMarks = (block: ScanBlock): boolean => block.text === edit.text && block.kind !== edit.kind;
   const lastId = Math.max(...blocks.map(({ id }) => id));
   return blocks.flatMap((block) =>
     block.id === blockId
       ? lines.map((text, lineIndex): ScanBlock =>
           lineIndex === 0
-            ? { ...block, kind: edit.kind, text, doubtfulWords: [] }
+            ? { ...block, kind: edit.kind, text, doubtfulWords: keepsMarks(block) ? block.doubtfulWords : [] }
             : { id: lastId + lineIndex, kind: 'paragraph', text, doubtfulWords: [], headingStyle: null },
         )
       : block,

@@ -29,6 +29,7 @@ export const scans = defineMessages({
       retakePage: 'Retake page {{number}}',
       retaking: 'The next photo replaces page {{number}}.',
       keepPhoto: 'Keep the old photo',
+      earlierProblems: 'Still to retake: page {{numbers}}.',
       deletePage: 'Delete page {{number}}',
       photoFailed: 'That photo was not kept. Check that your phone has free space, and try again.',
       deniedTitle: 'The camera is off for Nekudot',
@@ -37,7 +38,7 @@ export const scans = defineMessages({
       unavailableMessage: 'Close any other app that uses it and try again, or import a PDF instead.',
       openSettings: 'Open Settings',
     },
-    verdicts: {
+    qualities: {
       pending: 'Checking',
       readable: 'Readable',
       unclear: 'Hard to read',
@@ -97,6 +98,7 @@ export const scans = defineMessages({
       save: 'Save to My scans',
       noTextMessage: 'Try again with more light and the whole page in view, or with a clearer file.',
       tryAgain: 'Try again',
+      readAgain: 'Read the failed pages again',
       discard: 'Discard this scan',
       discardNew: 'Discard the new pages',
       discardQuestion: 'Discard {{pages}}?',
@@ -148,6 +150,7 @@ export const scans = defineMessages({
       retakePage: 'צילום חוזר של עמוד {{number}}',
       retaking: 'הצילום הבא יחליף את עמוד {{number}}.',
       keepPhoto: 'השארת הצילום הקודם',
+      earlierProblems: 'עדיין יש לצלם שוב: עמוד {{numbers}}.',
       deletePage: 'מחיקת עמוד {{number}}',
       photoFailed: 'הצילום לא נשמר. יש לוודא שיש מקום פנוי בטלפון ולנסות שוב.',
       deniedTitle: 'לנקודות אין גישה למצלמה',
@@ -156,7 +159,7 @@ export const scans = defineMessages({
       unavailableMessage: 'יש לסגור יישום אחר שמשתמש בה ולנסות שוב, או לייבא מסמך.',
       openSettings: 'פתיחת ההגדרות',
     },
-    verdicts: {
+    qualities: {
       pending: 'בבדיקה',
       readable: 'קריא',
       unclear: 'קשה לקריאה',
@@ -218,6 +221,7 @@ export const scans = defineMessages({
       save: 'שמירה בסריקות שלי',
       noTextMessage: 'כדאי לנסות שוב עם יותר אור וכשכל העמוד בתמונה, או עם קובץ ברור יותר.',
       tryAgain: 'ניסיון נוסף',
+      readAgain: 'פענוח חוזר של העמודים שנכשלו',
       discard: 'מחיקת הסריקה',
       discardNew: 'מחיקת העמודים החדשים',
       discardQuestion: 'למחוק {{pages}}?',

@@ -4,7 +4,7 @@ export const sending = defineMessages({
   en: {
     summaries: {
       queued: 'It goes to the publisher when there is a connection',
-      rejected: 'The publisher’s server did not accept it',
+      rejected: 'It is too large, or the phone is full',
       sent: 'Waiting for the publisher’s answer',
       approved: 'The publisher has approved it for reading aloud',
       declined: 'The publisher did not approve it',
@@ -19,7 +19,7 @@ export const sending = defineMessages({
     pictures: 'Pictures of {{pages}}',
     picturesDescription: 'In grey, without place, time or camera details',
     number: 'A random number for this scan',
-    numberDescription: 'So that the app can ask for the answer',
+    numberDescription: 'With the time of its last edit, so that the answer is about this text',
     stays: 'Nothing else is sent: no name, and nothing that identifies you or your phone.',
     send: 'Send',
     sendAgain: 'Send again',
@@ -41,7 +41,7 @@ export const sending = defineMessages({
     },
     details: {
       queued: 'It goes as soon as the publisher can be reached, even if you close the app and come back.',
-      rejected: 'The publisher’s server did not accept it. A scan can be at most {{megabytes}} MB.',
+      rejected: 'A scan can be at most {{megabytes}} MB, and preparing it needs free space on your phone.',
       sent: 'Waiting for the publisher’s answer.',
       approved: 'This book can be read aloud.',
       declined: 'The publisher did not approve it. You can correct the text and send it again.',
@@ -51,7 +51,7 @@ export const sending = defineMessages({
   he: {
     summaries: {
       queued: 'יישלח למוציא לאור כשיהיה חיבור',
-      rejected: 'השרת של המוציא לאור לא קיבל את הספר',
+      rejected: 'הסריקה גדולה מדי, או שהטלפון מלא',
       sent: 'ממתין לתשובת המוציא לאור',
       approved: 'המוציא לאור אישר את הספר להקראה',
       declined: 'המוציא לאור לא אישר את הספר',
@@ -65,7 +65,7 @@ export const sending = defineMessages({
     pictures: 'תמונות של {{pages}}',
     picturesDescription: 'בגוני אפור, בלי מקום, זמן או פרטי מצלמה',
     number: 'מספר אקראי של הסריקה הזאת',
-    numberDescription: 'כדי שהיישום יוכל לברר מה התשובה',
+    numberDescription: 'עם זמן העריכה האחרונה, כדי שהתשובה תתייחס לטקסט הזה',
     stays: 'שום דבר אחר אינו נשלח: לא שם, ולא פרט שמזהה אותך או את הטלפון.',
     send: 'שליחה',
     sendAgain: 'שליחה חוזרת',
@@ -87,7 +87,7 @@ export const sending = defineMessages({
     },
     details: {
       queued: 'הספר יישלח ברגע שיהיה קשר עם המוציא לאור, גם אם היישום ייסגר וייפתח שוב.',
-      rejected: 'השרת של המוציא לאור לא קיבל את הספר. סריקה יכולה להיות עד {{megabytes}} מ״ב.',
+      rejected: 'סריקה יכולה להיות עד {{megabytes}} מ״ב, והכנתה דורשת מקום פנוי בטלפון.',
       sent: 'ממתין לתשובת המוציא לאור.',
       approved: 'אפשר להקריא את הספר.',
       declined: 'המוציא לאור לא אישר את הספר. אפשר לתקן את הטקסט ולשלוח שוב.',

@@ -113,7 +113,7 @@ export async function restoreBackup(
 
 /** Deletes the page files that no row refers to, the staged rows, and last the archive, which marks the work as undone. */
 async function discardRestore({ scans }: BackupServices, file: StoredFile): Promise<void> {
-  await scans.importer.cleanUp();
+  await scans.importer.deleteOrphanedData();
   await scans.store.applyWrite(deleteStagedRows);
   await discardBackup({ file });
 }

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 export interface PickedFile {
   /** A temporary copy, which the app may move or delete. */
@@ -15,10 +16,19 @@ export interface FilePicker {
 
 export const systemFilePicker: FilePicker = {
   async pickFile(mimeTypes) {
-    const { assets } = await getDocumentAsync({ type: [...mimeTypes], base64: false });
+    // On Android the picker's own copy runs on the interface thread, which a large file would freeze.
+    const copyToCacheDirectory = Platform.OS !== 'android';
+    const { assets } = await getDocumentAsync({ type: [...mimeTypes], base64: false, copyToCacheDirectory });
     const asset = assets?.[0];
     if (!asset) return undefined;
+    const uri = copyToCacheDirectory ? asset.uri : await copyToCache(asset.uri);
     // Some Android document providers do not report a size.
-    return { uri: asset.uri, name: asset.name, byteCount: asset.size ?? new File(asset.uri).size };
+    return { uri, name: asset.name, byteCount: asset.size ?? new File(uri).size };
   },
 };
+
+async function copyToCache(sourceUri: string): Promise<string> {
+  const copy = new File(Paths.cache, 'picked-file');
+  await new File(sourceUri).copy(copy, { overwrite: true });
+  return copy.uri;
+}

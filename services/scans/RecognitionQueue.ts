@@ -12,16 +12,17 @@ import type { ScanStore } from './ScanStore';
 /** A page during which the app has died this often is marked as failed, so that it cannot crash every launch. */
 const MAX_ATTEMPT_COUNT = 3;
 
+type QueueState = 'idle' | 'running' | 'stalled' | 'disposed';
+
 /** Recognises the pending pages one at a time and stores each at once, so that a kill loses at most one page's work. */
 export class RecognitionQueue {
-  /** True after a page could not be stored, until `retry` is called. */
-  readonly isStalled = createObservableValue(false);
+  /** `stalled`: a page could not be stored, and nothing runs until `retryRecognition` is called. */
+  readonly state = createObservableValue<QueueState>('idle');
 
   private readonly store: ScanStore;
   private readonly services: ScanServices;
   private readonly unsubscribe: Unsubscribe;
   private activePage: { scanId: string; controller: AbortController } | undefined;
-  private state: 'idle' | 'running' | 'stalled' | 'disposed' = 'idle';
 
   constructor(store: ScanStore, services: ScanServices) {
     this.store = store;
@@ -30,21 +31,19 @@ export class RecognitionQueue {
     this.handleScansChange();
   }
 
-  retry(): void {
-    if (this.state === 'stalled') this.setState('idle');
+  retryRecognition(): void {
+    if (this.state.getValue() === 'stalled') this.setState('idle');
     this.handleScansChange();
   }
 
   dispose(): void {
-    this.state = 'disposed';
+    this.setState('disposed');
     this.unsubscribe();
     this.activePage?.controller.abort();
   }
 
-  private setState(state: RecognitionQueue['state']): void {
-    if (this.state === 'disposed') return;
-    this.state = state;
-    this.isStalled.setValue(state === 'stalled');
+  private setState(state: QueueState): void {
+    if (this.state.getValue() !== 'disposed') this.state.setValue(state);
   }
 
   private listActiveScanIds(): string[] {
@@ -56,13 +55,14 @@ export class RecognitionQueue {
     const activeScanIds = this.listActiveScanIds();
     if (this.activePage && !activeScanIds.includes(this.activePage.scanId))
       this.activePage.controller.abort();
-    if (this.state === 'idle' && activeScanIds.length > 0) void this.processPages();
+    if (this.state.getValue() === 'idle' && activeScanIds.length > 0) void this.processPages();
   }
 
   private async processPages(): Promise<void> {
     this.setState('running');
     try {
-      while (this.state === 'running' && this.listActiveScanIds().length > 0) await this.processNextPage();
+      while (this.state.getValue() === 'running' && this.listActiveScanIds().length > 0)
+        await this.processNextPage();
       this.setState('idle');
     } catch (error) {
       console.warn('a recognised page was not stored', error);
@@ -82,7 +82,7 @@ export class RecognitionQueue {
       page.attemptCount < MAX_ATTEMPT_COUNT
         ? await this.recognizePage(page)
         : { state: 'recognized', failure: 'recognitionFailed' };
-    if (this.state === 'disposed') return;
+    if (this.state.getValue() === 'disposed') return;
     await this.store.applyWrite(async (database) => {
       // The user may have retaken or deleted the page meanwhile.
       if ((await readPage(database, page.id))?.fileName !== page.fileName) return;

@@ -1,5 +1,7 @@
-import { MAX_NAME_LENGTH, MAX_PDF_MEGABYTES, MAX_SCAN_PAGE_COUNT } from '@/constants/limits';
+import { MAX_NAME_LENGTH, MAX_SCAN_PAGE_COUNT } from '@/constants/limits';
 import { ScanInputError } from '@/domain/ocr/errors';
+import { assertPdfByteCount } from '@/domain/ocr/inputLimits';
+import type { PickedFile } from '@/services/device/filePicker';
 import type { Database } from '@/services/storage/database';
 import {
   deletePage,
@@ -7,6 +9,7 @@ import {
   insertPages,
   listPageFileNames,
   readPage,
+  resetFailedPages,
   updatePage,
 } from '@/services/storage/scanPages';
 import { deleteEmptyScans, updateScan, upsertScan } from '@/services/storage/scans';
@@ -18,12 +21,6 @@ import type { ScanStore } from './ScanStore';
 /** Enough to open the document and count its pages. */
 const PROBE_SIDE_PIXELS = 32;
 const PAGE_FILE_PATTERN = /\.(jpg|pdf)$/;
-
-interface PickedPdf {
-  uri: string;
-  name: string;
-  byteCount: number;
-}
 
 /** Adds and removes the pages of scans, and their files. A scan exists while it has a page. */
 export class ScanImporter {
@@ -63,16 +60,11 @@ export class ScanImporter {
   }
 
   /** Rejects with `ScanInputError`, and adds nothing, if the file is unreadable or over a limit. */
-  addPdf(scanId: string, { uri, name, byteCount }: PickedPdf): Promise<void> {
+  addPdf(scanId: string, { uri, name, byteCount }: PickedFile): Promise<void> {
     return this.writeAndCleanUp(async (database) => {
       // Importing first lets the clean-up delete the picker's copy of a refused file.
       const fileName = await this.importFile(uri, 'pdf');
-      if (byteCount > MAX_PDF_MEGABYTES * 1_000_000) {
-        throw new ScanInputError(
-          'pdfTooLarge',
-          `PDF has ${byteCount} bytes; the limit is ${MAX_PDF_MEGABYTES} MB`,
-        );
-      }
+      assertPdfByteCount(byteCount);
       const pageCount = await this.countPdfPages(await this.services.scanFileStore.getFileUri(fileName));
       this.checkPageCount(scanId, pageCount);
       const title = name
@@ -87,6 +79,14 @@ export class ScanImporter {
 
   setPaused(scanId: string, isPaused: boolean): Promise<void> {
     return this.store.applyWrite((database) => updateScan(database, scanId, { isPaused }));
+  }
+
+  /** Queues the pages again that failed for a cause in the phone, such as low memory, and not in their file. */
+  retryFailedPages(scanId: string): Promise<void> {
+    return this.store.applyWrite(async (database) => {
+      await updateScan(database, scanId, { isPaused: false });
+      await resetFailedPages(database, scanId);
+    });
   }
 
   removePage(pageId: number): Promise<void> {
@@ -104,7 +104,7 @@ export class ScanImporter {
   }
 
   /** Deletes what a kill has left behind: scans without a page, and files without one. */
-  cleanUp(): Promise<void> {
+  deleteOrphanedData(): Promise<void> {
     return this.writeAndCleanUp(async () => undefined);
   }
 

@@ -1,13 +1,14 @@
-import type { Approval } from '@/domain/library/types';
 import { ScanInputError } from '@/domain/ocr/errors';
 import { getNextRevision } from '@/domain/scans/revisionNumber';
 import { getSendStatus, type Scan, type SendState } from '@/domain/scans/scan';
 import { RequestError, type RequestErrorCode } from '@/services/api/client';
-import { fetchApproval, postScan } from '@/services/api/scans';
+import { postScan } from '@/services/api/scans';
 import type { Unsubscribe } from '@/services/device/observable';
 import { createObservableValue } from '@/services/device/observableValue';
+import { DownloadError } from '@/services/downloads/errors';
 import { updateScan } from '@/services/storage/scans';
 
+import { convertApproval, recordSendState } from './approvals';
 import type { ScanServices } from './dependencies';
 import type { ScanBooks } from './ScanBooks';
 import type { ScanStore } from './ScanStore';
@@ -20,7 +21,6 @@ const PERMANENT_ERROR_CODES: RequestErrorCode[] = [
   'limit_exceeded',
   'unsupported_file_type',
 ];
-const ANSWERABLE_STATUSES: ReturnType<typeof getSendStatus>[] = ['sent', 'approved', 'declined'];
 
 interface SendProgress {
   scanId: string;
@@ -29,7 +29,7 @@ interface SendProgress {
 }
 
 /**
- * Uploads the scans that the user has agreed to send, and keeps the publisher's answers. The server
+ * Uploads the scans that the user has agreed to send. The server
  * identifies an upload by scan id and revision, so repeating one never creates a second copy.
  */
 export class ScanSender {
@@ -43,18 +43,22 @@ export class ScanSender {
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
   private isOnline = true;
+  private queuedFileNames: string | undefined;
 
   constructor(store: ScanStore, books: ScanBooks, services: ScanServices) {
     this.store = store;
     this.books = books;
     this.services = services;
     this.subscriptions = [
-      store.subscribe(() => this.updateUpload()),
+      store.subscribe(() => this.handleScansChange()),
       services.network.subscribe((isConnected) => {
+        // The monitor also reports changes of signal strength, which must not cut the retry delay short.
+        if (isConnected === this.isOnline) return;
         this.isOnline = isConnected;
-        this.synchronize();
+        this.retryUploads();
       }),
     ];
+    this.handleScansChange();
   }
 
   /** Records the user's consent to send the current revision of `scan`. */
@@ -73,30 +77,6 @@ export class ScanSender {
     await this.store.applyWrite((database) =>
       updateScan(database, scanId, { sendState: null, sentRevision: null }),
     );
-    if (!this.activeUpload) await this.deleteUnusedBodies();
-  }
-
-  /** Retries the queue now, and asks for the answers that are awaited. */
-  synchronize(): void {
-    this.retryUploads();
-    if (!this.isOnline) return;
-    for (const scan of this.store.getValue().scans) {
-      // A failure leaves the state as it was, and the next call asks again.
-      if (getSendStatus(scan) === 'sent') this.refreshApproval(scan).catch(() => undefined);
-    }
-  }
-
-  /** Asks the server only about a scan that was sent. */
-  async refreshApproval(scan: Scan): Promise<void> {
-    if (!ANSWERABLE_STATUSES.includes(getSendStatus(scan))) return;
-    const sendState = await fetchApproval(this.services.api, scan.id).then(
-      (approval) => convertApproval(scan, approval),
-      (error: unknown): SendState => {
-        if (error instanceof RequestError && error.code === 'not_found') return 'declined';
-        throw error;
-      },
-    );
-    if (sendState !== scan.sendState) await this.recordState(scan, sendState);
   }
 
   dispose(): void {
@@ -105,7 +85,8 @@ export class ScanSender {
     this.retryUploads();
   }
 
-  private retryUploads(): void {
+  /** Tries the queue now, without waiting for the retry delay. */
+  retryUploads(): void {
     clearTimeout(this.retryTimer);
     this.retryTimer = undefined;
     this.updateUpload();
@@ -113,6 +94,14 @@ export class ScanSender {
 
   private listQueuedScans(): Scan[] {
     return this.store.getValue().scans.filter((scan) => getSendStatus(scan) === 'queued');
+  }
+
+  private handleScansChange(): void {
+    const queuedFileNames = this.listQueuedScans().map(getBodyFileName).join();
+    if (queuedFileNames === this.queuedFileNames) return;
+    this.queuedFileNames = queuedFileNames;
+    if (!this.activeUpload) void this.deleteUnusedBodies();
+    this.updateUpload();
   }
 
   /** Stops an upload that was cancelled, edited or deleted, and starts the next one. */
@@ -130,7 +119,7 @@ export class ScanSender {
     const controller = new AbortController();
     this.activeUpload = { bodyFileName: getBodyFileName(scan), controller };
     try {
-      await this.recordState(scan, await this.uploadScan(scan, controller.signal));
+      await recordSendState(this.store, scan, await this.uploadScan(scan, controller.signal));
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
     } catch {
       if (!controller.signal.aborted) {
@@ -138,9 +127,7 @@ export class ScanSender {
         this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
       }
     }
-    await this.deleteUnusedBodies().catch((error: unknown) =>
-      console.warn('upload files were not deleted', error),
-    );
+    await this.deleteUnusedBodies();
     this.activeUpload = undefined;
     this.progress.setValue(undefined);
     this.updateUpload();
@@ -167,30 +154,22 @@ export class ScanSender {
       return convertApproval(scan, approval);
     } catch (error) {
       const isRefused = error instanceof RequestError && PERMANENT_ERROR_CODES.includes(error.code);
-      if (isRefused || error instanceof ScanInputError) return 'rejected';
+      const isDiskFull = error instanceof DownloadError && error.failure === 'diskFull';
+      if (isRefused || isDiskFull || error instanceof ScanInputError) return 'rejected';
       throw error;
     }
   }
 
+  /** A body holds the scan's text and pictures, so it must not outlive the scan's place in the queue. */
   private async deleteUnusedBodies(): Promise<void> {
     const { scanFileStore } = this.services;
-    for (const fileName of (await scanFileStore.listFileNames()).filter(isBodyFileName)) {
-      if (!this.listQueuedScans().map(getBodyFileName).includes(fileName))
-        await scanFileStore.deleteFile(fileName);
+    try {
+      for (const fileName of (await scanFileStore.listFileNames()).filter(isBodyFileName)) {
+        const isQueued = this.listQueuedScans().map(getBodyFileName).includes(fileName);
+        if (!isQueued) await scanFileStore.deleteFile(fileName);
+      }
+    } catch (error) {
+      console.warn('unused upload files were not deleted', error);
     }
   }
-
-  /** Does nothing if the user has cancelled or sent another revision since `scan` was read. */
-  private recordState(scan: Scan, sendState: SendState): Promise<void> {
-    return this.store.applyWrite(async (database) => {
-      const current = this.store.findScan(scan.id);
-      if (current?.sentRevision === scan.sentRevision) await updateScan(database, scan.id, { sendState });
-    });
-  }
-}
-
-/** An answer about another revision, as after restoring an older backup, approves nothing here. */
-function convertApproval(scan: Scan, { state, revision }: Approval): SendState {
-  if (revision !== scan.sentRevision) return 'declined';
-  return state === 'pending' ? 'sent' : state;
 }

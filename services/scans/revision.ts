@@ -32,7 +32,7 @@ export async function reviseScan(
   await changeText();
   const newOutline = await readOutline();
 
-  function relocate<Item extends Location>(item: Item): Item {
+  function relocateItem<Item extends Location>(item: Item): Item {
     const oldSection = oldOutline.sections.find(
       (section) => formatScanSectionId(scan.id, section) === item.sectionId,
     );
@@ -47,15 +47,15 @@ export async function reviseScan(
 
   const oldBookmarks = (await readBookmarks(database)).filter(({ bookId }) => bookId === scan.id);
   const movedBookmarks = oldBookmarks.map((bookmark) => ({
-    ...createBookmark(relocate(bookmark), new Date(bookmark.createdAt)),
+    ...createBookmark(relocateItem(bookmark), new Date(bookmark.createdAt)),
     label: bookmark.label,
   }));
   await writeMovedBookmarks(database, movedBookmarks);
   const newIds = new Set(movedBookmarks.map(({ id }) => id));
   for (const { id } of oldBookmarks) if (!newIds.has(id)) await deleteBookmark(database, id);
   const position = (await readPositions(database)).find(({ bookId }) => bookId === scan.id);
-  if (position) await writePosition(database, relocate(position));
+  if (position) await writePosition(database, relocateItem(position));
   for (const visit of await readVisits(database)) {
-    if (visit.bookId === scan.id) await updateVisit(database, relocate(visit));
+    if (visit.bookId === scan.id) await updateVisit(database, relocateItem(visit));
   }
 }

@@ -1,7 +1,10 @@
 import { getSendStatus, isScanId, type ScanLanguage } from '@/domain/scans/scan';
 import { subscribeToForeground } from '@/services/device/foreground';
+import type { Unsubscribe } from '@/services/device/observable';
+import type { ScreenLock } from '@/services/device/screenLock';
 import type { Database } from '@/services/storage/database';
 
+import { refreshPendingApprovals } from './approvals';
 import type { ScanServices } from './dependencies';
 import { RecognitionQueue } from './RecognitionQueue';
 import { ScanBooks } from './ScanBooks';
@@ -34,9 +37,17 @@ export async function openScanLibrary(services: ScanServices, database: Database
   const importer = new ScanImporter(store, services);
   const recognition = new RecognitionQueue(store, services);
   const sender = new ScanSender(store, books, services);
-  const unsubscribeFromForeground = subscribeToForeground(() => sender.synchronize());
-  sender.synchronize();
-  importer.cleanUp().catch((error: unknown) => console.warn('unused scan files were not deleted', error));
+  const subscriptions = [
+    subscribeToForeground(() => {
+      sender.retryUploads();
+      void refreshPendingApprovals(services.api, store);
+    }),
+    disableAutoLockWhileBusy(services.screenLock, recognition, sender),
+  ];
+  void refreshPendingApprovals(services.api, store);
+  importer
+    .deleteOrphanedData()
+    .catch((error: unknown) => console.warn('unused scan files were not deleted', error));
   return {
     store,
     books,
@@ -54,7 +65,27 @@ export async function openScanLibrary(services: ScanServices, database: Database
     dispose() {
       recognition.dispose();
       sender.dispose();
-      unsubscribeFromForeground();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
     },
+  };
+}
+
+function disableAutoLockWhileBusy(
+  screenLock: ScreenLock,
+  recognition: RecognitionQueue,
+  sender: ScanSender,
+): Unsubscribe {
+  let wasBusy = false;
+  function updateLock(isBusy: boolean): void {
+    if (isBusy !== wasBusy) screenLock.setAutoLockDisabled(isBusy);
+    wasBusy = isBusy;
+  }
+  const handleChange = (): void =>
+    updateLock(recognition.state.getValue() === 'running' || !!sender.progress.getValue());
+  const subscriptions = [recognition.state.subscribe(handleChange), sender.progress.subscribe(handleChange)];
+  handleChange();
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    updateLock(false);
   };
 }

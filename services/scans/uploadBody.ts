@@ -1,7 +1,8 @@
 import { strFromU8, strToU8 } from 'fflate';
 
-import { MAX_SCAN_UPLOAD_MEGABYTES } from '@/constants/limits';
+import { MAX_NAME_LENGTH, MAX_SCAN_UPLOAD_MEGABYTES } from '@/constants/limits';
 import type { ScanManifest } from '@/domain/library/types';
+import { runSteps } from '@/domain/ocr/steps';
 import type { GrayscaleImage } from '@/domain/ocr/types';
 import { describeScanSection, formatScanSectionId } from '@/domain/scans/book';
 import { encodePng } from '@/domain/scans/png';
@@ -10,13 +11,13 @@ import { RequestError } from '@/services/api/client';
 import { concatenateBytes } from '@/services/concatenateBytes';
 import type { Database } from '@/services/storage/database';
 import { listPageSummaries, type PageSummary } from '@/services/storage/scanPages';
-import { createYielder } from '@/services/timeSlice';
 
 import type { ScanServices } from './dependencies';
 import { getPageSource } from './pageSource';
 import type { ScanBooks } from './ScanBooks';
 
 const PAGE_SIDE_PIXELS = 1600;
+const BLANK_PAGE: GrayscaleImage = { width: 1, height: 1, pixels: Uint8Array.of(255) };
 const BODY_FILE_EXTENSION = '.upload';
 
 interface BodySources {
@@ -74,14 +75,11 @@ export async function writeUploadBody(
   const pages = (await listPageSummaries(database, scan.id)).filter(isSentPage);
   const manifest = await buildManifest(books, scan, pages);
   await appendField('name="manifest"', 'application/json', [strToU8(JSON.stringify(manifest))]);
-  const yieldIfDue = createYielder();
+
   for (const [pageIndex, page] of pages.entries()) {
-    if (signal.aborted) throw new Error(`upload of ${scan.id} was cancelled`);
     onProgress(pageIndex / pages.length);
-    const encoder = encodePng(await decodePage(services, page), page.quarterTurns);
-    let step = encoder.next();
-    for (; !step.done; step = encoder.next()) await yieldIfDue();
-    await appendField(`name="page"; filename="${pageIndex + 1}.png"`, 'image/png', step.value);
+    const png = await runSteps(encodePng(await decodePage(services, page), page.quarterTurns), signal);
+    await appendField(`name="page"; filename="${pageIndex + 1}.png"`, 'image/png', png);
   }
   await scanFileStore.appendBytes(fileName, strToU8(closingDelimiter));
 }
@@ -103,8 +101,8 @@ async function buildManifest(
     const texts = await books.readParagraphTexts(scan.id, section);
     sections.push({
       id: formatScanSectionId(scan.id, section),
-      groupLabel: outline.groupLabels[section.groupIndex ?? -1] ?? null,
-      label: describeScanSection(scan, outline, section).labelHe,
+      groupLabel: outline.groupLabels[section.groupIndex ?? -1]?.slice(0, MAX_NAME_LENGTH) ?? null,
+      label: describeScanSection(scan, outline, section).labelHe.slice(0, MAX_NAME_LENGTH),
       paragraphs: section.paragraphs.map(([firstBlock], index) => ({
         text: texts[index] ?? '',
         pageIndex: pageIndexesById.get(firstBlock?.pageId ?? -1) ?? 0,
@@ -119,6 +117,8 @@ async function decodePage(
   { scanFileStore, recognitionRuntime }: ScanServices,
   page: PageSummary,
 ): Promise<GrayscaleImage> {
+  // A backup can be made, and restored, without the page files.
+  if ((await scanFileStore.getFileSize(page.fileName)) === 0) return BLANK_PAGE;
   const source = await getPageSource(scanFileStore, page);
   return source.kind === 'pdf'
     ? recognitionRuntime.renderPdfPage(source.uri, source.pageIndex, PAGE_SIDE_PIXELS)

@@ -55,6 +55,13 @@ export async function changePageStates(
     .where(and(eq(pages.scanId, scanId), eq(pages.state, fromState)));
 }
 
+export async function resetFailedPages(database: Database, scanId: string): Promise<void> {
+  await database
+    .update(pages)
+    .set({ state: 'pending', failure: null })
+    .where(and(eq(pages.scanId, scanId), eq(pages.failure, 'recognitionFailed')));
+}
+
 export async function deletePage(database: Database, pageId: number): Promise<void> {
   await database.delete(pages).where(eq(pages.id, pageId));
 }
@@ -88,14 +95,14 @@ export function readPageRange(
     .execute();
 }
 
-/** Returns the first pending page of the newest scan that is not paused, which is the one that the user waits for. */
+/** Returns the pending page that the user waits for most: a photo before a PDF page, and a newer scan first. */
 export async function findPendingPage(database: Database): Promise<PageRow | undefined> {
   const [row] = await database
     .select({ page: pages })
     .from(scansTable)
     .innerJoin(pages, eq(pages.scanId, scansTable.id))
     .where(and(eq(scansTable.isPaused, false), eq(pages.state, 'pending')))
-    .orderBy(sql`${scansTable.createdAt} DESC`, pages.id)
+    .orderBy(sql`${pages.pdfPageIndex} IS NOT NULL`, sql`${scansTable.createdAt} DESC`, pages.id)
     .limit(1);
   return row?.page;
 }

@@ -1,13 +1,13 @@
 import type { AppDriver } from './AppDriver';
 
-/** Photographs `pageCount` pages of the preview's sample book, and waits for the verdict on the last. */
+/** Photographs `pageCount` pages of the preview's sample book, and waits for the status on the last. */
 export async function photographPages(app: AppDriver, pageCount: number): Promise<void> {
   await app.press(app.t('scans.add'));
   await app.press(app.t('scans.photograph'));
   for (let number = 1; number <= pageCount; number += 1) {
     await app.press(app.t('scans.capture.shutter'));
-    const verdict = `${app.t('scans.verdicts.readable')}. ${app.t('scans.page', { number })}.`;
-    await app.page.getByRole('note', { name: verdict }).waitFor();
+    const status = `${app.t('scans.qualities.readable')}. ${app.t('scans.page', { number })}.`;
+    await app.page.getByRole('note', { name: status }).waitFor();
   }
 }
 

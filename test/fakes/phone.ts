@@ -77,6 +77,7 @@ export function createPhone({
       screenReader: createSystemScreenReader(),
       backButton: systemBackButton,
       haptics: { playSelection: () => {} },
+      screenLock: { setAutoLockDisabled: jest.fn() },
       network: { subscribe: (listener) => addListener(networkListeners, listener) },
       brailleDisplay: {
         ...systemBrailleDisplay,

@@ -126,3 +126,14 @@ it('erases a deleted scan', async () => {
   await waitFor(() => expect(phone.scanning.fileStore.files.size).toBe(0));
   await waitFor(() => expect(screen.queryByRole('button', { name: /^My scans/ })).toBeNull());
 });
+
+it('closes the Reader of a scan that is about to be edited', async () => {
+  await saveScan();
+  await pressButton('Start reading');
+  await screen.findByText(/^End of/);
+
+  await pressButtons('Table of contents', /^Review and edit/);
+  await screen.findByRole('button', { name: 'Done' });
+
+  expect(screen.queryByText(/^End of/, { includeHiddenElements: true })).toBeNull();
+});

@@ -22,7 +22,7 @@ it.each([
     'No Hebrew text found. Page 1. Point the camera at the page, add light, and retake it.',
   ],
   [new ScanInputError('corruptImage', 'truncated'), 'Could not be read. Page 1. Retake it.'],
-])('puts the verdict on a photo under the cursor (%#)', async (result, expectedLabel) => {
+])('puts the status on a photo under the cursor (%#)', async (result, expectedLabel) => {
   const phone = await openCamera();
 
   await takePhoto(phone, result);
@@ -94,4 +94,17 @@ describe('with the camera refused', () => {
 
     expect(await screen.findByRole('button', { name: 'שלום' })).toBeOnTheScreen();
   });
+});
+
+it('reports a bad photo although the next one was taken before its result', async () => {
+  const phone = await openCamera();
+  phone.scanning.suspendRecognition();
+  await takePhoto(phone, buildPage('unclear'));
+  await screen.findByText(/^Checking. Page 1/);
+  await takePhoto(phone, buildPage('readable'));
+  await screen.findByText(/^Checking. Page 2/);
+
+  phone.scanning.resumeRecognition();
+
+  await waitFor(() => expect(getFocusedLabel()).toBe('Readable. Page 2. Still to retake: page 1.'));
 });

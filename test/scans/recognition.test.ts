@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { ScanInputError } from '@/domain/ocr/errors';
 
-import { launchApp, pressButton, pressButtons, relaunchApp } from '../driver';
+import { getFocusedLabel, launchApp, pressButton, pressButtons, relaunchApp } from '../driver';
 import { importPdf } from './driver';
 import { createPhone } from '../fakes/phone';
 import { buildRecognizedPage } from '../fakes/scanning';
@@ -108,4 +108,32 @@ it.each([
   await pressButtons('Add a book', /^Import PDF/);
 
   expect(await screen.findByRole('alert', { name: new RegExp(cause) })).toBeOnTheScreen();
+});
+
+it('puts the cursor on the review when recognition ends', async () => {
+  const phone = await stopAtSecondPage();
+
+  phone.scanning.resumeRecognition();
+
+  await waitFor(() => expect(getFocusedLabel()).toBe('Review scan, 3 pages · read on this phone'));
+});
+
+it('disables the automatic lock only while it recognises', async () => {
+  const phone = await importPdf(THREE_PAGES);
+
+  await screen.findByRole('button', { name: 'Save to My scans' });
+
+  expect(phone.services.screenLock.setAutoLockDisabled.mock.calls).toEqual([[true], [false]]);
+});
+
+it('reads a page again that failed for lack of memory', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const results = [new Error('out of memory')];
+  await importPdf(results);
+  await screen.findByRole('heading', { name: 'Could not be read' });
+  results[0] = THREE_PAGES[0];
+
+  await pressButton('Try again');
+
+  expect(await screen.findByRole('button', { name: 'אחד' })).toBeOnTheScreen();
 });

@@ -80,6 +80,7 @@ it('sends a queued scan after a restart, when the network returns', async () => 
   const phone = await queueScanOffline();
   await relaunchApp(phone);
   await pressButtons(/^My scans/, 'Sefer');
+  await setConnected(phone, false);
   await screen.findByRole('button', { name: /^Queued/ });
 
   await setConnected(phone, true);
@@ -103,7 +104,7 @@ it('repeats the same id and revision when the answer is lost', async () => {
   phone.publisher.dropsNextResponse = true;
   await pressButtons(/^Send to publisher/, 'Send');
   await waitFor(() => expect(phone.publisher.uploads).toHaveLength(1));
-  await flushUpdates();
+  await setConnected(phone, false);
 
   await setConnected(phone, true);
   await findStatus('Sent');
@@ -150,4 +151,15 @@ it('needs a new approval after the text changes', async () => {
   expect(
     await screen.findByRole('button', { name: 'Send to publisher, Changed since it was sent' }),
   ).toBeOnTheScreen();
+});
+
+it('erases the prepared upload of a deleted scan', async () => {
+  const phone = await saveScan();
+  phone.server.mode = 'offline';
+  await pressButtons(/^Send to publisher/, 'Send');
+  await waitFor(() => expect(listScanRequests(phone)).toEqual(['/scans']));
+
+  await pressButtons('Done', 'Menu', /^Delete/, 'Delete');
+
+  await waitFor(() => expect([...phone.scanning.fileStore.files.keys()]).toEqual([]));
 });

@@ -1,11 +1,11 @@
 import type { ScanPage } from './scan';
 
-export type JudgedPage = Pick<ScanPage, 'state' | 'failure' | 'quality'>;
+export type RatedPage = Pick<ScanPage, 'state' | 'failure' | 'quality'>;
 
-export type PageVerdict = 'pending' | 'failed' | 'noText' | 'cutOff' | 'unclear' | 'readable';
+export type QualityStatus = 'pending' | 'failed' | 'noText' | 'cutOff' | 'unclear' | 'readable';
 
 /** Returns the one thing to tell the user about a photo. Lost text matters more than unclear text. */
-export function getPageVerdict({ state, failure, quality }: JudgedPage): PageVerdict {
+export function getQualityStatus({ state, failure, quality }: RatedPage): QualityStatus {
   if (state === 'pending') return 'pending';
   if (failure || !quality) return 'failed';
   if (quality.legibility === 'noText') return 'noText';

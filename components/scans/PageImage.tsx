@@ -10,7 +10,7 @@ import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { SIZE } from '@/theme/layout';
 
 /** The photo of a page, upright, for a sighted user to check the text against. A PDF page has none. */
-export function PagePicture({ page }: { page: ScanPage }): ReactElement | null {
+export function PageImage({ page }: { page: ScanPage }): ReactElement | null {
   const { t } = useLocalization();
   const { scanFileStore } = useServices();
   const width = useColumnWidth() - 2 * SIZE.screenMargin;
