@@ -158,6 +158,15 @@ describe('margins', () => {
 });
 
 describe('quality', () => {
+  it('keeps a commentary that reads badly under a text that reads well', async () => {
+    const page = await composeLines([
+      ...buildColumn('אחד', 5),
+      ...buildColumn('פירוש', 5, { y: 300, bodyHeight: 5, confidence: 0.6 }),
+    ]);
+
+    expect(summarizeBlocks(page)).toEqual(['אחד', 'פירוש']);
+  });
+
   it.each([
     [{}, []],
     [{ left: -500 }, ['left']],

@@ -49,7 +49,7 @@ export function* composePage({ frame, lines, rules }: PageReading): Steps<PageTr
   const pageLines = regions.flatMap((region) => region.lines);
   const bodyHeight = getTypicalBodyHeight(pageLines);
   const { header, body, footer } = separateMargins(regions, bodyHeight);
-  const paragraphs = yield* findParagraphs(yield* orderRegions(body, rules), bodyHeight);
+  const paragraphs = yield* findParagraphs(yield* orderRegions(body, rules, bodyHeight), bodyHeight);
 
   const text = (yield* mapInSteps(pageLines, getLineText)).join(' ');
   const language = detectScanLanguage(text.slice(0, LANGUAGE_SAMPLE_LENGTH));

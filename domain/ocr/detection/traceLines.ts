@@ -8,8 +8,8 @@ const MAX_COLUMN_GAP = 2 * GRID_SIZE;
 /** Lets a track follow a steep curve. */
 const MIN_ROW_RADIUS = 2;
 const MIN_POINT_CONFIDENCE = 0.42;
-/** A curve whose best point is below this is show-through or texture. */
-const MIN_PEAK_CONFIDENCE = 0.6;
+/** Curves with a lower mean are show-through, or the grain of a table. */
+const MIN_MEAN_CONFIDENCE = 0.65;
 /** In body heights. */
 const KNOT_SPACING = 2;
 const MIN_LINE_WIDTH = 0.25;
@@ -21,13 +21,16 @@ interface Track {
   lastX: number;
   /** The offsets of its points. */
   offsets: number[];
-  peakConfidence: number;
+  confidenceSum: number;
 }
 
 /** Links `points` into curves, in pixels of the rotated source image, from its centre. */
 export function* traceLines(points: Float32Array, { view, width, height }: Detection): Steps<TextLine[]> {
   const tracks = (yield* linkPoints(points))
-    .filter((track) => track.peakConfidence >= MIN_PEAK_CONFIDENCE && track.offsets.length > 1)
+    .filter(
+      (track) =>
+        track.confidenceSum >= MIN_MEAN_CONFIDENCE * track.offsets.length && track.offsets.length > 1,
+    )
     .sort((a, b) => b.offsets.length - a.offsets.length)
     .slice(0, MAX_LINE_COUNT);
   const lines: TextLine[] = [];
@@ -61,12 +64,12 @@ function* linkPoints(points: Float32Array): Steps<Track[]> {
     );
     let track = findOpenTrack(tracksByRow, x, row, rowRadius);
     if (!track) {
-      track = { lastX: x, offsets: [], peakConfidence: 0 };
+      track = { lastX: x, offsets: [], confidenceSum: 0 };
       tracks.push(track);
     }
     track.lastX = x;
     track.offsets.push(offset);
-    if (confidence > track.peakConfidence) track.peakConfidence = confidence;
+    track.confidenceSum += confidence;
     tracksByRow.set(row, track);
   }
   return tracks;

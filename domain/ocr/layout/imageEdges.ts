@@ -7,6 +7,8 @@ const PAGE_EDGES: readonly PageEdge[] = ['top', 'bottom', 'left', 'right'];
 
 /** In body heights. A cut that falls in a space leaves a line's end this far from the edge. */
 const END_DISTANCE = 0.7;
+/** The facing page curves away, so its letters are found less reliably up to the edge. */
+const FACING_END_DISTANCE = 2;
 const MIN_CUT_LINE_COUNT = 2;
 /** In body heights. The two inner margins of an open book are wider than any gutter between columns. */
 const MIN_SPINE_WIDTH = 3;
@@ -23,10 +25,15 @@ function findNearEdges(frame: PageFrame, x: number, y: number, distance: number)
   return PAGE_EDGES.filter((edge) => distances[edge] < distance);
 }
 
-/** Returns the image edges that lie within `END_DISTANCE` beyond one end of `line`. */
-function findEdgesAtEnd(frame: PageFrame, line: RecognizedLine, side: 'left' | 'right'): PageEdge[] {
+/** Returns the image edges that lie within `distance` body heights beyond one end of `line`. */
+function findEdgesAtEnd(
+  frame: PageFrame,
+  line: RecognizedLine,
+  side: 'left' | 'right',
+  distance: number,
+): PageEdge[] {
   const knot = line.knots.at(side === 'left' ? 0 : -1);
-  const offset = (side === 'left' ? -END_DISTANCE : END_DISTANCE) * line.bodyHeight;
+  const offset = (side === 'left' ? -distance : distance) * line.bodyHeight;
   return knot ? findNearEdges(frame, knot.x + offset, knot.y, 0) : [];
 }
 
@@ -35,7 +42,8 @@ export function removeFacingPage(regions: readonly Region[], frame: PageFrame): 
   let kept = [...regions];
   for (const side of ['left', 'right'] as const) {
     const isCut = (region: Region): boolean =>
-      region.lines.filter((line) => findEdgesAtEnd(frame, line, side).length > 0).length >=
+      region.lines.filter((line) => findEdgesAtEnd(frame, line, side, FACING_END_DISTANCE).length > 0)
+        .length >=
       region.lines.length / 3;
     const cutRegions = kept.filter(isCut);
     if (cutRegions.length === 0) continue;
@@ -56,7 +64,10 @@ export function removeFacingPage(regions: readonly Region[], frame: PageFrame): 
 export function findCutOffEdges(regions: readonly Region[], frame: PageFrame): PageEdge[] {
   const edgesAtEnds = regions
     .flatMap((region) => region.lines)
-    .flatMap((line) => [...findEdgesAtEnd(frame, line, 'left'), ...findEdgesAtEnd(frame, line, 'right')]);
+    .flatMap((line) => [
+      ...findEdgesAtEnd(frame, line, 'left', END_DISTANCE),
+      ...findEdgesAtEnd(frame, line, 'right', END_DISTANCE),
+    ]);
   const edgesAtRows = regions.flatMap(({ lines, top, bottom, bodyHeight }) => {
     if (lines.length < 3) return [];
     const pitch = (bottom - top - bodyHeight) / (lines.length - 1);

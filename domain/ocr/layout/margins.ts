@@ -22,7 +22,7 @@ function isPageNumber(line: RecognizedLine): boolean {
   return ARABIC_PAGE_NUMBER.test(text) || HEBREW_NUMERAL.test(text.replace(/[^\u05D0-\u05EA]/g, ''));
 }
 
-/** Returns the regions of one line that are level with the top or bottom of the page's text. */
+/** Returns the short lines that are level with the top or bottom of the page's text, from right to left. */
 function listOuterRow(
   regions: readonly Region[],
   edge: 'top' | 'bottom',
@@ -30,10 +30,13 @@ function listOuterRow(
 ): RecognizedLine[] {
   const outerY = getBoundingBox(regions)[edge];
   return regions
-    .filter(
-      (region) => region.lines.length === 1 && Math.abs(region[edge] - outerY) < ROW_TOLERANCE * bodyHeight,
-    )
-    .flatMap((region) => region.lines)
+    .filter((region) => Math.abs(region[edge] - outerY) < ROW_TOLERANCE * bodyHeight)
+    .flatMap((region) => {
+      const [first, second] = region.lines;
+      // A running head set close to the text is grouped with it.
+      const isInset = first && edge === 'top' && region.right - first.right > getWidth(region) / 5;
+      return first && (!second || isInset) ? [first] : [];
+    })
     .sort((a, b) => b.right - a.right);
 }
 

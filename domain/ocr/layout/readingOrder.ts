@@ -1,6 +1,6 @@
 // A recursive XY-cut that prefers columns, so that white space which happens to cross two columns does not cut them.
 import type { Steps } from '../steps';
-import { getCenterX, getOverlap, getWidth, type TextLine } from '../textLine';
+import { getCenterX, getOverlap, getWidth, type Span, type TextLine } from '../textLine';
 import { getBoundingBox, type Box, type Region } from './regions';
 
 /** A region, or a horizontal rule, which separates sections but has no text. */
@@ -10,13 +10,18 @@ interface Item extends Box {
 
 /** Boxes shrink by this many body heights at each side, so that ragged edges leave the gutter open. */
 const EDGE_INSET = 0.6;
+const MAX_RULE_GAP = 2.5;
 
-export function* orderRegions(regions: readonly Region[], rules: readonly TextLine[]): Steps<Region[]> {
+export function* orderRegions(
+  regions: readonly Region[],
+  rules: readonly TextLine[],
+  bodyHeight: number,
+): Steps<Region[]> {
   const items: Item[] = regions.map((region) => {
     const inset = Math.min(EDGE_INSET * region.bodyHeight, getWidth(region) / 3);
     return { ...region, left: region.left + inset, right: region.right - inset, region };
   });
-  for (const rule of rules) {
+  for (const rule of joinRules(rules, bodyHeight)) {
     // A rule among the lines of a region is an underline.
     if (
       regions.some((region) => getOverlap(region, rule) > 0 && rule.y > region.top && rule.y < region.bottom)
@@ -32,6 +37,19 @@ export function* orderRegions(regions: readonly Region[], rules: readonly TextLi
     });
   }
   return (yield* orderItems(items)).flatMap((item) => item.region ?? []);
+}
+
+/** The detector breaks a horizontal rule where a vertical one meets it. */
+function joinRules(rules: readonly TextLine[], bodyHeight: number): (Span & { y: number })[] {
+  const joined: (Span & { y: number })[] = [];
+  for (const { left, right, y } of [...rules].sort((a, b) => a.left - b.left)) {
+    const previous = joined.find(
+      (rule) => Math.abs(rule.y - y) < bodyHeight && left - rule.right < MAX_RULE_GAP * bodyHeight,
+    );
+    if (previous) previous.right = Math.max(previous.right, right);
+    else joined.push({ left, right, y });
+  }
+  return joined;
 }
 
 function* orderItems(items: readonly Item[]): Steps<readonly Item[]> {

@@ -15,9 +15,14 @@ const MIN_CONFIDENCE = 0.25;
 /** A speck or an ornament reads as a few characters, so a short line needs more evidence. */
 const MAX_SHORT_LINE_LENGTH = 5;
 const MIN_SHORT_LINE_CONFIDENCE = 0.55;
-const MIN_SHORT_LINE_SIZE = 0.6;
-const MAX_SHORT_LINE_DISTANCE = 12;
+const MIN_RELATIVE_SIZE = 0.55;
+const MAX_TEXT_DISTANCE = 12;
 const SURE_CONFIDENCE = 0.9;
+/** A longer line is text, even in a type that reads badly. */
+const MAX_NOISE_LENGTH = 18;
+const MIN_SURE_LINE_COUNT = 3;
+/** A line that reads this well is kept whatever its size and position. */
+const KEPT_CONFIDENCE = 0.8;
 
 const MAX_LABEL_WIDTH = 5;
 const MAX_LABEL_GAP = 6;
@@ -39,15 +44,22 @@ export function* removeNoise(lines: readonly RecognizedLine[]): Steps<Recognized
   }
   if (longLines.length === 0) return shortLines.filter((line) => line.confidence >= SURE_CONFIDENCE);
 
-  const bodyHeight = getTypicalBodyHeight(longLines);
-  const text = getBoundingBox(longLines.map(getLineBox));
+  // Where some lines read well, they show where the text is. The rest may be the table under the book.
+  const sureLines = longLines.filter((line) => line.confidence >= SURE_CONFIDENCE);
+  const references = sureLines.length >= MIN_SURE_LINE_COUNT ? sureLines : longLines;
+  const bodyHeight = getTypicalBodyHeight(references);
+  const text = getBoundingBox(references.map(getLineBox));
   const isPlausible = (line: RecognizedLine): boolean => {
     const distance = Math.max(-getOverlap(line, text), text.top - line.y, line.y - text.bottom);
-    const isNear = distance < MAX_SHORT_LINE_DISTANCE * bodyHeight;
-    const isSureWord = line.confidence >= SURE_CONFIDENCE && countCharacters(line) > 1;
-    return isSureWord || (isNear && line.bodyHeight > MIN_SHORT_LINE_SIZE * bodyHeight);
+    const isNear = distance < MAX_TEXT_DISTANCE * bodyHeight;
+    const isSure = line.confidence >= KEPT_CONFIDENCE && line.words.some((word) => word.text.length > 1);
+    return (
+      isSure ||
+      countCharacters(line) > MAX_NOISE_LENGTH ||
+      (isNear && line.bodyHeight > MIN_RELATIVE_SIZE * bodyHeight)
+    );
   };
-  return [...longLines, ...shortLines.filter(isPlausible)];
+  return [...longLines, ...shortLines].filter(isPlausible);
 }
 
 function isLabelSized(line: RecognizedLine): boolean {
