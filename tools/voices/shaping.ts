@@ -34,10 +34,13 @@ const SHAPES: Partial<Record<Phone, Shape>> = {
   // Kamatz is more open than Czech o.
   ɔ: { formantMoves: [[530, 590], [890, 920], [2540, 2540]] },
   // The dark l of Yiddish.
-  l: { formantMoves: [[500, 470], [1200, 780], [2400, 2700]], gainDb: -3, bassDb: 4, trebleDb: -6 },
+  l: { formantMoves: [[500, 470], [1200, 780], [2400, 2700]], gainDb: -3, bassDb: 7, trebleDb: -6 },
   // Still a tap, with the low third formant that tells it from d and l.
-  r: { formantMoves: [[520, 480], [1450, 1250], [2300, 1800]], trebleDb: -6 },
-  u: { bassDb: 7 },
+  r: { formantMoves: [[520, 480], [1450, 1250], [2300, 1800]], gainDb: 3, trebleDb: -6 },
+  // A closer u keeps apart from ɔ, and a diphthong ends short of the consonant j.
+  u: { formantMoves: [[335, 285], [800, 800]], bassDb: 8 },
+  i: { gainDb: -2 },
+  ɪ: { formantMoves: [[370, 420], [1950, 1850], [2450, 2450]], gainDb: 2 },
   // Czech h is voiced. Once it is whispered, x must be the stronger of the two.
   h: { isWhispered: true },
   x: { gainDb: 4 },

@@ -19,9 +19,9 @@ export interface Segment {
 
 // prettier-ignore
 const DURATIONS_MS: Record<Sound, number> = {
-  ʔ: 40, ɪ: 75, a: 126, ɛ: 115, i: 109, ɔ: 126, u: 109, ə: 69,
-  p: 109, t: 103, k: 115, b: 86, d: 80, g: 86, ts: 144,
-  f: 115, s: 132, ʃ: 138, x: 121, h: 80, v: 75, z: 98, m: 86, n: 80, l: 75, r: 69, j: 75,
+  ʔ: 42, ɪ: 79, a: 132, ɛ: 121, i: 114, ɔ: 132, u: 114, ə: 72,
+  p: 114, t: 108, k: 121, b: 90, d: 84, g: 90, ts: 151,
+  f: 121, s: 139, ʃ: 145, x: 127, h: 84, v: 88, z: 103, m: 90, n: 84, l: 79, r: 72, j: 79,
 };
 const DURATION_FACTORS = {
   phraseOnset: 1.3,
