@@ -54,7 +54,7 @@ export function PlayerControls({
           style={styles.texts}
         >
           <View style={styles.line}>
-            <AppText variant="barTitle" numberOfLines={1} style={styles.text}>
+            <AppText variant="barTitle" numberOfLines={1} ellipsizeMode="middle" style={styles.text}>
               {title}
             </AppText>
             <Icon name="chevron-up" color="mutedText" size={16} />

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
+import type { components } from '@/domain/api.generated';
+import type { Accent } from '@/domain/speech/accent';
+
 import { RequestError, type ApiClient } from './client';
+
+type VoiceDescription = components['schemas']['Voice'];
 
 /** A checksum becomes a file name on the device, so the response is validated. */
 const voiceListSchema = z.object({
@@ -14,11 +19,9 @@ const voiceListSchema = z.object({
   ),
 });
 
-export type VoiceDescription = z.infer<typeof voiceListSchema>['voices'][number];
-
 export async function fetchVoiceDescription(
   client: ApiClient,
-  accent: string,
+  accent: Accent,
   signal: AbortSignal,
 ): Promise<VoiceDescription> {
   const response = await client.get<unknown>('/voices', { signal });
@@ -26,9 +29,9 @@ export async function fetchVoiceDescription(
   if (error) throw new RequestError('internal', `voice list is invalid: ${error.message}`);
   const voice = data.voices.find((candidate) => candidate.accent === accent);
   if (!voice) throw new RequestError('internal', `voice list has no accent ${accent}`);
-  return voice;
+  return { ...voice, accent };
 }
 
-export function getVoiceUrl(client: ApiClient, accent: string): string {
+export function getVoiceUrl(client: ApiClient, accent: Accent): string {
   return client.getUri({ url: `/voices/${accent}` });
 }

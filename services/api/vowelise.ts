@@ -1,3 +1,4 @@
+import type { components } from '@/domain/api.generated';
 import type { Section } from '@/domain/library/types';
 
 import type { ApiClient } from './client';
@@ -9,10 +10,7 @@ export async function fetchVowelledSection(
   signal: AbortSignal,
 ): Promise<Section> {
   const commentatorIds = commentaries.map(({ commentatorId }) => commentatorId).sort();
-  const response = await client.post<Section>(
-    '/vowelise',
-    { bookId, sectionId: id, commentatorIds },
-    { signal },
-  );
+  const body: components['schemas']['VoweliseRequest'] = { bookId, sectionId: id, commentatorIds };
+  const response = await client.post<Section>('/vowelise', body, { signal });
   return response.data;
 }

@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 
 import { ACCENTS, type Accent } from '@/domain/speech/accent';
-import { parseVoicePack } from '@/domain/speech/voicePack';
 import type { ApiClient } from '@/services/api/client';
 import { fetchVoiceDescription, getVoiceUrl } from '@/services/api/voices';
 import type { NetworkMonitor } from '@/services/device/network';
@@ -109,10 +108,8 @@ export class VoiceLibrary {
     return bytes;
   }
 
-  /** Resolves to the notice in the pack, or before the download to the server's description of it. */
+  /** Uses the network only for a voice that was never requested. */
   async loadLicense(accent: Accent, signal: AbortSignal): Promise<string> {
-    const bytes = await this.readVoicePack(accent);
-    if (bytes) return parseVoicePack(bytes).license;
     return ((await this.findRow(accent)) ?? (await fetchVoiceDescription(this.services.api, accent, signal)))
       .license;
   }

@@ -71,7 +71,7 @@ export function createFakeSpeechServer(server, transport) {
     const request = JSON.parse(config.data);
     speech.voweliseRequests.push(request);
     if (speech.refusedSectionIds.includes(request.sectionId)) {
-      const response = createResponse(503, { code: 'internal', message: 'no model is trained' });
+      const response = createResponse(503, { code: 'model_not_ready', message: 'no model is trained' });
       throw new AxiosError('refused', AxiosError.ERR_BAD_RESPONSE, config, null, response);
     }
     return createResponse(
