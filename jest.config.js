@@ -6,12 +6,18 @@ const UNTRANSPILED_PACKAGES = [
   'pure-rand',
 ];
 
+/** Tests that render nothing and call no native module behave the same on both presets, so they run once. */
+const TEST_PATTERNS = {
+  ios: ['**/*.test.{ts,tsx}'],
+  android: ['**/*.test.tsx', '**/modules/**/*.test.ts'],
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['**/*.test.{ts,tsx}'],
+    testMatch: TEST_PATTERNS[platform],
     testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/conformance/'],
     modulePathIgnorePatterns: ['<rootDir>/(server|output)/'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
