@@ -186,6 +186,7 @@ async fn changed_publisher_text_is_vowelized_again(pool: MySqlPool) {
     request_vowels(&console.app, section_id).await;
 
     console.replace_text(&book_id, "יום שני").await;
+    console.change_status(&book_id, "publish").await;
 
     assert_eq!(
         list_vowelled_texts(&console.app, section_id).await,
