@@ -84,7 +84,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
 }
 
 /** Returns the settings that point the server at the mock provider. */
-async function startMockProvider(
+export async function startMockProvider(
   processes: ProcessGroup,
   corpusDirectory: string,
 ): Promise<Record<string, string>> {
@@ -121,6 +121,8 @@ export async function runWithTemporaryBackend(
       settings: {
         RUST_LOG: process.env.RUST_LOG ?? 'warn',
         DATA_DIRECTORY: dataDirectory,
+        // On the whole corpus, training takes a core for most of a minute and disturbs measurements.
+        TRAIN_VOWELIZER: 'false',
         ...options.settings,
       },
       skipsPublisherSeed: options.skipsPublisherSeed,

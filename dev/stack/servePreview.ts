@@ -39,7 +39,11 @@ async function servePreview({ apiUrl, processes }: Backend): Promise<void> {
 runScript(async () => {
   await assertPortFree(BROWSER_TEST_PORTS.server, "the browser tests' server");
   await runWithTemporaryBackend(
-    { corpusDirectory: SAMPLE_DIRECTORY, port: BROWSER_TEST_PORTS.server },
+    {
+      corpusDirectory: SAMPLE_DIRECTORY,
+      port: BROWSER_TEST_PORTS.server,
+      settings: { TRAIN_VOWELIZER: 'true' },
+    },
     servePreview,
   );
 });

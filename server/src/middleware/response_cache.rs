@@ -1,8 +1,8 @@
 //! Answers repeated GET requests from memory, before routing.
 //!
-//! A handler opts in with `Cache-Control: public`. Every successful GET or JSON response gains an ETag and gzip,
-//! except that a response with its own ETag, such as a file, is streamed unchanged. A response with
-//! `no-cache` is reused only until the publisher changes a category or a book.
+//! A handler opts in with `Cache-Control: public`. Every successful GET or JSON response gains an
+//! ETag and gzip, except that a response with its own ETag, such as a file, is streamed unchanged.
+//! A response with `no-cache` is reused only until the publisher changes a category or a book.
 
 use std::sync::Arc;
 use std::time::{Duration, Instant};

@@ -45,7 +45,7 @@ export interface CorpusLink {
   type: string;
 }
 
-type Text = string | Text[] | { [nodeTitle: string]: Text };
+export type Text = string | Text[] | { [nodeTitle: string]: Text };
 type CatalogEntry = CatalogBook | { contents?: CatalogEntry[] };
 
 /** Footnotes, their markers and paragraph signs are not part of the text. */
@@ -74,7 +74,7 @@ export function extractLetters(text: string | null): string {
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 }
 
-function collectText(node: DefaultTreeAdapterTypes.ChildNode): string {
+export function collectText(node: DefaultTreeAdapterTypes.ChildNode): string {
   if (defaultTreeAdapter.isTextNode(node)) return node.value;
   if (!defaultTreeAdapter.isElementNode(node)) return '';
   const className = node.attrs.find(({ name }) => name === 'class')?.value ?? '';
