@@ -179,6 +179,9 @@ impl From<Arc<AppError>> for AppError {
 
 impl From<JsonRejection> for AppError {
     fn from(rejection: JsonRejection) -> Self {
+        if rejection.status() == StatusCode::PAYLOAD_TOO_LARGE {
+            return Self::LimitExceeded("request body exceeds the limit of 64 kB".to_owned());
+        }
         Self::InvalidRequest(rejection.body_text())
     }
 }

@@ -6,6 +6,8 @@ pub mod error;
 mod library;
 pub mod middleware;
 pub mod models;
+#[cfg(test)]
+mod property_config;
 mod provider;
 pub mod publisher_command;
 mod publishing;

@@ -48,7 +48,7 @@
 {{ scan.page_count }} page{{ scan.page_count|pluralize }} ·
 {% match scan.language %}{% when crate::api::ScanLanguage::He %}Hebrew{% when crate::api::ScanLanguage::Yi %}Yiddish{% endmatch %} ·
 <time datetime="{{ scan.received_at.to_rfc3339() }}">{{ scan.received_at.format("%-d %b %Y, %H:%M UTC") }}</time>
-{%- if scan.revision > 1 %} · Updated{% endif %}
+{%- if scan.is_update %} · Updated{% endif %}
 {%- endmacro %}
 
 {% macro book_badge(book) -%}

@@ -35,7 +35,7 @@
     {% let language: &str = scan.language.into() %}
     <div class="reading" lang="{{ language }}" dir="rtl">
       {% for passage in passages %}
-      {% if let Some(label) = passage.label %}<h3>{{ ui::name(label) }}</h3>{% endif %}
+      {% for label in passage.labels %}<h3>{{ ui::name(label) }}</h3>{% endfor %}
       {% for text in passage.texts %}<p>{{ text }}</p>{% endfor %}
       {% endfor %}
     </div>

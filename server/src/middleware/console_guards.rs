@@ -1,7 +1,6 @@
 //! The browser-side defences of the publisher's console.
 
 use axum::Router;
-use axum::extract::DefaultBodyLimit;
 use axum::http::HeaderValue;
 use axum::http::header::{
     CACHE_CONTROL, CONTENT_SECURITY_POLICY, REFERRER_POLICY, X_CONTENT_TYPE_OPTIONS,
@@ -10,16 +9,16 @@ use axum::middleware::map_response;
 use axum::response::Response;
 use tower_http::csrf::CsrfLayer;
 
+use crate::routes::console::explain_oversized_form;
 use crate::services::AppState;
 
-const MAX_FORM_BYTE_COUNT: usize = 64 * 1024;
 const POLICY: &str = "default-src 'none'; script-src 'self'; style-src 'self'; img-src 'self'; font-src 'self'; \
     connect-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'";
 
 /// `CsrfLayer` refuses a POST whose `Sec-Fetch-Site` or `Origin` names another origin.
 pub fn guard_console(router: Router<AppState>) -> Router<AppState> {
     router
-        .route_layer(DefaultBodyLimit::max(MAX_FORM_BYTE_COUNT))
+        .route_layer(map_response(explain_oversized_form))
         .route_layer(CsrfLayer::new())
         .route_layer(map_response(add_security_headers))
 }

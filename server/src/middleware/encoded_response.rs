@@ -126,3 +126,24 @@ fn list_header_items(headers: &HeaderMap, name: HeaderName) -> impl Iterator<Ite
         .filter_map(|value| value.to_str().ok());
     values.flat_map(|value| value.split(',')).map(str::trim)
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::property_config::create_seeded_config;
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn gzip_is_accepted_unless_its_weight_is_zero(others in "([a-f*;=.]{0,9},){0,3}", name in "(?i)gzip", weight in 0..=1000_u16) {
+            let mut headers = HeaderMap::new();
+            let value = format!("{others} {name}; q={}", f32::from(weight) / 1000.0);
+            headers.insert(ACCEPT_ENCODING, value.parse().unwrap());
+
+            prop_assert_eq!(accepts_gzip(&headers), weight > 0);
+        }
+    }
+}

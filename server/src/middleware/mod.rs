@@ -10,7 +10,7 @@ use std::net::IpAddr;
 use std::sync::Arc;
 use std::time::Duration;
 
-use axum::extract::Request;
+use axum::extract::{DefaultBodyLimit, Request};
 use axum::http::Method;
 use axum::http::header::{
     ACCEPT_RANGES, CONTENT_RANGE, CONTENT_TYPE, ETAG, IF_NONE_MATCH, IF_RANGE, RANGE, RETRY_AFTER,
@@ -28,6 +28,8 @@ use crate::routes::{console, create_api_router, create_upload_router};
 use crate::services::AppState;
 
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
+/// Applies to every route but the uploads, which have their own limits.
+const MAX_BODY_BYTE_COUNT: usize = 64 * 1024;
 const PREFLIGHT_LIFETIME: Duration = Duration::from_secs(86_400);
 
 /// The address of the connection's other end, which can be a proxy.
@@ -52,7 +54,10 @@ impl HttpService {
             .route_layer(from_fn(enforce_timeout))
             .merge(console::create_signed_in_router(&state))
             .route_layer(CatchPanicLayer::custom(convert_panic));
-        let router = api.merge(guard_console(console)).with_state(state.clone());
+        let router = api
+            .merge(guard_console(console))
+            .layer(DefaultBodyLimit::max(MAX_BODY_BYTE_COUNT))
+            .with_state(state.clone());
         Self(Arc::new(ResponseCache::new(router, state)))
     }
 

@@ -9,6 +9,7 @@ use sqlx::{ConnectOptions, Connection, MySql, MySqlPool};
 use tokio::time::timeout;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
+const QUERY_TIMEOUT: Duration = Duration::from_secs(10);
 const MAX_CONNECTION_COUNT: u32 = 16;
 /// MySQL's error number for an unknown database.
 const UNKNOWN_DATABASE: u16 = 1049;
@@ -45,6 +46,15 @@ pub async fn create_database(database_url: &str) -> anyhow::Result<()> {
 
 pub(crate) async fn ping_database(pool: &MySqlPool) -> sqlx::Result<()> {
     pool.acquire().await?.ping().await
+}
+
+/// Bounds a worker's short queries. SQLx waits forever on a connection whose peer has vanished.
+pub(crate) async fn enforce_query_timeout<T>(
+    query: impl Future<Output = sqlx::Result<T>>,
+) -> sqlx::Result<T> {
+    timeout(QUERY_TIMEOUT, query)
+        .await
+        .unwrap_or_else(|elapsed| Err(sqlx::Error::Io(elapsed.into())))
 }
 
 fn parse_url(database_url: &str) -> anyhow::Result<MySqlConnectOptions> {

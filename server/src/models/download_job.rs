@@ -7,8 +7,9 @@ use sha2::{Digest, Sha256};
 use sqlx::MySqlPool;
 use sqlx::types::Json;
 
-/// How long a claimed job stays hidden from other workers unless its lease is renewed.
-pub const LEASE: Duration = Duration::from_secs(60);
+/// How long a claimed job stays hidden from other workers unless its lease is renewed. A reader waits
+/// this long for a build that a restart interrupted.
+pub const LEASE: Duration = Duration::from_secs(15);
 
 #[derive(Clone, Debug, Serialize, Deserialize)]
 pub struct DownloadJob {

@@ -20,6 +20,8 @@ pub struct ScanRecord {
     pub state: ApprovalState,
     pub received_at: DateTime<Utc>,
     pub published_book_id: Option<String>,
+    /// Whether this revision replaced another.
+    pub is_update: bool,
 }
 
 impl TryFrom<String> for ScanLanguage {
@@ -83,7 +85,7 @@ pub async fn save_scan(
          VALUES (?, ?, ?, ?, ?, ?, ?, UTC_TIMESTAMP(3))
          ON DUPLICATE KEY UPDATE revision = VALUES(revision), title = VALUES(title),
              language = VALUES(language), page_count = VALUES(page_count), content_id = VALUES(content_id),
-             state = VALUES(state), received_at = VALUES(received_at)",
+             state = VALUES(state), received_at = VALUES(received_at), is_update = TRUE",
     )
     .bind(&header.id)
     .bind(header.revision)

@@ -199,3 +199,31 @@ fn convert_transport_error(path: &str, timeout: Duration, source: reqwest::Error
         }
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::property_config::create_seeded_config;
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn error_body_is_never_a_result(message: String, padding in "[ \n]{0,3}", status in 200..600_u16) {
+            let body = format!("{padding}{}", serde_json::json!({ "error": message }));
+
+            let result = parse_body::<serde_json::Value>("/api", StatusCode::from_u16(status).unwrap(), body.as_bytes());
+
+            prop_assert!(result.is_err());
+        }
+
+        #[test]
+        fn retry_after_is_a_number_of_seconds_or_ignored(value in "[0-9]{1,22}|[ -~]{0,20}") {
+            let response = axum::http::Response::builder().header(RETRY_AFTER, &value).body("").unwrap();
+
+            prop_assert_eq!(parse_retry_after(&response.into()), value.parse().ok().map(Duration::from_secs));
+        }
+    }
+}

@@ -43,3 +43,22 @@ pub fn normalize_name(name: &str) -> Option<String> {
     let name = builder.finish().map(|plain| plain.text).unwrap_or_default();
     (name.chars().count() <= MAX_NAME_LENGTH).then_some(name)
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::property_config::create_seeded_config;
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn name_is_one_trimmed_line(name in r"(.|[\n\r\t \x00]){0,60}") {
+            let name = normalize_name(&name).unwrap();
+
+            prop_assert!(name == name.trim() && !name.contains(char::is_control));
+        }
+    }
+}

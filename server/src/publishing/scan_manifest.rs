@@ -125,3 +125,29 @@ fn require(is_valid: bool, message: &str) -> AppResult<()> {
         Err(AppError::InvalidRequest(message.to_owned()))
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::property_config::create_seeded_config;
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn accepted_section_has_a_safe_key_and_an_existing_page(key in r"[a1./\\\nא-]{0,3}", page_count in 0..4_u32, page_index in 0..4_u32) {
+            let id = "scan-6f1c0a52-93d4-4b7e-8a10-2c5e7d9b3f41";
+            let manifest = serde_json::json!({
+                "bookId": id, "revision": 1, "title": "A", "language": "he", "pageCount": page_count,
+                "sections": [{ "id": format!("{id}.{key}"), "label": "", "paragraphs": [{ "text": "א", "pageIndex": page_index }] }],
+            });
+
+            let result = validate_manifest(serde_json::from_value(manifest).unwrap());
+
+            let is_safe_key = !key.is_empty() && !key.contains(['/', '\\', '\n', 'א']);
+            prop_assert_eq!(result.is_ok(), is_safe_key && page_index < page_count);
+        }
+    }
+}

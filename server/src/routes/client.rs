@@ -37,3 +37,23 @@ fn find_forwarded_address(headers: &HeaderMap, trusted_proxy_count: usize) -> Op
         .or_else(|_| entry.parse().map(|address: SocketAddr| address.ip()))
         .ok()
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::property_config::create_seeded_config;
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn entries_from_the_client_do_not_change_its_address(prefix in "[ -~]{0,40}", address: IpAddr) {
+            let mut headers = HeaderMap::new();
+            headers.insert("x-forwarded-for", format!("{prefix}, {address}").parse().unwrap());
+
+            prop_assert_eq!(find_forwarded_address(&headers, 1), Some(address));
+        }
+    }
+}

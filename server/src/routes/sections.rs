@@ -78,3 +78,22 @@ pub(super) fn validate_commentator_count(id_count: usize) -> AppResult<()> {
     }
     Ok(())
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::property_config::create_seeded_config;
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn commentator_ids_survive_any_separators(ids in prop::collection::vec("[a-zא-ת-]{1,9}", 0..20), separator in " ?,{1,2} ?") {
+            let list = ids.join(&separator);
+
+            prop_assert_eq!(parse_commentator_ids(&list).unwrap(), ids);
+        }
+    }
+}

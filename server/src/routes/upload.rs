@@ -164,3 +164,34 @@ fn check_size(name: &str, byte_count: u64, max_byte_count: u64) -> AppResult<()>
         "{name} exceeds the limit of {limit}"
     )))
 }
+
+#[cfg(test)]
+mod tests {
+    use futures_util::TryStreamExt;
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::property_config::create_seeded_config;
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn field_has_the_same_bytes_however_the_body_is_divided(content in r"([\r\n-]|\r\n--boundar_|\PC){0,60}", chunk_byte_count in 1..80_usize) {
+            let body = format!("--boundary\r\nContent-Disposition: form-data; name=\"a\"\r\n\r\n{content}\r\n--boundary--\r\n");
+            let chunks = body.as_bytes().chunks(chunk_byte_count).map(|chunk| Ok::<_, Infallible>(chunk.to_vec()));
+            let request = axum::http::Request::post("/")
+                .header("content-type", "multipart/form-data; boundary=boundary")
+                .body(Body::from_stream(stream::iter(chunks.collect::<Vec<_>>())));
+            let runtime = tokio::runtime::Builder::new_current_thread().enable_time().build()?;
+
+            let bytes = runtime.block_on(async {
+                let mut upload = Upload::start(request.unwrap(), MEGABYTE).await?;
+                let field = upload.read_field().await?.unwrap();
+                field.into_chunks(MEGABYTE).map_ok(Vec::from).try_concat().await
+            })?;
+
+            prop_assert_eq!(bytes, content.as_bytes());
+        }
+    }
+}

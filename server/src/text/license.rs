@@ -40,7 +40,10 @@ impl License {
 
 #[cfg(test)]
 mod tests {
+    use proptest::prelude::*;
+
     use super::*;
+    use crate::property_config::create_seeded_config;
 
     #[test]
     fn normalises_license_names() {
@@ -53,6 +56,15 @@ mod tests {
             ("CC-BY-ND", None),
         ] {
             assert_eq!(License::parse(value).map(License::as_str), expected);
+        }
+    }
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn restrictive_license_is_never_accepted(value in r"(CC-BY|PD|) ?(Copyright|-ND)(\PC{0,20}| 4\.0| CC-BY)") {
+            prop_assert_eq!(License::parse(&value), None);
         }
     }
 }

@@ -93,7 +93,10 @@ impl Numbering {
 
 #[cfg(test)]
 mod tests {
+    use proptest::prelude::*;
+
     use super::*;
+    use crate::property_config::create_seeded_config;
 
     #[test]
     fn parses_ranges_that_omit_the_shared_prefix() {
@@ -115,6 +118,25 @@ mod tests {
     fn rejects_references_without_a_valid_address() {
         for reference in ["Genesis", "Song of Songs", "Berakhot 0a", "Genesis 1-2:3"] {
             assert_eq!(parse_reference(reference), None);
+        }
+    }
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn formatted_address_parses_back(title in "[A-Z][a-z, ]{0,20}", side in 1..u32::MAX, line: u32) {
+            let reference = format!("{title} {}:{line}", Numbering::TalmudSide.format_english(side));
+
+            let expected = AddressRange { start: vec![side, line], end: vec![side, line] };
+            prop_assert_eq!(parse_reference(&reference), Some((title.as_str(), expected)));
+        }
+
+        #[test]
+        fn both_ends_of_any_range_have_one_depth(reference in r"\PC{0,5} ([0-9]{1,11}[ab]?[-–:]?){0,5}") {
+            let range = parse_reference(&reference).map(|(_, range)| range);
+
+            prop_assert!(range.is_none_or(|range| range.start.len() == range.end.len()));
         }
     }
 }

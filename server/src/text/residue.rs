@@ -55,3 +55,27 @@ fn rewrite_escaped_tag(tag: &Captures) -> String {
 fn compile_regex(pattern: &str) -> Regex {
     Regex::new(pattern).expect("pattern is a valid literal")
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::property_config::create_seeded_config;
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn text_with_no_markup_is_unchanged(text in "[a-zא-ת .,:;'()]{0,60}") {
+            prop_assert_eq!(remove_residue(&text, TextKind::Prose), text);
+        }
+
+        #[test]
+        fn escaped_markup_loses_no_letter(text in r#"([א-ט]|[<>/ =";]|<b|<note|</i>|&amp;|&#|\{פ\}){0,40}"#) {
+            let list_letters = |text: &str| text.replace(|character| !('א'..='ט').contains(&character), "");
+
+            prop_assert_eq!(list_letters(&remove_residue(&text, TextKind::Scripture)), list_letters(&text));
+        }
+    }
+}

@@ -33,7 +33,10 @@ pub fn create_unique_id(id: &str, is_taken: impl Fn(&str) -> bool) -> String {
 
 #[cfg(test)]
 mod tests {
+    use proptest::prelude::*;
+
     use super::*;
+    use crate::property_config::create_seeded_config;
 
     #[test]
     fn slug_has_only_lower_case_letters_digits_and_hyphens() {
@@ -67,5 +70,21 @@ mod tests {
             create_unique_id("kaddish", |id| id == "kaddish"),
             "kaddish-2"
         );
+    }
+
+    proptest! {
+        #![proptest_config(create_seeded_config())]
+
+        #[test]
+        fn slug_of_a_slug_is_unchanged(title in r"(\PC|[ -~]){0,40}") {
+            let slug = create_slug(&title);
+
+            prop_assert_eq!(create_slug(&slug), slug);
+        }
+
+        #[test]
+        fn slug_is_safe_in_a_path(title in r"(\PC|[ -~]){0,40}") {
+            prop_assert!(create_slug(&title).bytes().all(|byte| matches!(byte, b'a'..=b'z' | b'0'..=b'9' | b'-')));
+        }
     }
 }

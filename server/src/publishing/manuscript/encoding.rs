@@ -12,6 +12,9 @@ pub fn decode_text(bytes: &[u8]) -> Result<String, ManuscriptError> {
     {
         return Err(ManuscriptError::NotText);
     }
+    if has_lost_letters(bytes) {
+        return Err(ManuscriptError::LostLetters);
+    }
     let text = match bytes {
         [0xFF, 0xFE, rest @ ..] => decode_utf16(rest, u16::from_le_bytes),
         [0xFE, 0xFF, rest @ ..] => decode_utf16(rest, u16::from_be_bytes),
@@ -20,6 +23,20 @@ pub fn decode_text(bytes: &[u8]) -> Result<String, ManuscriptError> {
     // UTF-32, and UTF-16 with no byte order mark, can decode without error into text with NULs.
     text.filter(|text| !text.contains('\0'))
         .ok_or(ManuscriptError::UnknownEncoding)
+}
+
+/// Saving in a Western encoding, the default of an English Word, turns each Hebrew letter into `?`.
+/// What remains is valid UTF-8.
+fn has_lost_letters(bytes: &[u8]) -> bool {
+    if !bytes.contains(&b'?') || !bytes.is_ascii() {
+        return false;
+    }
+    let question_mark_count = bytes.iter().filter(|&&byte| byte == b'?').count();
+    question_mark_count
+        > bytes
+            .iter()
+            .filter(|byte| byte.is_ascii_alphabetic())
+            .count()
 }
 
 fn decode_utf16(bytes: &[u8], read_unit: fn([u8; 2]) -> u16) -> Option<String> {

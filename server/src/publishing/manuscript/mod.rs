@@ -1,5 +1,6 @@
 //! Parses a manuscript: the plain text or Markdown file from which the publisher makes a book.
 
+mod blocks;
 mod encoding;
 mod lines;
 #[cfg(test)]
@@ -22,6 +23,10 @@ pub enum ManuscriptError {
         "This file is saved in an encoding that Nekudot cannot read. In Notepad, choose File and Save As, and set Encoding to UTF-8. In Word, choose File, Save As and Plain Text (.txt), then Other encoding and Unicode (UTF-8)."
     )]
     UnknownEncoding,
+    #[error(
+        "The Hebrew in this file was saved as question marks. Save it again from the original. In Word, choose File, Save As and Plain Text (.txt), then Other encoding and Unicode (UTF-8). In Notepad, set Encoding to UTF-8."
+    )]
+    LostLetters,
     #[error("This file has no text to read. Put at least one paragraph in it.")]
     Empty,
     #[error(
@@ -30,10 +35,14 @@ pub enum ManuscriptError {
     ThirdHeadingLevel { line_number: usize },
     #[error("The heading on line {line_number} is longer than 200 characters. Shorten it.")]
     LongHeading { line_number: usize },
-    #[error("Line {line_number} is longer than 20,000 characters. Break it into paragraphs.")]
+    #[error(
+        "The paragraph on line {line_number} is longer than 20,000 characters. Break it into shorter ones."
+    )]
     LongParagraph { line_number: usize },
     #[error("This book has more than 10,000 sections. Divide it into volumes.")]
     TooManySections,
+    #[error("This file has more than 1,000,000 lines. Divide the book into volumes.")]
+    TooManyLines,
 }
 
 /// Returns the sections that have text, with no keys yet.

@@ -1,5 +1,8 @@
+use proptest::prelude::*;
+
 use super::*;
 use crate::api::{TextSpan, TextStyle};
+use crate::property_config::create_seeded_config;
 
 const SOURCE: &str = "# שער א\n## פרק א\nשָׁלוֹם\nעולם\n## פרק ב\nסוף";
 
@@ -45,6 +48,10 @@ fn notepad_and_word_files_give_the_same_book() {
             "blank lines",
             SOURCE.replace('\n', " \r\n\t\r\n\r\n").into_bytes(),
         ),
+        (
+            "joined files",
+            SOURCE.replace("\n#", "\n\u{FEFF}\u{202B}#").into_bytes(),
+        ),
         ("page breaks", SOURCE.replace('\n', "\u{C}").into_bytes()),
         (
             "direction marks",
@@ -86,6 +93,36 @@ fn markdown_keeps_numbers_link_text_and_markup_as_text() {
     assert_eq!(
         describe_sections(source, Syntax::Markdown),
         ["- / Title: 1. first | link <b>tag</b>"]
+    );
+}
+
+#[test]
+fn markdown_with_blank_lines_between_paragraphs_can_wrap_them() {
+    for (source, expected) in [
+        ("a\nb\n\nc\r\nd", vec!["- / Title: a b | c d"]),
+        ("**a\nb**\n\nc", vec!["- / Title: a b | c"]),
+        ("a  \nb\\\nc\n\nd", vec!["- / Title: a | b | c | d"]),
+        (
+            "a\n\n1. b\n   c\n2. d",
+            vec!["- / Title: a | 1. b c | 2. d"],
+        ),
+        ("> a\n> b\n>\n> c", vec!["- / Title: a b | c"]),
+        ("a\n\nb\n# A\nc", vec!["- / Title: a | b", "- / A: c"]),
+        ("G\n===\nA\n---\na\n\nb", vec!["G / A: a | b"]),
+        ("# A\n\na\nb\n\n# B\n\nc", vec!["- / A: a | b", "- / B: c"]),
+    ] {
+        assert_eq!(
+            describe_sections(source.as_bytes(), Syntax::Markdown),
+            expected
+        );
+    }
+}
+
+#[test]
+fn plain_text_never_joins_lines() {
+    assert_eq!(
+        describe_sections(b"a\nb\n\nc", Syntax::PlainText),
+        ["- / Title: a | b | c"]
     );
 }
 
@@ -144,6 +181,11 @@ fn unusable_file_is_refused() {
             ManuscriptError::UnknownEncoding,
         ),
         (b"\xFF\xFEa".to_vec(), ManuscriptError::UnknownEncoding),
+        (
+            b"# ??? ?\r\n???? ????.".to_vec(),
+            ManuscriptError::LostLetters,
+        ),
+        (b"a\n".repeat(1_000_001), ManuscriptError::TooManyLines),
         (b"PK\x03\x04docx".to_vec(), ManuscriptError::NotText),
         (b"{\\rtf1 text}".to_vec(), ManuscriptError::NotText),
         (b"\r\n# Heading\r\n".to_vec(), ManuscriptError::Empty),
@@ -165,9 +207,41 @@ fn unusable_file_is_refused() {
     }
 }
 
-proptest::proptest! {
+proptest! {
+    #![proptest_config(create_seeded_config())]
+
     #[test]
-    fn no_text_panics(source in "[#*>a א\n\r1-]{0,40}") {
-        let _ = parse_manuscript(source.as_bytes(), Syntax::Markdown);
+    fn spans_lie_within_their_paragraph(source in r"[#*_>=a א😀\n\r1\\-]{0,60}") {
+        let sections = parse_manuscript(source.as_bytes(), Syntax::Markdown).unwrap_or_default();
+
+        for paragraph in sections.iter().flat_map(|section| &section.paragraphs) {
+            let length = paragraph.text.encode_utf16().count() as u32;
+            prop_assert!(paragraph.spans.iter().all(|span| span.start < span.end && span.end <= length));
+        }
+    }
+
+    #[test]
+    fn any_bytes_are_parsed_or_refused(prefix in "(\u{FEFF}|# )?", bytes: Vec<u8>) {
+        for prefix in [prefix.as_bytes(), b"\xFF\xFE", b"\xFE\xFF"] {
+            let result = parse_manuscript(&[prefix, &bytes].concat(), Syntax::Markdown);
+
+            prop_assert_ne!(result, Ok(Vec::new()));
+        }
+    }
+
+    #[test]
+    fn encoding_and_line_ending_make_no_difference(source in "[#*>a א😀\n-]{0,60}") {
+        let windows_text = format!("\u{FEFF}{}", source.replace('\n', "\r\n"));
+
+        let actual = parse_manuscript(&encode_utf16(&windows_text, u16::to_le_bytes), Syntax::Markdown);
+
+        prop_assert_eq!(actual, parse_manuscript(source.as_bytes(), Syntax::Markdown));
+    }
+
+    #[test]
+    fn wrapping_markdown_makes_no_difference(paragraphs in prop::collection::vec("[א-ת]{1,5}([ \n][א-ת]{1,5}){0,9}", 2..6)) {
+        let actual = describe_sections(paragraphs.join("\n\n").as_bytes(), Syntax::Markdown);
+
+        prop_assert_eq!(actual, [format!("- / Title: {}", paragraphs.join(" | ").replace('\n', " "))]);
     }
 }

@@ -64,16 +64,8 @@ pub async fn show_books(
     State(state): State<AppState>,
     Query(query): Query<NoticeQuery>,
 ) -> PageResult {
-    let mut books = books::list_books(&state).await?;
-    let mut groups = Vec::new();
-    for category in categories::list_categories(&state).await? {
-        let members: Vec<_> = books
-            .extract_if(.., |book| book.category_id == category.id)
-            .collect();
-        if !members.is_empty() {
-            groups.push((category, members));
-        }
-    }
+    let mut groups = categories::group_books_by_category(&state).await?;
+    groups.retain(|(_, books)| !books.is_empty());
     render_page(BooksPage {
         notice: query.notice,
         groups,
@@ -104,27 +96,24 @@ pub async fn show_book(
 
 fn list_runs(paragraph: &TextParagraph) -> Vec<StyledRun> {
     let units: Vec<u16> = paragraph.text.encode_utf16().collect();
-    let mut offsets = vec![0, units.len() as u32];
-    offsets.extend(
-        paragraph
-            .spans
-            .iter()
-            .flat_map(|span| [span.start, span.end]),
-    );
-    offsets.sort_unstable();
-    offsets.dedup();
-    let has_style = |offset: u32, style: TextStyle| {
-        paragraph
-            .spans
-            .iter()
-            .any(|span| span.style == style && (span.start..span.end).contains(&offset))
-    };
-    offsets
-        .windows(2)
-        .map(|range| StyledRun {
-            text: String::from_utf16_lossy(&units[range[0] as usize..range[1] as usize]),
-            is_bold: has_style(range[0], TextStyle::Bold),
-            is_italic: has_style(range[0], TextStyle::Italic),
-        })
-        .collect()
+    let mut unit_styles = vec![(false, false); units.len()];
+    for span in &paragraph.spans {
+        for (is_bold, is_italic) in &mut unit_styles[span.start as usize..span.end as usize] {
+            *is_bold |= span.style == TextStyle::Bold;
+            *is_italic |= span.style == TextStyle::Italic;
+        }
+    }
+    let mut runs = Vec::new();
+    let mut start = 0;
+    for styles in unit_styles.chunk_by(|left, right| left == right) {
+        let end = start + styles.len();
+        let (is_bold, is_italic) = styles[0];
+        runs.push(StyledRun {
+            text: String::from_utf16_lossy(&units[start..end]),
+            is_bold,
+            is_italic,
+        });
+        start = end;
+    }
+    runs
 }

@@ -120,17 +120,10 @@ pub async fn delete_category(State(state): State<AppState>, Path(id): Path<Strin
 }
 
 async fn list_rows(state: &AppState) -> AppResult<Vec<(CategoryRecord, usize)>> {
-    let books = list_books(state).await?;
-    let rows = categories::list_categories(state)
-        .await?
+    let groups = categories::group_books_by_category(state).await?;
+    let rows = groups
         .into_iter()
-        .map(|category| {
-            let book_count = books
-                .iter()
-                .filter(|book| book.category_id == category.id)
-                .count();
-            (category, book_count)
-        });
+        .map(|(category, books)| (category, books.len()));
     Ok(rows.collect())
 }
 

@@ -18,6 +18,7 @@ use axum::middleware::from_fn_with_state;
 use axum::response::Redirect;
 use axum::routing::{any, get, post};
 
+pub use self::page::explain_oversized_form;
 use crate::services::AppState;
 
 const HOME_PATH: &str = "/publisher/scans";

@@ -99,6 +99,10 @@ impl IntoResponse for PageError {
                 "This scan has no text",
                 "It has pictures only, so it cannot become a book.",
             ),
+            AppError::LimitExceeded(_) => (
+                "The form is too long",
+                "Nothing was saved. A form can hold 64 kB, and a title 200 characters. Go back and shorten it.",
+            ),
             _ if status.is_client_error() => (
                 "The form did not arrive whole",
                 "Nothing was saved. Go back and try again.",
@@ -139,6 +143,17 @@ pub fn render_refusal(page: impl Template, error: &AppError) -> PageResult {
 pub fn redirect_with_notice(path: &str, notice: Notice) -> PageResult {
     let separator = if path.contains('?') { '&' } else { '?' };
     Ok(Redirect::to(&format!("{path}{separator}notice={notice}")).into_response())
+}
+
+/// Replaces the technical message with which an extractor refuses a body past the limit.
+pub async fn explain_oversized_form(response: Response) -> Response {
+    if response.status() != StatusCode::PAYLOAD_TOO_LARGE {
+        return response;
+    }
+    PageError(AppError::LimitExceeded(
+        "form exceeds the body limit".to_owned(),
+    ))
+    .into_response()
 }
 
 pub async fn reject_unknown_page(uri: axum::http::Uri) -> PageError {

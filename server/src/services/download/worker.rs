@@ -8,6 +8,7 @@ use tokio::time::timeout;
 use super::build::build_edition;
 use super::find_edition;
 use crate::error::{AppError, AppResult};
+use crate::models::database::enforce_query_timeout;
 use crate::models::download_job::{
     BuildFailure, DownloadJob, LEASE, claim_job, delete_job, postpone_job, save_failure,
 };
@@ -18,7 +19,9 @@ use crate::services::AppState;
 const CONCURRENT_BUILD_COUNT: usize = 2;
 /// Finds the jobs that other instances queued and those that were postponed.
 const POLL_INTERVAL: Duration = Duration::from_secs(2);
-const LEASE_RENEWAL_INTERVAL: Duration = Duration::from_secs(20);
+const LEASE_RENEWAL_INTERVAL: Duration = Duration::from_secs(5);
+/// Ends a build that waits on a dead database connection. The text that it imported stays stored.
+const BUILD_TIMEOUT: Duration = Duration::from_secs(3600);
 
 pub async fn run_worker(state: AppState) {
     join_all((0..CONCURRENT_BUILD_COUNT).map(|_| run_build_loop(&state))).await;
@@ -40,22 +43,37 @@ async fn run_build_loop(state: &AppState) {
 
 /// Runs the build that has waited longest. Returns false if none is due.
 pub async fn run_next_build(state: &AppState) -> sqlx::Result<bool> {
-    let Some(job) = claim_job(&state.pool).await? else {
+    let Some(job) = enforce_query_timeout(claim_job(&state.pool)).await? else {
         return Ok(false);
     };
     // A separate task turns a panic into a failed build.
-    let mut task = tokio::spawn(build_if_outdated(state.clone(), job.clone()));
+    let mut task = tokio::spawn(timeout(
+        BUILD_TIMEOUT,
+        build_if_outdated(state.clone(), job.clone()),
+    ));
     let outcome = loop {
         match timeout(LEASE_RENEWAL_INTERVAL, &mut task).await {
             Ok(outcome) => break outcome,
-            Err(_) => postpone_job(&state.pool, &job, LEASE).await?,
+            Err(_) => renew_lease(state, &job).await,
         }
     };
-    match outcome.unwrap_or_else(|error| Err(AppError::Internal(error.to_string()))) {
-        Ok(()) => delete_job(&state.pool, &job).await?,
-        Err(error) => record_error(state, &job, &error).await?,
+    let result = match outcome {
+        Ok(Ok(result)) => result,
+        Ok(Err(_)) => Err(AppError::Internal("download build timed out".to_owned())),
+        Err(error) => Err(error.into()),
+    };
+    match result {
+        Ok(()) => enforce_query_timeout(delete_job(&state.pool, &job)).await?,
+        Err(error) => enforce_query_timeout(record_error(state, &job, &error)).await?,
     }
     Ok(true)
+}
+
+/// The build continues after a failure. At worst another worker builds the same files.
+async fn renew_lease(state: &AppState, job: &DownloadJob) {
+    if let Err(error) = enforce_query_timeout(postpone_job(&state.pool, job, LEASE)).await {
+        tracing::warn!(%error, book_id = job.book_id, "cannot renew the lease of a download build");
+    }
 }
 
 /// An earlier job can have built the same files while this one waited.

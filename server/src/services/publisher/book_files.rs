@@ -3,6 +3,7 @@
 use super::content::{
     commit_directory, create_staging_directory, delete_content, read_text, write_text,
 };
+use super::create_random_id;
 use crate::error::AppResult;
 use crate::library::block_file::{BlockFileWriter, CONTENTS_KEY};
 use crate::models::publisher_book::{BookRecord, find_book};
@@ -29,7 +30,9 @@ pub async fn store_sections(
         write_text(&path, sections)
     })
     .await??;
-    Ok(commit_directory(state, directory).await?)
+    let content_id = create_random_id();
+    commit_directory(state, directory, &content_id).await?;
+    Ok(content_id)
 }
 
 /// Writes the download file of `book` and records it there, which marks the book as published.

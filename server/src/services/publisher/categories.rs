@@ -1,5 +1,7 @@
 //! Changes the publisher's categories.
 
+use std::collections::HashMap;
+
 use serde::Deserialize;
 use sqlx::MySqlExecutor;
 
@@ -7,7 +9,7 @@ use super::changes::commit_change;
 use super::library::create_public_id;
 use crate::error::{AppError, AppResult};
 use crate::models::change::{Topic, begin_change};
-use crate::models::publisher_book::list_books;
+use crate::models::publisher_book::{BookRecord, list_books};
 use crate::models::publisher_category::{self as model, CategoryRecord};
 use crate::publishing::names::Titles;
 use crate::services::AppState;
@@ -21,6 +23,24 @@ pub enum Direction {
 
 pub async fn list_categories(state: &AppState) -> AppResult<Vec<CategoryRecord>> {
     Ok(model::list_categories(&state.pool).await?)
+}
+
+/// Lists every category in order, each with its books.
+pub async fn group_books_by_category(
+    state: &AppState,
+) -> AppResult<Vec<(CategoryRecord, Vec<BookRecord>)>> {
+    let mut books_by_category_id: HashMap<String, Vec<BookRecord>> = HashMap::new();
+    for book in list_books(&state.pool).await? {
+        books_by_category_id
+            .entry(book.category_id.clone())
+            .or_default()
+            .push(book);
+    }
+    let groups = list_categories(state).await?.into_iter().map(|category| {
+        let books = books_by_category_id.remove(&category.id);
+        (category, books.unwrap_or_default())
+    });
+    Ok(groups.collect())
 }
 
 pub async fn get_category(state: &AppState, id: &str) -> AppResult<CategoryRecord> {

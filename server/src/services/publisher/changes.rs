@@ -6,6 +6,7 @@ use sqlx::{MySql, Transaction};
 use tokio::sync::watch;
 
 use crate::models::change::{ChangeCounters, read_counters};
+use crate::models::database::enforce_query_timeout;
 use crate::services::AppState;
 
 const POLL_INTERVAL: Duration = Duration::from_secs(1);
@@ -25,7 +26,7 @@ pub async fn run_monitor(state: AppState) {
 }
 
 pub async fn refresh_counters(state: &AppState) -> sqlx::Result<()> {
-    let stored = read_counters(&state.pool).await?;
+    let stored = enforce_query_timeout(read_counters(&state.pool)).await?;
     state.publisher.counters.send_if_modified(|known| {
         let is_changed = *known != stored;
         *known = stored;

@@ -5,13 +5,12 @@
 
 use std::collections::BTreeSet;
 use std::fs::{self, File};
-use std::io::{self, BufReader, BufWriter, Write};
+use std::io::{self, BufWriter, Write};
 use std::os::unix::fs::FileExt;
 use std::path::{Path, PathBuf};
 
 use tempfile::TempDir;
 
-use super::create_random_id;
 use crate::error::AppResult;
 use crate::publishing::text::{OutlineEntry, TextParagraph, TextSection};
 use crate::services::AppState;
@@ -26,6 +25,14 @@ pub struct StoredText {
 }
 
 impl StoredText {
+    /// Blocks on the disk.
+    pub(super) fn open(directory: &Path) -> io::Result<Self> {
+        Ok(Self {
+            outline: serde_json::from_slice(&fs::read(directory.join(OUTLINE_FILE_NAME))?)?,
+            paragraph_file: File::open(directory.join(PARAGRAPH_FILE_NAME))?,
+        })
+    }
+
     /// Blocks on the disk.
     pub fn read_paragraphs(&self, index: usize) -> io::Result<Vec<TextParagraph>> {
         let entry = &self.outline[index];
@@ -43,13 +50,7 @@ pub async fn read_text<T: Send + 'static>(
     read: impl FnOnce(StoredText) -> AppResult<T> + Send + 'static,
 ) -> AppResult<T> {
     let directory = get_content_directory(state, content_id);
-    let task = tokio::task::spawn_blocking(move || {
-        let outline_file = BufReader::new(File::open(directory.join(OUTLINE_FILE_NAME))?);
-        read(StoredText {
-            outline: serde_json::from_reader(outline_file).map_err(io::Error::from)?,
-            paragraph_file: File::open(directory.join(PARAGRAPH_FILE_NAME))?,
-        })
-    });
+    let task = tokio::task::spawn_blocking(move || read(StoredText::open(&directory)?));
     task.await?
 }
 
@@ -94,19 +95,21 @@ pub(super) async fn create_staging_directory(state: &AppState) -> io::Result<Tem
     TempDir::new_in(parent)
 }
 
-/// Moves `staging` among the complete directories, and returns its content id.
-pub(super) async fn commit_directory(state: &AppState, staging: TempDir) -> io::Result<String> {
-    let content_id = create_random_id();
+/// Moves `staging` among the complete directories.
+pub(super) async fn commit_directory(
+    state: &AppState,
+    staging: TempDir,
+    content_id: &str,
+) -> io::Result<()> {
     let root = get_content_root(state);
-    let destination = root.join(&content_id);
+    let destination = root.join(content_id);
     tokio::task::spawn_blocking(move || {
         fs::create_dir_all(&root)?;
         File::open(staging.path())?.sync_all()?;
         fs::rename(staging.path(), destination)?;
         File::open(root)?.sync_all()
     })
-    .await??;
-    Ok(content_id)
+    .await?
 }
 
 /// Logs a failure, because the row that named the directory is already gone.

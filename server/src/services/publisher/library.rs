@@ -1,5 +1,7 @@
 //! Serves the publisher's published books through the public API, with no call to the provider.
 
+use std::collections::HashSet;
+
 use super::books::list_books;
 use super::categories::list_categories;
 use super::content::read_text;
@@ -32,7 +34,8 @@ pub async fn append_published_books(state: &AppState, catalog: &mut Catalog) -> 
     let mut books = list_books(state).await?;
     books.retain(BookRecord::is_published);
     let mut categories = list_categories(state).await?;
-    categories.retain(|category| books.iter().any(|book| book.category_id == category.id));
+    let used_ids: HashSet<&String> = books.iter().map(|book| &book.category_id).collect();
+    categories.retain(|category| used_ids.contains(&category.id));
 
     let top_categories = catalog
         .categories

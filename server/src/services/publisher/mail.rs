@@ -10,6 +10,7 @@ use lettre::{AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor};
 use reqwest::Url;
 
 use crate::config::PublisherConfig;
+use crate::models::database::enforce_query_timeout;
 use crate::models::mail_job::{claim_job, delete_job, postpone_job};
 use crate::models::scan::{ScanRecord, find_scan};
 use crate::services::AppState;
@@ -17,7 +18,7 @@ use crate::services::AppState;
 const POLL_INTERVAL: Duration = Duration::from_secs(2);
 const DELIVERY_TIMEOUT: Duration = Duration::from_secs(60);
 /// Doubles with each failure of a job, up to `MAX_RETRY_DELAY`.
-const FIRST_RETRY_DELAY: Duration = Duration::from_secs(30);
+const FIRST_RETRY_DELAY: Duration = Duration::from_secs(5);
 const MAX_RETRY_DELAY: Duration = Duration::from_secs(3600);
 
 pub(super) struct Mailer {
@@ -60,7 +61,7 @@ impl Mailer {
     }
 
     async fn send_notification(&self, scan: &ScanRecord) -> anyhow::Result<()> {
-        let kind = if scan.revision == 1 { "New" } else { "Updated" };
+        let kind = if scan.is_update { "Updated" } else { "New" };
         let scan_url = self
             .public_url
             .join(&format!("/publisher/scans/{}", scan.id))?;
@@ -100,11 +101,11 @@ pub async fn run_next_job(state: &AppState) -> sqlx::Result<bool> {
     let Some(mailer) = &state.publisher.mailer else {
         return Ok(false);
     };
-    let Some(mut job) = claim_job(&state.pool).await? else {
+    let Some(mut job) = enforce_query_timeout(claim_job(&state.pool)).await? else {
         return Ok(false);
     };
     // A later revision has a job of its own.
-    let scan = find_scan(&state.pool, &job.scan_id)
+    let scan = enforce_query_timeout(find_scan(&state.pool, &job.scan_id))
         .await?
         .filter(|scan| scan.revision == job.revision);
     if let Some(scan) = scan
@@ -117,9 +118,9 @@ pub async fn run_next_job(state: &AppState) -> sqlx::Result<bool> {
             job.failure_count,
             "cannot mail the publisher"
         );
-        postpone_job(&state.pool, &job, delay.min(MAX_RETRY_DELAY)).await?;
+        enforce_query_timeout(postpone_job(&state.pool, &job, delay.min(MAX_RETRY_DELAY))).await?;
         return Ok(true);
     }
-    delete_job(&state.pool, &job).await?;
+    enforce_query_timeout(delete_job(&state.pool, &job)).await?;
     Ok(true)
 }

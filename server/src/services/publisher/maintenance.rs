@@ -6,6 +6,7 @@ use std::time::Duration;
 
 use super::content::get_staging_root;
 use crate::error::AppResult;
+use crate::models::database::enforce_query_timeout;
 use crate::models::publisher_account::delete_expired_sessions;
 use crate::services::AppState;
 
@@ -25,7 +26,7 @@ pub async fn run_worker(state: AppState) {
 pub async fn remove_expired_data(state: &AppState) -> AppResult<()> {
     state.publisher.sign_in_limit.remove_idle_clients();
     state.publisher.scan_upload_limit.remove_idle_clients();
-    delete_expired_sessions(&state.pool).await?;
+    enforce_query_timeout(delete_expired_sessions(&state.pool)).await?;
     let root = get_staging_root(state);
     match tokio::task::spawn_blocking(move || delete_abandoned_directories(&root)).await? {
         Err(error) if error.kind() == io::ErrorKind::NotFound => Ok(()),

@@ -1,7 +1,7 @@
 //! Streams an uploaded scan to disk, and stores it once it is complete and valid.
 
 use std::fs::File;
-use std::io::{BufReader, Seek};
+use std::io::{self, BufReader, Seek};
 use std::path::Path;
 
 use bytes::Bytes;
@@ -12,15 +12,17 @@ use tokio::io::AsyncWriteExt;
 
 use super::changes::commit_change;
 use super::content::{
-    commit_directory, create_staging_directory, delete_content, get_page_path, write_text,
+    StoredText, commit_directory, create_staging_directory, delete_content, get_page_path,
+    read_text, write_text,
 };
+use super::create_random_id;
 use super::rate_limit::ClientKey;
 use super::scans::get_approval;
 use crate::api::Approval;
 use crate::error::{AppError, AppResult};
 use crate::models::change::{Topic, begin_change};
 use crate::models::mail_job::enqueue_job;
-use crate::models::scan::{find_scan, save_scan};
+use crate::models::scan::{ScanRecord, find_scan, save_scan};
 use crate::publishing::scan_manifest::{ScanHeader, validate_manifest};
 use crate::services::AppState;
 
@@ -45,9 +47,10 @@ impl ScanUpload {
         let directory = create_staging_directory(state).await?;
         let manifest_path = directory.path().join("manifest.json");
         write_stream(&manifest_path, manifest).await?;
+        let _permit = state.publisher.manifest_permits.acquire().await;
         let task = tokio::task::spawn_blocking(move || {
-            let manifest = serde_json::from_reader(BufReader::new(File::open(&manifest_path)?))
-                .map_err(|error| {
+            let manifest =
+                serde_json::from_slice(&std::fs::read(&manifest_path)?).map_err(|error| {
                     AppError::InvalidRequest(format!("manifest is invalid: {error}"))
                 })?;
             std::fs::remove_file(manifest_path)?;
@@ -73,31 +76,56 @@ impl ScanUpload {
         tokio::task::spawn_blocking(move || validate_page(&path, page_index)).await?
     }
 
-    /// Stores the scan unless the same or a higher revision is stored.
+    /// Stores the scan unless the same or a higher revision is stored. Fails with `Conflict` if the same
+    /// revision is stored with other text, to which the publisher's decision would not apply.
     pub async fn finish(self, state: &AppState) -> AppResult<Approval> {
         if self.received_page_count != self.header.page_count {
             return Err(self.create_page_count_error());
         }
+        let mut transaction = begin_change(&state.pool, &[Topic::Scans]).await?;
+        let previous = find_scan(&mut *transaction, &self.header.id).await?;
+        if let Some(stored) = &previous
+            && stored.revision >= self.header.revision
+        {
+            transaction.rollback().await?;
+            if stored.revision == self.header.revision {
+                self.require_stored_text(state, stored).await?;
+            }
+            return get_approval(state, &stored.id).await;
+        }
         let Self {
             directory, header, ..
         } = self;
-        let mut transaction = begin_change(&state.pool, &[Topic::Scans]).await?;
-        let previous = find_scan(&mut *transaction, &header.id).await?;
-        if previous
-            .as_ref()
-            .is_some_and(|scan| scan.revision >= header.revision)
-        {
-            transaction.rollback().await?;
-            return get_approval(state, &header.id).await;
-        }
-        let content_id = commit_directory(state, directory).await?;
+        let content_id = create_random_id();
         save_scan(&mut transaction, &header, &content_id).await?;
         enqueue_job(&mut transaction, &header.id, header.revision).await?;
+        // After the queries, so that a failed one leaves no directory behind.
+        commit_directory(state, directory, &content_id).await?;
         commit_change(state, transaction).await?;
         if let Some(previous) = previous {
             delete_content(state, &previous.content_id).await;
         }
         get_approval(state, &header.id).await
+    }
+
+    async fn require_stored_text(&self, state: &AppState, stored: &ScanRecord) -> AppResult<()> {
+        let directory = self.directory.path().to_owned();
+        let titles = [stored.title.clone(), self.header.title.clone()];
+        let _permit = state.publisher.manifest_permits.acquire().await;
+        let is_equal = read_text(state, &stored.content_id, move |stored_text| {
+            Ok(is_same_text(
+                &stored_text,
+                &StoredText::open(&directory)?,
+                &titles,
+            )?)
+        });
+        if is_equal.await? {
+            return Ok(());
+        }
+        Err(AppError::Conflict(format!(
+            "revision {} is stored with other text; send a higher revision",
+            stored.revision
+        )))
     }
 
     fn create_page_count_error(&self) -> AppError {
@@ -106,6 +134,29 @@ impl ScanUpload {
             self.header.page_count, self.received_page_count
         ))
     }
+}
+
+/// Renaming a scan makes no new revision, and the app labels a section that has no heading with the title.
+/// So two labels also match if they differ only as `titles` do.
+fn is_same_text(left: &StoredText, right: &StoredText, titles: &[String; 2]) -> io::Result<bool> {
+    if left.outline.len() != right.outline.len() {
+        return Ok(false);
+    }
+    for (index, (left_entry, right_entry)) in left.outline.iter().zip(&right.outline).enumerate() {
+        let [left_label, right_label] = [left_entry, right_entry]
+            .map(|entry| entry.heading.label.as_deref().unwrap_or_default());
+        let is_renamed = left_label
+            .strip_prefix(&titles[0])
+            .is_some_and(|suffix| right_label.strip_prefix(&titles[1]) == Some(suffix));
+        if (left_label != right_label && !is_renamed)
+            || left_entry.key != right_entry.key
+            || left_entry.heading.group_label != right_entry.heading.group_label
+            || left.read_paragraphs(index)? != right.read_paragraphs(index)?
+        {
+            return Ok(false);
+        }
+    }
+    Ok(true)
 }
 
 async fn write_stream(path: &Path, chunks: impl Stream<Item = AppResult<Bytes>>) -> AppResult<()> {

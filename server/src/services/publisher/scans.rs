@@ -20,8 +20,8 @@ const IMAGE_SIGNATURE_BYTE_COUNT: usize = 12;
 
 /// The paragraphs of one section that start on one page.
 pub(crate) struct PagePassage {
-    /// `None` if the section started on an earlier page.
-    pub label: Option<String>,
+    /// The labels of the section's group and of the section. Empty if the section started on an earlier page.
+    pub labels: Vec<String>,
     pub texts: Vec<String>,
 }
 
@@ -86,12 +86,14 @@ pub(crate) async fn list_page_passages(
             }
             let mut paragraphs = text.read_paragraphs(index)?;
             paragraphs.retain(|paragraph| paragraph.page_index == Some(page_index));
+            let mut labels = Vec::new();
+            if entry.page_indexes[0] == page_index {
+                labels.extend(entry.heading.group_label.clone());
+                labels.extend(entry.heading.label.clone());
+                labels.dedup();
+            }
             passages.push(PagePassage {
-                label: entry
-                    .heading
-                    .label
-                    .clone()
-                    .filter(|_| entry.page_indexes[0] == page_index),
+                labels,
                 texts: paragraphs
                     .into_iter()
                     .map(|paragraph| paragraph.text)

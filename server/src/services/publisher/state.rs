@@ -14,6 +14,8 @@ const SIGN_IN_QUOTA: Quota = Quota::per_minute(NonZeroU32::new(10).unwrap());
 const SCAN_UPLOAD_QUOTA: Quota = Quota::per_hour(NonZeroU32::new(30).unwrap());
 /// Each check takes 19 MB of memory.
 const MAX_CONCURRENT_PASSWORD_CHECK_COUNT: usize = 2;
+/// A manifest of 32 MB takes several times that once it is parsed, and anyone can send one.
+const MAX_CONCURRENT_MANIFEST_COUNT: usize = 2;
 
 pub struct PublisherState {
     pub(crate) public_url: Option<Url>,
@@ -24,6 +26,7 @@ pub struct PublisherState {
     pub(super) sign_in_limit: ClientRateLimit,
     pub(super) scan_upload_limit: ClientRateLimit,
     pub(super) password_check_permits: Semaphore,
+    pub(super) manifest_permits: Semaphore,
 }
 
 impl PublisherState {
@@ -38,6 +41,7 @@ impl PublisherState {
             sign_in_limit: ClientRateLimit::new(SIGN_IN_QUOTA, "10 sign-in attempts a minute"),
             scan_upload_limit: ClientRateLimit::new(SCAN_UPLOAD_QUOTA, "30 scan uploads an hour"),
             password_check_permits: Semaphore::new(MAX_CONCURRENT_PASSWORD_CHECK_COUNT),
+            manifest_permits: Semaphore::new(MAX_CONCURRENT_MANIFEST_COUNT),
         })
     }
 }

@@ -181,6 +181,8 @@ fn generate_html() -> impl Strategy<Value = String> {
 }
 
 proptest! {
+    #![proptest_config(crate::property_config::create_seeded_config())]
+
     #[test]
     fn output_has_no_markup_or_extra_whitespace(html in generate_html()) {
         let text = parse_prose(&format!("{html}.")).text;

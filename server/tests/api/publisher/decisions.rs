@@ -42,6 +42,20 @@ async fn page_shows_its_image_beside_its_text(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn page_shows_both_heading_levels(pool: MySqlPool) {
+    let console = Console::start(pool).await;
+    let paragraphs = json!([{ "text": "א", "pageIndex": 0 }]);
+    let sections = json!([{ "id": format!("{SCAN_ID}.a"), "groupLabel": "שער", "label": "פרק", "paragraphs": paragraphs }]);
+
+    send_scan(&console.app, json!({ "sections": sections })).await;
+
+    assert_eq!(
+        console.get_page(SCAN_PATH).await.list_texts(".reading h3"),
+        ["שער", "פרק"]
+    );
+}
+
+#[sqlx::test]
 async fn each_decision_shows_in_the_approval_at_once(pool: MySqlPool) {
     let console = start_with_scan(pool).await;
 

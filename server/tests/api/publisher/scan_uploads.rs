@@ -74,6 +74,53 @@ async fn only_a_higher_revision_replaces_an_approved_scan(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn approved_revision_is_confirmed_only_for_its_own_text(pool: MySqlPool) {
+    let console = Console::start(pool).await;
+    let build_overrides = |title: &str, label: &str, text: &str| {
+        let paragraphs = json!([{ "text": text, "pageIndex": 0 }]);
+        let section = json!({ "id": format!("{SCAN_ID}.a"), "groupLabel": null, "label": label, "paragraphs": paragraphs });
+        json!({ "title": title, "sections": [section] })
+    };
+    send_scan(&console.app, build_overrides("Letters", "Letters", "א")).await;
+    console.decide_scan("1", "approve").await;
+
+    for (name, overrides, expected) in [
+        (
+            "other paragraph",
+            build_overrides("Letters", "Letters", "ב"),
+            409,
+        ),
+        ("other label", build_overrides("Letters", "Other", "א"), 409),
+        ("no section", json!({ "sections": [] }), 409),
+        ("renamed", build_overrides("Notes", "Letters", "א"), 200),
+        (
+            "renamed with its label",
+            build_overrides("Notes", "Notes", "א"),
+            200,
+        ),
+    ] {
+        let response = send_scan(&console.app, overrides).await;
+
+        assert_eq!(response.status, expected, "{name}");
+        assert_eq!(list_stored_files(&console.app), SCAN_FILES, "{name}");
+    }
+}
+
+#[sqlx::test]
+async fn failed_query_leaves_no_file(pool: MySqlPool) {
+    let app = TestApp::start(pool, &[]).await;
+    sqlx::query("DROP TABLE mail_jobs")
+        .execute(&app.pool)
+        .await
+        .unwrap();
+
+    let response = send_scan(&app, json!({})).await;
+
+    assert_eq!(response.status, 500);
+    assert_eq!(list_stored_files(&app), NO_FILES);
+}
+
+#[sqlx::test]
 async fn invalid_upload_is_refused_and_leaves_no_file(pool: MySqlPool) {
     let app = TestApp::start(pool, &[]).await;
     let section_id = format!("{SCAN_ID}.a");
