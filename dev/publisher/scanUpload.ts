@@ -18,12 +18,16 @@ export async function sendSampleScan(apiUrl: string, scan: SampleScan): Promise<
 }
 
 export async function sendScan(apiUrl: string, scan: SampleScan, images: Blob[]): Promise<void> {
-  const body = new FormData();
-  body.append('manifest', JSON.stringify(buildManifest(scan)));
-  for (const image of images) body.append('page', image);
-  const response = await fetch(`${apiUrl}/scans`, { method: 'POST', body });
+  const response = await fetch(`${apiUrl}/scans`, { method: 'POST', body: buildScanForm(scan, images) });
   const text = await response.text();
   if (!response.ok) throw new Error(`POST /scans returned status ${response.status}: ${text}`);
+}
+
+export function buildScanForm(scan: SampleScan, images: Blob[]): FormData {
+  const form = new FormData();
+  form.append('manifest', JSON.stringify(buildManifest(scan)));
+  for (const image of images) form.append('page', image);
+  return form;
 }
 
 function buildManifest({ pages, ...scan }: SampleScan): components['schemas']['ScanManifest'] {
