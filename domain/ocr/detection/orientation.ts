@@ -76,10 +76,12 @@ export async function estimateView(runtime: RecognitionRuntime, image: Grayscale
     straight.meanConfidence > MIN_MEAN_CONFIDENCE;
   const [diagonal] = isClear ? [straight] : await comparePreviews(Math.PI / 4);
   const best = diagonal.textArea > straight.textArea ? diagonal : straight;
+  // A diagonal view encloses the image, so it has twice the area.
+  const viewPixelCount = best === straight ? pixelCount : 2 * pixelCount;
   // A page that looks empty in the previews may have type that is too small for them.
   const magnification = best.textArea > 0 ? TARGET_BODY_HEIGHT / best.smallBodyHeight : 2;
   return {
     rotation: best.view.rotation + (best.isUpsideDown ? Math.PI : 0),
-    scale: Math.min(previewScale * magnification, MAX_SCALE, Math.sqrt(MAX_PIXEL_COUNT / pixelCount)),
+    scale: Math.min(previewScale * magnification, MAX_SCALE, Math.sqrt(MAX_PIXEL_COUNT / viewPixelCount)),
   };
 }
