@@ -1,10 +1,12 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import * as bookOverview from '@/components/book/BookOverview';
 import * as paragraphPrint from '@/components/reader/ParagraphPrint';
 
 import { buildParagraph, buildParagraphs } from '../builders';
 import {
+  flushUpdates,
   getFocusedLabel,
   getParagraph,
   getParagraphLabel,
@@ -112,6 +114,21 @@ it('renders each paragraph once, although the commentaries of other cycles arriv
   await openGenesis();
 
   expect(renderPrint).toHaveBeenCalledTimes(14);
+});
+
+it('renders no paragraph and no covered screen when the menu opens', async () => {
+  const renderPrint = jest.spyOn(paragraphPrint, 'ParagraphPrint');
+  const renderOverview = jest.spyOn(bookOverview, 'BookOverview');
+  await openGenesis();
+  renderPrint.mockClear();
+  renderOverview.mockClear();
+
+  await pressButton('More');
+  await flushUpdates();
+  await flushUpdates();
+
+  expect(renderPrint).not.toHaveBeenCalled();
+  expect(renderOverview).not.toHaveBeenCalled();
 });
 
 describe.each([14, 299])('a layer change in a section of %i paragraphs', (paragraphCount) => {
