@@ -10,6 +10,7 @@ import { ReaderHeader } from '@/components/reader/ReaderHeader';
 import { ReaderNotice } from '@/components/reader/ReaderNotice';
 import { SectionButtons } from '@/components/reader/SectionButtons';
 import { SectionView } from '@/components/reader/SectionView';
+import { MagicTapRegion } from '@/components/speech/MagicTapRegion';
 import { PlaybackBar } from '@/components/speech/PlaybackBar';
 import { useCycles } from '@/context/CyclesContext';
 import { useLocalization } from '@/context/LanguageContext';
@@ -42,74 +43,76 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
   );
 
   return (
-    <Screen>
-      <ReaderHeader
-        reader={reader}
-        onOpenMenu={() => position && navigation.navigate('ReaderMenu', { position })}
-        onOpenContents={openContents}
-      />
-      {section.data && currentStep ? (
-        <>
-          <SectionView
-            key={section.data.id}
-            section={section.data}
-            reader={reader}
-            readAloud={readAloud}
-            onGoToParagraph={() => position && navigation.navigate('GoToParagraph', { position })}
-          />
-          {section.lacksActiveLayers && (
-            <ReaderNotice
-              icon="cloud-offline-outline"
-              message={t('reader.layersUnavailable')}
-              action={{ icon: 'refresh-outline', label: t('common.retry'), onPress: section.retry }}
+    <MagicTapRegion isEnabled onMagicTap={readAloud.toggleSpeech}>
+      <Screen>
+        <ReaderHeader
+          reader={reader}
+          onOpenMenu={() => position && navigation.navigate('ReaderMenu', { position })}
+          onOpenContents={openContents}
+        />
+        {section.data && currentStep ? (
+          <>
+            <SectionView
+              key={section.data.id}
+              section={section.data}
+              reader={reader}
+              readAloud={readAloud}
+              onGoToParagraph={() => position && navigation.navigate('GoToParagraph', { position })}
             />
-          )}
-          {reader.hasPositionSaveFailed && (
-            <ReaderNotice icon="alert-circle-outline" message={t('reader.positionNotSaved')} />
-          )}
-          {isEmptyCycle(cycles[state.slot]) && (
-            <ReaderNotice
-              icon="layers-outline"
-              message={t('reader.emptySlot', { slot: state.slot })}
-              action={{ icon: 'add', label: t('cycles.buildPrompt'), onPress: () => editCycle(state.slot) }}
-            />
-          )}
-        </>
-      ) : (
-        <ScreenBody>
-          <ResourceView resource={section} skeleton="paragraphs">
-            {() => (
-              <StateMessage
-                icon="document-outline"
-                title={t('reader.emptyTitle')}
-                message={t('reader.emptyMessage')}
-                action={{ label: t('reader.contents'), onPress: openContents }}
+            {section.lacksActiveLayers && (
+              <ReaderNotice
+                icon="cloud-offline-outline"
+                message={t('reader.layersUnavailable')}
+                action={{ icon: 'refresh-outline', label: t('common.retry'), onPress: section.retry }}
               />
             )}
-          </ResourceView>
-          {isOfflineError(section.error) && <DownloadCard bookId={state.bookId} />}
-          {reader.outline && (section.error || section.data) && (
-            <SectionButtons
-              adjacentSections={reader.outline}
-              runCommand={runCommand}
-              nextVariant="outlined"
-            />
-          )}
-        </ScreenBody>
-      )}
-      <PlaybackBar
-        visibleSectionId={section.data?.id}
-        focusedFailure={readAloud.buttonFailure}
-        paddingBottom={currentStep ? 0 : insets.bottom + SPACING.xs}
-      />
-      {currentStep && (
-        <PresetBar
-          activeSlot={state.slot}
-          runCommand={runCommand}
-          onEditCycle={editCycle}
-          onReadAloud={readAloud.startFromButton}
+            {reader.hasPositionSaveFailed && (
+              <ReaderNotice icon="alert-circle-outline" message={t('reader.positionNotSaved')} />
+            )}
+            {isEmptyCycle(cycles[state.slot]) && (
+              <ReaderNotice
+                icon="layers-outline"
+                message={t('reader.emptySlot', { slot: state.slot })}
+                action={{ icon: 'add', label: t('cycles.buildPrompt'), onPress: () => editCycle(state.slot) }}
+              />
+            )}
+          </>
+        ) : (
+          <ScreenBody>
+            <ResourceView resource={section} skeleton="paragraphs">
+              {() => (
+                <StateMessage
+                  icon="document-outline"
+                  title={t('reader.emptyTitle')}
+                  message={t('reader.emptyMessage')}
+                  action={{ label: t('reader.contents'), onPress: openContents }}
+                />
+              )}
+            </ResourceView>
+            {isOfflineError(section.error) && <DownloadCard bookId={state.bookId} />}
+            {reader.outline && (section.error || section.data) && (
+              <SectionButtons
+                adjacentSections={reader.outline}
+                runCommand={runCommand}
+                nextVariant="outlined"
+              />
+            )}
+          </ScreenBody>
+        )}
+        <PlaybackBar
+          visibleSectionId={section.data?.id}
+          focusedFailure={readAloud.buttonFailure}
+          paddingBottom={currentStep ? 0 : insets.bottom + SPACING.xs}
         />
-      )}
-    </Screen>
+        {currentStep && (
+          <PresetBar
+            activeSlot={state.slot}
+            runCommand={runCommand}
+            onEditCycle={editCycle}
+            onReadAloud={readAloud.startFromButton}
+          />
+        )}
+      </Screen>
+    </MagicTapRegion>
   );
 }

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -14,22 +13,16 @@ import { useDownloadFormatter } from '@/components/downloads/useDownloadFormatte
 import { MAX_CACHE_BYTES } from '@/constants/limits';
 import { useDownloadManager, useDownloads } from '@/context/DownloadsContext';
 import { useLocalization } from '@/context/LanguageContext';
-import { useDatabase } from '@/context/ServicesContext';
 import { useBookTitleFormatter } from '@/hooks/useBookTitleFormatter';
-import { measureCacheBytes } from '@/services/storage/cachedDocuments';
+import { useStorageSizes } from '@/hooks/useStorageSizes';
 
 import type { ScreenProps } from './routes';
 
 export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElement {
   const { t } = useLocalization();
-  const database = useDatabase();
   const manager = useDownloadManager();
   const downloads = Object.values(useDownloads((all) => all));
-  const cacheBytes = useQuery({
-    queryKey: ['cacheBytes'],
-    queryFn: () => measureCacheBytes(database),
-    staleTime: 0,
-  }).data;
+  const { cacheBytes, voiceBytes, vowelBytes, scanBytes } = useStorageSizes();
   const formatBookTitle = useBookTitleFormatter();
   const { formatSize } = useDownloadFormatter();
   const reportSave = useSaveReporter();
@@ -38,7 +31,7 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
   const installed = downloads.filter(({ isReadable }) => isReadable);
   const openBook = (bookId: string): void => navigation.push('BookDetail', { bookId });
   const askToRemove = (bookId: string): void => setBookIdsToRemove([bookId]);
-  const totalBytes = downloads.reduce((sum, download) => sum + download.downloadedBytes, 0);
+  const bookBytes = downloads.reduce((sum, download) => sum + download.downloadedBytes, 0);
 
   function removeDownloads(bookIds: string[]): void {
     reportSave(manager.removeDownloads(bookIds));
@@ -64,8 +57,11 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
   return (
     <Page title={t('downloads.storage')}>
       <Card>
-        <InfoRow title={t('downloads.total')} description={formatSize(totalBytes)} />
-        <InfoRow title={t('downloads.cache')} description={formatSize(cacheBytes ?? 0)} />
+        <InfoRow title={t('downloads.total')} description={formatSize(bookBytes + voiceBytes + vowelBytes)} />
+        {voiceBytes > 0 && <InfoRow title={t('downloads.voices')} description={formatSize(voiceBytes)} />}
+        {vowelBytes > 0 && <InfoRow title={t('downloads.vowels')} description={formatSize(vowelBytes)} />}
+        {scanBytes > 0 && <InfoRow title={t('downloads.scans')} description={formatSize(scanBytes)} />}
+        <InfoRow title={t('downloads.cache')} description={formatSize(cacheBytes)} />
       </Card>
       <Note>{t('downloads.cacheNote', { limit: formatSize(MAX_CACHE_BYTES) })}</Note>
       {downloads.length === 0 && (

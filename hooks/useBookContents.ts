@@ -11,10 +11,7 @@ import { getContentsCacheKey } from '@/services/library/contents';
 import { useCachedDocument, type Resource } from './useCachedDocument';
 import { useInstalledDocument } from './useInstalledDocument';
 
-/**
- * Returns a book's contents as the user has arranged them. With no `bookId`, nothing is loaded. The section
- * `openSectionId` is listed even if it was removed, as when a bookmark opens it, so that it has neighbours.
- */
+/** Returns a book's contents as the user has arranged them, always with `openSectionId`. With no `bookId`, nothing is loaded. */
 export function useBookContents(bookId: string | undefined, openSectionId?: string): Resource<BookContents> {
   const { api } = useServices();
   const { edits } = useArrangement();
@@ -25,11 +22,9 @@ export function useBookContents(bookId: string | undefined, openSectionId?: stri
     fetchBody: () => fetchBookContents(api, bookId ?? ''),
   }));
   const contents = downloaded.body ?? cached.data;
-  const data = useMemo(() => {
-    const applicableEdits = edits.filter(
-      ({ action, targetId }) => action !== 'remove' || targetId !== openSectionId,
-    );
-    return contents && arrangeContents(contents, applicableEdits);
-  }, [contents, edits, openSectionId]);
+  const data = useMemo(
+    () => contents && arrangeContents(contents, edits, openSectionId),
+    [contents, edits, openSectionId],
+  );
   return { ...cached, data };
 }

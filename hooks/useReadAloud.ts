@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '@/context/ServicesContext';
@@ -15,7 +16,7 @@ export interface ReadAloud {
   startFromButton: () => void;
   /** A failure replaces the paragraph's label, since the Reader never announces. */
   startFromParagraph: (paragraphIndex: number) => void;
-  /** Pauses or resumes, or else starts from the current paragraph. */
+  /** Pauses any book or resumes this one, or else starts from the current paragraph. */
   toggleSpeech: () => void;
 }
 
@@ -37,10 +38,16 @@ export function useReadAloud({ position, state, runCommand }: Reader): ReadAloud
   });
   useEffect(() => dismissFailure, [state.sectionId, dismissFailure]);
 
+  // Speech starts on the voice's arrival only if the user has stayed in this book since asking.
+  const disableAutoStart = useCallback(() => controller.setAutoStart(false), [controller]);
+  useFocusEffect(useCallback(() => disableAutoStart, [disableAutoStart]));
+  useEffect(() => disableAutoStart, [state.bookId, disableAutoStart]);
+
   async function startPlayback(paragraphIndex: number): Promise<FailedPlayback | undefined> {
     // Asking again accepts the offer of the download, so that a braille reader need not leave the paragraph.
     const playback = controller.playback.getValue();
     if (playback?.status === 'failed' && playback.failure === 'voiceMissing') voices.downloadVoice(accent);
+    controller.setAutoStart(true);
     return position && controller.startPlayback(getParagraphStart(position, paragraphIndex));
   }
 
@@ -66,7 +73,9 @@ export function useReadAloud({ position, state, runCommand }: Reader): ReadAloud
     startFromButton: () => void startPlayback(state.paragraphIndex).then(setButtonFailure),
     startFromParagraph,
     toggleSpeech() {
-      if (!controller.togglePause()) startFromParagraph(state.paragraphIndex);
+      const playback = controller.playback.getValue();
+      const isOtherBookPaused = playback?.status === 'paused' && playback.position.bookId !== state.bookId;
+      if (isOtherBookPaused || !controller.togglePause()) startFromParagraph(state.paragraphIndex);
     },
   };
 }

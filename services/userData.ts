@@ -1,7 +1,6 @@
 import type { CyclesBySlot } from '@/domain/cycles/cycle';
 import type { LibraryEdit } from '@/domain/library/arrangement';
 import type { Position } from '@/domain/reader/position';
-import { isScanId } from '@/domain/scans/scan';
 import { parseSettings, type StoredSettings } from '@/domain/settings/settings';
 
 import { discardInterruptedBackups } from './backup/backups';
@@ -50,7 +49,6 @@ export async function openUserData(services: Services, database: Database): Prom
     { ...services, database, scans, books: installedBooks },
     { settings: parseSettings(settings, services.systemPreferences), cycles, edits },
   );
-  const unsubscribeFromScans = scans.store.subscribe(() => stopListeningToDeletedScans(speech, scans));
   discardInterruptedBackups({ ...services, scans }).catch((error: unknown) =>
     console.warn('the temporary data of a backup was not deleted', error),
   );
@@ -66,20 +64,10 @@ export async function openUserData(services: Services, database: Database): Prom
     speech,
     lastPosition: positions[0],
     dispose() {
-      unsubscribeFromScans();
       speech.dispose();
       downloads.dispose();
       scans.dispose();
       return wordSearch.dispose();
     },
   };
-}
-
-/** Speech keeps its positions in memory, and would store that of a deleted scan again. */
-function stopListeningToDeletedScans({ controller, history }: Speech, { store }: ScanLibrary): void {
-  for (const { bookId } of history.getValue()) {
-    if (!isScanId(bookId) || store.findScan(bookId)) continue;
-    if (controller.playback.getValue()?.position.bookId === bookId) controller.stopPlayback();
-    history.deletePosition(bookId);
-  }
 }

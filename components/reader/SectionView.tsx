@@ -111,8 +111,6 @@ export function SectionView({ section, reader, readAloud, onGoToParagraph }: Sec
             rotorName={formatLabel(t('cycles.title'))}
             onElementFocus={({ nativeEvent }) => handleElementFocus(nativeEvent.nativeId)}
             onPageSwipe={({ nativeEvent }) => runCommand(getSwipeCommand(nativeEvent.direction, direction))}
-            handlesMagicTap
-            onDoubleTapWithTwoFingers={readAloud.toggleSpeech}
             onRotorStep={({ nativeEvent }) => runCommand({ type: `${nativeEvent.direction}Cycle` })}
           >
             {section.paragraphs.map((paragraph, index) => {

@@ -17,12 +17,12 @@ export function BookListeningCard({ contents }: { contents: BookContents }): Rea
   const { controller } = useSpeech();
   const scans = useScanLibrary();
   const { listeningPosition: position, isPlaying } = useBookListening(bookId);
-  const canVowelise = useScans(() => {
+  const canVowelize = useScans(() => {
     const permission = scans.getSpeechPermission(bookId);
     return permission.kind === 'allowed' && permission.language === 'he';
   });
   const formatRef = useRefFormatter();
-  if (!position && !canVowelise) return null;
+  if (!position && !canVowelize) return null;
   return (
     <Card>
       {position && (
@@ -39,7 +39,7 @@ export function BookListeningCard({ contents }: { contents: BookContents }): Rea
           onPress={() => (isPlaying ? controller.togglePause() : void controller.startPlayback(position))}
         />
       )}
-      {canVowelise && <BookVowelsBlock contents={contents} />}
+      {canVowelize && <BookVowelsBlock contents={contents} />}
     </Card>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePlayback } from '@/context/SpeechContext';
+import { usePlayback, useSpeech } from '@/context/SpeechContext';
 import { SPACING } from '@/theme/layout';
 
+import { MagicTapRegion } from './MagicTapRegion';
 import { PlaybackBar } from './PlaybackBar';
 
 interface PlaybackLayoutProps {
@@ -20,13 +21,15 @@ export function renderPlaybackLayout({ route, children }: PlaybackLayoutProps): 
 /** Puts the player under a screen, so that speech can be stopped from anywhere. */
 function PlaybackLayout({ route, children }: PlaybackLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { controller } = useSpeech();
+  const canTogglePause = usePlayback((playback) => !!playback && playback.status !== 'failed');
   const hasBar = usePlayback((playback) => {
     if (playback?.status !== 'failed') return playback !== null;
     // That screen offers the voice itself.
     return route.name !== 'SpeechSettings' || playback.failure !== 'voiceMissing';
   });
   return (
-    <View style={styles.layout}>
+    <MagicTapRegion isEnabled={canTogglePause} onMagicTap={() => controller.togglePause()}>
       <SafeAreaInsetsContext value={hasBar ? { ...insets, bottom: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>
@@ -35,10 +38,6 @@ function PlaybackLayout({ route, children }: PlaybackLayoutProps): ReactElement 
           <PlaybackBar paddingBottom={insets.bottom + SPACING.xs} />
         </View>
       )}
-    </View>
+    </MagicTapRegion>
   );
 }
-
-const styles = StyleSheet.create({
-  layout: { flex: 1 },
-});

@@ -11,7 +11,7 @@ import { useSpeech, useSpeechValue } from '@/context/SpeechContext';
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { useRefFormatter } from '@/hooks/useRefFormatter';
 import type { ActivePlayback } from '@/services/speech/playback';
-import { formatCue } from '@/services/speech/utterances';
+import { formatPassageTitle } from '@/services/speech/utterances';
 import { SIZE, SPACING } from '@/theme/layout';
 
 import { formatSpeed, useSpeechFormatter } from './useSpeechFormatter';
@@ -29,7 +29,7 @@ export function PlayerControls({
   visibleSectionId,
   onOpenPlayer,
 }: PlayerControlsProps): ReactElement {
-  const { status, position, cue } = playback;
+  const { status, position, location } = playback;
   const { t, language } = useLocalization();
   const { isLargeText } = useTheme();
   const { speed } = useSettings().settings;
@@ -39,7 +39,7 @@ export function PlayerControls({
   const formatRef = useRefFormatter();
   const styles = useStyles();
   const isPlaying = status === 'playing';
-  const title = cue ? formatCue(cue, language) : t('speech.preparing');
+  const title = location ? formatPassageTitle(location, language) : t('speech.preparing');
   const timerText = formatSleepTimer(sleepTimer);
   const subtitle =
     position.sectionId === visibleSectionId ? `${accentName} · ${formatSpeed(speed)}` : formatRef(position);
@@ -72,7 +72,7 @@ export function PlayerControls({
       <IconButton
         icon="play-skip-back"
         label={t('speech.previous')}
-        isDisabled={!cue}
+        isDisabled={!location}
         onPress={() => controller.skipParagraph('previous')}
       />
       <IconButton
@@ -84,7 +84,7 @@ export function PlayerControls({
       <IconButton
         icon="play-skip-forward"
         label={t('speech.next')}
-        isDisabled={!cue}
+        isDisabled={!location}
         onPress={() => controller.skipParagraph('next')}
       />
       <IconButton icon="close" label={t('speech.stop')} onPress={() => controller.stopPlayback()} />

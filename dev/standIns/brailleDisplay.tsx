@@ -20,6 +20,7 @@ function BrowserReaderView({ onElementFocus, style, children }: ReaderViewProps)
 /** The computer's keyboard stands in for a QWERTY display, and `?device=NAME` for a paired device. */
 export const browserBrailleDisplay: BrailleDisplay = {
   ReaderView: BrowserReaderView,
+  MagicTapView: ({ style, children }) => <View style={style}>{children}</View>,
   addKeyListener(listener) {
     const handleKeyDown = (event: KeyboardEvent): void => {
       if (event.repeat || MODIFIER_KEYS.includes(event.key) || event.target instanceof HTMLInputElement)

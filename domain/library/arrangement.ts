@@ -137,9 +137,11 @@ function moveSection(
   return others;
 }
 
+/** The section `openSectionId` is listed even if it was removed, as when a bookmark opens it, so that it has neighbours. */
 export function arrangeContents(
   providerContents: BookContents,
   allEdits: readonly LibraryEdit[],
+  openSectionId?: string,
 ): BookContents {
   const { book } = providerContents;
 
@@ -157,7 +159,7 @@ export function arrangeContents(
     ...providerContents,
     book: bookName ? { ...book, titleEn: bookName, titleHe: bookName } : book,
     sections: sections
-      .filter(({ id }) => !removedIds.has(id))
+      .filter(({ id }) => id === openSectionId || !removedIds.has(id))
       .map((section) => {
         const name = findName(edits, 'section', section.id);
         return {

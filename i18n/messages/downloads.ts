@@ -43,6 +43,9 @@ export const downloads = defineMessages({
     removeQuestion_other: 'Stop {{count}} downloads?',
     removeMessage: 'Your bookmarks and your place are kept, and you can download again.',
     total: 'All downloads',
+    voices: 'Voices for reading aloud',
+    vowels: 'Vowels for reading aloud',
+    scans: 'Photos and PDFs of your scans',
     unfinished: 'Not finished yet',
   },
   he: {
@@ -87,6 +90,9 @@ export const downloads = defineMessages({
     removeQuestion_other: 'לעצור {{count}} הורדות?',
     removeMessage: 'הסימניות ומקום הקריאה נשמרים, ואפשר להוריד שוב.',
     total: 'כל ההורדות',
+    voices: 'קולות להקראה',
+    vowels: 'ניקוד להקראה',
+    scans: 'תמונות וקובצי PDF של הסריקות',
     unfinished: 'הורדות שטרם הסתיימו',
   },
 });

@@ -1,24 +1,20 @@
 import { TEXT_MAX_AGE_MS } from '@/constants/config';
 
-import { getFailure, isRetryable } from './errors';
+import { getFailure } from './errors';
 import { checkForUpdate, installEdition, type InstallerContext } from './installer';
 import type { DownloadRecord } from './recordStore';
+import { recordFailedAttempt, type RetryState } from './retries';
 import type { DownloadFailure } from './types';
 
-/** One delay per retry. The failure after the last retry is final. */
-const RETRY_DELAYS_MS = [1000, 5000, 15_000];
 const FIRST_POLL_DELAY_MS = 500;
 const MAX_POLL_DELAY_MS = 5000;
 const UPDATE_CHECK_RETRY_DELAY_MS = 60 * 60 * 1000;
 /** Only the head of the queue contacts the server, so that a category does not start hundreds of builds. */
 const MAX_STARTED_BOOK_COUNT = 3;
 
-interface Backoff {
+interface Backoff extends RetryState {
   dueAt: number;
   pollCount: number;
-  retryCount: number;
-  /** The most bytes that any failed attempt has reached. */
-  maxStoredBytes: number;
 }
 
 interface Attempt {
@@ -131,15 +127,9 @@ export class DownloadScheduler {
   private async handleFailure(bookId: string, failure: DownloadFailure): Promise<void> {
     const { store, publisher } = this.context;
     const backoff = this.getBackoff(bookId);
-    // An attempt that got further than any before it is not a failed retry.
-    if (publisher.getStoredBytes(bookId) > backoff.maxStoredBytes) {
-      backoff.maxStoredBytes = publisher.getStoredBytes(bookId);
-      backoff.retryCount = 0;
-    }
-    const delayMs = RETRY_DELAYS_MS[backoff.retryCount];
-    if (isRetryable(failure) && delayMs !== undefined) {
+    const delayMs = recordFailedAttempt(backoff, failure, publisher.getStoredBytes(bookId));
+    if (delayMs !== undefined) {
       backoff.dueAt = Date.now() + delayMs;
-      backoff.retryCount += 1;
       return;
     }
     const markFailed = (record: DownloadRecord | undefined): DownloadRecord | undefined =>

@@ -5,6 +5,11 @@ import { getNextRevision } from '@/domain/scans/revisionNumber';
 import type { Scan } from '@/domain/scans/scan';
 import { deleteBookmark, readBookmarks, writeMovedBookmarks } from '@/services/storage/bookmarks';
 import type { Database } from '@/services/storage/database';
+import {
+  deleteListeningPosition,
+  readListeningPositions,
+  updateListeningPosition,
+} from '@/services/storage/listeningPositions';
 import { readPositions, writePosition } from '@/services/storage/positions';
 import { listOutlineBlocks } from '@/services/storage/scanPages';
 import { updateScan } from '@/services/storage/scans';
@@ -17,7 +22,7 @@ interface Location {
 
 /**
  * Runs `changeText`, which changes the saved text of `scan`, as a new revision. The book's bookmarks,
- * position and visits follow their paragraphs, since a changed heading moves those to other sections.
+ * positions and visits follow their paragraphs, since a changed heading moves those to other sections.
  */
 export async function reviseScan(
   database: Database,
@@ -55,6 +60,14 @@ export async function reviseScan(
   for (const { id } of oldBookmarks) if (!newIds.has(id)) await deleteBookmark(database, id);
   const position = (await readPositions(database)).find(({ bookId }) => bookId === scan.id);
   if (position) await writePosition(database, relocateItem(position));
+  const listeningPosition = (await readListeningPositions(database)).find(({ bookId }) => bookId === scan.id);
+  if (listeningPosition) {
+    const movedPosition = relocateItem(listeningPosition);
+    const isParagraphGone = movedPosition === listeningPosition;
+    await (isParagraphGone
+      ? deleteListeningPosition(database, scan.id)
+      : updateListeningPosition(database, movedPosition));
+  }
   for (const visit of await readVisits(database)) {
     if (visit.bookId === scan.id) await updateVisit(database, relocateItem(visit));
   }

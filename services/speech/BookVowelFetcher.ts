@@ -1,11 +1,12 @@
 import type { BookContents } from '@/domain/library/types';
+import { isYiddishPublisherSection } from '@/domain/speech/playback/yiddish';
 import { RequestError } from '@/services/api/client';
+import { createObservableValue } from '@/services/device/observableValue';
 import { getFailure } from '@/services/downloads/errors';
 import type { DownloadFailure } from '@/services/downloads/types';
 import { loadSection, prefetchSection, type SectionSources } from '@/services/library/sections';
 import { markBookVowelled } from '@/services/storage/vowels';
 
-import { ValueStore } from './ValueStore';
 import { prefetchVowels } from './vowels';
 
 export interface VowelFetch {
@@ -17,7 +18,7 @@ export interface VowelFetch {
 /** Fetches whole books' vowels, whatever screen is open. A new attempt skips the sections that are stored. */
 export class BookVowelFetcher {
   /** By book id. An entry exists while its fetch runs, and after a failure. */
-  readonly fetches = new ValueStore<Readonly<Record<string, VowelFetch | undefined>>>({});
+  readonly fetches = createObservableValue<Readonly<Record<string, VowelFetch | undefined>>>({});
   private readonly sources: SectionSources;
   private readonly controllersByBookId = new Map<string, AbortController>();
 
@@ -67,7 +68,8 @@ export class BookVowelFetcher {
       if (error instanceof RequestError && error.code === 'no_text') return;
       throw error;
     }
-    await prefetchVowels(this.sources, await loadSection(this.sources, sectionId, commentatorIds), signal);
+    const section = await loadSection(this.sources, sectionId, commentatorIds);
+    if (!isYiddishPublisherSection(section)) await prefetchVowels(this.sources, section, signal);
   }
 
   private setFetch(bookId: string, fetch: VowelFetch | undefined): void {

@@ -1,4 +1,6 @@
 import type { ListeningPosition } from '@/domain/speech/playback/position';
+import type { Observable } from '@/services/device/observable';
+import { createObservableValue } from '@/services/device/observableValue';
 import type { Database } from '@/services/storage/database';
 import {
   deleteListeningPosition,
@@ -6,28 +8,29 @@ import {
   writeListeningPosition,
 } from '@/services/storage/listeningPositions';
 
-import { ValueStore } from './ValueStore';
-
 /** The listening positions, one per book and the most recent first. A failed write never interrupts speech. */
-export class ListeningHistory extends ValueStore<readonly ListeningPosition[]> {
+export class ListeningHistory implements Observable<readonly ListeningPosition[]> {
+  private readonly positions = createObservableValue<readonly ListeningPosition[]>([]);
   private readonly database: Database;
 
+  readonly getValue = this.positions.getValue;
+  readonly subscribe = this.positions.subscribe;
+
   constructor(database: Database) {
-    super([]);
     this.database = database;
   }
 
   async restoreState(): Promise<void> {
-    this.setValue(await readListeningPositions(this.database));
+    this.positions.setValue(await readListeningPositions(this.database));
   }
 
   savePosition(position: ListeningPosition): void {
-    this.setValue([position, ...this.listOtherPositions(position.bookId)]);
+    this.positions.setValue([position, ...this.listOtherPositions(position.bookId)]);
     writeListeningPosition(this.database, position).catch(logFailure);
   }
 
   deletePosition(bookId: string): void {
-    this.setValue(this.listOtherPositions(bookId));
+    this.positions.setValue(this.listOtherPositions(bookId));
     deleteListeningPosition(this.database, bookId).catch(logFailure);
   }
 

@@ -5,16 +5,18 @@ import { resolvePlaybackOptions, type PlaybackOptions } from '@/domain/speech/pl
 import { findNextParagraph, findPreviousParagraph } from '@/domain/speech/playback/passages';
 import type { ListeningPosition } from '@/domain/speech/playback/position';
 import { NO_SLEEP_TIMER } from '@/domain/speech/playback/sleepTimer';
+import { isAppActive } from '@/services/device/foreground';
+import { createObservableValue } from '@/services/device/observableValue';
 
 import type { ListeningHistory } from './ListeningHistory';
+import { PassageIterator, type PassageLocation } from './PassageIterator';
 import type { ActivePlayback, FailedPlayback, Playback } from './playback';
-import { loadScript, PlaybackError, type ScriptSources } from './script';
-import { ScriptReader, type Cue } from './ScriptReader';
 import { SleepTimerStore } from './SleepTimerStore';
 import type { Speaker, SpeechRequest } from './speaker';
-import { createUtterance, getCuePosition } from './utterances';
-import { ValueStore } from './ValueStore';
+import { loadSpeechSection, PlaybackError, type SpeechSources } from './speechSection';
+import { createUtterance, getPassagePosition } from './utterances';
 import type { VoiceLibrary } from './VoiceLibrary';
+import type { VoicePackLoader } from './VoicePackLoader';
 
 export interface PlaybackPreferences {
   settings: Settings;
@@ -22,9 +24,10 @@ export interface PlaybackPreferences {
   edits: readonly LibraryEdit[];
 }
 
-interface PlaybackServices extends ScriptSources {
+interface PlaybackServices extends SpeechSources {
   speaker: Speaker;
   voices: VoiceLibrary;
+  voicePacks: VoicePackLoader;
   history: ListeningHistory;
 }
 
@@ -37,12 +40,13 @@ interface Session {
 
 /** Reads books aloud, whatever screen is open. It knows nothing of the Reader, its focus or its position. */
 export class PlaybackController {
-  readonly playback = new ValueStore<Playback>(null);
+  readonly playback = createObservableValue<Playback>(null);
   readonly sleepTimer = new SleepTimerStore();
   private readonly services: PlaybackServices;
   private preferences: PlaybackPreferences;
   /** Undefined while the speaker has nothing to resume. */
   private session: Session | undefined;
+  private isAutoStartEnabled = false;
 
   constructor(services: PlaybackServices, preferences: PlaybackPreferences) {
     this.services = services;
@@ -53,24 +57,34 @@ export class PlaybackController {
   setPreferences(preferences: PlaybackPreferences): void {
     this.preferences = preferences;
     const playback = this.playback.getValue();
-    if (playback?.status === 'failed' && playback.failure === 'voiceMissing') return this.resumeWithVoice();
+    if (playback?.status === 'failed' && playback.failure === 'voiceMissing') return this.handleVoiceChange();
     if (!playback || playback.status === 'failed' || !this.session) return;
     if (JSON.stringify(this.getOptions(playback.position)) === JSON.stringify(this.session.options)) return;
-    if (playback.status === 'playing') void this.startPlayback(playback.position, playback.cue);
+    if (playback.status === 'playing') void this.startPlayback(playback.position, playback.location);
     else this.releaseSpeaker();
   }
 
-  /** Starts the playback that waits for a voice, if that voice is now on the phone. */
-  resumeWithVoice(): void {
+  /** Whether a playback that waits for its voice may start by itself. True only while its requester is on screen. */
+  setAutoStart(isEnabled: boolean): void {
+    this.isAutoStartEnabled = isEnabled;
+  }
+
+  /** Once its voice is on the phone, a waiting playback starts, or is left paused if nobody expects sound. */
+  handleVoiceChange(): void {
     const playback = this.playback.getValue();
     if (playback?.status !== 'failed' || playback.failure !== 'voiceMissing') return;
     const download = this.services.voices.downloads.getValue()[this.preferences.settings.accent];
-    if (download?.state === 'complete') void this.startPlayback(playback.position);
+    if (download?.state !== 'complete') return;
+    if (this.isAutoStartEnabled && isAppActive()) void this.startPlayback(playback.position);
+    else this.playback.setValue({ status: 'paused', position: playback.position });
   }
 
-  /** Resolves once the speaker has the text, or to the failure that prevents it. `cue` is shown meanwhile. */
-  async startPlayback(position: ListeningPosition, cue?: Cue): Promise<FailedPlayback | undefined> {
-    const { speaker, voices } = this.services;
+  /** Resolves once the speaker has the text, or to the failure that prevents it. `location` is shown meanwhile. */
+  async startPlayback(
+    position: ListeningPosition,
+    location?: PassageLocation,
+  ): Promise<FailedPlayback | undefined> {
+    const { speaker, voicePacks } = this.services;
     const options = this.getOptions(position);
     const controller = new AbortController();
     const { signal } = controller;
@@ -78,15 +92,19 @@ export class PlaybackController {
     speaker.pause();
     this.session?.controller.abort();
     this.session = { controller, options, isSpeaking: false };
-    this.playback.setValue({ status: 'playing', position, cue });
+    this.playback.setValue({ status: 'playing', position, location });
     try {
       const request = { position, options, edits: this.preferences.edits, signal };
-      const reader = new ScriptReader(this.services, request, await loadScript(this.services, request));
-      const voicePackBytes = await voices.readVoicePack(options.accent);
+      const iterator = new PassageIterator(
+        this.services,
+        request,
+        await loadSpeechSection(this.services, request),
+      );
+      const voicePackBytes = await voicePacks.loadVoicePack(options.accent);
       if (!voicePackBytes) throw new PlaybackError('voiceMissing', position);
       if (signal.aborted) return undefined;
       this.session = { controller, options, isSpeaking: true };
-      speaker.speak({ ...this.createCallbacks(reader, signal), voicePackBytes, speed: options.speed });
+      speaker.speak({ ...this.createCallbacks(iterator, signal), voicePackBytes, speed: options.speed });
       if (this.playback.getValue()?.status === 'paused') speaker.pause();
       return undefined;
     } catch (error) {
@@ -104,7 +122,7 @@ export class PlaybackController {
       this.updatePlayback({ status: 'playing' });
       if (this.session.isSpeaking) this.services.speaker.resume();
     } else {
-      void this.startPlayback(playback.position, playback.cue);
+      void this.startPlayback(playback.position, playback.location);
     }
     return true;
   }
@@ -112,13 +130,14 @@ export class PlaybackController {
   /** After the last paragraph comes the next section, whether or not speech would continue there by itself. */
   skipParagraph(direction: 'next' | 'previous'): void {
     const playback = this.playback.getValue();
-    if (playback?.status === 'failed' || !playback?.cue) return;
-    const { script } = playback.cue;
+    if (playback?.status === 'failed' || !playback?.location) return;
+    const { section } = playback.location;
     const findParagraph = direction === 'next' ? findNextParagraph : findPreviousParagraph;
-    const passage = findParagraph(script.passages, playback.position.paragraphIndex);
-    if (passage) void this.startPlayback(getCuePosition({ script, passage }), { script, passage });
-    else if (script.nextStart) void this.startPlayback(script.nextStart);
-    else this.stopPlayback();
+    const passage = findParagraph(section.passages, playback.position.paragraphIndex);
+    if (passage) void this.startPlayback(getPassagePosition({ section, passage }), { section, passage });
+    else if (section.nextStart) void this.startPlayback(section.nextStart);
+    else if (section.hasContents) this.stopPlayback();
+    else this.failPlayback(new PlaybackError('textUnavailable', playback.position), playback.position);
   }
 
   stopPlayback(): void {
@@ -146,14 +165,17 @@ export class PlaybackController {
   }
 
   private createCallbacks(
-    reader: ScriptReader,
+    iterator: PassageIterator,
     signal: AbortSignal,
   ): Omit<SpeechRequest, 'voicePackBytes' | 'speed'> {
     return {
       readUtterance: async () => {
-        const cue = await reader.readCue();
+        const location = await iterator.readNextPassage();
         const { uiLang } = this.preferences.settings;
-        return cue && createUtterance(cue, uiLang, () => signal.aborted || this.handleCue(cue));
+        return (
+          location &&
+          createUtterance(location, uiLang, () => signal.aborted || this.handlePassageStart(location))
+        );
       },
       onProgress: (isPlaying) => {
         if (signal.aborted) return;
@@ -161,28 +183,28 @@ export class PlaybackController {
         if (this.sleepTimer.recordProgress(isPlaying)) this.pausePlayback();
       },
       onEnglishError: () => signal.aborted || this.updatePlayback({ hasEnglishFailed: true }),
-      onEnd: (error) => signal.aborted || this.handleEnd(reader, error),
+      onEnd: (error) => signal.aborted || this.handleEnd(iterator, error),
     };
   }
 
-  private handleCue(cue: Cue): void {
-    const position = getCuePosition(cue);
+  private handlePassageStart(location: PassageLocation): void {
+    const position = getPassagePosition(location);
     const isNewSection = this.playback.getValue()?.position.sectionId !== position.sectionId;
-    this.updatePlayback({ position, cue });
+    this.updatePlayback({ position, location });
     this.services.history.savePosition(position);
     if (isNewSection && this.sleepTimer.recordSectionEnd()) this.pausePlayback();
   }
 
-  private handleEnd({ script }: ScriptReader, error: unknown): void {
+  private handleEnd({ section }: PassageIterator, error: unknown): void {
     const { history } = this.services;
     if (error) {
       history.savePosition(
-        this.failPlayback(error, this.playback.getValue()?.position ?? script.start).position,
+        this.failPlayback(error, this.playback.getValue()?.position ?? section.start).position,
       );
       return;
     }
-    if (script.nextStart) history.savePosition(script.nextStart);
-    else history.deletePosition(script.start.bookId);
+    if (section.nextStart) history.savePosition(section.nextStart);
+    else if (section.hasContents) history.deletePosition(section.start.bookId);
     this.stopPlayback();
   }
 

@@ -1,11 +1,11 @@
 import type { Settings } from '@/domain/settings/settings';
 import type { RichText } from '@/domain/text/richText';
 import { getTranslator } from '@/i18n/translator';
+import { createObservableValue } from '@/services/device/observableValue';
 
 import type { PlaybackController } from './PlaybackController';
 import type { Speaker, Utterance } from './speaker';
-import { ValueStore } from './ValueStore';
-import type { VoiceLibrary } from './VoiceLibrary';
+import type { VoicePackLoader } from './VoicePackLoader';
 
 /** From Avot 1:2. It has each vowel in which the accents differ, and no Divine Name. */
 export const SAMPLE_TEXT: RichText = {
@@ -16,14 +16,14 @@ export const SAMPLE_TEXT: RichText = {
 
 /** Plays one sentence in the chosen accent and speed. A book that is being read pauses for it. */
 export class SamplePlayer {
-  readonly status = new ValueStore<'idle' | 'playing' | 'failed'>('idle');
+  readonly status = createObservableValue<'idle' | 'playing' | 'failed'>('idle');
   private readonly speaker: Speaker;
-  private readonly voices: VoiceLibrary;
+  private readonly voicePacks: VoicePackLoader;
   private readonly controller: PlaybackController;
 
-  constructor(speaker: Speaker, voices: VoiceLibrary, controller: PlaybackController) {
+  constructor(speaker: Speaker, voicePacks: VoicePackLoader, controller: PlaybackController) {
     this.speaker = speaker;
-    this.voices = voices;
+    this.voicePacks = voicePacks;
     this.controller = controller;
     controller.playback.subscribe(() => {
       if (controller.playback.getValue()?.status !== 'paused') this.status.setValue('idle');
@@ -33,7 +33,7 @@ export class SamplePlayer {
   async playSample({ accent, speed, uiLang }: Settings): Promise<void> {
     this.controller.releaseSpeaker();
     this.status.setValue('playing');
-    const voicePackBytes = await this.voices.readVoicePack(accent).catch(() => undefined);
+    const voicePackBytes = await this.voicePacks.loadVoicePack(accent).catch(() => undefined);
     if (this.status.getValue() !== 'playing') return;
     if (!voicePackBytes) return this.status.setValue('failed');
     const t = getTranslator(uiLang);

@@ -1,22 +1,22 @@
 import { getRemainingMinutes, NO_SLEEP_TIMER, type SleepTimer } from '@/domain/speech/playback/sleepTimer';
-
-import { ValueStore } from './ValueStore';
+import type { Observable } from '@/services/device/observable';
+import { createObservableValue } from '@/services/device/observableValue';
 
 const MAX_REPORT_INTERVAL_MS = 60_000;
 
 /** Counts listening time from the speaker's progress reports, and publishes it once a minute. */
-export class SleepTimerStore extends ValueStore<SleepTimer> {
+export class SleepTimerStore implements Observable<SleepTimer> {
+  private readonly timer = createObservableValue<SleepTimer>(NO_SLEEP_TIMER);
   private remainingMs = 0;
   private lastReportTime: number | undefined;
 
-  constructor() {
-    super(NO_SLEEP_TIMER);
-  }
+  readonly getValue = this.timer.getValue;
+  readonly subscribe = this.timer.subscribe;
 
   setTimer(timer: SleepTimer): void {
     this.remainingMs = timer.kind === 'duration' ? timer.remainingMs : 0;
     this.lastReportTime = undefined;
-    this.setValue(timer);
+    this.timer.setValue(timer);
   }
 
   /** Returns true, and turns the timer off, when its time is up. */
@@ -32,7 +32,7 @@ export class SleepTimerStore extends ValueStore<SleepTimer> {
       return true;
     }
     const updatedTimer = { ...timer, remainingMs: this.remainingMs };
-    if (getRemainingMinutes(updatedTimer) !== getRemainingMinutes(timer)) this.setValue(updatedTimer);
+    if (getRemainingMinutes(updatedTimer) !== getRemainingMinutes(timer)) this.timer.setValue(updatedTimer);
     return false;
   }
 

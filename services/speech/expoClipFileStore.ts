@@ -13,7 +13,7 @@ export function createExpoClipFileStore(): ClipFileStore {
   return {
     async writeClip(bytes) {
       const directory = new Directory(Paths.cache, DIRECTORY_NAME);
-      cleanup ??= deleteQuietly(directory.uri);
+      cleanup ??= deleteFileOrWarn(directory.uri);
       await cleanup;
       directory.create({ idempotent: true });
       clipCount += 1;
@@ -21,13 +21,13 @@ export function createExpoClipFileStore(): ClipFileStore {
       await file.write(bytes);
       return file.uri;
     },
-    deleteClip: (uri) => void deleteQuietly(uri),
+    deleteClip: (uri) => void deleteFileOrWarn(uri),
     // The result of a native call arrives as an event, whereas Android suspends timers with the screen locked.
     yieldThread: async () => void (await getInfoAsync(getFile(clipCount).uri)),
   };
 }
 
-async function deleteQuietly(uri: string): Promise<void> {
+async function deleteFileOrWarn(uri: string): Promise<void> {
   try {
     await deleteAsync(uri, { idempotent: true });
   } catch (error) {

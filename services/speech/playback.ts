@@ -1,12 +1,12 @@
 import type { ListeningPosition, PlaybackFailure } from '@/domain/speech/playback/position';
 
-import type { Cue } from './ScriptReader';
+import type { PassageLocation } from './PassageIterator';
 
 export interface ActivePlayback {
   status: 'playing' | 'paused';
   position: ListeningPosition;
   /** Absent until the first passage is heard. */
-  cue?: Cue;
+  location?: PassageLocation;
   hasEnglishFailed?: boolean;
 }
 
@@ -20,5 +20,7 @@ export interface FailedPlayback {
 export type Playback = ActivePlayback | FailedPlayback | null;
 
 export function isEnglishSkipped(playback: NonNullable<Playback>): boolean {
-  return playback.status !== 'failed' && !!(playback.cue?.script.skipsEnglish || playback.hasEnglishFailed);
+  return (
+    playback.status !== 'failed' && !!(playback.location?.section.skipsEnglish || playback.hasEnglishFailed)
+  );
 }

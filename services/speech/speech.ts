@@ -2,13 +2,13 @@ import type { Unsubscribe } from '@/services/device/observable';
 import type { SectionSources } from '@/services/library/sections';
 import type { ScanLibrary } from '@/services/scans/scanLibrary';
 import type { Services } from '@/services/services';
-import { deleteBookVowels } from '@/services/storage/vowels';
 
 import { BookVowelFetcher } from './BookVowelFetcher';
 import { ListeningHistory } from './ListeningHistory';
 import { PlaybackController, type PlaybackPreferences } from './PlaybackController';
 import { SamplePlayer } from './SamplePlayer';
 import { VoiceLibrary } from './VoiceLibrary';
+import { VoicePackLoader } from './VoicePackLoader';
 
 /** Everything about reading aloud. */
 export interface Speech {
@@ -30,20 +30,22 @@ export async function openSpeech(
   const voices = new VoiceLibrary(services);
   const history = new ListeningHistory(services.database);
   await Promise.all([voices.restoreState(), history.restoreState()]);
-  const controller = new PlaybackController({ ...services, voices, history }, preferences);
-  voices.downloads.subscribe(() => controller.resumeWithVoice());
+  const voicePacks = new VoicePackLoader(services, voices.downloads);
+  const controller = new PlaybackController({ ...services, voices, voicePacks, history }, preferences);
+  voices.downloads.subscribe(() => controller.handleVoiceChange());
   const vowelFetcher = new BookVowelFetcher(services);
-  const unsubscribe = subscribeToScanDeletions(services.scans, (bookId) => {
+  // The scan's own write has already moved or deleted its stored rows.
+  const unsubscribe = subscribeToScanChanges(services.scans, (bookId, isDeleted) => {
     if (controller.playback.getValue()?.position.bookId === bookId) controller.stopPlayback();
     vowelFetcher.cancelFetch(bookId);
-    history.deletePosition(bookId);
-    deleteBookVowels(services.database, bookId).catch((error: unknown) =>
-      console.warn(`vowels of ${bookId} were not deleted`, error),
-    );
+    if (isDeleted) return history.deletePosition(bookId);
+    history
+      .restoreState()
+      .catch((error: unknown) => console.warn('listening positions were not read', error));
   });
   return {
     controller,
-    sample: new SamplePlayer(services.speaker, voices, controller),
+    sample: new SamplePlayer(services.speaker, voicePacks, controller),
     voices,
     history,
     vowelFetcher,
@@ -56,12 +58,18 @@ export async function openSpeech(
   };
 }
 
-function subscribeToScanDeletions({ store }: ScanLibrary, listener: (scanId: string) => void): Unsubscribe {
+/** Calls `listener` for each scan that is revised or deleted. */
+function subscribeToScanChanges(
+  { store }: ScanLibrary,
+  listener: (scanId: string, isDeleted: boolean) => void,
+): Unsubscribe {
   let knownScans = store.getValue().scans;
   return store.subscribe(() => {
-    const { scans } = store.getValue();
-    const deletedScans = knownScans.filter((known) => !scans.some(({ id }) => id === known.id));
-    knownScans = scans;
-    for (const { id } of deletedScans) listener(id);
+    const previousScans = knownScans;
+    knownScans = store.getValue().scans;
+    for (const { id, revision } of previousScans) {
+      const scan = knownScans.find((known) => known.id === id);
+      if (!scan || scan.revision !== revision) listener(id, !scan);
+    }
   });
 }

@@ -2,7 +2,7 @@ import type { Section } from '@/domain/library/types';
 import type { PlaybackOptions } from '@/domain/speech/playback/options';
 import { listPassages, type Passage } from '@/domain/speech/playback/passages';
 import { applyVowels, isSectionVowelled, mergeVowelledTexts } from '@/domain/speech/playback/vowelledTexts';
-import { fetchVowelledSection } from '@/services/api/vowelise';
+import { fetchVowelledSection } from '@/services/api/vowelize';
 import type { SectionSources } from '@/services/library/sections';
 import { readVowelledTexts, writeVowelledTexts } from '@/services/storage/vowels';
 

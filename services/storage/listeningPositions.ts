@@ -22,6 +22,17 @@ export async function writeListeningPosition(database: Database, position: Liste
     .onConflictDoUpdate({ target: listeningPositionsTable.bookId, set: row });
 }
 
+/** Keeps the position's rank among the most recent. */
+export async function updateListeningPosition(
+  database: Database,
+  position: ListeningPosition,
+): Promise<void> {
+  await database
+    .update(listeningPositionsTable)
+    .set({ position })
+    .where(eq(listeningPositionsTable.bookId, position.bookId));
+}
+
 export async function deleteListeningPosition(database: Database, bookId: string): Promise<void> {
   await database.delete(listeningPositionsTable).where(eq(listeningPositionsTable.bookId, bookId));
 }

@@ -43,6 +43,13 @@ export async function readBookVowels(database: Database, bookId: string): Promis
   return { commentatorIds: book.commentatorIds, byteCount: sizes?.byteCount ?? 0 };
 }
 
+export async function measureVowelBytes(database: Database): Promise<number> {
+  const [row] = await database
+    .select({ byteCount: sql<number>`TOTAL(octet_length(texts))` })
+    .from(vowelledSectionsTable);
+  return row?.byteCount ?? 0;
+}
+
 export async function markBookVowelled(
   database: Database,
   bookId: string,

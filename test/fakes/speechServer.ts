@@ -15,18 +15,18 @@ export function addVowels(text) {
   return text.replace(/(^|\s)([א-ת])(?=[א-ת])/g, `$1$2${PATACH}`);
 }
 
-function voweliseItems(items) {
+function vowelizeItems(items) {
   return items.map((item) => ({ ...item, textHe: item.textHe && addVowels(item.textHe) }));
 }
 
-function voweliseSection(section, commentatorIds) {
+function vowelizeSection(section, commentatorIds) {
   return {
     ...section,
-    paragraphs: voweliseItems(section.paragraphs),
-    quotedVerses: voweliseItems(section.quotedVerses),
+    paragraphs: vowelizeItems(section.paragraphs),
+    quotedVerses: vowelizeItems(section.quotedVerses),
     commentaries: section.commentaries
       .filter(({ commentatorId }) => commentatorIds.includes(commentatorId))
-      .map((commentary) => ({ ...commentary, comments: voweliseItems(commentary.comments) })),
+      .map((commentary) => ({ ...commentary, comments: vowelizeItems(commentary.comments) })),
   };
 }
 
@@ -36,7 +36,7 @@ export function createFakeSpeechServer(server, transport) {
   const speech = {
     voiceFileStore: createMemoryFileStore(),
     /** The body of each request to `/vowelise`. */
-    voweliseRequests: [],
+    vowelizeRequests: [],
     /** The sections for which `/vowelise` answers 503. */
     refusedSectionIds: [],
     /** The first offset of each request for a pack. */
@@ -69,14 +69,14 @@ export function createFakeSpeechServer(server, transport) {
     const createResponse = (status, body) => ({ status, headers: {}, config, data: JSON.stringify(body) });
     if (config.url === '/voices') return createResponse(200, { voices: listVoices() });
     const request = JSON.parse(config.data);
-    speech.voweliseRequests.push(request);
+    speech.vowelizeRequests.push(request);
     if (speech.refusedSectionIds.includes(request.sectionId)) {
       const response = createResponse(503, { code: 'model_not_ready', message: 'no model is trained' });
       throw new AxiosError('refused', AxiosError.ERR_BAD_RESPONSE, config, null, response);
     }
     return createResponse(
       200,
-      voweliseSection(server.library.sections[request.sectionId], request.commentatorIds),
+      vowelizeSection(server.library.sections[request.sectionId], request.commentatorIds),
     );
   };
 

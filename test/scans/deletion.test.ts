@@ -59,3 +59,13 @@ it('moves a visit with its paragraph when an earlier one is deleted', async () =
 
   expect(await readVisits(device.database)).toMatchObject([{ paragraphIndex: 0, paragraphCount: 1 }]);
 });
+
+it('moves the listening position with its paragraph when a heading starts a new section', async () => {
+  const device = await createDeviceWithReadScan();
+
+  await device.scans.editor.editBlock(SCAN_ID, 1, 0, { kind: 'heading1', text: 'ראשון' });
+  await finishBackgroundWork();
+
+  const { sections } = await device.scans.books.readContents(SCAN_ID);
+  expect(device.speech.history.getValue()).toMatchObject([{ sectionId: sections[0].id, paragraphIndex: 0 }]);
+});

@@ -29,6 +29,10 @@ async function readFromParagraph(phone, paragraphNumber) {
   await waitForUtterance(phone, `פַסקה ${paragraphNumber}`);
 }
 
+function performMagicTap(buttonName) {
+  return fireEvent(screen.getByRole('button', { name: buttonName }), 'doubleTapWithTwoFingers');
+}
+
 describe('what is read', () => {
   it('skips English and says so when the phone has no voice for it', async () => {
     const phone = await createListenerPhone({ readAloudMode: 'withCommentary' });
@@ -67,6 +71,14 @@ it('plays no audio for an unapproved scan, and leads to sending it', async () =>
   expect(phone.speaker.utterances).toEqual([]);
 });
 
+it('counts the files of scans in Storage', async () => {
+  await saveScan();
+
+  await pressButtons('Back', 'Settings', /^Storage/);
+
+  expect(await screen.findByLabelText(/^Photos and PDFs of your scans/)).toBeOnTheScreen();
+});
+
 describe('controls', () => {
   it('starts at the current paragraph on the two-finger double tap, and pauses on the next', async () => {
     const phone = await startListening(await createListenerPhone());
@@ -74,11 +86,44 @@ describe('controls', () => {
     await moveCursor(1);
     await moveCursor(5);
 
-    await fireEvent(screen.getByTestId('readerView'), 'doubleTapWithTwoFingers');
+    await performMagicTap('More');
     await waitForUtterance(phone, 'פַסקה 5');
-    await fireEvent(screen.getByTestId('readerView'), 'doubleTapWithTwoFingers');
+    await performMagicTap('More');
 
     expect(phone.speaker.state).toBe('paused');
+  });
+
+  it("pauses on the two-finger double tap in the Reader's header, and resumes on another screen", async () => {
+    const phone = await startListening(await createListenerPhone());
+
+    await performMagicTap('More');
+    expect(phone.speaker.state).toBe('paused');
+    await pressButton('Back');
+    await performMagicTap('Back');
+
+    expect(phone.speaker.state).toBe('playing');
+  });
+
+  it('starts the open book on the two-finger double tap while another book is paused', async () => {
+    const phone = await startListening(await createListenerPhone());
+    await performMagicTap('More');
+    await pressButtons('Back', 'Back', 'Psalms', 'Start reading');
+    await screen.findByText(/^End of Psalms/);
+
+    await performMagicTap('More');
+
+    await waitFor(() => expect(phone.speaker.utterances.at(-1).title).toMatch(/^Psalms/));
+  });
+
+  it('stays silent if the voice arrives after the Reader has closed', async () => {
+    const phone = await openGenesis(await createListenerPhone());
+    phone.speech.stallOffset = 200_000;
+    await pressButtons('Read aloud', 'Download the voice', 'Back');
+
+    await act(() => phone.speech.releaseTransfer());
+
+    expect(await screen.findByRole('button', { name: 'Stop reading' })).toBeOnTheScreen();
+    expect(phone.speaker.utterances).toEqual([]);
   });
 
   it('highlights the spoken paragraph, and pauses on the gesture, with no screen reader', async () => {
@@ -153,7 +198,7 @@ describe('vowels', () => {
     await pressButton('Retry');
 
     expect(await screen.findByLabelText(/^Ready for listening offline/)).toBeOnTheScreen();
-    expect(phone.speech.voweliseRequests).toMatchObject([
+    expect(phone.speech.vowelizeRequests).toMatchObject([
       { sectionId: 'genesis.1', commentatorIds: ['onkelos', 'rashi'] },
       { sectionId: 'genesis.2' },
       { sectionId: 'genesis.2' },
@@ -197,6 +242,15 @@ describe('the voice in Settings', () => {
 
     expect(await screen.findByRole('button', { name: 'Download the voice' })).toBeOnTheScreen();
     expect(phone.speech.voiceFileStore.files.size).toBe(0);
+  });
+
+  it('counts the voice in Storage', async () => {
+    await openSpeechSettings();
+
+    await pressButtons('Download the voice', 'Back', /^Storage/);
+
+    expect(await screen.findByLabelText('Voices for reading aloud, 0.4 MB')).toBeOnTheScreen();
+    expect(screen.getByLabelText('All downloads, 0.4 MB')).toBeOnTheScreen();
   });
 
   it('shows the licence before the download', async () => {

@@ -36,15 +36,15 @@ export function isSectionVowelled(section: Section, vowelledTexts: readonly Hebr
   return listUnvowelledKeys(section).every((key) => keys.has(key));
 }
 
-/** Adds to `keptTexts` the texts of `result` that `source` has without vowels. */
+/** Adds to `storedTexts` the texts of `result` that `source` has without vowels. */
 export function mergeVowelledTexts(
-  keptTexts: readonly HebrewText[],
+  storedTexts: readonly HebrewText[],
   source: Section,
   result: Section,
 ): HebrewText[] {
   const sourceKeys = new Set(listUnvowelledKeys(source));
   const addedTexts = listHebrewTexts(result).filter((text) => sourceKeys.has(getTextKey(text)));
-  return [...new Map([...keptTexts, ...addedTexts].map((text) => [getTextKey(text), text])).values()];
+  return [...new Map([...storedTexts, ...addedTexts].map((text) => [getTextKey(text), text])).values()];
 }
 
 export interface VowelledPassages {

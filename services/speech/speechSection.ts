@@ -10,23 +10,27 @@ import {
   type ListeningPosition,
   type PlaybackFailure,
 } from '@/domain/speech/playback/position';
+import { isYiddishPublisherSection } from '@/domain/speech/playback/yiddish';
+import { RequestError } from '@/services/api/client';
 import { loadBookContents } from '@/services/library/contents';
-import { loadSection, type SectionSources } from '@/services/library/sections';
+import { loadSection, prefetchSection, type SectionSources } from '@/services/library/sections';
 import type { ScanLibrary } from '@/services/scans/scanLibrary';
 
 import type { Speaker } from './speaker';
 import { loadVowelledPassages } from './vowels';
 
-export interface ScriptSources extends SectionSources {
+export interface SpeechSources extends SectionSources {
   scans: Pick<ScanLibrary, 'getSpeechPermission'>;
   speaker: Pick<Speaker, 'hasEnglishVoice'>;
 }
 
 /** Everything that is spoken of one section. */
-export interface Script {
+export interface SpeechSection {
   start: ListeningPosition;
   /** The start of the next section in the user's arrangement. */
   nextStart: ListeningPosition | undefined;
+  /** False if the book's contents did not load. An undefined `nextStart` is then not the end of the book. */
+  hasContents: boolean;
   /** With the user's own names applied. */
   names: Pick<Section, 'ref' | 'refHe'>;
   passages: Passage[];
@@ -36,7 +40,7 @@ export interface Script {
   skipsEnglish: boolean;
 }
 
-export interface ScriptRequest {
+export interface SpeechSectionRequest {
   position: ListeningPosition;
   options: PlaybackOptions;
   edits: readonly LibraryEdit[];
@@ -56,20 +60,23 @@ export class PlaybackError extends Error {
 }
 
 /** Rejects with a `PlaybackError` unless the section at `position` may be spoken and has all its vowels. */
-export async function loadScript(sources: ScriptSources, request: ScriptRequest): Promise<Script> {
+export async function loadSpeechSection(
+  sources: SpeechSources,
+  request: SpeechSectionRequest,
+): Promise<SpeechSection> {
   const { position, options, edits, signal } = request;
   const rejectWith = (failure: PlaybackFailure) => (cause: unknown) => {
     throw new PlaybackError(failure, position, cause);
   };
   const permission = sources.scans.getSpeechPermission(position.bookId);
   if (permission.kind !== 'allowed') throw new PlaybackError('awaitingApproval', position);
-  const isYiddish = permission.language === 'yi';
 
   const [section, contents] = await Promise.all([
     loadSpokenSection(sources, request).catch(rejectWith('textUnavailable')),
-    // Without the contents the section is still spoken, and has no successor.
+    // Without the contents the section is still spoken.
     loadBookContents(sources, position.bookId).catch(() => undefined),
   ]);
+  const isYiddish = permission.language === 'yi' || isYiddishPublisherSection(section);
   const allPassages = isYiddish
     ? listPassages(section, options)
     : await loadVowelledPassages(sources, section, options, signal).catch(rejectWith('vowelsNeeded'));
@@ -78,15 +85,12 @@ export async function loadScript(sources: ScriptSources, request: ScriptRequest)
     hebrewPassages.length < allPassages.length && !(await sources.speaker.hasEnglishVoice());
   if (skipsEnglish && hebrewPassages.length === 0) throw new PlaybackError('noEnglishVoice', position);
 
-  // A removed section that a bookmark has opened keeps its neighbours.
-  const applicableEdits = edits.filter(
-    ({ action, targetId }) => action !== 'remove' || targetId !== section.id,
-  );
-  const outline = contents && findSectionOutline(arrangeContents(contents, applicableEdits), section.id);
+  const outline = contents && findSectionOutline(arrangeContents(contents, edits, section.id), section.id);
   const start = { ...getParagraphStart(position, 0), ...getDisplayRefs(section.categoryId, section) };
   return {
     start,
     nextStart: contents && findSectionStart(contents, outline?.nextSectionId, start),
+    hasContents: !!contents,
     names: outline ?? start,
     passages: skipsEnglish ? hebrewPassages : allPassages,
     hasVerses: getRootCategoryId(section.categoryId) === 'tanakh',
@@ -98,9 +102,14 @@ export async function loadScript(sources: ScriptSources, request: ScriptRequest)
 /** A cached section can have more commentaries than are spoken, and those are not worth vowelising. */
 async function loadSpokenSection(
   sources: SectionSources,
-  { position, options }: ScriptRequest,
+  { position, options }: SpeechSectionRequest,
 ): Promise<Section> {
   const commentatorIds = listCommentatorIds([options]);
+  // Cached, because a skip or a change of speed loads the section again, perhaps with no connection.
+  await prefetchSection(sources, position.sectionId, commentatorIds).catch((error: unknown) => {
+    if (error instanceof RequestError) throw error;
+    console.warn(`section ${position.sectionId} was not cached`, error);
+  });
   const section = await loadSection(sources, position.sectionId, commentatorIds);
   const commentaries = section.commentaries.filter(({ commentatorId }) =>
     commentatorIds.includes(commentatorId),
