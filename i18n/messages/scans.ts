@@ -71,7 +71,7 @@ export const scans = defineMessages({
       paused: 'Stopped',
       note: 'You can leave this screen. If the app closes, reading goes on from the same page next time.',
       stalled: 'A page could not be stored. Free some space on your phone and try again.',
-      resume: 'Continue reading',
+      resume: 'Continue',
       keepRead: 'Keep only the pages already read',
     },
     review: {

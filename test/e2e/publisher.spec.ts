@@ -54,3 +54,25 @@ test('a book uploaded in the console downloads and reads in the app', async ({ p
 
   await expect(page.getByRole('article')).toHaveAccessibleName('שמע בני מוסר אביך');
 });
+
+test('an approved scan without vowels gets them from the server and is read aloud', async ({ page }) => {
+  const app = new AppDriver(page, 'en');
+  await page.goto('/');
+  await saveScan(app, 'ספר הקול');
+  await app.press('Review and edit');
+  await app.press('Heading 2');
+  await page.getByLabel('Text', { exact: true }).fill('פתיחה\nויאמר משה אל העם');
+  for (const name of ['Save', 'Done', 'Send to publisher', 'Send']) await app.press(name);
+  await publisher.approveScan('ספר הקול');
+  for (const name of ['Check for an answer', 'Done', 'Start reading', 'Read aloud']) await app.press(name);
+
+  const [response] = await Promise.all([
+    page.waitForResponse((response) => response.url().endsWith('/vowelise') && response.status() === 200),
+    app.press(app.t('speech.downloadVoice')),
+  ]);
+
+  expect((await response.json()).paragraphs[0].textHe.normalize('NFD')).toBe(
+    'וַיֹּאמֶר מֹשֶׁה אֶל הָעָם'.normalize('NFD'),
+  );
+  await expect(page.getByRole('button', { name: app.t('speech.pause') })).toBeVisible();
+});

@@ -1,4 +1,11 @@
+import sharp from 'sharp';
+
 import type { AppDriver } from './AppDriver';
+import { createPdf } from '../fakes/pdf';
+import { renderPagePng, renderPagesPdf } from '../fakes/renderedPage';
+
+/** Enough that recognition is still running when Cancel is pressed. */
+const LONG_PDF_PAGE_COUNT = 120;
 
 /** Photographs `pageCount` pages of the preview's sample book, and waits for the status on the last. */
 export async function photographPages(app: AppDriver, pageCount: number): Promise<void> {
@@ -28,6 +35,15 @@ export async function saveScan(app: AppDriver, title: string): Promise<void> {
   await app.page.getByText(app.t('book.start')).waitFor();
 }
 
+async function importPdf(app: AppDriver, buffer: Buffer): Promise<void> {
+  await app.press(app.t('scans.add'));
+  const [chooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    app.press(app.t('scans.importPdf')),
+  ]);
+  await chooser.setFiles({ name: 'sefer.pdf', mimeType: 'application/pdf', buffer });
+}
+
 async function openSending(app: AppDriver): Promise<void> {
   await saveScan(app, 'מסילת ישרים');
   await app.press(app.t('sending.title'));
@@ -36,17 +52,30 @@ async function openSending(app: AppDriver): Promise<void> {
 
 export const SCAN_SCENES: Record<string, (app: AppDriver) => Promise<void>> = {
   async 'scan-bad-file'(app) {
-    await app.press(app.t('scans.add'));
-    const [chooser] = await Promise.all([
-      app.page.waitForEvent('filechooser'),
-      app.press(app.t('scans.importPdf')),
-    ]);
-    await chooser.setFiles({
-      name: 'sefer.pdf',
-      mimeType: 'application/pdf',
-      buffer: Buffer.from('not a PDF'),
-    });
+    await importPdf(app, Buffer.from('not a PDF'));
     await app.page.getByRole('alert').waitFor();
+  },
+  async 'scan-no-text'(app) {
+    await importPdf(app, await renderPagesPdf([[]]));
+    await app.waitForHeading(app.t('scans.qualities.noText'));
+  },
+  async 'scan-stopped'(app) {
+    const jpeg = await sharp(await renderPagePng([{ paragraph: 'שלום עליכם' }]))
+      .toColourspace('b-w')
+      .jpeg()
+      .toBuffer();
+    await importPdf(
+      app,
+      createPdf(Array(LONG_PDF_PAGE_COUNT).fill({ jpeg, width: 1400, height: 2000, textLines: [] })),
+    );
+    await app.press(app.t('common.cancel'));
+    await app.page.getByRole('button', { name: app.t('scans.progress.resume'), exact: true }).waitFor();
+  },
+  async 'scan-camera-refused'(app) {
+    await app.page.goto(`${app.page.url()}${app.page.url().includes('?') ? '&' : '?'}cameraDenied`);
+    await app.press(app.t('scans.add'));
+    await app.press(app.t('scans.photograph'));
+    await app.waitForHeading(app.t('scans.capture.deniedTitle'));
   },
   'scan-capture': (app) => photographPages(app, 1),
   'scan-review': (app) => reviewPages(app, 2),

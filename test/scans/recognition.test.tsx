@@ -56,10 +56,10 @@ it('keeps the pages read before a cancellation', async () => {
 it('continues a cancelled recognition', async () => {
   const phone = await stopAtSecondPage();
   await pressButton('Cancel');
-  await screen.findByRole('button', { name: 'Continue reading' });
+  await screen.findByRole('button', { name: 'Continue' });
   phone.scanning.resumeRecognition();
 
-  await pressButton('Continue reading');
+  await pressButton('Continue');
 
   expect(await screen.findByLabelText('Review scan, 3 pages · read on this phone')).toBeOnTheScreen();
 });

@@ -32,6 +32,12 @@ const VARIANTS: Record<string, Variant> = {
     isLargest: true,
   },
   'he-true-black-largest': { language: 'he', theme: 'trueBlack', viewport: SMALL_PHONE, isLargest: true },
+  'he-light-tablet': {
+    language: 'he',
+    theme: 'light',
+    viewport: { width: 1024, height: 1366 },
+    isLargest: false,
+  },
   'en-light-landscape': {
     language: 'en',
     theme: 'light',
