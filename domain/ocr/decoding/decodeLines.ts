@@ -15,7 +15,7 @@ import type { DecodedLine, DecodedWord } from './types';
 
 export type { DecodedLine, DecodedWord } from './types';
 
-const DOUBTFUL_CONFIDENCE = 0.85;
+const DOUBTFUL_CONFIDENCE = 0.9;
 const MIN_SPACE_PROBABILITY = 0.5;
 /** A frame with less than this keeps its other symbols, even next to a space. */
 const MIN_SPACE_SHARE = 0.15;

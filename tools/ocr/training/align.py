@@ -1,6 +1,8 @@
 """Cuts the newspaper's training lines into words and letters, by forced alignment with the current checkpoint."""
 
 import pickle
+import re
+from collections import Counter
 
 import cv2
 import numpy as np
@@ -10,6 +12,7 @@ from rapidfuzz.distance import Levenshtein
 from alphabet import HEBREW_LETTERS, SYMBOLS
 from evaluate import decode_symbols, predict_symbols
 from fonts import BODY_HEIGHT, Glyph, crop_glyph
+from letter_model import count_words
 from loss import compute_alignment
 from network import FRAME_WIDTH, LineNetwork, load_network
 from newspaper import NewspaperLine, convert_to_input, read_lines
@@ -19,6 +22,7 @@ from typeface import scale_glyph
 from typesetting import BODY_TOP
 
 CANVAS_FRAME_WIDTH = 2 * FRAME_WIDTH
+LOOK_ALIKES = dict(zip("נגרדכבהחםסוז", "גנדרבכחהסםזו", strict=True))
 
 
 def find_symbol_frames(log_probabilities: np.ndarray, label: str) -> np.ndarray:
@@ -112,9 +116,22 @@ def flag_rashi_words(words: list[ScannedWord]) -> None:
         word.is_rashi |= sum(margins) > 10
 
 
+def is_transcription_error(label: str, word_counts: Counter[str]) -> bool:
+    """The transcription often has a look-alike letter where the type is worn, which makes an unknown word."""
+    word = re.sub("[^א-ת]", "", label)
+    variants = (
+        word[:index] + LOOK_ALIKES[letter] + word[index + 1 :]
+        for index, letter in enumerate(word)
+        if letter in LOOK_ALIKES
+    )
+    return word_counts[word] == 0 and any(word_counts[variant] >= 2 for variant in variants)
+
+
 def write_words() -> None:
     network = load_network(CHECKPOINT_PATH)
     words = [word for line in read_lines("training") for word in cut_words(network, line)]
+    word_counts = count_words()
+    words = [word for word in words if not is_transcription_error(word.label, word_counts)]
     flag_rashi_words(words)
     WORDS_PATH.write_bytes(pickle.dumps(words))
     rashi_count, letter_count = sum(word.is_rashi for word in words), sum(len(word.letters) for word in words)

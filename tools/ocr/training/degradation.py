@@ -46,9 +46,13 @@ def add_dirt(canvas: np.ndarray) -> None:
         for _ in range(random.randint(1, width // 40)):
             radius = random.choice([0, 1, 1, 1, 2, 2, 3])
             cv2.circle(canvas, (random.randrange(width), random.randrange(height)), radius, 255, -1)
-    if random.random() < 0.04:
-        y = random.choice([random.randint(8, 24), random.randint(82, 104)])
-        cv2.line(canvas, (random.randrange(width), y), (width, y + random.randint(-3, 3)), 255, random.randint(1, 4))
+    if random.random() < 0.06:
+        # A printed rule or a reader's underline.
+        waviness = create_smooth_noise(1, width, 150)[0] * random.choice([0.5, 5])
+        rows = random.choice([random.randint(8, 24), random.randint(80, 104)]) + waviness
+        start, end = sorted(random.sample(range(width), 2))
+        points = np.stack([np.arange(width), rows], axis=1)[start:end].astype(np.int32)
+        cv2.polylines(canvas, [points], False, 255, random.randint(1, 4))
 
 
 def simulate_printing(canvas: np.ndarray, severity: float) -> np.ndarray:
@@ -75,6 +79,16 @@ def extract_line(ink: np.ndarray, width: int) -> np.ndarray:
     rows += CANVAS_HEIGHT / 4 + random.gauss(0, 1.2)
     rows += create_smooth_noise(1, width, random.uniform(60, 250)) * random.uniform(0, 1.3)
     return cv2.remap(ink, columns, rows, cv2.INTER_LINEAR)
+
+
+def fill_with_show_through(ink: np.ndarray, reverse_canvas: np.ndarray) -> np.ndarray:
+    """Fills the paper after a short text with the mirrored print that contrast normalisation brings out there."""
+    height, width = ink.shape
+    reverse_side = cv2.resize(reverse_canvas[8:-8, ::-1], (width, height)).astype(np.float32) / 255
+    reverse_side = cv2.GaussianBlur(np.roll(reverse_side, random.randint(-5, 5), axis=0), (0, 0), random.uniform(1, 2))
+    reverse_side *= random.uniform(0.3, 0.8) * (1 + 0.25 * sample_noise(height, width))
+    is_empty = cv2.blur(ink[14:34].mean(axis=0, keepdims=True), (41, 1)) < 0.005
+    return np.maximum(ink, reverse_side * is_empty)
 
 
 def compress_image(ink: np.ndarray) -> np.ndarray:

@@ -8,10 +8,17 @@ import cv2
 import numpy as np
 
 from alphabet import MARKS
-from degradation import add_dirt, add_neighbours, extract_line, simulate_capture, simulate_printing
+from degradation import (
+    add_dirt,
+    add_neighbours,
+    extract_line,
+    fill_with_show_through,
+    simulate_capture,
+    simulate_printing,
+)
 from fonts import render_glyph
 from scanned_words import choose_page_letters, load_words, set_scanned_line
-from text_sampling import TEXT_STYLE_WEIGHTS, sample_text
+from text_sampling import TEXT_STYLE_WEIGHTS, sample_page_number, sample_text
 from typeface import Typeface, choose_font, create_smooth_noise
 from typesetting import BODY_TOP, CANVAS_HEIGHT, Line, draw_stamp, set_line
 
@@ -64,8 +71,8 @@ class SampleGenerator:
     def set_synthetic_line(self, width: int) -> Line:
         style = random.choices(list(TEXT_STYLE_WEIGHTS), list(TEXT_STYLE_WEIGHTS.values()))[0]
         text = sample_text(style)
-        if random.random() < 0.025:
-            text = " ".join(text.split()[: random.randint(1, 2)])
+        if random.random() < 0.04:
+            text = random.choice([" ".join(text.split()[: random.randint(0, 2)]), sample_page_number()])
         rashi_rate = RASHI_RATES.get(style, 0)
         second_typeface = self.choose_typeface(random.random() < rashi_rate) if random.random() < 0.17 else None
         typeface = self.choose_typeface(random.random() < rashi_rate)
@@ -87,6 +94,8 @@ class SampleGenerator:
         add_dirt(line.pixels)
         ink = simulate_printing(line.pixels, random.random() * (0.5 if is_scanned else 0.8 if is_pointed else 1))
         ink = extract_line(ink, width)
+        if len(line.label) < width / 40 and random.random() < 0.4:
+            ink = fill_with_show_through(ink, random.choice(self.recent_canvases))
         ink = simulate_capture(ink, random.choice(self.recent_canvases), 0.55 if is_pointed or is_scanned else 0.36)
         if random.random() < UPSIDE_DOWN_RATE:
             return Sample(ink[::-1], None)

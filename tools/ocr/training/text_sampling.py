@@ -70,6 +70,11 @@ def sample_number() -> str:
     return number
 
 
+def sample_page_number() -> str:
+    number = random.choice([str(random.randrange(1, 500)), "".join(random.choices("אבגדהוזחטיכלמנסעפצקר", k=2))])
+    return random.choice(["{}", "{}", "— {} —", "- {} -", "[{}]", "({})"]).format(number)
+
+
 def sample_random_word() -> str:
     letters = "".join(random.choices(HEBREW_LETTERS, k=random.randint(1, 5)))
     if random.random() < 0.3:
@@ -119,7 +124,8 @@ def sample_text(style: str) -> str:
         case "pointed" if random.random() < 0.2:
             return remove_accents(sample_passage("cantillated")).replace("׀", "")
         case "cantillated":
-            return re.sub(" ?׀", random.choice(["׀", " ׀"]), sample_passage("cantillated"))
+            text = re.sub(" ?׀", random.choice(["׀", " ׀"]), sample_passage("cantillated"))
+            return re.sub("׃", lambda _: f"׃ {sample_page_number()}" if random.random() < 0.3 else "׃", text)
         case "english":
             words = sample_passage("english").split()
             return " ".join(random.choice([word, word, word.title(), word.title(), word.upper()]) for word in words)
