@@ -2,14 +2,15 @@
 
 use std::time::Duration;
 
-use anyhow::{Context, anyhow};
+use anyhow::{Context, anyhow, ensure};
 use sqlx::migrate::MigrateDatabase;
 use sqlx::mysql::{MySqlConnectOptions, MySqlPoolOptions};
-use sqlx::{ConnectOptions, Connection, MySql, MySqlPool};
+use sqlx::{ConnectOptions, Connection, MySql, MySqlConnection, MySqlPool};
 use tokio::time::timeout;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
 const QUERY_TIMEOUT: Duration = Duration::from_secs(10);
+const MIGRATION_LOCK_TIMEOUT: Duration = Duration::from_secs(600);
 const MAX_CONNECTION_COUNT: u32 = 16;
 /// MySQL's error number for an unknown database.
 const UNKNOWN_DATABASE: u16 = 1049;
@@ -18,10 +19,8 @@ const UNKNOWN_DATABASE: u16 = 1049;
 pub async fn open_pool(database_url: &str) -> anyhow::Result<MySqlPool> {
     let options = parse_url(database_url)?;
     // A pool hides the cause behind its own timeout, so one plain connection is tried first.
-    run_connection_attempt(&options, options.connect())
-        .await?
-        .close()
-        .await?;
+    let mut connection = run_connection_attempt(&options, options.connect()).await?;
+    lock_migrations(&mut connection).await?;
     let pool = MySqlPoolOptions::new()
         .max_connections(MAX_CONNECTION_COUNT)
         .acquire_timeout(CONNECT_TIMEOUT)
@@ -30,7 +29,23 @@ pub async fn open_pool(database_url: &str) -> anyhow::Result<MySqlPool> {
         .run(&pool)
         .await
         .context("cannot migrate the database")?;
+    connection.close().await?;
     Ok(pool)
+}
+
+/// Holds the lock until `connection` closes. SQLx takes its own with a negative timeout, which MariaDB rejects.
+async fn lock_migrations(connection: &mut MySqlConnection) -> anyhow::Result<()> {
+    let is_locked: Option<bool> =
+        sqlx::query_scalar("SELECT GET_LOCK(LEFT(CONCAT('migrate.', DATABASE()), 64), ?)")
+            .bind(MIGRATION_LOCK_TIMEOUT.as_secs())
+            .fetch_one(connection)
+            .await?;
+    ensure!(
+        is_locked == Some(true),
+        "another instance has been migrating the database for {} s",
+        MIGRATION_LOCK_TIMEOUT.as_secs()
+    );
+    Ok(())
 }
 
 pub async fn create_database(database_url: &str) -> anyhow::Result<()> {

@@ -5,10 +5,14 @@ import type { SampleScan } from '@/dev/publisher/samples';
 
 import { registerDeployment } from './support/Deployment';
 import { createSectionProbe, describeAnswer, Load, type Probe } from './support/Load';
-import { buildScan, fetchAnswer, postScan, waitUntil, waitUntilMailed } from './support/requests';
+import { waitUntil } from './support/polling';
+import { buildScan, fetchAnswer, postScan,  waitForDownload, waitUntilMailed } from './support/requests';
 
 const PENDING = { ttsApproved: false, state: 'pending', revision: 1 };
 const OUTAGE_COUNT = 4;
+/** The import worker, the mail worker and two download workers start each claim of a job with this. */
+const CLAIM_STATEMENT = 'SET TRANSACTION ISOLATION LEVEL';
+const WORKER_COUNT = 4;
 
 /** Like the app, the probe sends a scan again until the server confirms it. */
 function createUploadProbe(apiUrl: string, confirmedScans: SampleScan[]): Probe {
@@ -57,6 +61,25 @@ describe('MySQL', { concurrency: true }, () => {
       assert.equal(failure.status, 503);
       assert.match(await failure.text(), /Something went wrong/);
       assert.equal((await client.sendRequest('/publisher/scans')).status, 200);
+    });
+  });
+
+  describe('vanishes during the query of each worker', () => {
+    const deployment = registerDeployment();
+
+    it('leaves no worker waiting', async () => {
+      // TLS would hide the statement from the proxy. MySQL 8.4 accepts a password without TLS once it has
+      // cached it, which the creation of the database has done.
+      const databaseUrl = new URL(deployment.getProxy('database').url);
+      databaseUrl.searchParams.set('ssl-mode', 'disabled');
+      const { url } = await deployment.startServer({ DATABASE_URL: databaseUrl.href });
+      const scan = buildScan();
+
+      await deployment.getProxy('database').stallSenders(CLAIM_STATEMENT, WORKER_COUNT);
+      await postScan(url, scan);
+
+      await waitUntilMailed([scan]);
+      assert.equal((await waitForDownload(url, 'obadiah')).status, 200);
     });
   });
 

@@ -6,6 +6,7 @@ import { SAMPLE_BOOK, SAMPLE_CATEGORY } from '@/dev/publisher/samples';
 
 import { registerDeployment } from './support/Deployment';
 import { createSectionProbe } from './support/Load';
+import { waitUntil } from './support/polling';
 import {
   buildScan,
   countMails,
@@ -13,7 +14,7 @@ import {
   hashDownload,
   hashReferenceDownload,
   postScan,
-  waitUntil,
+  
   waitUntilMailed,
 } from './support/requests';
 

@@ -8,13 +8,14 @@ import { buildScanForm } from '@/dev/publisher/scanUpload';
 
 import { registerDeployment } from './support/Deployment';
 import { PartialUpload } from './support/PartialUpload';
+import { waitUntil } from './support/polling';
 import {
   buildImage,
   buildScan,
   createClientAddress,
   fetchAnswer,
   postScanForm,
-  waitUntil,
+  
   type Answer,
 } from './support/requests';
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
 import { registerDeployment } from './support/Deployment';
-import { buildScan, countMails, postScan, waitUntil, waitUntilMailed } from './support/requests';
+import { waitUntil } from './support/polling';
+import { buildScan, countMails, postScan,  waitUntilMailed } from './support/requests';
 
 describe('a mail server that stops during a delivery', () => {
   const deployment = registerDeployment();

@@ -5,6 +5,7 @@ import { buildScanForm } from '@/dev/publisher/scanUpload';
 
 import { registerDeployment } from './support/Deployment';
 import { PartialUpload } from './support/PartialUpload';
+import { waitUntil } from './support/polling';
 import {
   buildImage,
   buildScan,
@@ -15,7 +16,7 @@ import {
   hashDownload,
   hashReferenceDownload,
   postScan,
-  waitUntil,
+  
   waitUntilMailed,
 } from './support/requests';
 

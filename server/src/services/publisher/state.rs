@@ -15,7 +15,7 @@ const SCAN_UPLOAD_QUOTA: Quota = Quota::per_hour(NonZeroU32::new(30).unwrap());
 /// Each check takes 19 MB of memory.
 const MAX_CONCURRENT_PASSWORD_CHECK_COUNT: usize = 2;
 /// A manifest of 32 MB takes several times that once it is parsed, and anyone can send one.
-const MAX_CONCURRENT_MANIFEST_COUNT: usize = 2;
+const MAX_CONCURRENT_MANIFEST_COUNT: usize = 1;
 
 pub struct PublisherState {
     pub(crate) public_url: Option<Url>,

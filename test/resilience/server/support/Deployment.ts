@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { globSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { env } from 'node:process';
 import { after, before } from 'node:test';
 
 import { createConnection } from 'mysql2/promise';
@@ -28,7 +29,7 @@ const SERVER_SETTINGS = {
 type ServiceName = 'database' | 'provider' | 'mail';
 
 export function requireVariable(name: string): string {
-  const { [name]: value } = process.env;
+  const value = env[name];
   if (!value) throw new Error(`${name} is not set. Run "npm run test:resilience".`);
   return value;
 }

@@ -3,6 +3,8 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 import { LOOPBACK_HOST } from '@/dev/stack/network';
 
+import { waitUntil } from './polling';
+
 /** `reset` is a stopped service. `stall` is an unreachable one: connections stay open and carry nothing. */
 type ProxyMode = 'forward' | 'reset' | 'stall';
 
@@ -12,6 +14,7 @@ export class FaultProxy {
   private readonly clients = new Set<Socket>();
   private readonly target: URL;
   private mode: ProxyMode = 'forward';
+  private stallTrigger = { text: '', remainingCount: 0 };
 
   private constructor(target: URL) {
     this.target = target;
@@ -41,6 +44,12 @@ export class FaultProxy {
     this.clients.forEach((client) => this.applyMode(client));
   }
 
+  /** Stalls the next `count` connections that send `text`, and resolves when it has. */
+  stallSenders(text: string, count: number): Promise<void> {
+    this.stallTrigger = { text, remainingCount: count };
+    return waitUntil(`${count} connections send ${text}`, () => this.stallTrigger.remainingCount === 0);
+  }
+
   stop(): void {
     this.setMode('reset');
     this.server.close();
@@ -58,6 +67,12 @@ export class FaultProxy {
     client.on('close', () => {
       this.clients.delete(client);
       upstream.destroy();
+    });
+    client.on('data', (bytes) => {
+      if (upstream.destroyed || this.stallTrigger.remainingCount === 0) return;
+      if (!bytes.includes(this.stallTrigger.text)) return;
+      this.stallTrigger.remainingCount--;
+      client.emit('stall');
     });
     client.on('stall', () => {
       client.unpipe().resume();

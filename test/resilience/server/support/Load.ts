@@ -1,7 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
-import { fetchReference, fetchUncached, waitUntil, type Answer } from './requests';
+import { waitUntil } from './polling';
+import { fetchReference, fetchUncached,  type Answer } from './requests';
 
 const CLIENT_COUNT = 6;
 const REQUEST_INTERVAL_MS = 50;

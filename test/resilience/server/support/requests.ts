@@ -1,5 +1,4 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
 
 
 import type { SampleScan } from '@/dev/publisher/samples';
@@ -7,21 +6,11 @@ import { buildScanForm } from '@/dev/publisher/scanUpload';
 import type { components } from '@/domain/api.generated';
 
 import { requireVariable } from './Deployment';
-
-const WAIT_TIMEOUT_MS = 90_000;
-const POLL_INTERVAL_MS = 100;
+import { waitUntil } from './polling';
 
 export interface Answer {
   status: number;
   body: Record<string, unknown>;
-}
-
-export async function waitUntil(description: string, isMet: () => boolean | Promise<boolean>): Promise<void> {
-  const timeout = AbortSignal.timeout(WAIT_TIMEOUT_MS);
-  while (!(await isMet())) {
-    if (timeout.aborted) throw new Error(`timed out after ${WAIT_TIMEOUT_MS} ms waiting until ${description}`);
-    await setTimeout(POLL_INTERVAL_MS);
-  }
 }
 
 /** Rejects unless the response is JSON. */
