@@ -64,8 +64,10 @@ export class ScanSender {
   /** Records the user's consent to send the current revision of `scan`. */
   async queueScan({ id, revision, sendState }: Scan): Promise<void> {
     await this.store.applyWrite((database) => {
-      // After a restore the server may hold a later revision, and would decline this one again.
-      const isRenumbered = sendState === 'declined' && this.store.findScan(id)?.revision === revision;
+      // After a restore the server may hold another text under this revision or a later one, and would refuse it again.
+      const isRenumbered =
+        (sendState === 'declined' || sendState === 'rejected') &&
+        this.store.findScan(id)?.revision === revision;
       const sentRevision = isRenumbered ? getNextRevision(revision, new Date()) : revision;
       const changes = { sendState: 'queued', sentRevision } as const;
       return updateScan(database, id, isRenumbered ? { ...changes, revision: sentRevision } : changes);

@@ -3,6 +3,7 @@ import { unzipSync } from 'fflate';
 
 import { getSendStatus } from '@/domain/scans/scan';
 import { restoreBackup, shareBackup } from '@/services/backup/backups';
+import { refreshApproval } from '@/services/scans/approvals';
 import { TABLES_BY_KIND } from '@/services/storage/backupRecords';
 import { writeSettings } from '@/services/storage/settings';
 
@@ -190,7 +191,11 @@ describe('a scan that was sent', () => {
   async function approveScan(device) {
     await sendScan(device);
     device.phone.publisher.decideScan('approved');
-    await device.scans.sender.refreshApproval(device.scans.store.findScan(SCAN_ID));
+    await refreshApproval(
+      device.phone.services.api,
+      device.scans.store,
+      device.scans.store.findScan(SCAN_ID),
+    );
   }
 
   async function editScan({ scans }, text) {

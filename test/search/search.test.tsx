@@ -63,6 +63,7 @@ it('finds an address offline, and sends no query', async () => {
   await waitFor(() => expect(phone.server.requestPaths).toContain('/aliases'));
   await screen.findByText('Books');
   await relaunchApp(phone);
+  await waitFor(() => expect(phone.server.requestPaths.filter((path) => path === '/books')).toHaveLength(2));
   phone.server.mode = 'offline';
   phone.server.requestPaths.length = 0;
 

@@ -48,6 +48,8 @@ describe('what is read', () => {
   it('continues into the next chapter without moving the cursor or the Reader', async () => {
     const phone = await startListening(await createListenerPhone());
     await readFromParagraph(phone, 14);
+    // The Reader's own focus request, from opening it, waits for the next frame.
+    await act(() => new Promise(requestAnimationFrame));
     jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
 
     await finishUtterances(phone, 2);
