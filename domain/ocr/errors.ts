@@ -1,10 +1,5 @@
 export type ScanInputErrorCode =
-  | 'corruptImage'
-  | 'imageTooLarge'
-  | 'corruptPdf'
-  | 'encryptedPdf'
-  | 'pdfTooLarge'
-  | 'tooManyPages';
+  'corruptImage' | 'imageTooLarge' | 'corruptPdf' | 'encryptedPdf' | 'pdfTooLarge' | 'tooManyPages';
 
 /** A file that cannot be recognised, for a cause that the user can correct. */
 export class ScanInputError extends Error {

@@ -55,3 +55,17 @@ export function splitAtDoubtfulWords(
 export function listDoubtfulWords({ text, doubtfulWords }: ScanBlock): string[] {
   return doubtfulWords.map(({ start, end }) => text.slice(start, end));
 }
+
+/**
+ * Returns the headings that open a page with the same words as one of the two pages before. These are running
+ * heads, which one page alone cannot tell from a heading when no page number stands beside them.
+ */
+export function listRunningHeads<Heading extends { pageId: number; blockId: number; text: string }>(
+  headings: readonly Heading[],
+): Heading[] {
+  const openingHeadings = headings.filter(({ blockId }) => blockId === 0);
+  const textsByPageId = new Map(openingHeadings.map(({ pageId, text }) => [pageId, text]));
+  return openingHeadings.filter(
+    ({ pageId, text }) => textsByPageId.get(pageId - 1) === text || textsByPageId.get(pageId - 2) === text,
+  );
+}

@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { assignHeadingLevels } from '@/domain/ocr/headings';
 import { detectScanLanguage } from '@/domain/ocr/language';
-import { applyBlockEdit, type BlockEdit } from '@/domain/scans/blocks';
+import { applyBlockEdit, listRunningHeads, type BlockEdit } from '@/domain/scans/blocks';
 import { hasUnsavedPages, type BlockKind, type Scan, type ScanLanguage } from '@/domain/scans/scan';
 import type { Database } from '@/services/storage/database';
 import {
@@ -31,6 +31,7 @@ export class ScanEditor {
     return this.applyScanWrite(scanId, async (database, scan) => {
       const pages = await listPageSummaries(database, scanId);
       if (!pages.some(({ state }) => state === 'recognized')) return;
+      await removeRunningHeads(database, scanId);
       const firstHeading = await assignPendingLevels(database, scanId);
       const textPages = pages.filter(({ blockCount }) => blockCount > 0);
       if (textPages.every(({ state }) => state === 'recognized')) {
@@ -81,6 +82,15 @@ export class ScanEditor {
       if (!scan) throw new Error(`scan ${scanId} does not exist`);
       await write(database, scan);
     });
+  }
+}
+
+async function removeRunningHeads(database: Database, scanId: string): Promise<void> {
+  for (const { pageId, blockId, pageState } of listRunningHeads(
+    await listDetectedHeadings(database, scanId),
+  )) {
+    const page = pageState === 'recognized' && (await readPage(database, pageId));
+    if (page) await updatePage(database, pageId, { blocks: page.blocks.filter(({ id }) => id !== blockId) });
   }
 }
 

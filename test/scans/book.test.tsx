@@ -9,7 +9,7 @@ import {
   runCustomAction,
   typeText,
 } from '../driver';
-import { importPdf, saveScan, TWO_LEVEL_PAGES } from './driver';
+import { buildHeading, importPdf, saveScan, TWO_LEVEL_PAGES } from './driver';
 import { createPhone } from '../fakes/phone';
 import { buildRecognizedPage } from '../fakes/scanning';
 
@@ -136,4 +136,14 @@ it('closes the Reader of a scan that is about to be edited', async () => {
   await screen.findByRole('button', { name: 'Done' });
 
   expect(screen.queryByText(/^End of/, { includeHiddenElements: true })).toBeNull();
+});
+
+it('starts no section at a running head that was read as a heading', async () => {
+  await saveScan(
+    ['אחד', 'שנים', 'שלשה'].map((text) => buildRecognizedPage([buildHeading('הלכות שבת', 1.5), text])),
+  );
+
+  await pressButton('Start reading');
+
+  expect(await screen.findByText('End of Sefer, הלכות שבת. 3 paragraphs.')).toBeOnTheScreen();
 });
