@@ -3,6 +3,7 @@
 use crate::glyph::{DAGESH, SHIN_DOT, SIN_DOT, is_letter, is_mark};
 use crate::model::Model;
 use crate::sentence::{DocumentState, Sentence};
+use crate::stem_history::StemHistory;
 use crate::tokenizer::{TokenKind, tokenize_text};
 use crate::word::Word;
 
@@ -13,10 +14,11 @@ pub struct Insertion {
     pub mark: char,
 }
 
-/// Carries the genre from each text to the next, so use one for each book or commentary.
+/// Carries the genre and the chosen stems from each text to the next, so use one for each book or commentary.
 pub struct Vowelizer<'a> {
     model: &'a Model,
     state: DocumentState,
+    history: StemHistory,
 }
 
 impl<'a> Vowelizer<'a> {
@@ -24,6 +26,7 @@ impl<'a> Vowelizer<'a> {
         Self {
             model,
             state: DocumentState::new(&model.scorers),
+            history: StemHistory::default(),
         }
     }
 
@@ -38,7 +41,9 @@ impl<'a> Vowelizer<'a> {
         let mut insertions = Vec::new();
         for (index, range) in ranges.into_iter().enumerate() {
             if sentence.tokens[index].kind == TokenKind::Unvowelled {
-                let word = self.model.choose_reading(&sentence, index);
+                let word = self
+                    .model
+                    .choose_reading(&sentence, index, &mut self.history);
                 sentence.tokens[index].word = word;
                 push_insertions(&mut insertions, &text[range.clone()], range.start, &word);
             }

@@ -18,11 +18,12 @@ use crate::word_features::{list_context_features, list_reading_features};
 const FREQUENT_COUNT: f32 = 40.0;
 const MIN_LETTER_SCORE: f32 = -25.0;
 
-pub const SCORE_COUNT: usize = 32;
+pub const SCORE_COUNT: usize = 40;
 pub const SHARED_FEATURE_COUNT: usize = 4 + 2 * GENRE_COUNT;
 
 pub struct Evidence {
     pub words: Vec<Word>,
+    pub is_frequent: bool,
     /// One row for each of `words`, or no rows if there is only one.
     pub scores: Vec<[f32; SCORE_COUNT]>,
     pub shared_features: [f32; SHARED_FEATURE_COUNT],
@@ -51,6 +52,7 @@ impl Scorers {
         if is_frequent && let [only] = &candidates[..] {
             return Evidence {
                 words: vec![only.word],
+                is_frequent,
                 scores: Vec::new(),
                 shared_features: [0.0; SHARED_FEATURE_COUNT],
             };
@@ -64,6 +66,7 @@ impl Scorers {
             std::array::from_fn(|genre| f32::from(genre == context.genre as usize));
         Evidence {
             words: candidates.iter().map(|candidate| candidate.word).collect(),
+            is_frequent,
             scores: self.score_candidates(&candidates, sentence, index, &context, &mut search),
             shared_features: join_scores(&[
                 &[
@@ -91,6 +94,7 @@ impl Scorers {
             embedding_model,
             ..
         } = &self.networks;
+        let morphology = &self.lexicon.morphology;
         let context_features = list_context_features(context);
         let context_embedding = embedding_model.embed_context(&context_features);
         let text_weights = self.lexicon.weigh_genres(&sentence.mixture);
@@ -111,6 +115,9 @@ impl Scorers {
                     .score_word(&candidate.word)
                     .map(|score| score / 2.0),
                 &[embedding_model.score_reading(&reading, &context_embedding) / 3.0],
+                &morphology
+                    .count_relatives(&candidate.word)
+                    .map(compress_count),
             ])
         };
         candidates.iter().map(score_candidate).collect()
@@ -156,7 +163,7 @@ fn score_counts(
     genre: Genre,
     text_weights: &GenreWeights,
     local_weights: &GenreWeights,
-) -> [f32; 9] {
+) -> [f32; 11] {
     let get_count = |genre: Genre| candidate.reading_counts[genre as usize];
     [
         compress_count(candidate.exact_counts.iter().sum()),
@@ -168,6 +175,8 @@ fn score_counts(
         compress_count(get_count(Genre::Talmud) + get_count(Genre::Rabbinic)),
         compress_count(get_count(Genre::Tanakh)),
         compress_count(get_count(Genre::Mishnah)),
+        compress_count(get_count(Genre::Rabbinic)),
+        compress_count(get_count(Genre::Liturgy)),
     ]
 }
 

@@ -9,7 +9,7 @@ use crate::spelling::reduce_spelling;
 use crate::word::{Word, hash_glyphs};
 
 const FRAGMENT_LENGTHS: [usize; 3] = [3, 4, 5];
-const MAX_COUNTER_COUNT: usize = 1 << 22;
+const MAX_COUNTER_COUNT: usize = 1 << 21;
 const UNSEEN_COUNT: f32 = 0.3;
 
 #[derive(BorshSerialize, BorshDeserialize)]

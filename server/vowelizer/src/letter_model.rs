@@ -18,6 +18,8 @@ const MAX_EMBEDDING_COUNT: usize = 1 << 15;
 const MIN_GRADIENT: f32 = 0.003;
 /// Every example updates the dense layers, so they take smaller steps than the embeddings.
 const DENSE_RATE_SCALE: f32 = 0.3;
+/// The share of the spelling features that each training step omits.
+const DROPOUT_RATE: f32 = 0.2;
 
 pub type Embedding = [f32; INPUT_SIZE];
 pub type MarksProbabilities = [f32; MARKS_CLASS_COUNT];
@@ -73,12 +75,16 @@ impl LetterModel {
         index: usize,
         context: &Context,
         learning_rate: f32,
+        random: &mut fastrand::Rng,
     ) {
-        let spelling_features = list_spelling_features(word, index, context);
+        let mut spelling_features = list_spelling_features(word, index, context).to_vec();
+        spelling_features.retain(|_| random.f32() >= DROPOUT_RATE);
         let marks_features = list_marks_features(word, index);
-        let input = self
+        let spelling = self
             .embeddings
-            .add_rows(self.embed_genres(context), &spelling_features);
+            .add_rows([0.0; INPUT_SIZE], &spelling_features);
+        let mut input = self.embed_genres(context);
+        add_scaled(&mut input, &spelling, 1.0 / (1.0 - DROPOUT_RATE));
         let input = self.embeddings.add_rows(input, &marks_features);
         let hidden = apply_layer(&input, &self.hidden_weights);
         let mut gradient = self.compute_output(&hidden, word[index].count_marks_classes());

@@ -6,6 +6,7 @@ use crate::corpus::{Corpus, Line};
 use crate::fragments::FragmentCounts;
 use crate::genre::{GENRE_COUNT, GenreWeights};
 use crate::hash_index::HashIndex;
+use crate::morphology::MorphologyCounts;
 use crate::spelling::{count_prefix_letters, extract_stem};
 use crate::word::{Word, hash_glyphs, hash_skeleton};
 
@@ -46,6 +47,7 @@ pub struct Lexicon {
     stem_index: HashIndex,
     genre_sizes: GenreWeights,
     pub fragments: FragmentCounts,
+    pub morphology: MorphologyCounts,
 }
 
 impl Lexicon {
@@ -76,6 +78,7 @@ impl Lexicon {
         );
         let (stem_skeletons, stems) = collect_stems(&entries);
         let fragments = FragmentCounts::new(entries.iter().map(|entry| &entry.word));
+        let morphology = MorphologyCounts::new(entries.iter().map(|entry| &entry.word));
         Self {
             entries,
             entry_index,
@@ -83,6 +86,7 @@ impl Lexicon {
             stem_index: HashIndex::new(stem_skeletons),
             genre_sizes,
             fragments,
+            morphology,
         }
     }
 

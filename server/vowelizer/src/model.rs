@@ -8,10 +8,11 @@ use crate::evidence::Scorers;
 use crate::ranker::Ranker;
 use crate::sentence::Sentence;
 use crate::spelling::hash_pronunciation;
+use crate::stem_history::StemHistory;
 use crate::word::Word;
 
 /// Increase it with every change to the features, the hashes or the stored fields.
-pub const FORMAT_VERSION: u32 = 1;
+pub const FORMAT_VERSION: u32 = 2;
 const TIE_BREAK_WEIGHT: f32 = 0.01;
 
 #[derive(BorshSerialize, BorshDeserialize)]
@@ -38,12 +39,20 @@ impl Model {
     }
 
     /// Chooses the likeliest pronunciation of the word at `index`, and then its likeliest marks.
-    pub(crate) fn choose_reading(&self, sentence: &Sentence, index: usize) -> Word {
+    pub(crate) fn choose_reading(
+        &self,
+        sentence: &Sentence,
+        index: usize,
+        history: &mut StemHistory,
+    ) -> Word {
         let evidence = self.scorers.gather_evidence(sentence, index);
         if let [word] = evidence.words[..] {
             return word;
         }
-        let probabilities = self.ranker.compute_probabilities(&evidence);
+        let mut probabilities = self.ranker.compute_probabilities(&evidence);
+        if !evidence.is_frequent {
+            probabilities = history.reweight_readings(&evidence.words, &probabilities);
+        }
         let pronunciations: Vec<u32> = evidence.words.iter().map(hash_pronunciation).collect();
         let compute_score = |index: usize| {
             let same_sound = (0..pronunciations.len())

@@ -13,7 +13,7 @@ use crate::spelling::{count_prefix_letters, transfer_marks};
 use crate::word::Word;
 use crate::word_features::{Choice, list_context_features, list_reading_features};
 
-const LETTER_EPOCH_COUNT: usize = 3;
+const LETTER_EPOCH_COUNT: usize = 5;
 const LETTER_LEARNING_RATE: f32 = 0.03;
 const CONTEXT_LEARNING_RATE: f32 = 0.025;
 const EMBEDDING_LEARNING_RATE: f32 = 0.07;
@@ -64,7 +64,7 @@ impl Networks {
                 let learning_rate = LETTER_LEARNING_RATE * rate_scale * remaining_share;
                 for index in 0..word.len() {
                     self.letter_model
-                        .learn_marks(&word, index, &context, learning_rate);
+                        .learn_marks(&word, index, &context, learning_rate, random);
                 }
             },
         );

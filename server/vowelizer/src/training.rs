@@ -11,6 +11,7 @@ use crate::genre::Genre;
 use crate::lexicon::Lexicon;
 use crate::model::Model;
 use crate::networks::Networks;
+use crate::quotations::{QuotationSampler, TrainingToken};
 use crate::ranker::Ranker;
 use crate::sentence::{DocumentState, Sentence};
 use crate::spelling::hash_pronunciation;
@@ -45,11 +46,13 @@ pub fn train_model(mut corpus: Corpus) -> Option<Model> {
     Some(Model { scorers, ranker })
 }
 
-/// Most held-out text comes from the genres that readers meet without vowels.
+/// Most held-out text comes from the genres that readers meet without vowels. Tanakh and Targum
+/// stay in, because a new text that resembles them is quoting them.
 fn is_held_out(line: &Line) -> bool {
     let period = match line.genre {
-        Genre::Talmud | Genre::Rabbinic => 6,
-        _ => 32,
+        Genre::Talmud | Genre::Rabbinic => 5,
+        Genre::Mishnah | Genre::Liturgy => 24,
+        Genre::Tanakh | Genre::Targum => return false,
     };
     line.positions.start / BLOCK_LENGTH % period == period - 1
 }
@@ -70,14 +73,28 @@ fn train_scorers(
     }
 }
 
+fn list_training_tokens(corpus: &Corpus, line: &Line) -> Vec<TrainingToken> {
+    let tokens = corpus.list_tokens(line).into_iter();
+    let mut tokens: Vec<_> = tokens.map(|token| (token, false)).collect();
+    for (position, _) in corpus.list_counted(line) {
+        tokens[position - line.positions.start].1 = true;
+    }
+    tokens
+}
+
 fn train_ranker(scorers: &Scorers, corpus: &Corpus, lines: &[Line], random: &mut Rng) -> Ranker {
     let mut state = DocumentState::new(scorers);
     let mut examples = Vec::new();
+    let mut sampler = QuotationSampler::new(corpus);
     for line in lines {
-        let mut sentence = Sentence::new(corpus.list_tokens(line), scorers, &mut state);
+        let mut tokens = list_training_tokens(corpus, line);
+        if line.genre == Genre::Rabbinic {
+            sampler.insert_quotations(&mut tokens, random);
+        }
+        let (tokens, is_example): (Vec<_>, Vec<_>) = tokens.into_iter().unzip();
+        let mut sentence = Sentence::new(tokens, scorers, &mut state);
         sentence.genre = line.genre;
-        for (position, _) in corpus.list_counted(line) {
-            let index = position - line.positions.start;
+        for index in (0..is_example.len()).filter(|&index| is_example[index]) {
             let evidence = scorers.gather_evidence(&sentence, index);
             let expected = hash_pronunciation(&sentence.tokens[index].word);
             let is_correct: Vec<bool> = evidence
