@@ -5,6 +5,7 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import {
   flushUpdates,
   getParagraph,
+  getFocusedLabel,
   getParagraphLabel,
   launchApp,
   moveCursor,
@@ -47,9 +48,10 @@ describe('what is read', () => {
 
   it('continues into the next chapter without moving the cursor or the Reader', async () => {
     const phone = await startListening(await createListenerPhone());
+    // The Reader repeats its opening focus request until the screen reader confirms it.
+    await waitFor(() => expect(getFocusedLabel()).toBe('פַסקה 1'));
+    await moveCursor(1);
     await readFromParagraph(phone, 14);
-    // The Reader's own focus request, from opening it, waits for the next frame.
-    await act(() => new Promise(requestAnimationFrame));
     jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
 
     await finishUtterances(phone, 2);
