@@ -49,8 +49,9 @@ impl ScanUpload {
         write_stream(&manifest_path, manifest).await?;
         let _permit = state.publisher.manifest_permits.acquire().await;
         let task = tokio::task::spawn_blocking(move || {
-            let manifest =
-                serde_json::from_slice(&std::fs::read(&manifest_path)?).map_err(|error| {
+            // From a reader, so that the file's bytes are not in memory beside the parsed text.
+            let manifest = serde_json::from_reader(BufReader::new(File::open(&manifest_path)?))
+                .map_err(|error| {
                     AppError::InvalidRequest(format!("manifest is invalid: {error}"))
                 })?;
             std::fs::remove_file(manifest_path)?;
