@@ -36,7 +36,7 @@ interface CaptureViewProps {
   onDone: () => void;
 }
 
-/** The viewfinder, the status on the last photo, the shutter, and the photos so far. */
+/** The viewfinder, the quality of the last photo, the shutter, and the photos so far. */
 export function CaptureView({
   scanId,
   initialRetakePageId,
