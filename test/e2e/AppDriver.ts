@@ -29,6 +29,9 @@ export const PATHS = {
 
 type BilingualName = readonly [english: string, hebrew: string];
 
+/** The steps that reach a screen or a state from Library, by the scene's name. */
+export type Scenes = Record<string, (app: AppDriver) => Promise<void>>;
+
 /** Drives the preview as a user would, in either interface language. */
 export class AppDriver {
   readonly page: Page;

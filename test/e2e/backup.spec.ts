@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
-import { pickBackupFile } from './backupScenes';
+import { pickBackupFile } from './scenes/backup';
 
 test('a backup carries a bookmark to another phone', async ({ page, browser }) => {
   await page.goto('/');

@@ -2,8 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { AppDriver, PATHS } from './AppDriver';
 import { SERVER_URL } from './ConsoleDriver';
-import { saveScan } from './scanScenes';
-import { startListening } from './speechScenes';
+import { saveScan } from './scenes/scans';
+import { startListening } from './scenes/speech';
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 /** Added by the browser to every request, and not by the app. */

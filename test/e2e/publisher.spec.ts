@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
 import { ConsoleDriver } from './ConsoleDriver';
-import { saveScan } from './scanScenes';
+import { saveScan } from './scenes/scans';
 
 let publisher;
 

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
-import { startListening } from './speechScenes';
+import { startListening } from './scenes/speech';
 
 /** expo-audio's elements are not in the document, so each is recorded as it starts to play. */
 function recordPlayedElements() {

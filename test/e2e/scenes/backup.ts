@@ -1,4 +1,4 @@
-import type { AppDriver } from './AppDriver';
+import type { AppDriver, Scenes } from '../AppDriver';
 
 const FIXTURE_PATH = 'test/fixtures/v1/backup.zip';
 
@@ -25,7 +25,7 @@ async function openHistory(app: AppDriver): Promise<void> {
 }
 
 /** The scenes of backup, history and recovery. */
-export const BACKUP_SCENES: Record<string, (app: AppDriver) => Promise<void>> = {
+export const BACKUP_SCENES: Scenes = {
   backup: (app) => app.openSettings(app.t('backup.title')),
   async 'backup-progress'(app) {
     await app.openSettings(app.t('backup.title'));

@@ -1,4 +1,4 @@
-import type { AppDriver } from './AppDriver';
+import type { AppDriver, Scenes } from '../AppDriver';
 
 /** Accepts the Reader's offer of the voice, and waits until Genesis 1:1 is being read. */
 export async function startListening(app: AppDriver): Promise<void> {
@@ -11,7 +11,7 @@ export async function startListening(app: AppDriver): Promise<void> {
     .waitFor();
 }
 
-export const SPEECH_SCENES: Record<string, (app: AppDriver) => Promise<void>> = {
+export const SPEECH_SCENES: Scenes = {
   'speech-settings': (app) => app.openSettings(app.t('speech.title')),
   async 'reader-voice-download'(app) {
     await app.startReading('genesis');

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
-import type { AppDriver } from './AppDriver';
-import { createPdf } from '../fakes/pdf';
-import { renderPagePng, renderPagesPdf } from '../fakes/renderedPage';
+import type { AppDriver, Scenes } from '../AppDriver';
+import { createPdf } from '@/test/fakes/pdf';
+import { renderPagePng, renderPagesPdf } from '@/test/fakes/renderedPage';
 
 /** Enough that recognition is still running when Cancel is pressed. */
 const LONG_PDF_PAGE_COUNT = 120;
@@ -50,7 +50,7 @@ async function openSending(app: AppDriver): Promise<void> {
   await app.waitForHeading(app.t('sending.leaves'));
 }
 
-export const SCAN_SCENES: Record<string, (app: AppDriver) => Promise<void>> = {
+export const SCAN_SCENES: Scenes = {
   async 'scan-bad-file'(app) {
     await importPdf(app, Buffer.from('not a PDF'));
     await app.page.getByRole('alert').waitFor();
