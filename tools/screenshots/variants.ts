@@ -8,12 +8,14 @@ export const VIEWPORTS = {
   tablet: { width: 1024, height: 1366 },
 };
 
+type ViewportName = keyof typeof VIEWPORTS;
+
 export interface Variant {
   language: Language;
   theme: ThemeName;
   isLargest: boolean;
   /** The scene is reached in the first viewport, and the window is then resized to each of the others. */
-  viewportNames: (keyof typeof VIEWPORTS)[];
+  viewportNames: [ViewportName, ...ViewportName[]];
 }
 
 export const VARIANTS: Record<string, Variant> = {

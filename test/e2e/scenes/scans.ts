@@ -1,8 +1,9 @@
 import sharp from 'sharp';
 
-import type { AppDriver, Scenes } from '../AppDriver';
 import { createPdf } from '@/test/fakes/pdf';
 import { renderPagePng, renderPagesPdf } from '@/test/fakes/renderedPage';
+
+import type { AppDriver, Scenes } from '../AppDriver';
 
 /** Enough that recognition is still running when Cancel is pressed. */
 const LONG_PDF_PAGE_COUNT = 120;
