@@ -1,5 +1,5 @@
 import { createContext, useMemo, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
-import type { TextStyle, ViewStyle } from 'react-native';
+import { useWindowDimensions, type TextStyle, type ViewStyle } from 'react-native';
 
 import { getDirection } from '@/domain/language';
 import type { ThemeName } from '@/domain/settings/settings';
@@ -15,9 +15,11 @@ export function ThemeProvider({ name, children }: { name: ThemeName; children: R
   const { language } = useLocalization();
   const services = useServices();
   const fontScale = useSyncExternalStore(services.fontScale.subscribe, services.fontScale.getValue);
+  const { width, height } = useWindowDimensions();
+  const portraitWidth = Math.min(width, height);
   const theme = useMemo(
-    () => createTheme(name, getDirection(language), fontScale),
-    [name, language, fontScale],
+    () => createTheme(name, getDirection(language), fontScale, portraitWidth),
+    [name, language, fontScale, portraitWidth],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

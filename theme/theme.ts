@@ -2,8 +2,12 @@ import type { Direction } from '@/domain/language';
 import type { ThemeName } from '@/domain/settings/settings';
 
 import { DARK_THEME_NAMES, PALETTES, type ColorPalette } from './colors';
+import { INTERFACE_TYPE, type TextVariant } from './typography';
 
 const LARGE_TEXT_FONT_SCALE = 1.4;
+
+/** The width for which `maxScale` in `INTERFACE_TYPE` is set. */
+const NARROWEST_WIDTH = 320;
 
 export interface Theme {
   name: ThemeName;
@@ -16,9 +20,16 @@ export interface Theme {
   fontScale: number;
   /** True where rows give up decoration and stack their parts to make room for the text. */
   isLargeText: boolean;
+  /** The shorter side of the window, so that interface text keeps its size when the device rotates. */
+  portraitWidth: number;
 }
 
-export function createTheme(name: ThemeName, direction: Direction, fontScale: number): Theme {
+export function createTheme(
+  name: ThemeName,
+  direction: Direction,
+  fontScale: number,
+  portraitWidth: number,
+): Theme {
   const colors = PALETTES[name];
   return {
     name,
@@ -28,5 +39,12 @@ export function createTheme(name: ThemeName, direction: Direction, fontScale: nu
     direction,
     fontScale,
     isLargeText: fontScale >= LARGE_TEXT_FONT_SCALE,
+    portraitWidth,
   };
+}
+
+/** Returns the system's text size factor, capped where a long word of `variant` would no longer fit the window. */
+export function getInterfaceScale({ fontScale, portraitWidth }: Theme, variant: TextVariant): number {
+  const widthRatio = Math.max(1, portraitWidth / NARROWEST_WIDTH);
+  return Math.min(fontScale, INTERFACE_TYPE[variant].maxScale * widthRatio);
 }

@@ -33,7 +33,7 @@ export interface TypeSize {
 
 interface InterfaceType extends TypeSize {
   weight: 'regular' | 'bold';
-  /** Caps the system's text size where a long word would no longer fit a 320-point screen. */
+  /** The largest text size factor at which a long word fits a 320-point screen. */
   maxScale: number;
 }
 

@@ -5,7 +5,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { containsHebrew } from '@/domain/text/runs';
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import type { ColorPalette } from '@/theme/colors';
-import type { Theme } from '@/theme/theme';
+import { getInterfaceScale, type Theme } from '@/theme/theme';
 import { HEBREW_TYPEFACES, INTERFACE_TYPE, LATIN_TYPEFACE, type TextVariant } from '@/theme/typography';
 
 interface AppTextProps extends TextProps {
@@ -17,8 +17,8 @@ interface AppTextProps extends TextProps {
 
 /** Returns the interface type for `text`, in the face for its script and at the system's text size. */
 export function getInterfaceTextStyle(theme: Theme, variant: TextVariant, text: string): TextStyle {
-  const { fontSize, lineHeight, weight, maxScale } = INTERFACE_TYPE[variant];
-  const scale = Math.min(theme.fontScale, maxScale);
+  const { fontSize, lineHeight, weight } = INTERFACE_TYPE[variant];
+  const scale = getInterfaceScale(theme, variant);
   const typeface = theme.direction === 'rtl' || containsHebrew(text) ? HEBREW_TYPEFACES.sans : LATIN_TYPEFACE;
   return { fontFamily: typeface[weight], fontSize: fontSize * scale, lineHeight: lineHeight * scale };
 }
