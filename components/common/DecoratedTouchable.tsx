@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PRESSED_OPACITY } from '@/theme/layout';
+import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/theme/layout';
 
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -18,7 +18,7 @@ export function DecoratedTouchable({
   const [isPressed, setIsPressed] = useState(false);
   return (
     <View>
-      <View aria-hidden style={[style, isPressed && styles.pressed]}>
+      <View aria-hidden style={[style, isPressed && styles.pressed, props.isDisabled && styles.disabled]}>
         {children}
       </View>
       <Touchable
@@ -34,4 +34,5 @@ export function DecoratedTouchable({
 
 const styles = StyleSheet.create({
   pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
 });

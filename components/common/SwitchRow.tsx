@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
@@ -26,10 +26,17 @@ export function SwitchRow({ title, description, isOn, onChange }: SwitchRowProps
   const thumbProps = { thumbColor, activeThumbColor: thumbColor };
   return (
     <View style={styles.row}>
-      <View aria-hidden style={styles.texts}>
+      {/* The words toggle the switch too. A screen reader meets only the switch. */}
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!isOn)}
+        style={styles.texts}
+      >
         <AppText variant="rowTitle">{title}</AppText>
         {description && <Note>{description}</Note>}
-      </View>
+      </Pressable>
       <Switch
         {...thumbProps}
         accessible
@@ -51,7 +58,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingVertical: SPACING.sm,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', gap: 2, paddingVertical: SPACING.sm },
 });

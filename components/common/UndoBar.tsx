@@ -20,24 +20,31 @@ export function UndoBar({ message, onUndo }: { message: string; onUndo: () => vo
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + SPACING.sm }]}>
-      <FocusedMessage numberOfLines={2} style={styles.message}>
-        {message}
-      </FocusedMessage>
-      <Button label={t('common.undo')} variant="outlined" icon="arrow-undo-outline" onPress={onUndo} />
+      <View style={styles.column}>
+        <FocusedMessage numberOfLines={2} style={styles.message}>
+          {message}
+        </FocusedMessage>
+        <Button label={t('common.undo')} variant="outlined" icon="arrow-undo-outline" onPress={onUndo} />
+      </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   bar: {
-    flexDirection: isLargeText ? 'column' : 'row',
-    alignItems: isLargeText ? 'stretch' : 'center',
-    gap: SPACING.sm,
+    alignItems: 'center',
     paddingTop: SPACING.sm,
-    paddingHorizontal: SIZE.screenMargin,
     borderTopWidth: SIZE.border,
     borderColor: colors.border,
     backgroundColor: colors.tint,
+  },
+  column: {
+    width: '100%',
+    maxWidth: SIZE.maxColumnWidth,
+    flexDirection: isLargeText ? 'column' : 'row',
+    alignItems: isLargeText ? 'stretch' : 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SIZE.screenMargin,
   },
   message: { flexGrow: 1, flexShrink: 1 },
 }));
