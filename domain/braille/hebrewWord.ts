@@ -1,45 +1,25 @@
+import type { CellTable } from './cells';
 import type { CompiledChart } from './charts';
-import { DAGESH, HOLAM, QAMATS_QATAN, QUBUTS, SHEVA } from './charts/marks';
+import { DAGESH, HOLAM } from './charts/marks';
+import { SYMBOLS } from './charts/symbols';
+import { parseClusters, type Cluster } from './clusters';
 
-const FIRST_LETTER = 'א';
 const VAV = 'ו';
 
-/** A letter and its marks. `letter` is empty for the marks that precede the first letter. */
-interface Cluster {
-  letter: string;
-  /** Every mark except dagesh, in text order. */
-  marks: string;
-  /** The vowels among `marks`. */
-  vowels: string;
-  hasDagesh: boolean;
+/** What the letter of a cluster is, given its neighbours. A `vowelLetter` is written with the vowel before it. */
+type LetterRole = 'consonant' | 'shuruk' | 'holamVav' | 'vowelLetter';
+
+/** The cells of a letter, and those of its marks that the cells do not cover. */
+interface LetterCells {
+  cells: string;
+  remainingMarks: string;
 }
 
-function isVowel(mark: string): boolean {
-  return (mark >= SHEVA && mark <= QUBUTS) || mark === QAMATS_QATAN;
-}
-
-function isUnpointed(cluster: Cluster): boolean {
-  return cluster.vowels === '' && !cluster.hasDagesh;
-}
-
-function parseClusters(word: string): Cluster[] {
-  const clusters: Cluster[] = [];
-  let cluster: Cluster | undefined;
-  for (let index = 0; index < word.length; index += 1) {
-    const character = word.charAt(index);
-    const isLetter = character >= FIRST_LETTER;
-    if (isLetter || !cluster) {
-      cluster = { letter: isLetter ? character : '', marks: '', vowels: '', hasDagesh: false };
-      clusters.push(cluster);
-    }
-    if (character === DAGESH) {
-      cluster.hasDagesh = true;
-    } else if (!isLetter) {
-      cluster.marks += character;
-      if (isVowel(character)) cluster.vowels += character;
-    }
-  }
-  return clusters;
+interface ClusterCells {
+  cells: string;
+  /** Replace `cells` before an unpointed letter that shares a cell with the vowel, and include that letter. */
+  cellsByVowelLetter: CellTable | undefined;
+  wordFinalCells: string;
 }
 
 /** Returns the ligature that `first` and `second` spell, unless a mark separates the two letters. */
@@ -48,11 +28,10 @@ function joinDigraph(first: Cluster, second: Cluster, chart: CompiledChart): Clu
   if (!letter || first.hasDagesh || second.hasDagesh) return undefined;
   const vowels = first.vowels + second.vowels;
   if (vowels && !chart.markedLetters.get(letter)?.has(vowels)) return undefined;
-  return { letter, marks: first.marks + second.marks, vowels, hasDagesh: false };
+  return parseClusters(letter + first.marks + second.marks)?.[0];
 }
 
-function mergeDigraphs(clusters: Cluster[], chart: CompiledChart): Cluster[] {
-  if (chart.digraphs.size === 0) return clusters;
+function mergeDigraphs(clusters: readonly Cluster[], chart: CompiledChart): Cluster[] {
   const merged: Cluster[] = [];
   for (const cluster of clusters) {
     const previous = merged.at(-1);
@@ -63,21 +42,16 @@ function mergeDigraphs(clusters: Cluster[], chart: CompiledChart): Cluster[] {
   return merged;
 }
 
-/** A vav with a dagesh is a doubled consonant, not shuruk, when a vav that is a vowel follows it. */
-function isShuruk(vav: Cluster, next: Cluster | undefined): boolean {
-  if (!vav.hasDagesh || vav.vowels) return false;
-  return !(next?.letter === VAV && (next.hasDagesh || next.vowels === HOLAM));
-}
-
-/** After a letter with its own vowel, a vav with holam is a consonant, except at the end of a word. */
-function isHolamVav(vav: Cluster, previous: Cluster | undefined, next: Cluster | undefined): boolean {
-  return vav.vowels === HOLAM && !vav.hasDagesh && (!previous?.vowels || !next);
-}
-
-/** The cells of a letter, and those of its marks that the cells do not cover. */
-interface LetterCells {
-  cells: string;
-  remainingMarks: string;
+function getVavRole(vav: Cluster, previous: Cluster | undefined, next: Cluster | undefined): LetterRole {
+  if (vav.hasDagesh) {
+    // Before a vav that is a vowel, a vav with a dagesh is a doubled consonant.
+    const precedesVowelVav = next?.letter === VAV && (next.hasDagesh || next.vowels === HOLAM);
+    return vav.vowels || precedesVowelVav ? 'consonant' : 'shuruk';
+  }
+  // After a letter with its own vowel, a vav with holam is a consonant, except at the end of a word.
+  return vav.vowels === HOLAM && (!previous?.vowels || !next || next.isPunctuation)
+    ? 'holamVav'
+    : 'consonant';
 }
 
 function translateConsonant({ letter, marks, hasDagesh }: Cluster, chart: CompiledChart): LetterCells {
@@ -93,50 +67,89 @@ function translateConsonant({ letter, marks, hasDagesh }: Cluster, chart: Compil
   return { cells: prefix + (chart.letters.get(letter) ?? ''), remainingMarks: marks };
 }
 
-function translateVav(
-  vav: Cluster,
-  previous: Cluster | undefined,
-  next: Cluster | undefined,
-  chart: CompiledChart,
-): LetterCells {
-  if (isShuruk(vav, next)) return { cells: chart.shuruk, remainingMarks: vav.marks };
-  if (isHolamVav(vav, previous, next)) {
-    return { cells: chart.holamVav, remainingMarks: vav.marks.replace(HOLAM, '') };
-  }
-  const consonant = translateConsonant(vav, chart);
-  if (vav.vowels.length < 2 || !vav.vowels.includes(HOLAM)) return consonant;
-  // Beside a second vowel, the holam belongs to the previous letter.
+function translateLetter(cluster: Cluster, role: LetterRole, chart: CompiledChart): LetterCells {
+  const { letter, marks, vowels } = cluster;
+  if (cluster.isPunctuation) return { cells: SYMBOLS.get(letter) ?? '', remainingMarks: '' };
+  if (role === 'vowelLetter') return { cells: '', remainingMarks: marks };
+  if (role === 'shuruk') return { cells: chart.shuruk, remainingMarks: marks };
+  if (role === 'holamVav') return { cells: chart.holamVav, remainingMarks: marks.replace(HOLAM, '') };
+  const consonant = translateConsonant(cluster, chart);
+  if (letter !== VAV || vowels.length < 2 || !vowels.includes(HOLAM)) return consonant;
+  // Beside a second vowel, the holam of a vav belongs to the previous letter.
   return {
     cells: (chart.marks.get(HOLAM) ?? '') + consonant.cells,
     remainingMarks: consonant.remainingMarks.replace(HOLAM, ''),
   };
 }
 
-/** Translates `word`, which holds only Hebrew letters and their marks, in any order within a letter. */
-export function translateHebrewWord(word: string, chart: CompiledChart): string {
-  const clusters = mergeDigraphs(parseClusters(word), chart);
+function translateMarks(marks: string, table: CellTable): string {
   let cells = '';
-  let wordFinalCells = '';
-  // The cell for a vowel of the previous cluster together with the letter of the current one.
-  let vowelLetterCells: string | undefined;
+  for (let index = 0; index < marks.length; index += 1) cells += table.get(marks.charAt(index)) ?? '';
+  return cells;
+}
 
-  clusters.forEach((cluster, index) => {
-    const next = clusters[index + 1];
-    let letter: LetterCells;
-    if (vowelLetterCells) letter = { cells: vowelLetterCells, remainingMarks: cluster.marks };
-    else if (cluster.letter === VAV) letter = translateVav(cluster, clusters[index - 1], next, chart);
-    else letter = translateConsonant(cluster, chart);
-    cells += letter.cells;
+function translateCluster(cluster: Cluster, role: LetterRole, chart: CompiledChart): ClusterCells {
+  const { cells, remainingMarks } = translateLetter(cluster, role, chart);
+  let cellsByVowelLetter: Map<string, string> | undefined;
+  for (const mark of remainingMarks) {
+    chart.vowelLetters.get(mark)?.forEach((pairCells, vowelLetter) => {
+      cellsByVowelLetter ??= new Map();
+      if (cellsByVowelLetter.has(vowelLetter)) return;
+      const otherMarkCells = translateMarks(remainingMarks.replace(mark, ''), chart.marks);
+      cellsByVowelLetter.set(vowelLetter, cells + otherMarkCells + pairCells);
+    });
+  }
+  return {
+    cells: cells + translateMarks(remainingMarks, chart.marks),
+    cellsByVowelLetter,
+    wordFinalCells: translateMarks(remainingMarks, chart.wordFinalMarks),
+  };
+}
 
-    const unpointedLetter = next && isUnpointed(next) ? next.letter : undefined;
-    vowelLetterCells = undefined;
-    for (let markIndex = 0; markIndex < letter.remainingMarks.length; markIndex += 1) {
-      const mark = letter.remainingMarks.charAt(markIndex);
-      const pairCells = unpointedLetter && chart.vowelLetters.get(mark)?.get(unpointedLetter);
-      if (pairCells && !vowelLetterCells) vowelLetterCells = pairCells;
-      else cells += chart.marks.get(mark) ?? '';
-      wordFinalCells += chart.wordFinalMarks.get(mark) ?? '';
+/**
+ * Translates `word`, whose marks can be in any order within a letter. Returns undefined if it holds anything
+ * but Hebrew letters, their marks and Hebrew punctuation.
+ */
+export type HebrewWordTranslator = (word: string) => string | undefined;
+
+export function createHebrewWordTranslator(chart: CompiledChart): HebrewWordTranslator {
+  const hasDigraphs = chart.digraphs.size > 0;
+  /** By role, then by cluster id. */
+  const cache: Record<LetterRole, ClusterCells[]> = {
+    consonant: [],
+    shuruk: [],
+    holamVav: [],
+    vowelLetter: [],
+  };
+
+  return (word) => {
+    const parsedClusters = parseClusters(word);
+    if (!parsedClusters) return undefined;
+    const clusters = hasDigraphs ? mergeDigraphs(parsedClusters, chart) : parsedClusters;
+    let cells = '';
+    let wordFinalCells = '';
+    let pairCells: string | undefined;
+    let previous: Cluster | undefined;
+    let cluster = clusters[0];
+    for (let nextIndex = 1; cluster; nextIndex += 1) {
+      const next = clusters[nextIndex];
+      let role: LetterRole = 'consonant';
+      if (pairCells) role = 'vowelLetter';
+      else if (cluster.letter === VAV) role = getVavRole(cluster, previous, next);
+      const translated = (cache[role][cluster.id] ??= translateCluster(cluster, role, chart));
+      pairCells =
+        translated.cellsByVowelLetter && next && !next.vowels && !next.hasDagesh
+          ? translated.cellsByVowelLetter.get(next.letter)
+          : undefined;
+      cells += pairCells ?? translated.cells;
+      if (translated.wordFinalCells) wordFinalCells += translated.wordFinalCells;
+      if (wordFinalCells && (!next || next.isPunctuation)) {
+        cells += wordFinalCells;
+        wordFinalCells = '';
+      }
+      previous = cluster;
+      cluster = next;
     }
-  });
-  return cells + wordFinalCells;
+    return cells;
+  };
 }

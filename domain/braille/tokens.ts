@@ -1,4 +1,4 @@
-import { DAGESH, RAFE, SHEVA } from './charts/marks';
+import { DAGESH, HEBREW_MARKS, RAFE, SHEVA } from './charts/marks';
 import { LATIN_WORD_CHARACTERS } from './latinWord';
 
 export interface Token {
@@ -7,7 +7,6 @@ export interface Token {
 }
 
 const HEBREW_LETTERS = '\\u05D0-\\u05EA\\u05F0-\\u05F2';
-const HEBREW_MARKS = '\\u0591-\\u05BD\\u05BF\\u05C1\\u05C2\\u05C4\\u05C5\\u05C7';
 const GERSHAYIM = '\u05F4';
 
 /** The variant forms that Unicode does not decompose. */
@@ -43,8 +42,6 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 
-const HEBREW_WORD_PATTERN = new RegExp(`^[${HEBREW_LETTERS}${HEBREW_MARKS}]+$`);
-
 /** Matches any character but ASCII and standard Hebrew, and the ASCII quotation marks. */
 const UNNORMALIZED_PATTERN = /[^!#-&(-~\u0591-\u05C7\u05D0-\u05EA]/;
 
@@ -65,7 +62,6 @@ function getTokenKind(match: RegExpExecArray): Token['kind'] {
 
 /** Splits `word` into runs of letters, numbers and single symbols. */
 export function tokenizeWord(word: string): Token[] {
-  if (HEBREW_WORD_PATTERN.test(word)) return [{ kind: 'hebrew', text: word }];
   const text = normalizeWord(word);
   const tokens: Token[] = [];
   for (let match = TOKEN_PATTERN.exec(text); match; match = TOKEN_PATTERN.exec(text)) {

@@ -1,4 +1,5 @@
-import { CHARTS, type ChartName, type CompiledChart } from './charts';
+import { CHARTS, type ChartName } from './charts';
+import { createHebrewWordTranslator, type HebrewWordTranslator } from './hebrewWord';
 import { CAPITAL_TERMINATOR } from './indicators';
 import { tokenizeWord, type Token } from './tokens';
 import { translateTokens } from './word';
@@ -16,6 +17,13 @@ interface TranslatedWord {
   letterCase: 'capitals' | 'other' | 'none';
 }
 
+const hebrewWordTranslators: Partial<Record<ChartName, HebrewWordTranslator>> = {};
+
+/** There is one for each chart, so that short labels share its cache. */
+function getHebrewWordTranslator(chartName: ChartName): HebrewWordTranslator {
+  return (hebrewWordTranslators[chartName] ??= createHebrewWordTranslator(CHARTS[chartName]));
+}
+
 function getLetterCase(tokens: readonly Token[]): TranslatedWord['letterCase'] {
   let letterCase: TranslatedWord['letterCase'] = 'none';
   for (const { kind, text } of tokens) {
@@ -25,18 +33,29 @@ function getLetterCase(tokens: readonly Token[]): TranslatedWord['letterCase'] {
   return letterCase;
 }
 
+function translateWord(word: string, translateHebrewWord: HebrewWordTranslator): TranslatedWord {
+  // A word that is all Hebrew needs no tokens, which cost more than its translation.
+  const hebrewCells = translateHebrewWord(word);
+  if (hebrewCells) return { cells: hebrewCells, letterCase: 'other' };
+  const tokens = tokenizeWord(word);
+  return {
+    cells: translateTokens(tokens, translateHebrewWord, 'outside'),
+    letterCase: getLetterCase(tokens),
+  };
+}
+
 /** Rewrites `wordCells` from the first to the last of `capitalIndexes`, if there are enough for a passage. */
 function markCapitalPassage(
   wordCells: string[],
   words: readonly string[],
   capitalIndexes: readonly number[],
-  chart: CompiledChart,
+  translateHebrewWord: HebrewWordTranslator,
 ): void {
   if (capitalIndexes.length < MIN_PASSAGE_WORD_COUNT) return;
   capitalIndexes.forEach((wordIndex, index) => {
     const cells = translateTokens(
       tokenizeWord(words[wordIndex] ?? ''),
-      chart,
+      translateHebrewWord,
       index === 0 ? 'first' : 'inside',
     );
     wordCells[wordIndex] = index === capitalIndexes.length - 1 ? cells + CAPITAL_TERMINATOR : cells;
@@ -45,15 +64,11 @@ function markCapitalPassage(
 
 /** Returns a function like `translateToCells` that caches the cells of each word, for use on many texts. */
 export function createTranslator(chartName: ChartName | 'ueb'): (text: string) => string {
-  const chart = CHARTS[chartName === 'ueb' ? 'default' : chartName];
+  const translateHebrewWord = getHebrewWordTranslator(chartName === 'ueb' ? 'default' : chartName);
   const wordCache = new Map<string, TranslatedWord>();
 
   function translateAndCacheWord(word: string): TranslatedWord {
-    const tokens = tokenizeWord(word);
-    const translated = {
-      cells: translateTokens(tokens, chart, 'outside'),
-      letterCase: getLetterCase(tokens),
-    };
+    const translated = translateWord(word, translateHebrewWord);
     if (wordCache.size >= MAX_CACHED_WORD_COUNT) wordCache.clear();
     wordCache.set(word, translated);
     return translated;
@@ -68,12 +83,12 @@ export function createTranslator(chartName: ChartName | 'ueb'): (text: string) =
       if (letterCase === 'capitals') {
         capitalIndexes.push(wordCells.length);
       } else if (letterCase === 'other' && capitalIndexes.length > 0) {
-        markCapitalPassage(wordCells, words, capitalIndexes, chart);
+        markCapitalPassage(wordCells, words, capitalIndexes, translateHebrewWord);
         capitalIndexes = [];
       }
       wordCells.push(cells);
     }
-    markCapitalPassage(wordCells, words, capitalIndexes, chart);
+    markCapitalPassage(wordCells, words, capitalIndexes, translateHebrewWord);
     return wordCells.join(' ');
   };
 }

@@ -1,6 +1,5 @@
-import type { CompiledChart } from './charts';
 import { NUMBER_CHARACTERS } from './charts/symbols';
-import { translateHebrewWord } from './hebrewWord';
+import type { HebrewWordTranslator } from './hebrewWord';
 import { CAPITAL_PASSAGE, GRADE_1_INDICATOR, NUMERIC_INDICATOR, UNKNOWN_SYMBOL } from './indicators';
 import { translateLatinWord } from './latinWord';
 import { translateSymbol } from './punctuation';
@@ -17,35 +16,35 @@ function translateNumber(number: string): string {
 }
 
 /** Translates a character that no table has through its compatibility form, such as `1⁄2` for `½`. */
-function translateUnlistedCharacter(character: string, chart: CompiledChart): string {
+function translateUnlistedCharacter(character: string, translateHebrewWord: HebrewWordTranslator): string {
   if (SIX_DOT_CELL_PATTERN.test(character)) return character;
   const decomposed = character.normalize('NFKD');
   if (decomposed === character) return UNKNOWN_SYMBOL;
-  return translateTokens(tokenizeWord(decomposed.replace(/ /g, '')), chart, 'outside');
+  return translateTokens(tokenizeWord(decomposed.replace(/ /g, '')), translateHebrewWord, 'outside');
 }
 
 function translateToken(
   { kind, text }: Token,
   tokens: readonly Token[],
   index: number,
-  chart: CompiledChart,
+  translateHebrewWord: HebrewWordTranslator,
 ): string {
   switch (kind) {
     case 'hebrew':
-      return translateHebrewWord(text, chart);
+      return translateHebrewWord(text) ?? UNKNOWN_SYMBOL;
     case 'latin':
       return translateLatinWord(text);
     case 'number':
       return translateNumber(text);
     case 'symbol':
-      return translateSymbol(text, tokens, index) ?? translateUnlistedCharacter(text, chart);
+      return translateSymbol(text, tokens, index) ?? translateUnlistedCharacter(text, translateHebrewWord);
   }
 }
 
 /** Translates the `tokens` of one word, which is the text between two spaces. */
 export function translateTokens(
   tokens: readonly Token[],
-  chart: CompiledChart,
+  translateHebrewWord: HebrewWordTranslator,
   passagePosition: PassagePosition,
 ): string {
   const passageStartIndex =
@@ -55,7 +54,7 @@ export function translateTokens(
     const isInPassage = passagePosition !== 'outside' && token.kind === 'latin';
     const tokenCells = isInPassage
       ? translateLatinWord(token.text.toLowerCase())
-      : translateToken(token, tokens, index, chart);
+      : translateToken(token, tokens, index, translateHebrewWord);
     if (index === passageStartIndex) {
       cells += CAPITAL_PASSAGE;
     } else if (tokens[index - 1]?.kind === 'number' && DIGIT_CELLS.has(tokenCells.charAt(0))) {

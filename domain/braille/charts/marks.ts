@@ -22,3 +22,6 @@ export const LOWER_DOT = '\u05C5';
 
 export const ETNAHTA = '\u0591';
 export const ZAQEF_QATAN = '\u0594';
+
+/** The contents of a regular expression class for the marks that combine with a letter. */
+export const HEBREW_MARKS = '\\u0591-\\u05BD\\u05BF\\u05C1\\u05C2\\u05C4\\u05C5\\u05C7';
