@@ -1,4 +1,5 @@
 import type { AudioPlaylist, AudioPlaylistStatus } from 'expo-audio';
+import { Platform } from 'react-native';
 
 import type { EnglishVoice } from './audioOutput';
 import type { Clip, ClipRenderer } from './ClipRenderer';
@@ -17,6 +18,14 @@ interface ClipQueueDependencies {
   renderer: ClipRenderer;
   englishVoice: EnglishVoice;
   showMetadata(utterance: Utterance): void;
+}
+
+/**
+ * On Android, a car's Stop key or a dismissed media notification leaves ExoPlayer idle, and expo-audio never
+ * prepares it again. On iOS the same fields describe a paused clip that is still loading.
+ */
+function isPlayerStopped({ playing, isLoaded, isBuffering }: AudioPlaylistStatus): boolean {
+  return Platform.OS === 'android' && !playing && !isLoaded && !isBuffering;
 }
 
 /**
@@ -73,9 +82,11 @@ export class ClipQueue {
 
   handleStatus(event: AudioPlaylistStatus): void {
     const { request, playlist } = this.dependencies;
-    if (this.isStarved) return;
     // Android adds this undeclared field when a file cannot be played.
     if ('error' in event) return request.onEnd(new Error(`playback failed: ${JSON.stringify(event.error)}`));
+    // An event alone can show a finished playlist as not loaded, and the status alone can precede an error event.
+    if (isPlayerStopped(event) && isPlayerStopped(playlist.currentStatus)) return request.onSystemStop();
+    if (this.isStarved) return;
     if (event.didJustFinish && event.trackCount === this.currentIndex + 1) {
       this.isPaused = false;
       return this.playClip(event.trackCount);

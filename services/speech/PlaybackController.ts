@@ -183,6 +183,7 @@ export class PlaybackController {
         if (this.sleepTimer.recordProgress(isPlaying)) this.pausePlayback();
       },
       onEnglishError: () => signal.aborted || this.updatePlayback({ hasEnglishFailed: true }),
+      onSystemStop: () => signal.aborted || this.releaseSpeaker(),
       onEnd: (error) => signal.aborted || this.handleEnd(iterator, error),
     };
   }

@@ -46,6 +46,7 @@ export class SamplePlayer {
       readUtterance: async () => utterances.shift(),
       onProgress() {},
       onEnglishError() {},
+      onSystemStop: () => this.stopSample(),
       onEnd: (error) => this.stopSample(error ? 'failed' : 'idle'),
     });
   }

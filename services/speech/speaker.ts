@@ -20,6 +20,8 @@ export interface SpeechRequest {
   onProgress(isPlaying: boolean): void;
   /** Called when the system voice fails on an English text, which is then skipped. */
   onEnglishError(): void;
+  /** Called when a system control stops the player for good, which only a new request can undo. */
+  onSystemStop(): void;
   /** Called when the audio has run out, with the error if one prevented more. */
   onEnd(error?: unknown): void;
 }

@@ -8,11 +8,12 @@ export function createFakeAudioOutput() {
     uris: [],
     currentIndex: 0,
     playing: false,
+    isLoaded: true,
     metadata: undefined,
     isReleased: false,
     get currentStatus() {
-      const { currentIndex, playing, uris } = playlist;
-      return { currentIndex, playing, trackCount: uris.length, isLoaded: true, isBuffering: false };
+      const { currentIndex, playing, isLoaded, uris } = playlist;
+      return { currentIndex, playing, trackCount: uris.length, isLoaded, isBuffering: false };
     },
     addListener: (_eventName, callback) => (listener = callback),
     removeAllListeners: () => (listener = undefined),
@@ -25,6 +26,8 @@ export function createFakeAudioOutput() {
     updateLockScreenMetadata: (metadata) => (playlist.metadata = metadata),
     destroy: () => (playlist.metadata = undefined),
     release: () => (playlist.isReleased = true),
+    /** What Android reports after the media session's Stop, and iOS while a paused clip loads. */
+    unload: () => updateStatus({ playing: false, isLoaded: false }),
     /** Plays the current clip to its end. */
     finishClip() {
       if (playlist.currentIndex < playlist.uris.length - 1) playlist.skipTo(playlist.currentIndex + 1);

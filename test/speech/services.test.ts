@@ -156,6 +156,17 @@ describe('controls', () => {
     expect(app.speaker.request.speed).toBe(1.5);
   });
 
+  it('resumes the same passage after a system control has stopped the player', async () => {
+    const app = await launchWithVoice();
+    await listen(app, 3);
+    app.speaker.request.onSystemStop();
+
+    app.controller.togglePause();
+    await flushPromises();
+
+    expect(app.speaker.listTexts()).toEqual(['פַסקה 3', 'פַסקה 3']);
+  });
+
   it('plays nothing after a stop that came while the text was loading', async () => {
     const app = await launchWithVoice();
 

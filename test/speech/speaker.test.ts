@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
+import { Platform } from 'react-native';
+
 import { PlaylistSpeaker } from '@/services/speech/PlaylistSpeaker';
 
 import { createFakeAudioOutput } from './fakeAudioOutput';
@@ -38,6 +40,7 @@ async function speakTexts(texts) {
     },
     onProgress: jest.fn(),
     onEnglishError: jest.fn(),
+    onSystemStop: jest.fn(),
     onEnd: jest.fn(),
   };
   speaker.speak(request);
@@ -139,6 +142,19 @@ it('repeats the English text when the lock screen resumes', async () => {
   await repeatAction(1, playlist.play);
 
   expect(englishVoice.speech.text).toBe('Amen.');
+});
+
+it.each([
+  ['android', 1],
+  ['ios', 0],
+])('on %s reports an unloaded player as stopped by the system %i times', async (platform, expectedCount) => {
+  const platformProperty = jest.replaceProperty(Platform, 'OS', platform);
+  const { playlist, request } = await speakTexts([HEBREW]);
+
+  await repeatAction(1, playlist.unload);
+  platformProperty.restore();
+
+  expect(request.onSystemStop).toHaveBeenCalledTimes(expectedCount);
 });
 
 it('deletes all but the last ten played clips', async () => {
