@@ -1,9 +1,8 @@
 import { useEffect, useRef, type ComponentProps, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewInstance, type ViewStyle } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 
-import { useServices } from '@/context/ServicesContext';
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
+import { useFocusRequest } from '@/hooks/useFocusRequest';
 import { useTransitionEnd } from '@/hooks/useTransitionEnd';
 
 import { AppText } from './AppText';
@@ -14,13 +13,10 @@ interface FocusedMessageProps extends Omit<ComponentProps<typeof AppText>, 'styl
 
 /** A text that takes the screen reader's cursor when it appears or changes, so that a braille reader meets it. */
 export function FocusedMessage({ role = 'note', style, ...textProps }: FocusedMessageProps): ReactElement {
-  const { screenReader } = useServices();
   const formatLabel = useAccessibleLabel();
   const viewRef = useRef<ViewInstance>(null);
   const message = textProps.children;
-  const focusMessage = useLatestCallback(() => {
-    if (viewRef.current && screenReader.isEnabled.getValue()) screenReader.setFocus(viewRef.current);
-  });
+  const focusMessage = useFocusRequest(viewRef);
   useEffect(() => {
     const frame = requestAnimationFrame(focusMessage);
     return () => cancelAnimationFrame(frame);

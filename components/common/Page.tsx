@@ -7,6 +7,8 @@ interface PageProps {
   title: string;
   /** False if the body puts the screen reader's cursor somewhere itself. */
   takesFocus?: boolean;
+  /** True if the page replaces other content on a screen that is already open. */
+  takesFocusOnMount?: boolean;
   /** Pinned between the header and the scrolling body. */
   top?: ReactNode;
   /** Pinned under the scrolling body. */
@@ -15,10 +17,17 @@ interface PageProps {
 }
 
 /** A screen with Back, a centred title and a scrolling body. */
-export function Page({ title, takesFocus, top, bottom, children }: PageProps): ReactElement {
+export function Page({
+  title,
+  takesFocus,
+  takesFocusOnMount,
+  top,
+  bottom,
+  children,
+}: PageProps): ReactElement {
   return (
     <Screen>
-      <NavigationHeader title={title} takesFocus={takesFocus} />
+      <NavigationHeader title={title} takesFocus={takesFocus} takesFocusOnMount={takesFocusOnMount} />
       {top}
       <ScreenBody>{children}</ScreenBody>
       {bottom}

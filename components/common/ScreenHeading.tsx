@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewInstance, type ViewStyle } from 'react-native';
 
-import { useServices } from '@/context/ServicesContext';
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
+import { useFocusRequest } from '@/hooks/useFocusRequest';
 import { useTransitionEnd } from '@/hooks/useTransitionEnd';
 
 interface ScreenHeadingProps {
@@ -23,22 +23,19 @@ export function ScreenHeading({
   style,
   children,
 }: ScreenHeadingProps): ReactElement {
-  const { screenReader } = useServices();
   const formatLabel = useAccessibleLabel();
   const viewRef = useRef<ViewInstance>(null);
+  const focusHeading = useFocusRequest(viewRef);
   const hasAppearedRef = useRef(false);
   useTransitionEnd(() => {
-    const shouldFocus = takesFocus && !hasAppearedRef.current && screenReader.isEnabled.getValue();
+    if (takesFocus && !hasAppearedRef.current) focusHeading();
     hasAppearedRef.current = true;
-    if (shouldFocus && viewRef.current) screenReader.setFocus(viewRef.current);
   });
   useEffect(() => {
     if (!takesFocusOnMount) return;
-    const frame = requestAnimationFrame(() => {
-      if (viewRef.current && screenReader.isEnabled.getValue()) screenReader.setFocus(viewRef.current);
-    });
+    const frame = requestAnimationFrame(focusHeading);
     return () => cancelAnimationFrame(frame);
-  }, [takesFocusOnMount, screenReader]);
+  }, [takesFocusOnMount, focusHeading]);
   return (
     <View ref={viewRef} accessible role="heading" aria-label={formatLabel(label)} style={style}>
       <View aria-hidden>{children}</View>
