@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 
 import { useLocalization } from '@/context/LanguageContext';
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
+import { restoreGershayim } from '@/domain/hebrew/gershayim';
 import { HEBREW_TYPEFACES } from '@/theme/typography';
 
 /** A longer title would crowd the English one that it accompanies. */
@@ -24,7 +25,7 @@ export function HebrewTitle({ title, besideTitle, size }: HebrewTitleProps): Rea
     return null;
   return (
     <Text aria-hidden allowFontScaling={false} style={[styles.title, styles[size]]}>
-      {title}
+      {restoreGershayim(title)}
     </Text>
   );
 }
