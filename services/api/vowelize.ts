@@ -10,7 +10,7 @@ export async function fetchVowelledSection(
   signal: AbortSignal,
 ): Promise<Section> {
   const commentatorIds = commentaries.map(({ commentatorId }) => commentatorId).sort();
-  const body: components['schemas']['VoweliseRequest'] = { bookId, sectionId: id, commentatorIds };
+  const body: components['schemas']['VowelizeRequest'] = { bookId, sectionId: id, commentatorIds };
   const response = await client.post<Section>('/vowelise', body, { signal });
   return response.data;
 }

@@ -21,4 +21,4 @@ pub use section::{
 };
 pub use status::{ApiError, ErrorCode, Health, HealthStatus};
 pub use voice::{Accent, Voice, VoiceList};
-pub use vowels::VoweliseRequest;
+pub use vowels::VowelizeRequest;

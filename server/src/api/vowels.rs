@@ -3,7 +3,7 @@ use utoipa::ToSchema;
 
 #[derive(Debug, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct VoweliseRequest {
+pub struct VowelizeRequest {
     /// The id of a book or of an approved scan.
     #[schema(example = "berakhot")]
     pub book_id: String,

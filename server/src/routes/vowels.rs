@@ -3,7 +3,7 @@ use axum::extract::State;
 use axum::extract::rejection::JsonRejection;
 
 use super::sections::validate_commentator_count;
-use crate::api::{ApiError, Section, VoweliseRequest};
+use crate::api::{ApiError, Section, VowelizeRequest};
 use crate::error::AppResult;
 use crate::services::{AppState, vowels};
 
@@ -11,8 +11,8 @@ use crate::services::{AppState, vowels};
 #[utoipa::path(
     post,
     path = "/vowelise",
-    operation_id = "voweliseSection",
-    request_body = VoweliseRequest,
+    operation_id = "vowelizeSection",
+    request_body = VowelizeRequest,
     responses(
         (status = OK, description = "The section with all the requested layers. Its spans fit the new text.", body = Section),
         (status = FORBIDDEN, description = "`not_approved`: the scan is pending or declined.", body = ApiError),
@@ -22,7 +22,7 @@ use crate::services::{AppState, vowels};
 )]
 pub async fn vowelize_section(
     State(state): State<AppState>,
-    body: Result<Json<VoweliseRequest>, JsonRejection>,
+    body: Result<Json<VowelizeRequest>, JsonRejection>,
 ) -> AppResult<Json<Section>> {
     let Json(request) = body?;
     validate_commentator_count(request.commentator_ids.len())?;

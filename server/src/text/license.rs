@@ -46,7 +46,7 @@ mod tests {
     use crate::property_config::create_seeded_config;
 
     #[test]
-    fn normalises_license_names() {
+    fn normalizes_license_names() {
         for (value, expected) in [
             ("PD", Some("Public Domain")),
             ("unknown", Some("CC-BY-NC")),

@@ -13,7 +13,7 @@ static ENTITY: LazyLock<Regex> = LazyLock::new(|| compile_regex(r"&#?[0-9A-Za-z]
 static ESCAPED_TAG: LazyLock<Regex> = LazyLock::new(|| compile_regex(r"</? ?(([A-Za-z]+)[^>]*)>"));
 static UNAMBIGUOUS_SIGN: LazyLock<Regex> =
     LazyLock::new(|| compile_regex(r"\{[פס]\}|(׃)\s*(?:\([פס]\)|[פס](?:\s|$))"));
-static PARENTHESISED_SIGN: LazyLock<Regex> = LazyLock::new(|| compile_regex(r"\([פס]\)"));
+static PARENTHESIZED_SIGN: LazyLock<Regex> = LazyLock::new(|| compile_regex(r"\([פס]\)"));
 
 /// Decides what `(פ)` and `(ס)` mean where no sof pasuq precedes them.
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -29,7 +29,7 @@ pub fn remove_residue(text: &str, kind: TextKind) -> String {
     let text = ESCAPED_TAG.replace_all(&text, rewrite_escaped_tag);
     let text = UNAMBIGUOUS_SIGN.replace_all(&text, "$1 ");
     match kind {
-        TextKind::Scripture => PARENTHESISED_SIGN.replace_all(&text, " ").into_owned(),
+        TextKind::Scripture => PARENTHESIZED_SIGN.replace_all(&text, " ").into_owned(),
         TextKind::Prose => text.into_owned(),
     }
 }

@@ -177,7 +177,7 @@ async fn rejected_record_does_not_keep_the_body_partial(pool: MySqlPool) {
 }
 
 #[sqlx::test]
-async fn rejected_record_is_fetched_at_the_next_catalogue_refresh(pool: MySqlPool) {
+async fn rejected_record_is_fetched_at_the_next_catalog_refresh(pool: MySqlPool) {
     let books = [build_genesis(), build_berakhot()];
     let app = TestApp::start(pool.clone(), &books).await;
     app.override_provider("/index/Berakhot$", u64::MAX, ResponseTemplate::new(500))
@@ -212,7 +212,7 @@ async fn failing_step_does_not_block_later_books(pool: MySqlPool) {
 }
 
 #[sqlx::test]
-async fn catalogue_refresh_replaces_a_stale_record(pool: MySqlPool) {
+async fn catalog_refresh_replaces_a_stale_record(pool: MySqlPool) {
     import_aliases(pool.clone(), &[build_berakhot()]).await;
     sqlx::query("UPDATE book_aliases SET imported_at = '2000-01-01'")
         .execute(&pool)

@@ -14,7 +14,7 @@ use self::model_files::load_model;
 use super::AppState;
 use super::publisher::{library, scans};
 use super::section::get_section;
-use crate::api::{BilingualText, Section, TextSpan, VoweliseRequest};
+use crate::api::{BilingualText, Section, TextSpan, VowelizeRequest};
 use crate::error::{AppError, AppResult};
 use crate::library::vowels::{StyledText, vowelize_layer};
 use crate::models::vowelized_layer::{LayerKey, find_layer, save_layer};
@@ -34,7 +34,7 @@ struct TextSlot<'a> {
 
 pub(crate) async fn vowelize_section(
     state: &AppState,
-    request: &VoweliseRequest,
+    request: &VowelizeRequest,
 ) -> AppResult<Section> {
     let mut section = load_section(state, request).await?;
     let model = find_model(&state.pool).await?.ok_or(MODEL_NOT_READY)?;
@@ -51,8 +51,8 @@ pub(crate) async fn vowelize_section(
     Ok(section)
 }
 
-async fn load_section(state: &AppState, request: &VoweliseRequest) -> AppResult<Section> {
-    let VoweliseRequest {
+async fn load_section(state: &AppState, request: &VowelizeRequest) -> AppResult<Section> {
+    let VowelizeRequest {
         book_id,
         section_id,
         commentator_ids,
@@ -113,7 +113,7 @@ fn find_slot(text: &mut BilingualText) -> Option<TextSlot<'_>> {
 
 async fn update_layer(
     state: &AppState,
-    request: &VoweliseRequest,
+    request: &VowelizeRequest,
     commentator_id: &str,
     model_sha256: &str,
     mut slots: Vec<TextSlot<'_>>,

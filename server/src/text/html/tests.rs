@@ -131,7 +131,7 @@ fn drops_paragraph_signs_after_a_verse() {
 }
 
 #[test]
-fn drops_a_parenthesised_sign_anywhere_in_scripture() {
+fn drops_a_parenthesized_sign_anywhere_in_scripture() {
     let verse = parse_segment("לא תרצח (ס) לא תנאף: (פ)", TextKind::Scripture);
 
     assert_eq!(

@@ -46,7 +46,7 @@ async fn uploaded_book_is_not_public(pool: MySqlPool) {
 }
 
 #[sqlx::test]
-async fn published_book_follows_the_providers_in_a_cached_catalogue(pool: MySqlPool) {
+async fn published_book_follows_the_providers_in_a_cached_catalog(pool: MySqlPool) {
     let console = Console::start(pool).await;
     console.app.get_json("/books").await;
 
