@@ -45,6 +45,12 @@ export class Lexicon<Term> {
   findSpans(query: readonly QueryWord[]): Map<Term, Span[]> {
     const matches = query.map((queryWord) => this.matchWord(queryWord));
     const costsByPosition = matches.map((match) => match.costs);
+    const positionMasks = new Map<string, number>();
+    costsByPosition.forEach((costs, position) =>
+      costs.forEach((_, spelling) =>
+        positionMasks.set(spelling, (positionMasks.get(spelling) ?? 0) | (1 << position)),
+      ),
+    );
     const spansByTerm = new Map<Term, Span[]>();
     const alignedNames = new Set<Name<Term>>();
     matches.forEach((match, start) => {
@@ -54,7 +60,7 @@ export class Lexicon<Term> {
       for (const name of match.names) {
         if (alignedNames.has(name)) continue;
         alignedNames.add(name);
-        alignName(spansByTerm, name, query, costsByPosition);
+        alignName(spansByTerm, name, query, costsByPosition, positionMasks);
       }
     });
     return spansByTerm;
@@ -74,12 +80,12 @@ export class Lexicon<Term> {
   }
 
   private matchWord(queryWord: QueryWord): WordMatch<Term> {
-    const { spelling, isPrefix, isAcronym } = queryWord;
-    const cacheKey = `${spelling} ${isPrefix} ${isAcronym}`;
+    const { spelling, isPrefix, isAcronym, isLiteral } = queryWord;
+    const cacheKey = `${spelling} ${isPrefix} ${isAcronym} ${isLiteral}`;
     const cachedMatch = this.matchCache.get(cacheKey);
     if (cachedMatch) return cachedMatch;
 
-    const costs = this.vocabulary.findSpellings(spelling, isPrefix);
+    const costs = this.vocabulary.findSpellings(queryWord);
     const match = {
       costs,
       names: this.listLikeliestNames(costs),

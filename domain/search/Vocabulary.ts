@@ -2,6 +2,7 @@ import { isOneEditApart, listPrefixDistances, TYPO_COST } from './distance';
 import { appendToList } from './multimap';
 import { listNumberSynonyms } from './numbers';
 import { KEY_LETTERS, listPronunciations, listQueryPronunciations, type Pronunciation } from './phonetics';
+import type { QueryWord } from './query';
 
 /** The cost of reading one word of a query as each spelling that it can stand for. */
 export type SpellingCosts = Map<string, number>;
@@ -85,12 +86,13 @@ export class Vocabulary {
   }
 
   /** Finds the words that `spelling` can stand for. With `isPrefix`, it can also be the start of a word. */
-  findSpellings(spelling: string, isPrefix: boolean): SpellingCosts {
+  findSpellings({ spelling, isPrefix, isLiteral }: QueryWord): SpellingCosts {
     const costs: SpellingCosts = new Map([[spelling, 0]]);
     for (const synonym of listNumberSynonyms(spelling)) lowerCost(costs, synonym, RESPELLING_COST);
     if (spelling < 'a') return costs;
 
     this.addLiteralMatches(costs, spelling, isPrefix);
+    if (isLiteral) return costs;
     for (const query of listQueryPronunciations(spelling)) {
       this.addSoundMatches(costs, query);
       if (isPrefix) this.addSoundPrefixMatches(costs, query);

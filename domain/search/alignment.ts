@@ -74,17 +74,26 @@ function getAbbreviationCost({ isAcronym }: QueryWord, nameText: string, isExact
   return isAcronym && !ACRONYM_MARK_PATTERN.test(nameText) ? UNMARKED_ACRONYM_COST : 0;
 }
 
-/** Adds a span for each run of query words that occurs, in order, among the words of `name`. */
+/**
+ * Adds a span for each run of query words that occurs, in order, among the words of `name`. `positionMasks` has, for
+ * each spelling, one bit for each position whose query word can stand for it.
+ */
 export function alignName<Term>(
   spansByTerm: Map<Term, Span[]>,
   { term, words, text }: Name<Term>,
   query: readonly QueryWord[],
   costsByPosition: readonly SpellingCosts[],
+  positionMasks: ReadonlyMap<string, number>,
 ): void {
   let totalOmissionCost = 0;
-  for (const word of words) totalOmissionCost += getOmissionCost(word);
+  let startMask = 0;
+  for (const word of words) {
+    totalOmissionCost += getOmissionCost(word);
+    startMask |= positionMasks.get(word.spelling) ?? 0;
+  }
 
   for (let start = 0; start < query.length; start += 1) {
+    if ((startMask & (1 << start)) === 0) continue;
     let cost = totalOmissionCost;
     let nextWordIndex = 0;
     let isDistinctive = false;
