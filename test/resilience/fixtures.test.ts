@@ -53,7 +53,12 @@ async function launchOfflineOnFixtures() {
   const phone = createFrozenPhone();
   phone.server.mode = 'offline';
   await phone.storage.connection.executeScript(readFileSync(`${DIRECTORY}/database.sql`, 'utf8'));
+  await phone.storage.connection.queryRows(
+    "INSERT INTO downloads VALUES ('berakhot', 'complete', NULL, ?, NULL, 1799582401000)",
+    [readFileSync(`${DIRECTORY}/serverBook.json`, 'utf8')],
+  );
   loadFiles(phone.downloads.fileStore, 'downloads');
+  loadFiles(phone.downloads.fileStore, 'serverBook');
   loadFiles(phone.scanning.fileStore, 'scans');
   return launchDevice(phone);
 }
@@ -75,6 +80,23 @@ it('opens every section of the downloaded book, with its commentary', async () =
     'דיבור ראשון',
     'דיבור שני',
   ]);
+});
+
+it('opens a book that the server built, with its spans, quoted verses and commentaries', async () => {
+  const { downloads } = await launchOfflineOnFixtures();
+
+  const contents = await downloads.readContents('berakhot');
+  const { section } = await downloads.readSection('berakhot.2a', ['rashi', 'tosafot']);
+
+  expect(contents.sections.map(({ id }) => id)).toEqual(['berakhot.2a', 'berakhot.2b']);
+  expect(section.paragraphs).toHaveLength(14);
+  expect(section.paragraphs[0]).toMatchObject({
+    textEn: expect.stringMatching(/^From what time may the Shema be read/),
+    spansHe: [{ start: 0, end: 10, style: 'bold' }],
+    spansEn: [{ start: 103, end: 110, style: 'italic' }],
+  });
+  expect(section.quotedVerses[0].ref).toBe('Leviticus 22:6');
+  expect(section.commentaries.map(({ comments }) => comments.length)).toEqual([8, 3]);
 });
 
 it('opens the launch snapshot whole', async () => {
