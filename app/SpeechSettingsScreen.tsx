@@ -30,7 +30,7 @@ export function SpeechSettingsScreen({ navigation }: ScreenProps<'SpeechSettings
   }).data;
   return (
     <Page title={t('speech.title')}>
-      <Group title={t('speech.accent')}>
+      <Group title={t('speech.voice')}>
         <Card>
           <CardBlock>
             <SegmentedControl

@@ -46,7 +46,9 @@ export function useReadAloud({ position, state, runCommand }: Reader): ReadAloud
   async function startPlayback(paragraphIndex: number): Promise<FailedPlayback | undefined> {
     // Asking again accepts the offer of the download, so that a braille reader need not leave the paragraph.
     const playback = controller.playback.getValue();
-    if (playback?.status === 'failed' && playback.failure === 'voiceMissing') voices.downloadVoice(accent);
+    const isOffered = playback?.status === 'failed' && playback.failure === 'voiceMissing';
+    // A download that was paused or has failed continues.
+    if (isOffered || voices.downloads.getValue()[accent]) voices.downloadVoice(accent);
     controller.setAutoStart(true);
     return position && controller.startPlayback(getParagraphStart(position, paragraphIndex));
   }

@@ -9,6 +9,7 @@ import type { BookContents } from '@/domain/library/types';
 import { useRefFormatter } from '@/hooks/useRefFormatter';
 
 import { BookVowelsBlock } from './BookVowelsBlock';
+import { useFailureFocus } from './PlaybackLayout';
 
 /** Book Detail's part in reading aloud: Resume listening, and fetching the book's vowels before a journey. */
 export function BookListeningCard({ contents }: { contents: BookContents }): ReactElement | null {
@@ -21,6 +22,7 @@ export function BookListeningCard({ contents }: { contents: BookContents }): Rea
     const permission = scans.getSpeechPermission(bookId);
     return permission.kind === 'allowed' && permission.language === 'he';
   });
+  const focusFailure = useFailureFocus();
   const formatRef = useRefFormatter();
   if (!position && !canVowelize) return null;
   return (
@@ -36,7 +38,9 @@ export function BookListeningCard({ contents }: { contents: BookContents }): Rea
               : t('book.positionSummary', { ref: formatRef(position), number: position.paragraphIndex + 1 })
           }
           accessory={false}
-          onPress={() => (isPlaying ? controller.togglePause() : void controller.startPlayback(position))}
+          onPress={() =>
+            isPlaying ? controller.togglePause() : void controller.startPlayback(position).then(focusFailure)
+          }
         />
       )}
       {canVowelize && <BookVowelsBlock contents={contents} />}

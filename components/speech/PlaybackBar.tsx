@@ -1,12 +1,10 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { useLocalization } from '@/context/LanguageContext';
-import { usePlayback } from '@/context/SpeechContext';
+import { usePlayback, useSpeech } from '@/context/SpeechContext';
 import { createStylesHook } from '@/context/ThemeContext';
-import { isEnglishSkipped, type FailedPlayback } from '@/services/speech/playback';
+import type { FailedPlayback } from '@/services/speech/playback';
 import { SIZE, SPACING } from '@/theme/layout';
 
 import { PlaybackNotice } from './PlaybackNotice';
@@ -18,6 +16,8 @@ interface PlaybackBarProps {
   visibleSectionId?: string;
   /** A failure whose notice takes the screen reader's cursor. */
   focusedFailure?: FailedPlayback;
+  /** False on Now reading itself. */
+  canOpenPlayer?: boolean;
   paddingBottom?: number;
 }
 
@@ -25,11 +25,13 @@ interface PlaybackBarProps {
 export function PlaybackBar({
   visibleSectionId,
   focusedFailure,
+  canOpenPlayer = true,
   paddingBottom = 0,
 }: PlaybackBarProps): ReactElement | null {
   const navigation = useNavigation<Navigation>();
-  const { t } = useLocalization();
   const playback = usePlayback((current) => current);
+  const { controller } = useSpeech();
+  const [retryFailure, setRetryFailure] = useState<FailedPlayback>();
   const styles = useStyles();
   if (!playback) return null;
   return (
@@ -38,22 +40,16 @@ export function PlaybackBar({
         {playback.status === 'failed' ? (
           <PlaybackNotice
             playback={playback}
-            takesFocus={playback === focusedFailure}
+            takesFocus={playback === focusedFailure || playback === retryFailure}
+            onRetry={() => void controller.startPlayback(playback.position).then(setRetryFailure)}
             onSendScan={(scanId) => navigation.navigate('SendScan', { scanId })}
           />
         ) : (
-          <>
-            <PlayerControls
-              playback={playback}
-              visibleSectionId={visibleSectionId}
-              onOpenPlayer={() => navigation.navigate('Listening')}
-            />
-            {visibleSectionId && isEnglishSkipped(playback) && (
-              <AppText variant="caption" color="mutedText" style={styles.note}>
-                {t('speech.englishSkipped')}
-              </AppText>
-            )}
-          </>
+          <PlayerControls
+            playback={playback}
+            visibleSectionId={visibleSectionId}
+            onOpenPlayer={canOpenPlayer ? () => navigation.navigate('Listening') : undefined}
+          />
         )}
       </View>
     </View>
@@ -69,5 +65,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   column: { width: '100%', maxWidth: SIZE.maxColumnWidth },
-  note: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xxs },
 }));

@@ -1,24 +1,26 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { FocusedMessage } from '@/components/common/FocusedMessage';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { useLocalization } from '@/context/LanguageContext';
-import { useSettings } from '@/context/SettingsContext';
-import { useSpeech, useVoiceDownload } from '@/context/SpeechContext';
-import { useTheme } from '@/context/ThemeContext';
+import { useSpeech } from '@/context/SpeechContext';
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import type { PlaybackFailure } from '@/domain/speech/playback/position';
 import type { FailedPlayback } from '@/services/speech/playback';
-import { SPACING } from '@/theme/layout';
+import { SIZE, SPACING } from '@/theme/layout';
 
 import { useSpeechFormatter } from './useSpeechFormatter';
-import { VoiceProgress } from './VoiceProgress';
+import { useVoiceDownloadView } from './useVoiceDownloadView';
 
-/** In large type the notice scrolls instead of taking the page. */
-const MAX_WINDOW_SHARE = 0.45;
+/** A longer message scrolls, so that the buttons and some of the page stay in view. */
+const MAX_MESSAGE_WINDOW_SHARE = 1 / 3;
+/** The buttons move under a message that would be narrower than this. */
+const MIN_MESSAGE_WIDTH = 300;
 
 const FAILURE_ICONS: Record<PlaybackFailure, IconName> = {
   voiceMissing: 'volume-high-outline',
@@ -32,70 +34,82 @@ const FAILURE_ICONS: Record<PlaybackFailure, IconName> = {
 interface PlaybackNoticeProps {
   playback: FailedPlayback;
   takesFocus: boolean;
+  onRetry: () => void;
   onSendScan: (scanId: string) => void;
 }
 
 /** Why nothing is being read, and the next action. */
-export function PlaybackNotice({ playback, takesFocus, onSendScan }: PlaybackNoticeProps): ReactElement {
+export function PlaybackNotice({
+  playback,
+  takesFocus,
+  onRetry,
+  onSendScan,
+}: PlaybackNoticeProps): ReactElement {
   const { failure, position } = playback;
   const { t } = useLocalization();
   const { isLargeText } = useTheme();
-  const { accent } = useSettings().settings;
-  const { controller, voices } = useSpeech();
-  const download = useVoiceDownload(accent);
+  const { controller } = useSpeech();
+  const voiceDownload = useVoiceDownloadView();
   const { formatFailure } = useSpeechFormatter();
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_SHARE;
-  const Message = takesFocus ? FocusedMessage : AppText;
+  const styles = useStyles();
+  const maxHeight = useWindowDimensions().height * MAX_MESSAGE_WINDOW_SHARE;
+  const download = failure === 'voiceMissing' ? voiceDownload : undefined;
+  // A download can fail long after the press, when the cursor must not be pulled from the text.
+  const Message = takesFocus && !download?.failureMessage ? FocusedMessage : AppText;
 
-  function renderAction(): ReactElement {
-    if (failure === 'awaitingApproval') {
-      return (
-        <Button
-          label={t('speech.sendScan')}
-          icon="send-outline"
-          onPress={() => {
-            controller.stopPlayback();
-            onSendScan(position.bookId);
-          }}
-        />
-      );
-    }
-    if (failure !== 'voiceMissing') {
-      return (
-        <Button
-          label={t('common.retry')}
-          icon="refresh"
-          variant="outlined"
-          onPress={() => void controller.startPlayback(position)}
-        />
-      );
-    }
-    if (download) return <VoiceProgress accent={accent} download={download} />;
-    return (
-      <Button
-        label={t('speech.downloadVoice')}
-        icon="cloud-download-outline"
-        onPress={() => voices.downloadVoice(accent)}
-      />
-    );
+  function getButton(): ComponentProps<typeof Button> {
+    if (download) return download.button;
+    if (failure !== 'awaitingApproval')
+      return { label: t('common.retry'), icon: 'refresh', onPress: onRetry };
+    const onPress = (): void => {
+      controller.stopPlayback();
+      onSendScan(position.bookId);
+    };
+    return { label: t('speech.sendScan'), icon: 'send-outline', variant: 'filled', onPress };
   }
 
   return (
-    <ScrollView style={{ maxHeight }} contentContainerStyle={styles.notice}>
-      <View style={styles.heading}>
-        {!isLargeText && <Icon name={FAILURE_ICONS[failure]} />}
-        <Message variant={isLargeText ? 'caption' : 'body'} style={styles.message}>
-          {formatFailure(failure)}
-        </Message>
-        <IconButton icon="close" label={t('speech.dismiss')} onPress={() => controller.stopPlayback()} />
+    <View style={styles.notice}>
+      <ScrollView style={[styles.content, { maxHeight }]}>
+        {download?.progress && !download.failureMessage ? (
+          <ProgressBar {...download.progress} />
+        ) : (
+          <View style={styles.row}>
+            {!isLargeText && (
+              <Icon name={download?.failureMessage ? 'alert-circle-outline' : FAILURE_ICONS[failure]} />
+            )}
+            <Message variant={isLargeText ? 'caption' : 'body'} style={styles.message}>
+              {download?.failureMessage ?? formatFailure(failure)}
+            </Message>
+          </View>
+        )}
+      </ScrollView>
+      <View style={styles.buttons}>
+        <Button variant="outlined" {...getButton()} style={styles.button} />
+        <IconButton
+          icon="close"
+          variant="outlined"
+          label={t('speech.dismiss')}
+          onPress={() => controller.stopPlayback()}
+        />
       </View>
-      {renderAction()}
-    </ScrollView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { gap: SPACING.xs, paddingHorizontal: SPACING.md },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginEnd: -SPACING.xs },
+const useStyles = createStylesHook(() => ({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xxs,
+  },
+  // On a shared line the message takes nearly all of the spare width.
+  content: { flexBasis: MIN_MESSAGE_WIDTH, flexGrow: 100, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   message: { flex: 1 },
-});
+  buttons: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  button: { flexGrow: 1, flexShrink: 1, minHeight: SIZE.minTarget, paddingVertical: SPACING.xxs },
+}));

@@ -5,15 +5,17 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { CardBlock } from '@/components/common/CardBlock';
 import { Note } from '@/components/common/Note';
+import { ProgressBar } from '@/components/common/ProgressBar';
 import { useSaveReporter } from '@/components/common/useSaveReporter';
 import { useDownloadFormatter } from '@/components/downloads/useDownloadFormatter';
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useSpeech, useSpeechValue, useVoiceDownload } from '@/context/SpeechContext';
 
+import { ButtonPair } from './ButtonPair';
 import { RemovableRow } from './RemovableRow';
 import { useSpeechFormatter } from './useSpeechFormatter';
-import { VoiceProgress } from './VoiceProgress';
+import { useVoiceDownloadView } from './useVoiceDownloadView';
 
 /** The voice of the chosen accent: its download in every state, then its sample and its removal. */
 export function VoiceCard(): ReactElement {
@@ -23,6 +25,8 @@ export function VoiceCard(): ReactElement {
   const download = useVoiceDownload(accent);
   const { formatSize } = useDownloadFormatter();
   const reportSave = useSaveReporter();
+  const { progress, failureMessage, button } = useVoiceDownloadView();
+  const removeVoice = (): void => reportSave(voices.removeVoice(accent));
   const voiceName = t('speech.voiceName', { accent: useSpeechFormatter().accentName });
 
   if (download?.state === 'complete') {
@@ -34,7 +38,7 @@ export function VoiceCard(): ReactElement {
           description={`${t('downloads.states.complete')}, ${formatSize(download.totalBytes)}`}
           removeLabel={t('speech.removeVoice')}
           question={t('speech.removeVoiceQuestion')}
-          onRemove={() => reportSave(voices.removeVoice(accent))}
+          onRemove={removeVoice}
         />
         <SampleButton />
       </Card>
@@ -42,20 +46,18 @@ export function VoiceCard(): ReactElement {
   }
   return (
     <Card>
-      {download ? (
-        <CardBlock>
-          <VoiceProgress accent={accent} download={download} />
-        </CardBlock>
-      ) : (
-        <CardBlock>
+      <CardBlock>
+        {progress ? (
+          <ProgressBar {...progress} />
+        ) : (
           <AppText color="mutedText">{t('speech.downloadVoiceDescription', { voice: voiceName })}</AppText>
-          <Button
-            label={t('speech.downloadVoice')}
-            icon="cloud-download-outline"
-            onPress={() => voices.downloadVoice(accent)}
-          />
-        </CardBlock>
-      )}
+        )}
+        {failureMessage && <Note>{failureMessage}</Note>}
+        <ButtonPair
+          first={button}
+          second={progress && { label: t('downloads.stop'), icon: 'stop', onPress: removeVoice }}
+        />
+      </CardBlock>
     </Card>
   );
 }

@@ -43,7 +43,7 @@ describe('what is read', () => {
     await finishUtterances(phone, 1);
 
     expect(phone.speaker.listTexts()).toEqual(['פַסקה 1', 'פַסקה 2']);
-    expect(screen.getByText(/^English is skipped/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Now reading, English skipped/ })).toBeOnTheScreen();
   });
 
   it('continues into the next chapter without moving the cursor or the Reader', async () => {
@@ -130,6 +130,36 @@ describe('controls', () => {
     expect(phone.speaker.utterances).toEqual([]);
   });
 
+  it('continues a paused download of the voice when a paragraph is read aloud', async () => {
+    const phone = await openGenesis(await createListenerPhone());
+    phone.speech.stallOffset = 200_000;
+    await pressButtons('Read aloud', 'Download the voice', 'Pause', 'Dismiss');
+    await act(async () => phone.speech.releaseTransfer());
+
+    await readFromParagraph(phone, 2);
+
+    expect(phone.speaker.state).toBe('playing');
+  });
+
+  it('names the passage on Now reading once speech is paused', async () => {
+    await startListening(await createListenerPhone());
+    await pressButton(/^Now reading/);
+    await screen.findByRole('button', { name: 'Genesis 1, Show in the text' });
+
+    await pressButton('Pause');
+
+    expect(screen.getByRole('button', { name: 'Genesis 1, Show in the text, Verse 1' })).toBeOnTheScreen();
+  });
+
+  it('offers to resume on Now reading after a stop', async () => {
+    const phone = await startListening(await createListenerPhone());
+    await finishUtterances(phone, 2);
+
+    await pressButtons(/^Now reading/, 'Stop reading', 'Resume listening');
+
+    await waitFor(() => expect(phone.speaker.listTexts().slice(2)).toEqual(['פַסקה 3', 'פַסקה 3']));
+  });
+
   it('highlights the spoken paragraph, and pauses on the gesture, with no screen reader', async () => {
     const phone = await startListening(await createListenerPhone({}, { isScreenReaderEnabled: false }));
     await finishUtterances(phone, 1);
@@ -192,6 +222,28 @@ describe('vowels', () => {
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
+  it('returns the cursor to the reason when Retry fails', async () => {
+    const phone = await openGenesis();
+    phone.speech.refusedSectionIds = ['genesis.1'];
+    await pressButton('Read aloud');
+    await waitFor(() => expect(getFocusedLabel()).toBe('Vowels needed — connect to read aloud.'));
+    jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(getFocusedLabel()).toBe('Vowels needed — connect to read aloud.'));
+  });
+
+  it('moves the cursor to the reason when Resume listening fails', async () => {
+    await startListening(await createListenerPhone());
+    await pressButtons(/^Now reading/, /^Read-aloud settings/, 'Chassidish, Accent', 'Back', 'Dismiss');
+    await pressButtons('Back', 'Back');
+
+    await pressButton(/^Resume listening/);
+
+    await waitFor(() => expect(getFocusedLabel()).toMatch(/^Download the Chassidish voice/));
+  });
+
   it('fetches the vowels of a whole book and its commentaries, continuing after a failure', async () => {
     const phone = await openGenesis();
     phone.speech.refusedSectionIds = ['genesis.2'];
@@ -230,7 +282,7 @@ describe('the voice in Settings', () => {
     const phone = await openSpeechSettings();
     phone.speech.stallOffset = 200_000;
     await pressButton('Download the voice');
-    await screen.findByLabelText('50%, Downloading');
+    await screen.findByLabelText('50%, Downloading the voice');
     await pressButton('Pause');
     phone.speech.releaseTransfer();
 
