@@ -21,8 +21,8 @@ export function NumberBadge({ number }: { number: number }): ReactElement {
 
 const useStyles = createStylesHook(({ colors, needsOutlines }) => ({
   badge: {
-    minWidth: BADGE_SIZE,
     minHeight: BADGE_SIZE,
+    aspectRatio: 1,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xxs,
     borderRadius: RADIUS.full,

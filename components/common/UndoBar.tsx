@@ -3,11 +3,15 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '@/context/LanguageContext';
-import { createStylesHook } from '@/context/ThemeContext';
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { SIZE, SPACING } from '@/theme/layout';
 
 import { Button } from './Button';
 import { FocusedMessage } from './FocusedMessage';
+
+/** In a narrower column, large text puts the button under the message. */
+const MIN_LARGE_TEXT_ROW_WIDTH = 560;
 
 /**
  * Offers to undo a deletion. Unlike a toast it does not time out, and it takes the screen reader's cursor
@@ -17,10 +21,12 @@ export function UndoBar({ message, onUndo }: { message: string; onUndo: () => vo
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const isStacked = useColumnWidth() < MIN_LARGE_TEXT_ROW_WIDTH && isLargeText;
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom + SPACING.sm }]}>
-      <View style={styles.column}>
+      <View style={[styles.column, isStacked && styles.stackedColumn]}>
         <FocusedMessage numberOfLines={2} style={styles.message}>
           {message}
         </FocusedMessage>
@@ -30,7 +36,7 @@ export function UndoBar({ message, onUndo }: { message: string; onUndo: () => vo
   );
 }
 
-const useStyles = createStylesHook(({ colors, isLargeText }) => ({
+const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     alignItems: 'center',
     paddingTop: SPACING.sm,
@@ -41,10 +47,11 @@ const useStyles = createStylesHook(({ colors, isLargeText }) => ({
   column: {
     width: '100%',
     maxWidth: SIZE.maxColumnWidth,
-    flexDirection: isLargeText ? 'column' : 'row',
-    alignItems: isLargeText ? 'stretch' : 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SIZE.screenMargin,
   },
+  stackedColumn: { flexDirection: 'column', alignItems: 'stretch' },
   message: { flexGrow: 1, flexShrink: 1 },
 }));
