@@ -6,7 +6,8 @@ import { defineConfig } from '@playwright/test';
 import { buildLoopbackUrl } from './dev/stack/network';
 import { BROWSER_TEST_PORTS } from './dev/stack/ports';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first because it opens a page with less work than the full browser. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 /** Long enough for a first build of the server and a first export of the preview on two cores. */
 const START_TIMEOUT_MS = 600_000;

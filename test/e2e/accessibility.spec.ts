@@ -17,7 +17,8 @@ for (const [language, colorScheme] of [
         await page.goto('/');
         await openScene(new AppDriver(page, language));
 
-        const { violations } = await new AxeBuilder({ page }).analyze();
+        // The app has no frames, so axe-core needs no second page in which to merge their results.
+        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
 
         expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
       });
