@@ -5,12 +5,12 @@ import { getTranslator } from '@/i18n/translator';
 
 export const PATHS = {
   genesis: [
-    ['Tanakh', 'תנ"ך'],
+    ['Tanakh', 'תנ״ך'],
     ['Torah', 'תורה'],
     ['Genesis', 'בראשית'],
   ],
   psalms: [
-    ['Tanakh', 'תנ"ך'],
+    ['Tanakh', 'תנ״ך'],
     ['Writings', 'כתובים'],
     ['Psalms', 'תהילים'],
   ],
@@ -47,7 +47,7 @@ export class AppDriver {
   /** Presses the control whose label is `name`, or starts with it and a comma. */
   async press(name: string | BilingualName): Promise<void> {
     const label = typeof name === 'string' ? name : selectByLanguage(this.language, ...name);
-    const pattern = new RegExp(`^${RegExp.escape(label)}($|,)`);
+    const pattern = new RegExp(`^${RegExp.escape(label).replaceAll('״', '["״]')}($|,)`);
     await this.page.getByRole('button', { name: pattern }).first().click();
   }
 
