@@ -27,8 +27,8 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
   const { formatSize } = useDownloadFormatter();
   const reportSave = useSaveReporter();
   const [bookIdsToRemove, setBookIdsToRemove] = useState<string[]>();
-  const unfinished = downloads.filter(({ isReadable }) => !isReadable);
-  const installed = downloads.filter(({ isReadable }) => isReadable);
+  const unfinishedDownloads = downloads.filter(({ revision }) => revision === null);
+  const installedDownloads = downloads.filter(({ revision }) => revision !== null);
   const openBook = (bookId: string): void => navigation.push('BookDetail', { bookId });
   const askToRemove = (bookId: string): void => setBookIdsToRemove([bookId]);
   const bookBytes = downloads.reduce((sum, download) => sum + download.downloadedBytes, 0);
@@ -39,16 +39,21 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
   }
 
   if (bookIdsToRemove) {
+    const isStopAll = bookIdsToRemove.length > 1;
     return (
       <Page title={t('downloads.storage')}>
         <StateMessage
           icon="trash-outline"
-          title={t('downloads.removeQuestion', {
-            count: bookIdsToRemove.length,
-            title: formatBookTitle(bookIdsToRemove[0] ?? ''),
-          })}
+          title={
+            isStopAll
+              ? t('downloads.stopQuestion', { count: bookIdsToRemove.length })
+              : t('downloads.removeQuestion', { title: formatBookTitle(bookIdsToRemove[0] ?? '') })
+          }
           message={t('downloads.removeMessage')}
-          action={{ label: t('arrangement.remove'), onPress: () => removeDownloads(bookIdsToRemove) }}
+          action={{
+            label: t(isStopAll ? 'downloads.stop' : 'arrangement.remove'),
+            onPress: () => removeDownloads(bookIdsToRemove),
+          }}
           secondaryAction={{ label: t('common.cancel'), onPress: () => setBookIdsToRemove(undefined) }}
         />
       </Page>
@@ -73,22 +78,22 @@ export function StorageScreen({ navigation }: ScreenProps<'Storage'>): ReactElem
           action={{ label: t('library.title'), onPress: () => navigation.popTo('Library') }}
         />
       )}
-      {unfinished.length > 0 && (
+      {unfinishedDownloads.length > 0 && (
         <Group title={t('downloads.unfinished')}>
-          <Note>{t('library.bookCount', { count: unfinished.length })}</Note>
-          {unfinished.length > 1 && (
+          <Note>{t('library.bookCount', { count: unfinishedDownloads.length })}</Note>
+          {unfinishedDownloads.length > 1 && (
             <Button
               label={t('downloads.stopAll')}
               variant="outlined"
-              onPress={() => setBookIdsToRemove(unfinished.map(({ bookId }) => bookId))}
+              onPress={() => setBookIdsToRemove(unfinishedDownloads.map(({ bookId }) => bookId))}
             />
           )}
-          <DownloadList downloads={unfinished} onOpen={openBook} onRemove={askToRemove} />
+          <DownloadList downloads={unfinishedDownloads} onOpen={openBook} onRemove={askToRemove} />
         </Group>
       )}
-      {installed.length > 0 && (
+      {installedDownloads.length > 0 && (
         <Group title={t('downloads.books')}>
-          <DownloadList downloads={installed} onOpen={openBook} onRemove={askToRemove} />
+          <DownloadList downloads={installedDownloads} onOpen={openBook} onRemove={askToRemove} />
         </Group>
       )}
     </Page>

@@ -17,6 +17,12 @@ import { SPACING } from '@/theme/layout';
 
 import { useDownloadFormatter } from './useDownloadFormatter';
 
+const MAIN_BUTTONS = {
+  active: { labelKey: 'downloads.pause', icon: 'pause' },
+  paused: { labelKey: 'downloads.resume', icon: 'download-outline' },
+  failed: { labelKey: 'common.retry', icon: 'refresh' },
+} as const;
+
 /** A book's download in every state, with the controls that the state allows. */
 export function DownloadCard({ bookId }: { bookId: string }): ReactElement {
   const { t } = useLocalization();
@@ -39,7 +45,8 @@ export function DownloadCard({ bookId }: { bookId: string }): ReactElement {
       </Card>
     );
   }
-  const { state, failure, downloadedBytes, totalBytes, isReadable } = download;
+  const { state, failure, downloadedBytes, totalBytes, revision } = download;
+  const isUpdate = revision !== null;
   if (state === 'complete') {
     return (
       <Card>
@@ -52,6 +59,7 @@ export function DownloadCard({ bookId }: { bookId: string }): ReactElement {
     );
   }
   const isStopped = state === 'paused' || state === 'failed';
+  const mainButton = isStopped ? MAIN_BUTTONS[state] : MAIN_BUTTONS.active;
   const buttonStyle = !isLargeText && styles.rowButton;
   return (
     <Card>
@@ -62,13 +70,11 @@ export function DownloadCard({ bookId }: { bookId: string }): ReactElement {
           fraction={totalBytes > 0 ? downloadedBytes / totalBytes : 0}
         />
         {failure && <Note>{t(`downloads.failures.${failure}`)}</Note>}
-        {isReadable && <Note>{t('downloads.updating')}</Note>}
+        {isUpdate && <Note>{t('downloads.updating')}</Note>}
         <View style={[styles.buttons, !isLargeText && styles.row]}>
           <Button
-            label={t(
-              state === 'failed' ? 'common.retry' : isStopped ? 'downloads.resume' : 'downloads.pause',
-            )}
-            icon={isStopped ? 'refresh' : 'pause'}
+            label={t(mainButton.labelKey)}
+            icon={mainButton.icon}
             variant="outlined"
             style={buttonStyle}
             onPress={() =>
@@ -76,7 +82,7 @@ export function DownloadCard({ bookId }: { bookId: string }): ReactElement {
             }
           />
           {/* Stopping an update would delete the edition that is installed; that is done in Storage. */}
-          {!isReadable && (
+          {!isUpdate && (
             <Button
               label={t('downloads.stop')}
               icon="stop"

@@ -37,6 +37,8 @@ export function createBrowserFileStore(directoryName: string): FileStore {
     },
 
     deleteFile: async (fileName) => (await getDirectory()).removeEntry(fileName).catch(ignoreMissingFile),
+
+    yieldThread: () => new Promise((resolve) => setTimeout(resolve, 0)),
   };
 }
 

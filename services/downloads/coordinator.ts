@@ -1,4 +1,5 @@
 import { listChecksums, listMissingCommentatorIds, type DownloadManifest } from '@/domain/downloads/manifest';
+import { getSectionBookId } from '@/domain/library/contents';
 import type { BookContents } from '@/domain/library/types';
 import type { ApiClient } from '@/services/api/client';
 import type { NetworkMonitor } from '@/services/device/network';
@@ -8,7 +9,7 @@ import type { Database } from '@/services/storage/database';
 import { EditionReader } from './editionReader';
 import { isFileValid } from './fileTransfer';
 import { measureStoredBytes } from './installer';
-import { DownloadPublisher } from './publisher';
+import { ProgressTracker } from './progressTracker';
 import { listFileNames, RecordStore, type DownloadRecord } from './recordStore';
 import { DownloadScheduler } from './scheduler';
 import type { DownloadedSection, DownloadManager, FileStore, Transport } from './types';
@@ -34,9 +35,9 @@ export async function openDownloadCoordinator(
   return coordinator;
 }
 
-/** Turns commands into changes of the records. The scheduler and the publisher follow those changes. */
+/** Turns commands into changes of the records. The scheduler and the progress tracker follow those changes. */
 class DownloadCoordinator implements DownloadManager {
-  readonly downloads: DownloadPublisher;
+  readonly downloads: ProgressTracker;
   private readonly fileStore: FileStore;
   private readonly store: RecordStore;
   private readonly scheduler: DownloadScheduler;
@@ -47,14 +48,14 @@ class DownloadCoordinator implements DownloadManager {
   constructor({ api, database, transport, fileStore }: DownloadServices) {
     this.fileStore = fileStore;
     this.store = new RecordStore(database, fileStore);
-    this.downloads = new DownloadPublisher(this.store);
+    this.downloads = new ProgressTracker(this.store);
     this.reader = new EditionReader(fileStore);
     this.scheduler = new DownloadScheduler({
       api,
       transport,
       fileStore,
       store: this.store,
-      publisher: this.downloads,
+      progress: this.downloads,
       getCommentatorIds: () => this.commentatorIds,
     });
   }
@@ -133,8 +134,7 @@ class DownloadCoordinator implements DownloadManager {
   }
 
   readSection(sectionId: string, commentatorIds: readonly string[]): Promise<DownloadedSection | undefined> {
-    const [bookId = sectionId] = sectionId.split('.');
-    return this.readInstalledEdition(bookId, (edition) =>
+    return this.readInstalledEdition(getSectionBookId(sectionId), (edition) =>
       this.reader.readSection(edition, sectionId, commentatorIds),
     );
   }

@@ -71,7 +71,7 @@ export class EditionReader {
     const [offset, byteCount, documentIndex] = location;
     if (file.lastBlock?.offset !== offset) {
       const bytes = await this.fileStore.readBytes(sha256, file.firstBlockOffset + offset, byteCount);
-      file.lastBlock = { offset, block: await decodeJson<Block>(bytes) };
+      file.lastBlock = { offset, block: await this.decodeJson<Block>(bytes) };
     }
     return unpackDocument(file.lastBlock.block, documentIndex) as Body;
   }
@@ -80,7 +80,7 @@ export class EditionReader {
     const cachedFile = this.openFilesBySha256.get(sha256);
     if (cachedFile) return cachedFile;
     const byteCount = parseHeader(await this.fileStore.readBytes(sha256, 0, HEADER_BYTE_COUNT));
-    const index = await decodeJson<BlockIndex>(
+    const index = await this.decodeJson<BlockIndex>(
       await this.fileStore.readBytes(sha256, HEADER_BYTE_COUNT, byteCount),
     );
     const file = { index, firstBlockOffset: HEADER_BYTE_COUNT + byteCount };
@@ -88,16 +88,16 @@ export class EditionReader {
     this.openFilesBySha256.set(sha256, file);
     return file;
   }
-}
 
-async function decodeJson<Body>(bytes: Uint8Array): Promise<Body> {
-  const parts: string[] = [];
-  let resumedAt = Date.now();
-  for (const part of inflateBlock(bytes)) {
-    parts.push(part);
-    if (Date.now() - resumedAt < YIELD_INTERVAL_MS) continue;
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    resumedAt = Date.now();
+  private async decodeJson<Body>(bytes: Uint8Array): Promise<Body> {
+    const parts: string[] = [];
+    let resumedAt = Date.now();
+    for (const part of inflateBlock(bytes)) {
+      parts.push(part);
+      if (Date.now() - resumedAt < YIELD_INTERVAL_MS) continue;
+      await this.fileStore.yieldThread();
+      resumedAt = Date.now();
+    }
+    return JSON.parse(parts.join('')) as Body;
   }
-  return JSON.parse(parts.join('')) as Body;
 }

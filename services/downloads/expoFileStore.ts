@@ -1,5 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { readDirectoryAsync } from 'expo-file-system/legacy';
+import { getInfoAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { DownloadError } from './errors';
 import type { FileStore } from './types';
@@ -50,5 +50,9 @@ export function createExpoFileStore(directoryName: string): FileStore {
       const file = getFile(fileName);
       if (file.exists) file.delete();
     },
+
+    // The result of a native call arrives as an event, whereas Android suspends timers with the screen locked.
+    // The path names no file, because `getInfoAsync` adds up the sizes in a directory.
+    yieldThread: async () => void (await getInfoAsync(getFile('yield').uri)),
   };
 }

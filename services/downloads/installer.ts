@@ -10,7 +10,7 @@ import { fetchDownloadStatus, getDownloadFileUrl } from '@/services/api/download
 
 import { transferFile } from './fileTransfer';
 import { waitForNetwork } from './networkTimeout';
-import type { DownloadPublisher } from './publisher';
+import type { ProgressTracker } from './progressTracker';
 import { listFileNames, type DownloadRecord, type RecordStore } from './recordStore';
 import type { FileStore, Transport } from './types';
 
@@ -19,7 +19,7 @@ export interface InstallerContext {
   transport: Transport;
   fileStore: FileStore;
   store: RecordStore;
-  publisher: DownloadPublisher;
+  progress: ProgressTracker;
   /** Returns the commentators of the user's cycles. */
   getCommentatorIds(): readonly string[];
 }
@@ -38,7 +38,7 @@ export async function installEdition(
   record: DownloadRecord,
   signal: AbortSignal,
 ): Promise<DownloadStatus['status']> {
-  const { fileStore, publisher } = context;
+  const { fileStore, progress } = context;
   const { bookId } = record;
   const requestedIds = listRequestedCommentatorIds(context, record);
   const response = await waitForNetwork(
@@ -46,14 +46,14 @@ export async function installEdition(
     signal,
   );
   if (response.status === 'preparing') {
-    publisher.setPhase(bookId, 'preparing');
+    progress.setPhase(bookId, 'preparing');
     return 'preparing';
   }
 
   const { manifest } = response;
-  publisher.setStoredBytes(bookId, await measureStoredBytes(fileStore, manifest));
+  progress.setStoredBytes(bookId, await measureStoredBytes(fileStore, manifest));
   await commitChange(context, bookId, signal, () => ({ target: manifest }));
-  publisher.setPhase(bookId, 'downloading');
+  progress.setPhase(bookId, 'downloading');
   for (const file of manifest.files) {
     await transferFile({
       transport: context.transport,
@@ -61,7 +61,7 @@ export async function installEdition(
       url: getDownloadFileUrl(context.api, file.sha256),
       file,
       signal,
-      onProgress: (byteCount) => publisher.addStoredBytes(bookId, byteCount),
+      onProgress: (byteCount) => progress.addStoredBytes(bookId, byteCount),
     });
   }
 

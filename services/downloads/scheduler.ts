@@ -96,7 +96,7 @@ export class DownloadScheduler {
       // Closes a response that a failure left unread.
       controller.abort();
       this.attempt = undefined;
-      this.context.publisher.publishSnapshot();
+      this.context.progress.publishSnapshot();
       this.scheduleAttempt();
     });
     this.attempt = { record, controller, completion };
@@ -125,9 +125,9 @@ export class DownloadScheduler {
   }
 
   private async handleFailure(bookId: string, failure: DownloadFailure): Promise<void> {
-    const { store, publisher } = this.context;
+    const { store, progress } = this.context;
     const backoff = this.getBackoff(bookId);
-    const delayMs = recordFailedAttempt(backoff, failure, publisher.getStoredBytes(bookId));
+    const delayMs = recordFailedAttempt(backoff, failure, progress.getStoredBytes(bookId));
     if (delayMs !== undefined) {
       backoff.dueAt = Date.now() + delayMs;
       return;

@@ -17,8 +17,8 @@ export interface BookDownload {
   totalBytes: number;
   /** Set only in the state `failed`. */
   failure: DownloadFailure | null;
-  /** True if a whole verified edition is installed, also while an update or an added commentary is being fetched. */
-  isReadable: boolean;
+  /** Identifies the installed edition's files, also while an update is being fetched. Null until the book is readable. */
+  revision: string | null;
 }
 
 export interface DownloadedSection {
@@ -58,6 +58,8 @@ export interface FileStore {
   computeSha256(fileName: string): Promise<string>;
   /** Does nothing if the file does not exist. */
   deleteFile(fileName: string): Promise<void>;
+  /** Resolves in a later turn of the event loop, also while the screen is locked. */
+  yieldThread(): Promise<void>;
 }
 
 export interface RangeResponse {

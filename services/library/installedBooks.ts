@@ -4,9 +4,6 @@ import type { Observable } from '@/services/device/observable';
 import type { DownloadedSection, DownloadManager } from '@/services/downloads/types';
 import type { ScanLibrary } from '@/services/scans/scanLibrary';
 
-/** The revision of a readable book during an update, when its download describes files that are not installed yet. */
-export const UNKNOWN_REVISION = 'unknown';
-
 export type DownloadedBooks = Pick<DownloadManager, 'downloads' | 'readContents' | 'readSection'>;
 
 type Revisions = Readonly<Record<string, string>>;
@@ -34,12 +31,9 @@ export function createInstalledBooks(
     if (sources[0] === bookDownloads && sources[1] === scanList) return revisions;
     sources = [bookDownloads, scanList];
     const entries = [
-      ...Object.values(bookDownloads)
-        .filter(({ isReadable }) => isReadable)
-        .map(
-          ({ bookId, state, totalBytes }) =>
-            [bookId, state === 'complete' ? String(totalBytes) : UNKNOWN_REVISION] as const,
-        ),
+      ...Object.values(bookDownloads).flatMap(({ bookId, revision }) =>
+        revision === null ? [] : [[bookId, revision] as const],
+      ),
       ...(scanList ?? [])
         .filter(isSavedScan)
         .map(({ id, revision, title }) => [id, `${revision} ${title}`] as const),

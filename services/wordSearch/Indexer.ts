@@ -1,15 +1,11 @@
 import { getBookRank } from '@/domain/search/words/bookRank';
 import { listSectionDocuments } from '@/domain/search/words/documents';
 import type { Observable, Unsubscribe } from '@/services/device/observable';
-import { UNKNOWN_REVISION, type InstalledBooks } from '@/services/library/installedBooks';
+import type { InstalledBooks } from '@/services/library/installedBooks';
 
 import type { WordSearchDependencies } from './dependencies';
 import type { WordIndexStatus } from './types';
 import type { IndexedBook, WordStore } from './wordStore';
-
-function matchesRevision(book: IndexedBook, revision: string): boolean {
-  return revision === UNKNOWN_REVISION || revision === book.revision;
-}
 
 /** Keeps a `WordStore` synchronised with the installed books, one section at a time. */
 export class Indexer {
@@ -120,7 +116,7 @@ export class Indexer {
   private listPendingBooks(): [bookId: string, revision: string][] {
     return Object.entries(this.revisionsByBookId).filter(([bookId, revision]) => {
       const book = this.indexedBooksById.get(bookId);
-      return !book || !matchesRevision(book, revision) || book.indexedSectionCount < book.sectionCount;
+      return book?.revision !== revision || book.indexedSectionCount < book.sectionCount;
     });
   }
 
@@ -129,7 +125,7 @@ export class Indexer {
     if (!contents) throw new Error(`book ${bookId} is readable but has no installed contents`);
     let book = this.indexedBooksById.get(bookId);
     const sectionCount = contents.sections.length;
-    if (!book || !matchesRevision(book, revision) || book.sectionCount !== sectionCount) {
+    if (book?.revision !== revision || book.sectionCount !== sectionCount) {
       await this.store.resetBook({ bookId, revision, sectionCount, rank: getBookRank(contents.book) });
       book = { bookId, revision, sectionCount, indexedSectionCount: 0 };
       this.indexedBooksById.set(bookId, book);

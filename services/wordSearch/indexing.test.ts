@@ -8,9 +8,9 @@ import {
   buildSection,
   buildSectionSummary,
 } from '@/test/builders';
+import { createFakeDownloadedBooks } from '@/test/fakes/downloadedBooks';
 import { createFakeStorage } from '@/test/fakes/storage';
 
-import { createFakeDownloads } from './fakeDownloads';
 import { createFtsWordStore } from './ftsWordStore';
 import { openWordSearch } from './wordSearch';
 
@@ -19,7 +19,7 @@ let downloads;
 
 beforeEach(() => {
   storage = createFakeStorage();
-  downloads = createFakeDownloads();
+  downloads = createFakeDownloadedBooks();
 });
 
 afterEach(() => jest.restoreAllMocks());
@@ -128,7 +128,7 @@ it('counts down the pending books', async () => {
 
 it('does not count a book that is not readable yet', () => {
   installBook('genesis', ['אור']);
-  downloads.updateDownload('genesis', { state: 'downloading', isReadable: false });
+  downloads.updateDownload('genesis', { state: 'downloading', revision: null });
 
   expect(launchWordSearch().status.getValue().pendingBookCount).toBe(0);
 });

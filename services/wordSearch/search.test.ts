@@ -11,9 +11,9 @@ import {
   buildSection,
   buildSectionSummary,
 } from '@/test/builders';
+import { createFakeDownloadedBooks } from '@/test/fakes/downloadedBooks';
 import { createFakeStorage } from '@/test/fakes/storage';
 
-import { createFakeDownloads } from './fakeDownloads';
 import { createFtsWordStore } from './ftsWordStore';
 import { openWordSearch } from './wordSearch';
 
@@ -39,7 +39,7 @@ describe.each([
   ['memory', createMemoryWordStore],
 ])('word search on the %s store', (_name, createStore) => {
   async function indexBooks(...books) {
-    const downloads = createFakeDownloads();
+    const downloads = createFakeDownloadedBooks();
     for (const { contents, sections } of books) downloads.installBook(contents, sections);
     const wordSearch = openWordSearch({ store: createStore(), books: createInstalledBooks(downloads) });
     await new Promise((resolve) => {

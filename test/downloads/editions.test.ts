@@ -1,3 +1,5 @@
+import { createInstalledBooks } from '@/services/library/installedBooks';
+
 import { advanceTime, ALL_RETRIES_MS, createDevice, createDeviceWithGenesis } from './device';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -35,6 +37,18 @@ describe('an updated edition', () => {
     expect(await device.readFirstParagraph()).toBe('second edition');
   });
 
+  it('has another revision although its size is the same', async () => {
+    const device = await createDeviceWithGenesis();
+    const books = createInstalledBooks(device.manager);
+    const previous = { ...device.getDownload(), revision: books.revisions.getValue().genesis };
+    device.publishEdition('frist edition');
+
+    await runUpdateCheck(device);
+
+    expect(device.getDownload().totalBytes).toBe(previous.totalBytes);
+    expect(books.revisions.getValue().genesis).not.toBe(previous.revision);
+  });
+
   it('leaves no file of the previous one', async () => {
     const device = await createDeviceWithGenesis();
     device.publishEdition('second edition');
@@ -47,7 +61,7 @@ describe('an updated edition', () => {
   it('leaves the previous one readable while it downloads', async () => {
     const device = await createDeviceDuringUpdate();
 
-    expect(device.getDownload()).toMatchObject({ state: 'downloading', isReadable: true });
+    expect(device.getDownload()).toMatchObject({ state: 'downloading', revision: expect.any(String) });
     expect(await device.readFirstParagraph()).toBe('first edition');
   });
 
@@ -164,7 +178,7 @@ describe('a commentary added to a cycle', () => {
     device.manager.setCommentatorIds(['rashi', 'ramban']);
     await advanceTime();
 
-    expect(device.getDownload()).toMatchObject({ state: 'waiting', isReadable: true });
+    expect(device.getDownload()).toMatchObject({ state: 'waiting', revision: expect.any(String) });
   });
 
   it('causes no request if it does not comment on the book', async () => {

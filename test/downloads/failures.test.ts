@@ -30,7 +30,7 @@ it.each([
   expect(device.getDownload()).toMatchObject({
     state: 'failed',
     failure: expectedFailure,
-    isReadable: false,
+    revision: null,
   });
   expect(await device.readFirstParagraph()).toBeUndefined();
 });
@@ -119,7 +119,7 @@ it('leaves the book unreadable if the disk fills up during its last file', async
   device.remote.releaseTransfer();
   await advanceTime();
 
-  expect(device.getDownload()).toMatchObject({ state: 'failed', failure: 'diskFull', isReadable: false });
+  expect(device.getDownload()).toMatchObject({ state: 'failed', failure: 'diskFull', revision: null });
   expect(await device.readFirstParagraph()).toBeUndefined();
 });
 
@@ -130,7 +130,7 @@ it('reports a full disk that also refuses database writes', async () => {
   device.remote.releaseTransfer();
   await advanceTime();
 
-  expect(device.getDownload()).toMatchObject({ state: 'failed', failure: 'diskFull', isReadable: false });
+  expect(device.getDownload()).toMatchObject({ state: 'failed', failure: 'diskFull', revision: null });
 });
 
 it('continues from the stored bytes once the disk has space', async () => {
@@ -152,7 +152,7 @@ it('reports an installed file that turns out to be corrupt', async () => {
   const paragraph = await device.readFirstParagraph();
 
   expect(paragraph).toBeUndefined();
-  expect(device.getDownload()).toMatchObject({ state: 'failed', failure: 'corruptFile', isReadable: false });
+  expect(device.getDownload()).toMatchObject({ state: 'failed', failure: 'corruptFile', revision: null });
 });
 
 it('fetches only the corrupt file of an installed book on Retry', async () => {

@@ -5,6 +5,7 @@ import { appendFile, open, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
+import { setImmediate } from 'node:timers/promises';
 
 import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import { migrate } from 'drizzle-orm/sqlite-proxy/migrator';
@@ -100,6 +101,7 @@ function createNodeFileStore(directory: string): FileStore {
       createHash('sha256')
         .update(await readFile(getPath(fileName)))
         .digest('hex'),
+    yieldThread: () => setImmediate(),
     deleteFile: (fileName) => rm(getPath(fileName), { force: true }),
   };
 }

@@ -12,7 +12,7 @@ it('completes a queued book', async () => {
     downloadedBytes: totalBytes,
     totalBytes,
     failure: null,
-    isReadable: true,
+    revision: expect.any(String),
   });
 });
 
@@ -141,7 +141,7 @@ it('shows the same paused progress after a restart', async () => {
 
   await device.relaunch();
 
-  expect(device.getDownload()).toMatchObject({ state: 'paused', downloadedBytes: 100, isReadable: false });
+  expect(device.getDownload()).toMatchObject({ state: 'paused', downloadedBytes: 100, revision: null });
 });
 
 it('deletes the partial files of a stopped download', async () => {

@@ -11,7 +11,6 @@ async function readBackFirstParagraph(overrides) {
   Object.assign(library.sections['genesis.1'].paragraphs[0], overrides);
   const device = await createDevice(library);
   await device.queueBooks();
-  jest.useRealTimers();
   const { section } = await device.manager.readSection('genesis.1', []);
   return section.paragraphs[0];
 }
@@ -78,4 +77,12 @@ it('restores Hebrew text that is decoded in many slices', async () => {
   const textHe = Array.from(bytes, (byte) => String.fromCharCode(0x5d0 + (byte % 27))).join('');
 
   expect((await readBackFirstParagraph({ textHe })).textHe).toBe(textHe);
+});
+
+it('reads a slow block while no timer runs, as on a locked Android phone', async () => {
+  const device = await createDeviceWithGenesis();
+  let nowMs = 0;
+  jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 20));
+
+  expect(await device.readFirstParagraph()).toBe('first edition');
 });

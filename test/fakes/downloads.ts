@@ -30,6 +30,7 @@ export function createMemoryFileStore() {
       new Uint8Array(files.get(fileName).subarray(offset, offset + byteCount)),
     computeSha256: async (fileName) => computeSha256(files.get(fileName)),
     deleteFile: async (fileName) => void files.delete(fileName),
+    yieldThread: async () => {},
   };
   return fileStore;
 }

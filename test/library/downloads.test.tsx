@@ -89,6 +89,18 @@ it('waits while the phone is offline', async () => {
   expect(await screen.findByLabelText('40%, Waiting for a connection')).toBeOnTheScreen();
 });
 
+it('downloads a book that was requested offline once the phone reconnects', async () => {
+  const phone = await launchApp();
+  await pressButton(/^Tanakh/);
+  await setConnected(phone, false);
+  await pressButtons('Genesis', 'Download when connected');
+  await screen.findByLabelText('0%, Waiting for a connection');
+
+  await setConnected(phone, true);
+
+  expect(await screen.findByLabelText(/^On your phone/)).toBeOnTheScreen();
+});
+
 it('deletes the partial files on Stop', async () => {
   const { downloads } = await startStalledDownload();
   await screen.findByLabelText('40%, Downloading');
@@ -141,7 +153,7 @@ it('stops all unfinished downloads at once', async () => {
   await launchApp(phone);
   await pressButtons(/^Tanakh/, 'Menu', /^Download all/, 'Download');
 
-  await pressButtons('Stop all downloads', 'Remove');
+  await pressButtons('Stop all downloads', 'Stop');
 
   expect(await screen.findByText('No downloads yet')).toBeOnTheScreen();
 });
@@ -160,6 +172,6 @@ it('keeps the position and a bookmark when an updated edition is installed', asy
 
   await waitFor(() => expect(getParagraphLabel(4)).toBe('מהדורה חדשה'));
   await pressButton('Table of contents');
-  expect(await screen.findByRole('button', { name: 'Genesis 1, paragraph 4' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '1:4 Genesis 1, paragraph 4' })).toBeOnTheScreen();
   expect(screen.getByText('Genesis 1, paragraph 4')).toBeOnTheScreen();
 });

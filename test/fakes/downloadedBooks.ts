@@ -2,14 +2,14 @@ import type { BookContents, Section } from '@/domain/library/types';
 import type { BookDownload } from '@/services/downloads/types';
 import type { DownloadedBooks } from '@/services/library/installedBooks';
 
-export interface FakeDownloads extends DownloadedBooks {
+export interface FakeDownloadedBooks extends DownloadedBooks {
   installBook(contents: BookContents, sections: Section[]): void;
   updateDownload(bookId: string, changes: Partial<BookDownload>): void;
   removeBook(bookId: string): void;
 }
 
-/** Installed books in memory, for tests. The size of a book is the length of its JSON. */
-export function createFakeDownloads(): FakeDownloads {
+/** Installed books in memory. A book's revision is its JSON. */
+export function createFakeDownloadedBooks(): FakeDownloadedBooks {
   const booksById = new Map<string, { contents: BookContents; sections: Section[] }>();
   const listeners = new Set<() => void>();
   let downloads: Record<string, BookDownload> = {};
@@ -50,7 +50,7 @@ export function createFakeDownloads(): FakeDownloads {
         downloadedBytes: totalBytes,
         totalBytes,
         failure: null,
-        isReadable: true,
+        revision: JSON.stringify(sections),
       });
     },
     updateDownload(bookId, changes) {

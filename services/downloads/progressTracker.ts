@@ -1,4 +1,4 @@
-import { sumByteCounts } from '@/domain/downloads/manifest';
+import { listChecksums, sumByteCounts } from '@/domain/downloads/manifest';
 import type { Observable, Unsubscribe } from '@/services/device/observable';
 
 import type { DownloadRecord, RecordStore } from './recordStore';
@@ -10,7 +10,7 @@ type Snapshot = Readonly<Record<string, BookDownload>>;
 type Phase = 'preparing' | 'downloading';
 
 /** Combines the stored records with the progress of this launch into the snapshots that screens show. */
-export class DownloadPublisher implements Observable<Snapshot> {
+export class ProgressTracker implements Observable<Snapshot> {
   private readonly store: RecordStore;
   private readonly listeners = new Set<() => void>();
   private readonly phasesByBookId = new Map<string, Phase>();
@@ -87,7 +87,7 @@ export class DownloadPublisher implements Observable<Snapshot> {
       downloadedBytes: target ? Math.min(this.getStoredBytes(bookId), totalBytes) : totalBytes,
       totalBytes,
       failure,
-      isReadable: installed !== null,
+      revision: installed && listChecksums(installed).join(),
     };
   }
 
@@ -103,6 +103,6 @@ function areDownloadsEqual(left: BookDownload, right: BookDownload): boolean {
     left.downloadedBytes === right.downloadedBytes &&
     left.totalBytes === right.totalBytes &&
     left.failure === right.failure &&
-    left.isReadable === right.isReadable
+    left.revision === right.revision
   );
 }
