@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { BookOverview } from '@/components/book/BookOverview';
+import { OfflineBookState } from '@/components/book/OfflineBookState';
 import { BookmarkList } from '@/components/bookmarks/BookmarkList';
 import { HebrewTitle } from '@/components/common/HebrewTitle';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
@@ -11,6 +12,7 @@ import { UndoBar } from '@/components/common/UndoBar';
 import { useSaveReporter } from '@/components/common/useSaveReporter';
 import { DownloadCard } from '@/components/downloads/DownloadCard';
 import { ScanCard } from '@/components/scans/ScanCard';
+import { BookListeningCard } from '@/components/speech/BookListeningCard';
 import { useLocalization } from '@/context/LanguageContext';
 import { useScan } from '@/context/ScansContext';
 import type { Bookmark } from '@/domain/reader/bookmark';
@@ -55,36 +57,40 @@ export function BookDetailScreen({ navigation, route }: ScreenProps<'BookDetail'
             accessory={<HebrewTitle title={book.titleHe} besideTitle={book.titleEn} size="screen" />}
           />
         )}
-        <ResourceView resource={contents} skeleton="tiles">
-          {(data) => (
-            <BookOverview
-              contents={data}
-              onOpenTarget={(target) => openReader(navigation, target)}
-              onOpenSectionMenu={(section) => openSectionMenu(navigation, section)}
-              onBack={navigation.goBack}
-            >
-              {scan ? (
-                <ScanCard
-                  scan={scan}
-                  onOpen={(screenName) => navigation.navigate(screenName, { scanId: bookId })}
+        {!contents.data && isOfflineError(contents.error) ? (
+          <OfflineBookState bookId={bookId} onRetry={contents.retry} />
+        ) : (
+          <ResourceView resource={contents} skeleton="tiles">
+            {(data) => (
+              <BookOverview
+                contents={data}
+                onOpenTarget={(target) => openReader(navigation, target)}
+                onOpenSectionMenu={(section) => openSectionMenu(navigation, section)}
+                onBack={navigation.goBack}
+              >
+                {scan ? (
+                  <ScanCard
+                    scan={scan}
+                    onOpen={(screenName) => navigation.navigate(screenName, { scanId: bookId })}
+                  />
+                ) : (
+                  <DownloadCard bookId={bookId} />
+                )}
+                <BookListeningCard contents={data} />
+                <BookmarkList
+                  contents={data}
+                  onOpen={({ sectionId, paragraphIndex }) =>
+                    openReader(navigation, createTarget(bookId, { sectionId, paragraphIndex }))
+                  }
+                  onEdit={(location) => navigation.navigate('Bookmark', { location })}
+                  onDelete={(bookmark) =>
+                    reportSave(removeBookmark(bookmark.id).then(() => setDeletedBookmark(bookmark)))
+                  }
                 />
-              ) : (
-                <DownloadCard bookId={bookId} />
-              )}
-              <BookmarkList
-                bookId={bookId}
-                onOpen={({ sectionId, paragraphIndex }) =>
-                  openReader(navigation, createTarget(bookId, { sectionId, paragraphIndex }))
-                }
-                onEdit={(location) => navigation.navigate('Bookmark', { location })}
-                onDelete={(bookmark) =>
-                  reportSave(removeBookmark(bookmark.id).then(() => setDeletedBookmark(bookmark)))
-                }
-              />
-            </BookOverview>
-          )}
-        </ResourceView>
-        {!contents.data && isOfflineError(contents.error) && <DownloadCard bookId={bookId} />}
+              </BookOverview>
+            )}
+          </ResourceView>
+        )}
       </ScreenBody>
       {deletedBookmark && !findBookmark(deletedBookmark.sectionId, deletedBookmark.paragraphIndex) && (
         <UndoBar

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/common/Group';
 import { IconButton } from '@/components/common/IconButton';
 import { PageTitle } from '@/components/common/PageTitle';
-import { RequestFailure } from '@/components/common/RequestFailure';
+
 import { ResourceView } from '@/components/common/ResourceView';
 import { Screen, ScreenBody } from '@/components/common/Screen';
+import { StateMessage } from '@/components/common/StateMessage';
 import { DailyCard } from '@/components/daily/DailyCard';
 import { CatalogList } from '@/components/library/CatalogList';
 import { ContinueReadingCard } from '@/components/library/ContinueReadingCard';
@@ -19,6 +20,7 @@ import { useAliasPrefetch } from '@/hooks/useAliases';
 import { useCatalog, useServerCatalog } from '@/hooks/useCatalog';
 import { usePortionPrefetch } from '@/hooks/usePortionPrefetch';
 import { usePositions } from '@/hooks/usePositions';
+import { isOfflineError } from '@/services/api/client';
 import { SPACING } from '@/theme/layout';
 
 import { openCatalogEntry, openEntryMenu, openReader, type ScreenProps } from './routes';
@@ -74,21 +76,29 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
           />
         )}
         <DailyCard onPress={() => navigation.navigate('Daily')} />
-        <ResourceView resource={catalog} skeleton="rows">
-          {(data) => (
-            <Group title={t('library.books')}>
-              <CatalogList
-                catalog={data}
-                categoryId={null}
-                onOpenEntry={(entry) => openCatalogEntry(navigation, entry)}
-                onOpenMenu={(entry) => openEntryMenu(navigation, entry)}
-                onReload={catalog.retry}
-              />
-            </Group>
-          )}
-        </ResourceView>
-        {catalog.data && !serverCatalog.data && serverCatalog.error && (
-          <RequestFailure error={serverCatalog.error} onRetry={serverCatalog.retry} />
+        {catalog.data && (
+          <Group title={t('library.books')}>
+            <CatalogList
+              catalog={catalog.data}
+              categoryId={null}
+              onOpenEntry={(entry) => openCatalogEntry(navigation, entry)}
+              onOpenMenu={(entry) => openEntryMenu(navigation, entry)}
+              onReload={catalog.retry}
+            />
+          </Group>
+        )}
+        {/* The user's scans are listed above even without the server's catalogue. */}
+        {isOfflineError(serverCatalog.error) && !serverCatalog.data ? (
+          <StateMessage
+            icon="cloud-offline-outline"
+            title={t('library.offlineTitle')}
+            message={t('library.offlineMessage')}
+            action={{ label: t('common.retry'), onPress: serverCatalog.retry }}
+          />
+        ) : (
+          <ResourceView resource={serverCatalog} skeleton="rows">
+            {() => null}
+          </ResourceView>
         )}
       </ScreenBody>
     </Screen>

@@ -27,7 +27,7 @@ export function MoveScreen({ navigation, route }: ScreenProps<'Move'>): ReactEle
 
   function moveItem(value: string | null): void {
     navigation.goBack();
-    reportSave(addEdit({ targetKind, targetId, action: 'move', value }));
+    if (value !== targetId) reportSave(addEdit({ targetKind, targetId, action: 'move', value }));
   }
 
   return (

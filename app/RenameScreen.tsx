@@ -13,14 +13,15 @@ export function RenameScreen({ route }: ScreenProps<'Rename'>): ReactElement {
   const { t } = useLocalization();
   const { addEdit } = useArrangement();
   const { name } = useItemTitle(route.params.item);
+
+  async function saveName(value: string): Promise<void> {
+    // A rename applies to both languages, so saving the unchanged name would replace the other one.
+    if (value !== name) await addEdit({ targetKind, targetId, action: 'rename', value });
+  }
+
   return (
     <Page title={t('arrangement.rename')} takesFocus={false}>
-      <NameForm
-        label={t('cycles.name')}
-        initialName={name}
-        isRequired
-        onSave={(value) => addEdit({ targetKind, targetId, action: 'rename', value })}
-      />
+      <NameForm label={t('cycles.name')} initialName={name} isRequired onSave={saveName} />
     </Page>
   );
 }

@@ -3,12 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Group } from '@/components/common/Group';
 import { Note } from '@/components/common/Note';
-import { ResourceView } from '@/components/common/ResourceView';
 import { Screen, ScreenBody } from '@/components/common/Screen';
 import { DownloadCard } from '@/components/downloads/DownloadCard';
-import { NameResults } from '@/components/search/NameResults';
+import { NameSearch } from '@/components/search/NameSearch';
 import { SearchField } from '@/components/search/SearchField';
-import { SearchSuggestions } from '@/components/search/SearchSuggestions';
 import { WordResults } from '@/components/search/WordResults';
 import { useSettingsEditor } from '@/components/settings/useSettingsEditor';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
@@ -19,7 +17,6 @@ import { locateLayer } from '@/domain/reader/locateLayer';
 import type { ReaderTarget } from '@/domain/reader/position';
 import type { NameSearchResult } from '@/domain/search/types';
 import { useBookTitleFormatter } from '@/hooks/useBookTitleFormatter';
-import { useNameSearch } from '@/hooks/useNameSearch';
 import { useTargetFactory } from '@/hooks/useTargetFactory';
 import type { WordHit } from '@/services/wordSearch/types';
 
@@ -39,7 +36,6 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
   const [text, setText] = useState('');
   const isTooLong = text.length > MAX_NAME_LENGTH;
   const query = isTooLong ? '' : text.trim();
-  const names = useNameSearch(bookId ? '' : query);
 
   function openTarget(target: ReaderTarget): void {
     changeSettings({ recentSearches: [...new Set([query, ...recentSearches])].slice(0, MAX_RECENT_COUNT) });
@@ -78,20 +74,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
             {isBookReadable ? <Note>{t('search.inBookNote')}</Note> : <DownloadCard bookId={bookId} />}
           </Group>
         )}
-        {!bookId && query === '' && <SearchSuggestions onSelect={setText} />}
-        {!bookId && query !== '' && (
-          <ResourceView resource={names} skeleton="rows">
-            {(results) =>
-              results.length > 0 ? (
-                <NameResults results={results} onOpen={openNameResult} />
-              ) : (
-                <Group title={t('library.books')}>
-                  <Note>{t('search.noNames')}</Note>
-                </Group>
-              )
-            }
-          </ResourceView>
-        )}
+        {!bookId && <NameSearch query={query} onSelectSuggestion={setText} onOpen={openNameResult} />}
         {query !== '' && <WordResults query={query} bookId={bookId} onOpen={openWordHit} />}
       </ScreenBody>
     </Screen>

@@ -6,7 +6,7 @@ import { useServerCatalog } from '@/hooks/useCatalog';
 
 import type { RouteParams } from './routes';
 
-/** Downloads a publisher's book when its page or its text first opens. One that the user then stops stays stopped. */
+/** Downloads a publisher's book when its page or its text first opens. One that the user stops stays stopped until the next launch. */
 export function usePublisherDownloads(navigationRef: NavigationContainerRefWithCurrent<RouteParams>): void {
   const manager = useDownloadManager();
   const books = useServerCatalog().data?.books;

@@ -4,9 +4,10 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { StateMessage } from '@/components/common/StateMessage';
 import { EmptiedState } from '@/components/library/EmptiedState';
-import { BookListeningCard } from '@/components/speech/BookListeningCard';
 import { useArrangement } from '@/context/ArrangementContext';
 import { useLocalization } from '@/context/LanguageContext';
+import { listRemovedIds } from '@/domain/library/arrangement';
+import { getSectionBookId } from '@/domain/library/contents';
 import type { BookContents, SectionSummary } from '@/domain/library/types';
 import { findBookPosition, type ReaderTarget } from '@/domain/reader/position';
 import { usePositions } from '@/hooks/usePositions';
@@ -34,7 +35,7 @@ export function BookOverview({
 }: BookOverviewProps): ReactElement {
   const { t, localizeValue } = useLocalization();
   const { createTarget } = useTargetFactory();
-  const isArranged = useArrangement().edits.length > 0;
+  const removedSectionIds = listRemovedIds(useArrangement().edits, 'section');
   const formatRef = useRefFormatter();
   const { book, sections } = contents;
   const position = findBookPosition(usePositions(), book.id);
@@ -43,8 +44,8 @@ export function BookOverview({
   const openSection = ({ id }: SectionSummary): void =>
     onOpenTarget(createTarget(book.id, { sectionId: id }));
 
-  if (!firstSection && isArranged) return <EmptiedState />;
   if (!firstSection) {
+    if ([...removedSectionIds].some((id) => getSectionBookId(id) === book.id)) return <EmptiedState />;
     return (
       <StateMessage
         icon="book-outline"
@@ -70,7 +71,6 @@ export function BookOverview({
         </>
       )}
       {children}
-      <BookListeningCard contents={contents} />
       <TableOfContents
         contents={contents}
         currentSectionId={position?.sectionId}

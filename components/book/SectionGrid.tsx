@@ -10,7 +10,7 @@ import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import type { SectionSummary } from '@/domain/library/types';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
-import { INTERFACE_TYPE } from '@/theme/typography';
+import { getInterfaceScale } from '@/theme/theme';
 
 const MAX_TILE_LABEL_LENGTH = 8;
 const MIN_TILE_WIDTH = 58;
@@ -30,7 +30,7 @@ export function SectionGrid({
   onOpenMenu,
 }: SectionListProps & { sections: SectionSummary[] }): ReactElement {
   const { t, localizeValue } = useLocalization();
-  const { fontScale } = useTheme();
+  const theme = useTheme();
   const styles = useStyles();
   const gridWidth = useColumnWidth() - 2 * SIZE.screenMargin;
   const getLabel = (section: SectionSummary): string => localizeValue(section.labelEn, section.labelHe);
@@ -65,10 +65,7 @@ export function SectionGrid({
 
   const labelWidth =
     Math.max(...sections.map((section) => getLabel(section).length)) * TILE_WIDTH_PER_CHARACTER;
-  const minTileWidth = Math.max(
-    MIN_TILE_WIDTH,
-    labelWidth * Math.min(fontScale, INTERFACE_TYPE.body.maxScale) + SPACING.xs,
-  );
+  const minTileWidth = Math.max(MIN_TILE_WIDTH, labelWidth * getInterfaceScale(theme, 'body') + SPACING.xs);
   const columnCount = Math.max(1, Math.floor((gridWidth + SPACING.xs) / (minTileWidth + SPACING.xs)));
   const tileSize = { width: Math.floor((gridWidth + SPACING.xs) / columnCount) - SPACING.xs };
   return (

@@ -4,22 +4,31 @@ import { ActionRow } from '@/components/common/ActionRow';
 import { Card } from '@/components/common/Card';
 import { Group } from '@/components/common/Group';
 import { useLocalization } from '@/context/LanguageContext';
+import type { BookContents } from '@/domain/library/types';
 import type { Bookmark } from '@/domain/reader/bookmark';
 import { useBookmarks } from '@/hooks/useBookmarks';
 import { useRefFormatter } from '@/hooks/useRefFormatter';
 
 interface BookmarkListProps {
-  bookId: string;
+  contents: BookContents;
   onOpen: (bookmark: Bookmark) => void;
   onEdit: (bookmark: Bookmark) => void;
   onDelete: (bookmark: Bookmark) => void;
 }
 
-export function BookmarkList({ bookId, onOpen, onEdit, onDelete }: BookmarkListProps): ReactElement | null {
-  const { t } = useLocalization();
+export function BookmarkList({ contents, onOpen, onEdit, onDelete }: BookmarkListProps): ReactElement | null {
+  const { t, localizeValue } = useLocalization();
   const formatRef = useRefFormatter();
-  const bookmarks = useBookmarks().bookmarks.filter((bookmark) => bookmark.bookId === bookId);
+  const bookmarks = useBookmarks().bookmarks.filter((bookmark) => bookmark.bookId === contents.book.id);
   if (bookmarks.length === 0) return null;
+  const sectionsById = new Map(contents.sections.map((section) => [section.id, section]));
+
+  /** References within one book start alike, so on a short braille line an address such as `3a:9` goes first. */
+  function formatAddress({ sectionId, paragraphIndex }: Bookmark): string | undefined {
+    const section = sectionsById.get(sectionId);
+    return section && `${localizeValue(section.labelEn, section.labelHe)}:${paragraphIndex + 1}`;
+  }
+
   return (
     <Group title={t('bookmarks.title')}>
       <Card>
@@ -41,6 +50,7 @@ export function BookmarkList({ bookId, onOpen, onEdit, onDelete }: BookmarkListP
             <ActionRow
               key={bookmark.id}
               icon="bookmark-outline"
+              labelPrefix={bookmark.label ? undefined : formatAddress(bookmark)}
               title={name}
               description={bookmark.label ? location : undefined}
               actions={actions}

@@ -3,11 +3,17 @@ import { useMemo, type ReactElement } from 'react';
 import { Card } from '@/components/common/Card';
 import { Row } from '@/components/common/Row';
 import { StateMessage } from '@/components/common/StateMessage';
-import { useArrangement } from '@/context/ArrangementContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
-import { countBooksByCategory, listCatalogEntries, type CatalogEntry } from '@/domain/library/catalog';
+import {
+  countBooksByCategory,
+  getEntryItem,
+  listCatalogEntries,
+  type CatalogEntry,
+} from '@/domain/library/catalog';
+import { listShortTitles } from '@/domain/library/shortTitles';
 import type { Catalog, Category } from '@/domain/library/types';
+import { useUnarrangedCatalog } from '@/hooks/useCatalog';
 import { library } from '@/i18n/messages';
 import { getCategoryColor } from '@/theme/categoryColors';
 
@@ -37,7 +43,7 @@ export function CatalogList({
 }: CatalogListProps): ReactElement {
   const { t, localizeValue } = useLocalization();
   const theme = useTheme();
-  const isArranged = useArrangement().edits.length > 0;
+  const unarrangedCatalog = useUnarrangedCatalog().data ?? catalog;
   const entries = useMemo(() => listCatalogEntries(catalog, categoryId), [catalog, categoryId]);
   const bookCounts = useMemo(() => countBooksByCategory(catalog), [catalog]);
 
@@ -47,8 +53,8 @@ export function CatalogList({
       : t('library.bookCount', { count: bookCounts.get(id) ?? 0 });
   }
 
-  if (entries.length === 0 && isArranged) return <EmptiedState />;
   if (entries.length === 0) {
+    if (listCatalogEntries(unarrangedCatalog, categoryId).length > 0) return <EmptiedState />;
     return (
       <StateMessage
         icon="library-outline"
@@ -58,14 +64,19 @@ export function CatalogList({
       />
     );
   }
+  const titles = entries.map(getEntryItem).map(({ titleEn, titleHe }) => localizeValue(titleEn, titleHe));
+  const shortTitles = listShortTitles(titles);
   return (
     <Card>
-      {entries.map((entry) => {
-        const { id, titleEn, titleHe } = entry.kind === 'book' ? entry.book : entry.category;
+      {' '}
+      {entries.map((entry, index) => {
+        const { id, titleHe } = getEntryItem(entry);
+        const title = titles[index] ?? '';
         return (
           <Row
             key={`${entry.kind}:${id}`}
-            title={localizeValue(titleEn, titleHe)}
+            title={title}
+            labelPrefix={shortTitles[index] === title ? undefined : `${shortTitles[index]},`}
             description={entry.kind === 'category' ? describeCategory(entry.category) : undefined}
             hebrewTitle={titleHe}
             barColor={getCategoryColor(theme.name, categoryId ?? id)}

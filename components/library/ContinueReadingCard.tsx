@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ActionRow } from '@/components/common/ActionRow';
 import { Card } from '@/components/common/Card';
+import { Row } from '@/components/common/Row';
 import { useLocalization } from '@/context/LanguageContext';
 import type { Position } from '@/domain/reader/position';
 import { useRefFormatter } from '@/hooks/useRefFormatter';
@@ -19,7 +19,7 @@ export function ContinueReadingCard({
   const formatRef = useRefFormatter();
   return (
     <Card isEmphasized>
-      <ActionRow
+      <Row
         icon="book-outline"
         overline={t('library.continueReading')}
         title={formatRef(position)}
@@ -27,9 +27,9 @@ export function ContinueReadingCard({
           number: position.paragraphIndex + 1,
           total: position.paragraphCount,
         })}
-        actions={[{ icon: 'time-outline', label: t('history.title'), onPress: onOpenHistory }]}
         onPress={onPress}
       />
+      <Row icon="time-outline" title={t('history.title')} onPress={onOpenHistory} />
     </Card>
   );
 }

@@ -24,24 +24,30 @@ export function VisitList({ visits, onOpen }: VisitListProps): ReactElement {
     return date === addDays(today, -1) ? t('history.yesterday') : formatCivilDate(date, language);
   }
 
+  /** After a jump within a section the paragraph comes first, since it alone tells the rows apart. */
+  function renderVisit(visit: Visit, visitAbove: Visit | undefined): ReactElement {
+    const ref = formatRef(visit);
+    const paragraph = t('library.paragraphOf', {
+      number: visit.paragraphIndex + 1,
+      total: visit.paragraphCount,
+    });
+    const isSameSection = visit.sectionId === visitAbove?.sectionId;
+    return (
+      <Row
+        key={visit.id}
+        icon={isSameSection ? 'reorder-three-outline' : 'book-outline'}
+        title={isSameSection ? paragraph : ref}
+        description={isSameSection ? ref : paragraph}
+        onPress={() => onOpen(visit)}
+      />
+    );
+  }
+
   return (
     <>
       {groupVisitsByDay(visits).map((day) => (
         <Group key={day.date} title={formatDay(day.date)}>
-          <Card>
-            {day.visits.map((visit) => (
-              <Row
-                key={visit.id}
-                icon="book-outline"
-                title={formatRef(visit)}
-                description={t('library.paragraphOf', {
-                  number: visit.paragraphIndex + 1,
-                  total: visit.paragraphCount,
-                })}
-                onPress={() => onOpen(visit)}
-              />
-            ))}
-          </Card>
+          <Card>{day.visits.map((visit, index) => renderVisit(visit, day.visits[index - 1]))}</Card>
         </Group>
       ))}
     </>

@@ -33,7 +33,9 @@ export function WordResults({ query, bookId, onOpen }: WordResultsProps): ReactE
       {!hasDownloads && <Note>{t(bookId ? 'search.downloadBook' : 'search.downloadBooks')}</Note>}
       {hasDownloads && hasFailed && <Note>{t('search.failed')}</Note>}
       {hasDownloads && !hasFailed && isIndexing && <Note>{t('search.indexing')}</Note>}
-      {hasDownloads && !isIndexing && hits?.length === 0 && <Note>{t('search.noWords')}</Note>}
+      {hasDownloads && !isIndexing && hits?.length === 0 && (
+        <Note>{t(bookId ? 'search.noWordsInBook' : 'search.noWords')}</Note>
+      )}
       {hasDownloads && !!hits?.length && (
         <Card>
           {hits.map((hit) => (

@@ -131,9 +131,9 @@ function moveSection(
   const section = sections.find(({ id }) => id === sectionId);
   const others = sections.filter(({ id }) => id !== sectionId);
   const predecessorIndex = others.findIndex(({ id }) => id === predecessorId);
-  const neighbour = others[predecessorId === null ? 0 : predecessorIndex];
-  if (!section || !neighbour) return sections;
-  others.splice(predecessorIndex + 1, 0, { ...section, level1: neighbour.level1 });
+  const neighbor = others[predecessorId === null ? 0 : predecessorIndex];
+  if (!section || !neighbor) return sections;
+  others.splice(predecessorIndex + 1, 0, { ...section, level1: neighbor.level1 });
   return others;
 }
 
@@ -144,7 +144,6 @@ export function arrangeContents(
   openSectionId?: string,
 ): BookContents {
   const { book } = providerContents;
-
   const edits = allEdits.filter(
     ({ targetKind, targetId }) => targetKind !== 'category' && getSectionBookId(targetId) === book.id,
   );

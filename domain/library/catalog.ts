@@ -13,11 +13,13 @@ export function listCatalogEntries(catalog: Catalog, categoryId: string | null):
   const books = catalog.books
     .filter((book) => book.categoryId === (categoryId ?? ROOT_CATEGORY_ID))
     .map((book): CatalogEntry => ({ kind: 'book', book }));
-  return [...categories, ...books].sort((first, second) => getOrder(first) - getOrder(second));
+  return [...categories, ...books].sort(
+    (first, second) => getEntryItem(first).order - getEntryItem(second).order,
+  );
 }
 
-function getOrder(entry: CatalogEntry): number {
-  return entry.kind === 'book' ? entry.book.order : entry.category.order;
+export function getEntryItem(entry: CatalogEntry): Book | Category {
+  return entry.kind === 'book' ? entry.book : entry.category;
 }
 
 /** Returns the category with `categoryId` and its ancestors, outermost first. */

@@ -17,10 +17,10 @@ export const book = defineMessages({
     start: 'התחלת הלימוד',
     positionSummary: '{{ref}}, פסקה {{number}}',
     contents: 'תוכן העניינים',
-    goTo: 'מעבר אל {{unit}}',
+    goTo: 'מעבר ל{{unit}}',
     defaultUnit: 'מספר',
-    go: 'עבור',
-    numberNotFound: 'בספר זה אין ״{{query}}״. יש להקליד מספר בין {{first}} לבין {{last}}.',
+    go: 'מעבר',
+    numberNotFound: 'לא נמצא ״{{query}}״ בספר זה. יש להקליד מספר בין {{first}} לבין {{last}}.',
     numberMissing: 'יש להקליד מספר בין {{first}} לבין {{last}}.',
   },
 });

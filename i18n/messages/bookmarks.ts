@@ -3,15 +3,15 @@ import { defineMessages } from '../defineMessages';
 export const bookmarks = defineMessages({
   en: {
     title: 'Bookmarks',
-    label: 'Label, if you like',
+    label: 'Label (optional)',
     edit: 'Label {{name}}',
     delete: 'Delete {{name}}',
     deleted: 'The bookmark was deleted.',
   },
   he: {
     title: 'סימניות',
-    label: 'כותרת, אם רוצים',
-    edit: 'כותרת עבור {{name}}',
+    label: 'כותרת (לא חובה)',
+    edit: 'שינוי הכותרת של {{name}}',
     delete: 'מחיקת {{name}}',
     deleted: 'הסימנייה נמחקה.',
   },

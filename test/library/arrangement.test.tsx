@@ -104,6 +104,16 @@ it('refuses an empty name', async () => {
   expect(screen.getByLabelText('Enter a name.')).toBeOnTheScreen();
 });
 
+it('stores no edit when the name is saved unchanged', async () => {
+  const phone = await launchApp();
+  await openBook('Tanakh', 'Genesis');
+
+  await pressButtons('Menu', 'Rename', 'Save');
+
+  await screen.findByRole('button', { name: 'Start reading' });
+  expect(await phone.storage.connection.queryRows('SELECT * FROM library_edits', [])).toEqual([]);
+});
+
 it('turns the vowels off in one book', async () => {
   const phone = createPhone();
   phone.server.library.sections['genesis.1'].paragraphs = [buildParagraph(0, { textHe: 'אָב' })];
@@ -127,7 +137,7 @@ it('keeps the download, the bookmark and the position on restore', async () => {
   await openBook('Tanakh', 'Genesis');
 
   expect(await screen.findByLabelText(/^On your phone/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Genesis 1, paragraph 4' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '1:4 Genesis 1, paragraph 4' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue where I left off' })).toBeOnTheScreen();
 });
 
@@ -146,4 +156,16 @@ it('offers Restore in a category that the user has emptied', async () => {
   await pressButtons('Menu', 'Remove', 'Remove');
 
   expect(await screen.findByRole('button', { name: 'Restore library arrangement' })).toBeOnTheScreen();
+});
+
+it('does not blame an edit of another book for a book with no text', async () => {
+  const phone = createPhone();
+  phone.server.library.contents.genesis.sections = [];
+  await launchApp(phone);
+  await openBook('Tanakh', 'Psalms');
+  await pressButtons('Menu', 'Remove', 'Remove');
+
+  await pressButton('Genesis');
+
+  expect(await screen.findByRole('heading', { name: 'No text yet' })).toBeOnTheScreen();
 });

@@ -15,7 +15,7 @@ async function addLabelledBookmark() {
   await openGenesis();
   await pressCycleChord(9);
   await pressButtons('More', /^Bookmark/);
-  await typeText('Label, if you like', 'The gathering');
+  await typeText('Label (optional)', 'The gathering');
   await pressButton('Save');
   await screen.findByText(/^End of/);
 }
@@ -50,7 +50,7 @@ it('restores a deleted bookmark with Undo', async () => {
 it('asks before it discards a typed label', async () => {
   await openGenesis();
   await pressButtons('More', /^Bookmark/);
-  await typeText('Label, if you like', 'Unsaved');
+  await typeText('Label (optional)', 'Unsaved');
 
   await pressButton('Back');
 

@@ -41,13 +41,25 @@ it('names the range when the typed number is outside it', async () => {
   expect(screen.getByLabelText('This book has no “698”. Enter a number from 1 to 697.')).toBeOnTheScreen();
 });
 
+it('starts each row of a series with the words that distinguish it', async () => {
+  const phone = createPhone();
+  const [genesis, psalms] = phone.server.library.catalog.books;
+  genesis.titleEn = 'Aramaic Targum to Genesis';
+  psalms.titleEn = 'Aramaic Targum to Psalms';
+  await launchApp(phone);
+
+  await pressButton(/^Tanakh/);
+
+  expect(screen.getByRole('button', { name: 'Psalms, Aramaic Targum to Psalms' })).toBeOnTheScreen();
+});
+
 it('shows the offline state on a first launch with no connection', async () => {
   const phone = createPhone();
   phone.server.mode = 'offline';
 
   await launchApp(phone);
 
-  expect(await screen.findByRole('heading', { name: 'Not on your phone yet' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Connect to get the library' })).toBeOnTheScreen();
 });
 
 it('shows the empty state for an empty catalogue', async () => {

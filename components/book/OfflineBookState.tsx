@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { StateMessage } from '@/components/common/StateMessage';
+import { useSaveReporter } from '@/components/common/useSaveReporter';
+import { DownloadCard } from '@/components/downloads/DownloadCard';
+import { useDownloadManager, useDownloads } from '@/context/DownloadsContext';
+import { useLocalization } from '@/context/LanguageContext';
+
+/** The body of Book Detail when the phone is offline and has never had the book's contents. */
+export function OfflineBookState({ bookId, onRetry }: { bookId: string; onRetry: () => void }): ReactElement {
+  const { t } = useLocalization();
+  const manager = useDownloadManager();
+  const hasDownload = useDownloads((downloads) => bookId in downloads);
+  const reportSave = useSaveReporter();
+  const downloadAction = {
+    label: t('downloads.downloadLater'),
+    onPress: () => reportSave(manager.queueBooks([bookId])),
+  };
+  return (
+    <>
+      {hasDownload && <DownloadCard bookId={bookId} />}
+      <StateMessage
+        icon="cloud-offline-outline"
+        title={t('errors.offline.title')}
+        message={t('errors.offline.message')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+        secondaryAction={hasDownload ? undefined : downloadAction}
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Group } from '@/components/common/Group';
+import { Note } from '@/components/common/Note';
+import { ResourceView } from '@/components/common/ResourceView';
+import { useLocalization } from '@/context/LanguageContext';
+import type { NameSearchResult } from '@/domain/search/types';
+import { useNameSearch } from '@/hooks/useNameSearch';
+
+import { NameResults } from './NameResults';
+import { SearchSuggestions } from './SearchSuggestions';
+
+interface NameSearchProps {
+  query: string;
+  onSelectSuggestion: (query: string) => void;
+  onOpen: (result: NameSearchResult) => void;
+}
+
+/** The books and sections that `query` names. The index is built from the first render, before anything is typed. */
+export function NameSearch({ query, onSelectSuggestion, onOpen }: NameSearchProps): ReactElement {
+  const { t } = useLocalization();
+  const names = useNameSearch(query);
+  if (query === '') return <SearchSuggestions onSelect={onSelectSuggestion} />;
+  return (
+    <ResourceView resource={names} skeleton="rows">
+      {(results) =>
+        results.length > 0 ? (
+          <NameResults results={results} onOpen={onOpen} />
+        ) : (
+          <Group title={t('library.books')}>
+            <Note>{t('search.noNames')}</Note>
+          </Group>
+        )
+      }
+    </ResourceView>
+  );
+}
