@@ -100,6 +100,19 @@ pub fn count_segments(texts: &[&Value], depth: usize) -> Value {
     (0..length).map(count_child).collect()
 }
 
+pub fn sum_counts(counts: &Value) -> u32 {
+    counts.as_array().map_or(read_count(counts), |children| {
+        children.iter().map(sum_counts).sum()
+    })
+}
+
+pub fn read_count(value: &Value) -> u32 {
+    value
+        .as_u64()
+        .and_then(|count| count.try_into().ok())
+        .unwrap_or(0)
+}
+
 /// A dictionary node has neither children nor a depth, and no addressable text.
 pub fn is_leaf_node(node: &SchemaNode) -> bool {
     node.nodes.is_empty() && node.depth > 0

@@ -10,6 +10,7 @@ pub mod leaves;
 pub mod links;
 pub mod outline;
 pub mod passage;
+mod prayer_groups;
 pub mod quotation;
 pub mod sectioning;
 pub mod selection;

@@ -6,19 +6,12 @@ use serde_json::Value;
 
 use super::catalog::BookRecord;
 use super::groups::{GroupRange, find_group_label, list_group_ranges};
-use super::leaves::{SchemaLeaf, build_reference};
+use super::leaves::{SchemaLeaf, build_reference, read_count, sum_counts};
 use super::outline::{Leaf, OutlineSection, PassageLocation, Title};
+use super::prayer_groups::find_prayer_group_path;
 use crate::provider::types::IndexRecord;
 use crate::text::reference::Address;
 use crate::text::slug::{create_slug, create_spelling_key, create_unique_id};
-
-/// A top-level branch of a prayer book is a whole service, and stays a menu.
-const MIN_PRAYER_GROUP_DEPTH: usize = 2;
-/// From this depth, a group can contain small branches: the variants of one blessing.
-const MIN_NESTED_PRAYER_GROUP_DEPTH: usize = 3;
-const MAX_VARIANT_COUNT: usize = 3;
-/// A larger group, such as a collection of songs, stays a menu.
-const MAX_PRAYER_GROUP_SEGMENT_COUNT: u32 = 300;
 
 /// Lists the sections that have text, in reading order.
 pub fn list_sections(
@@ -138,19 +131,6 @@ fn collect_passages(
     }
 }
 
-pub fn sum_counts(counts: &Value) -> u32 {
-    counts.as_array().map_or(read_count(counts), |children| {
-        children.iter().map(sum_counts).sum()
-    })
-}
-
-fn read_count(value: &Value) -> u32 {
-    value
-        .as_u64()
-        .and_then(|count| count.try_into().ok())
-        .unwrap_or(0)
-}
-
 fn build_node_id(book: &BookRecord, path: &[Title]) -> String {
     path.iter().fold(book.id().to_owned(), |id, title| {
         format!("{id}.{}", create_slug(&title.en))
@@ -232,38 +212,4 @@ fn append_prayer(
         Some(section) if section.id == id => section.passages.push(location),
         _ => sections.push(build_named_section(book, id, group_path, location)),
     }
-}
-
-/// Returns the path of the outermost branch above `leaf` that is read as one section.
-fn find_prayer_group_path<'a>(leaves: &[SchemaLeaf], leaf: &'a Leaf) -> Option<&'a [Title]> {
-    (MIN_PRAYER_GROUP_DEPTH..=leaf.path.len())
-        .map(|depth| &leaf.path[..depth])
-        .find(|path| is_prayer_group(leaves, path))
-}
-
-fn is_prayer_group(leaves: &[SchemaLeaf], path: &[Title]) -> bool {
-    let members: Vec<&SchemaLeaf> = leaves
-        .iter()
-        .filter(|member| member.leaf.path.starts_with(path))
-        .collect();
-    let nested_count = members
-        .iter()
-        .filter(|member| member.leaf.path.len() > path.len() + 1)
-        .count();
-    let max_nested_count = if path.len() >= MIN_NESTED_PRAYER_GROUP_DEPTH {
-        MAX_VARIANT_COUNT
-    } else {
-        0
-    };
-    let segment_count: u32 = members
-        .iter()
-        .filter_map(|member| member.segment_counts.as_ref())
-        .map(sum_counts)
-        .sum();
-
-    members.len() > 1
-        && members.iter().all(|member| member.leaf.passage_depth == 0)
-        && nested_count <= max_nested_count
-        && nested_count * 2 < members.len()
-        && segment_count <= MAX_PRAYER_GROUP_SEGMENT_COUNT
 }

@@ -5,7 +5,7 @@ use std::time::Duration;
 use anyhow::{Context, anyhow, ensure};
 use sqlx::migrate::MigrateDatabase;
 use sqlx::mysql::{MySqlConnectOptions, MySqlPoolOptions};
-use sqlx::{ConnectOptions, Connection, MySql, MySqlConnection, MySqlPool};
+use sqlx::{ConnectOptions, Connection, MySql, MySqlConnection, MySqlPool, Transaction};
 use tokio::time::timeout;
 
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
@@ -61,6 +61,13 @@ pub async fn create_database(database_url: &str) -> anyhow::Result<()> {
 
 pub(crate) async fn ping_database(pool: &MySqlPool) -> sqlx::Result<()> {
     pool.acquire().await?.ping().await
+}
+
+/// Starts the transaction that claims a job. Under REPEATABLE READ its scan of the queue would lock gaps,
+/// and deadlock with concurrent inserts.
+pub(super) async fn begin_claim(pool: &MySqlPool) -> sqlx::Result<Transaction<'static, MySql>> {
+    pool.begin_with("SET TRANSACTION ISOLATION LEVEL READ COMMITTED; BEGIN")
+        .await
 }
 
 /// Bounds a worker's short queries. SQLx waits forever on a connection whose peer has vanished.

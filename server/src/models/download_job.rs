@@ -7,6 +7,8 @@ use sha2::{Digest, Sha256};
 use sqlx::MySqlPool;
 use sqlx::types::Json;
 
+use super::database::begin_claim;
+
 /// How long a claimed job stays hidden from other workers unless its lease is renewed. A reader waits
 /// this long for a build that a restart interrupted.
 pub const LEASE: Duration = Duration::from_secs(15);
@@ -47,10 +49,7 @@ pub async fn enqueue_job(pool: &MySqlPool, job: &DownloadJob) -> sqlx::Result<()
 }
 
 pub async fn claim_job(pool: &MySqlPool) -> sqlx::Result<Option<DownloadJob>> {
-    // Under REPEATABLE READ the scan would lock gaps, and deadlock with concurrent inserts.
-    let mut transaction = pool
-        .begin_with("SET TRANSACTION ISOLATION LEVEL READ COMMITTED; BEGIN")
-        .await?;
+    let mut transaction = begin_claim(pool).await?;
     let job: Option<Json<DownloadJob>> = sqlx::query_scalar(
         "SELECT request FROM download_jobs WHERE failure IS NULL AND available_at <= UTC_TIMESTAMP(3)
          ORDER BY available_at LIMIT 1 FOR UPDATE SKIP LOCKED",

@@ -4,6 +4,8 @@ use std::time::Duration;
 
 use sqlx::{MySqlConnection, MySqlExecutor, MySqlPool};
 
+use super::database::begin_claim;
+
 /// How long a claimed job stays hidden from other workers. It exceeds the timeout of a delivery.
 const LEASE: Duration = Duration::from_secs(120);
 
@@ -31,10 +33,7 @@ pub async fn enqueue_job(
 }
 
 pub async fn claim_job(pool: &MySqlPool) -> sqlx::Result<Option<MailJob>> {
-    // Under REPEATABLE READ the scan would lock gaps, and deadlock with concurrent inserts.
-    let mut transaction = pool
-        .begin_with("SET TRANSACTION ISOLATION LEVEL READ COMMITTED; BEGIN")
-        .await?;
+    let mut transaction = begin_claim(pool).await?;
     let job: Option<MailJob> = sqlx::query_as(
         "SELECT scan_id, revision, failure_count FROM mail_jobs WHERE available_at <= UTC_TIMESTAMP(3)
          ORDER BY available_at LIMIT 1 FOR UPDATE SKIP LOCKED",

@@ -9,14 +9,13 @@ use super::names::{MAX_NAME_LENGTH, normalize_name};
 use super::text::{Heading, MAX_SECTION_COUNT, TextParagraph, TextSection};
 use crate::api::{ScanLanguage, ScanManifest, ScanSection};
 use crate::error::{AppError, AppResult};
+use crate::text::compile_regex;
 
 const MAX_PAGE_COUNT: u32 = 2000;
 
-static SCAN_ID: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new("^scan-[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$").expect("pattern is valid")
-});
-static SECTION_KEY: LazyLock<Regex> =
-    LazyLock::new(|| Regex::new("^[A-Za-z0-9._-]{1,100}$").expect("pattern is valid"));
+static SCAN_ID: LazyLock<Regex> =
+    LazyLock::new(|| compile_regex("^scan-[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$"));
+static SECTION_KEY: LazyLock<Regex> = LazyLock::new(|| compile_regex("^[A-Za-z0-9._-]{1,100}$"));
 
 /// A valid manifest without its text.
 pub struct ScanHeader {

@@ -13,6 +13,7 @@ use crate::api::{Commentary, Section};
 use crate::error::{AppError, AppResult};
 use crate::library::passage::merge_editions;
 use crate::provider::Priority;
+use crate::text::slug::extract_book_id;
 
 pub struct LoadedSection {
     pub section: Section,
@@ -31,8 +32,9 @@ pub async fn get_section(
         id: id.to_owned(),
     };
     let catalog = get_catalog(state, Priority::Reader).await?;
-    let book_id = id.split_once('.').map_or(id, |(book_id, _)| book_id);
-    let book = catalog.find_book(book_id).ok_or_else(create_not_found)?;
+    let book = catalog
+        .find_book(extract_book_id(id))
+        .ok_or_else(create_not_found)?;
     let outline = require_outline(state, &catalog, book).await?;
     let index = outline
         .sections

@@ -7,3 +7,9 @@ pub mod plain_text;
 pub mod reference;
 mod residue;
 pub mod slug;
+
+use regex::Regex;
+
+pub fn compile_regex(pattern: &'static str) -> Regex {
+    Regex::new(pattern).expect("pattern is a valid literal")
+}

@@ -5,6 +5,8 @@ use std::sync::LazyLock;
 use regex::{Captures, Regex};
 use scraper::Html;
 
+use super::compile_regex;
+
 const PROVIDER_TAG_NAMES: [&str; 13] = [
     "a", "b", "big", "br", "em", "i", "img", "small", "span", "strong", "sub", "sup", "u",
 ];
@@ -50,10 +52,6 @@ fn rewrite_escaped_tag(tag: &Captures) -> String {
     }
     let is_markup = |character: char| character.is_ascii() && !matches!(character, '(' | ')');
     format!(" {} ", content.trim_matches(is_markup))
-}
-
-fn compile_regex(pattern: &str) -> Regex {
-    Regex::new(pattern).expect("pattern is a valid literal")
 }
 
 #[cfg(test)]

@@ -20,6 +20,11 @@ pub fn create_spelling_key(title: &str) -> String {
     characters.into_iter().collect()
 }
 
+/// Returns the book id with which a section id starts. A book id is returned whole.
+pub fn extract_book_id(id: &str) -> &str {
+    id.split_once('.').map_or(id, |(book_id, _)| book_id)
+}
+
 /// Returns `id`, with a numeric suffix if `is_taken` rejects it.
 pub fn create_unique_id(id: &str, is_taken: impl Fn(&str) -> bool) -> String {
     let mut candidate = id.to_owned();

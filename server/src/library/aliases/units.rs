@@ -5,9 +5,9 @@ use std::ops::RangeInclusive;
 use serde_json::Value;
 
 use crate::library::catalog::BookRecord;
-use crate::library::leaves::SchemaLeaf;
+use crate::library::leaves::{SchemaLeaf, sum_counts};
 use crate::library::outline::{Leaf, OutlineSection, Title};
-use crate::library::sectioning::{list_sections, sum_counts};
+use crate::library::sectioning::list_sections;
 use crate::provider::types::IndexRecord;
 use crate::text::reference::{Address, Numbering};
 

@@ -8,6 +8,7 @@ use regex::Regex;
 
 use super::Syntax;
 use crate::publishing::names::MAX_NAME_LENGTH;
+use crate::text::compile_regex;
 
 /// Word writes a manual line break as a vertical tab, and a page break as a form feed.
 const LINE_BREAKS: [char; 7] = [
@@ -158,8 +159,4 @@ fn is_invisible_mark(character: char) -> bool {
         character,
         '\u{200E}' | '\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{FEFF}'
     )
-}
-
-fn compile_regex(pattern: &str) -> Regex {
-    Regex::new(pattern).expect("pattern is valid")
 }

@@ -20,13 +20,14 @@ use crate::error::AppError;
 use crate::services::AppState;
 use crate::services::publisher::rate_limit::ClientKey;
 use crate::services::publisher::sessions::{self, Session};
+use crate::text::compile_regex;
 
 const COOKIE_NAME: &str = "nekudot_session";
 const SIGN_IN_PATH: &str = "/publisher/sign-in";
 
 /// Admits only console pages as the destination after sign-in, so that a link cannot redirect elsewhere.
 static CONSOLE_PATH: LazyLock<Regex> =
-    LazyLock::new(|| Regex::new("^/publisher(/[a-z0-9-]+)+$").expect("pattern is valid"));
+    LazyLock::new(|| compile_regex("^/publisher(/[a-z0-9-]+)+$"));
 
 #[derive(Deserialize)]
 pub struct SignInQuery {

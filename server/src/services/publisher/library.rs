@@ -13,6 +13,7 @@ use crate::error::{AppError, AppResult};
 use crate::models::publisher_book::{BookRecord, find_book};
 use crate::publishing::presentation::{build_contents, build_section, find_section_index};
 use crate::services::AppState;
+use crate::text::slug::extract_book_id;
 
 const ID_PREFIX: &str = "publisher-";
 const ID_DIGIT_COUNT: usize = 12;
@@ -118,8 +119,4 @@ async fn require_published_book(state: &AppState, id: &str) -> AppResult<BookRec
         resource: "book",
         id: id.to_owned(),
     })
-}
-
-fn extract_book_id(id: &str) -> &str {
-    id.split_once('.').map_or(id, |(book_id, _)| book_id)
 }

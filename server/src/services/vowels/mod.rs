@@ -20,6 +20,7 @@ use crate::library::vowels::{StyledText, vowelize_layer};
 use crate::models::vowelized_layer::{LayerKey, find_layer, save_layer};
 use crate::models::vowelizer_model::find_model;
 use crate::publishing::scan_manifest::is_scan_id;
+use crate::text::slug::extract_book_id;
 
 const MODEL_NOT_READY: AppError = AppError::ModelNotReady {
     retry_after: Duration::from_secs(10),
@@ -57,7 +58,7 @@ async fn load_section(state: &AppState, request: &VowelizeRequest) -> AppResult<
         section_id,
         commentator_ids,
     } = request;
-    if section_id.split('.').next() != Some(book_id) {
+    if extract_book_id(section_id) != book_id {
         return Err(AppError::NotFound {
             resource: "section",
             id: section_id.clone(),

@@ -1,45 +1,13 @@
 use axum::body::Body;
 use axum::http::Request;
-use nekudot_server::services::vowels::training::{TrainingOutcome, train_vowelizer};
-use nekudot_server::services::vowels::worker::{TrainingPlanner, TrainingStatus};
 use serde_json::{Value, json};
 use sqlx::MySqlPool;
 use wiremock::ResponseTemplate;
 
+use super::{build_library, delete_model_files, prepare_model, start_trained_app};
 use crate::support::console::Console;
-use crate::support::library::{build_rashi_on_genesis, build_tanakh_book, build_tractate};
 use crate::support::scan::{SCAN_ID, SCAN_PATH, send_scan};
-use crate::support::{BookFixture, TestApp, TestResponse, pluck_values};
-
-const VERSE: &str = "יוֹם רִאשׁוֹן וְיוֹם שֵׁנִי";
-
-fn build_library() -> [BookFixture; 3] {
-    let mut rashi = build_rashi_on_genesis();
-    rashi.versions.clear();
-    [
-        build_tanakh_book("Genesis", "בראשית")
-            .with_hebrew(json!([[VERSE, "שני י\u{5B9}\u{591}ום"]])),
-        rashi.with_hebrew(json!([[["😀 יום <b>ראשון</b> וכו׳"]]])),
-        build_tractate().with_hebrew(json!([[], [], ["יום שני"]])),
-    ]
-}
-
-async fn train_model(app: &TestApp) -> TrainingOutcome {
-    train_vowelizer(&app.pool, app.data_directory.path())
-        .await
-        .unwrap()
-}
-
-async fn prepare_model(app: &TestApp) {
-    app.get_json("/sections/genesis.1").await;
-    train_model(app).await;
-}
-
-async fn start_trained_app(pool: MySqlPool) -> TestApp {
-    let app = TestApp::start(pool, &build_library()).await;
-    prepare_model(&app).await;
-    app
-}
+use crate::support::{TestApp, TestResponse, pluck_values};
 
 async fn start_trained_console(pool: MySqlPool) -> Console {
     let console = Console::start(pool).await;
@@ -75,10 +43,6 @@ fn describe_error(response: &TestResponse) -> (u16, Value) {
         response.status.as_u16(),
         response.parse_json()["code"].clone(),
     )
-}
-
-fn delete_model_files(app: &TestApp) {
-    std::fs::remove_dir_all(app.data_directory.path().join("vowelizer")).unwrap();
 }
 
 #[sqlx::test]
@@ -229,78 +193,4 @@ async fn deleting_a_scan_deletes_its_vowelled_text(pool: MySqlPool) {
 
     let count_query = sqlx::query_scalar::<_, i64>("SELECT COUNT(*) FROM vowelized_layers");
     assert_eq!(count_query.fetch_one(&pool).await.unwrap(), 0);
-}
-
-#[sqlx::test]
-async fn first_training_waits_for_its_books(pool: MySqlPool) {
-    let app = TestApp::start(pool, &build_library()).await;
-    app.get_json("/books").await;
-    let mut planner = TrainingPlanner::default();
-
-    let status_before = planner.check_status(&app.state).await.unwrap();
-    app.run_jobs().await;
-    let status_after = planner.check_status(&app.state).await.unwrap();
-
-    assert_eq!(
-        (status_before, status_after),
-        (TrainingStatus::WaitingForImport, TrainingStatus::Due)
-    );
-}
-
-#[sqlx::test]
-async fn training_is_due_again_once_the_library_has_grown(pool: MySqlPool) {
-    let app = start_trained_app(pool).await;
-    let mut planner = TrainingPlanner::default();
-
-    let status_before = planner.check_status(&app.state).await.unwrap();
-    app.get_json("/sections/berakhot.2a").await;
-    let status_after = planner.check_status(&app.state).await.unwrap();
-
-    assert_eq!(
-        (status_before, status_after),
-        (TrainingStatus::Current, TrainingStatus::Due)
-    );
-}
-
-#[sqlx::test]
-async fn lost_model_file_is_trained_again(pool: MySqlPool) {
-    let app = start_trained_app(pool).await;
-    delete_model_files(&app);
-    let mut planner = TrainingPlanner::default();
-    planner.check_status(&app.state).await.unwrap();
-    app.run_jobs().await;
-
-    assert_eq!(
-        planner.check_status(&app.state).await.unwrap(),
-        TrainingStatus::Due
-    );
-}
-
-#[sqlx::test]
-async fn training_deletes_the_file_of_an_interrupted_run(pool: MySqlPool) {
-    let app = start_trained_app(pool).await;
-    let partial_path = app.data_directory.path().join("vowelizer/.tmp123");
-    std::fs::write(&partial_path, "partial").unwrap();
-
-    train_model(&app).await;
-
-    assert!(!partial_path.exists());
-}
-
-#[sqlx::test]
-async fn only_one_process_trains_at_a_time(pool: MySqlPool) {
-    let app = TestApp::start(pool.clone(), &[]).await;
-    let mut connection = pool.acquire().await.unwrap().detach();
-    let lock_query = sqlx::query("DO GET_LOCK(SHA2(CONCAT(DATABASE(), '/vowelizer'), 256), 0)");
-    lock_query.execute(&mut connection).await.unwrap();
-
-    assert_eq!(train_model(&app).await, TrainingOutcome::AlreadyRunning);
-}
-
-#[sqlx::test]
-async fn library_without_vowels_gives_no_model(pool: MySqlPool) {
-    let app = TestApp::start(pool, &build_library()).await;
-    app.get_json("/sections/berakhot.2a").await;
-
-    assert_eq!(train_model(&app).await, TrainingOutcome::NoVowelledText);
 }
