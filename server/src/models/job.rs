@@ -4,6 +4,8 @@ use std::time::Duration;
 
 use sqlx::MySqlPool;
 
+use super::database::begin_claim;
+
 /// How long a claimed job stays hidden from other workers. One claim runs one step.
 const LEASE: Duration = Duration::from_secs(300);
 
@@ -25,9 +27,12 @@ pub enum JobPriority {
     OpenedText = 1,
     /// The books of the vowelizer's first model.
     TrainingText = 2,
-    Aliases = 3,
+    /// An alias import of a few minutes. Search needs it, whereas the rest only loads text ahead of need.
+    ShortAliasImport = 3,
     DefaultCycleText = 4,
-    Links = 5,
+    /// An alias import that the provider's rate limit stretches to hours.
+    LongAliasImport = 5,
+    Links = 6,
 }
 
 #[derive(Debug, sqlx::FromRow)]
@@ -69,10 +74,7 @@ pub async fn enqueue_job(
 }
 
 pub async fn claim_job(pool: &MySqlPool) -> sqlx::Result<Option<Job>> {
-    // Under REPEATABLE READ the scan would lock gaps, and deadlock with concurrent inserts.
-    let mut transaction = pool
-        .begin_with("SET TRANSACTION ISOLATION LEVEL READ COMMITTED; BEGIN")
-        .await?;
+    let mut transaction = begin_claim(pool).await?;
     let job: Option<Job> = sqlx::query_as(
         "SELECT id, kind, book_id, next_step, failure_count FROM import_jobs
          WHERE available_at <= UTC_TIMESTAMP()

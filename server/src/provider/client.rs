@@ -101,6 +101,10 @@ impl ProviderClient {
         self.throttle.wait_for_background_budget().await;
     }
 
+    pub fn estimate_background_duration(&self, call_count: u32) -> Duration {
+        self.throttle.estimate_background_duration(call_count)
+    }
+
     async fn fetch_json<T: DeserializeOwned>(
         &self,
         path_segments: &[&str],

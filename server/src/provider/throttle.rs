@@ -25,6 +25,7 @@ pub enum Priority {
 }
 
 pub struct Throttle {
+    background_call_interval: Duration,
     reader_limiter: DefaultDirectRateLimiter,
     background_limiter: DefaultDirectRateLimiter,
     unpaid_background_call_count: AtomicU32,
@@ -36,6 +37,7 @@ impl Throttle {
         let background_rate = requests_per_minute.get() / BACKGROUND_RATE_DIVISOR;
         let reader_rate = requests_per_minute.get() - background_rate;
         Self {
+            background_call_interval: create_quota(background_rate).replenish_interval(),
             reader_limiter: RateLimiter::direct(create_quota(reader_rate)),
             background_limiter: RateLimiter::direct(
                 create_quota(background_rate).allow_burst(NonZeroU32::MIN),
@@ -73,6 +75,11 @@ impl Throttle {
             self.background_limiter.until_ready().await;
         }
         sleep(self.get_remaining_pause().await).await;
+    }
+
+    /// The least time in which the background budget allows `call_count` calls.
+    pub fn estimate_background_duration(&self, call_count: u32) -> Duration {
+        self.background_call_interval * call_count
     }
 
     /// Stops all calls for `duration`, as the provider's `Retry-After` asks.

@@ -1,6 +1,7 @@
 //! Serves the alias catalogue, and gathers it from the provider's index records in the background.
 
 use std::sync::Arc;
+use std::time::Duration;
 
 use futures_util::future::join_all;
 
@@ -21,6 +22,9 @@ use crate::provider::types::IndexRecord;
 use crate::provider::{Priority, ProviderError};
 
 const BOOK_COUNT_PER_STEP: usize = 16;
+/// The index record and the shape.
+const CALL_COUNT_PER_BOOK: u32 = 2;
+const MAX_SHORT_IMPORT_DURATION: Duration = Duration::from_mins(5);
 /// After this many failures in a row a step passes over the failing books, so that they block no others.
 const MAX_STEP_FAILURE_COUNT: u32 = 3;
 
@@ -28,9 +32,25 @@ pub async fn get_alias_catalog(state: &AppState) -> AppResult<AliasCatalog> {
     let catalog = get_catalog(state, Priority::Reader).await?;
     let aliases = build_alias_catalog(&catalog, list_alias_records(&state.pool).await?);
     if !aliases.is_complete {
-        request_import(state, JobKind::Aliases, "", JobPriority::Aliases).await;
+        request_import(
+            state,
+            JobKind::Aliases,
+            "",
+            choose_job_priority(state, &catalog),
+        )
+        .await;
     }
     Ok(aliases)
+}
+
+/// Lets the import precede the books of the default cycles only if it delays them little.
+pub(super) fn choose_job_priority(state: &AppState, catalog: &Catalog) -> JobPriority {
+    let call_count = CALL_COUNT_PER_BOOK * catalog.books().len() as u32;
+    if state.provider.estimate_background_duration(call_count) <= MAX_SHORT_IMPORT_DURATION {
+        JobPriority::ShortAliasImport
+    } else {
+        JobPriority::LongAliasImport
+    }
 }
 
 /// Imports the missing and stale records among the job's next books.

@@ -3,7 +3,7 @@
 use std::collections::HashSet;
 
 use super::AppState;
-use super::aliases::run_aliases_step;
+use super::aliases::{choose_job_priority, run_aliases_step};
 use super::catalog::{get_catalog, refresh_catalog};
 use super::links::import_links;
 use super::outline::{get_outline, refresh_outline};
@@ -35,9 +35,7 @@ pub enum Progress {
 pub async fn run_step(state: &AppState, job: &Job) -> AppResult<Progress> {
     let link_kind = match job.kind {
         JobKind::Catalog => return run_catalog_step(state).await,
-        JobKind::Aliases => {
-            return run_aliases_step(state, job).await;
-        }
+        JobKind::Aliases => return run_aliases_step(state, job).await,
         JobKind::Text => None,
         JobKind::VerseLinks => Some(LinkKind::Verse),
         JobKind::CommentaryLinks => Some(LinkKind::Commentary),
@@ -57,7 +55,8 @@ pub async fn run_step(state: &AppState, job: &Job) -> AppResult<Progress> {
 /// before its commentaries.
 async fn run_catalog_step(state: &AppState) -> AppResult<Progress> {
     let catalog = refresh_catalog(state).await?;
-    enqueue_job(&state.pool, JobKind::Aliases, "", JobPriority::Aliases).await?;
+    let alias_priority = choose_job_priority(state, &catalog);
+    enqueue_job(&state.pool, JobKind::Aliases, "", alias_priority).await?;
     let mut queued_ids = HashSet::new();
     for base_book in catalog.books() {
         let mut entries = catalog.list_commentators_on(base_book.id());

@@ -1,3 +1,5 @@
+use std::num::NonZeroU32;
+
 use nekudot_server::services::scheduler::enqueue_catalog_refresh;
 use nekudot_server::services::worker::run_next_step;
 use serde_json::json;
@@ -57,6 +59,32 @@ async fn imports_the_default_cycles_ahead_of_need(pool: MySqlPool) {
         section["commentaries"][0]["comments"][0]["textHe"],
         "rashi 3:1:1"
     );
+}
+
+/// Returns the kinds of the jobs that a catalogue refresh queues, in the order in which they run.
+async fn list_queued_kinds(pool: MySqlPool, requests_per_minute: NonZeroU32) -> Vec<String> {
+    let books = [build_genesis(), build_rashi_on_genesis(), build_berakhot()];
+    let app = TestApp::start(pool, &books)
+        .await
+        .restart_with(|config| config.requests_per_minute = requests_per_minute);
+    enqueue_catalog_refresh(&app.state).await.unwrap();
+    run_next_step(&app.state).await.unwrap();
+    let query = sqlx::query_scalar("SELECT kind FROM import_jobs ORDER BY priority, id");
+    query.fetch_all(&app.pool).await.unwrap()
+}
+
+#[sqlx::test]
+async fn long_alias_import_follows_the_default_cycles(pool: MySqlPool) {
+    let kinds = list_queued_kinds(pool, NonZeroU32::MIN).await;
+
+    assert_eq!(kinds, ["text", "text", "aliases"]);
+}
+
+#[sqlx::test]
+async fn short_alias_import_precedes_the_default_cycles(pool: MySqlPool) {
+    let kinds = list_queued_kinds(pool, NonZeroU32::MAX).await;
+
+    assert_eq!(kinds, ["aliases", "text", "text"]);
 }
 
 #[sqlx::test]
