@@ -1,4 +1,4 @@
-//! A successful response whose ETag and gzip body are computed once.
+//! A successful response in one encoding, whose ETag and body are computed once.
 
 use std::io::Write;
 use std::time::Duration;
@@ -16,20 +16,35 @@ use sha2::{Digest, Sha256};
 
 const ETAG_BYTE_COUNT: usize = 16;
 
+#[derive(Clone, Copy, PartialEq, Eq, Hash)]
+pub enum Encoding {
+    Identity,
+    Gzip,
+}
+
 pub struct EncodedResponse {
     /// The quoted hash. The ETag is weak, because both encodings share it.
     opaque_tag: String,
-    identity: Representation,
-    gzip: Representation,
-}
-
-struct Representation {
     headers: HeaderMap,
     body: Bytes,
 }
 
+impl Encoding {
+    pub fn negotiate(request_headers: &HeaderMap) -> Self {
+        if accepts_gzip(request_headers) {
+            Self::Gzip
+        } else {
+            Self::Identity
+        }
+    }
+}
+
 impl EncodedResponse {
-    pub fn encode(mut headers: HeaderMap, body: &[u8]) -> std::io::Result<Self> {
+    pub fn encode(
+        mut headers: HeaderMap,
+        body: &[u8],
+        encoding: Encoding,
+    ) -> std::io::Result<Self> {
         let opaque_tag = format!(
             "\"{}\"",
             hex::encode(&Sha256::digest(body)[..ETAG_BYTE_COUNT])
@@ -43,45 +58,41 @@ impl EncodedResponse {
         );
         headers.insert(VARY, HeaderValue::from_static("accept-encoding"));
 
-        let mut gzip_headers = headers.clone();
-        gzip_headers.insert(CONTENT_ENCODING, HeaderValue::from_static("gzip"));
-        let mut encoder = GzEncoder::new(Vec::new(), Compression::default());
-        encoder.write_all(body)?;
-
         // Copies have no spare capacity, so the cache's weights are exact.
+        let body = match encoding {
+            Encoding::Identity => Bytes::copy_from_slice(body),
+            Encoding::Gzip => {
+                headers.insert(CONTENT_ENCODING, HeaderValue::from_static("gzip"));
+                let mut encoder = GzEncoder::new(Vec::new(), Compression::default());
+                encoder.write_all(body)?;
+                Bytes::copy_from_slice(&encoder.finish()?)
+            }
+        };
         Ok(Self {
             opaque_tag,
-            identity: Representation {
-                headers,
-                body: Bytes::copy_from_slice(body),
-            },
-            gzip: Representation {
-                headers: gzip_headers,
-                body: Bytes::copy_from_slice(&encoder.finish()?),
-            },
+            headers,
+            body,
         })
     }
 
     pub fn byte_count(&self) -> usize {
-        self.identity.body.len() + self.gzip.body.len()
+        self.body.len()
     }
 
     pub fn is_cacheable(&self) -> bool {
-        self.identity
-            .headers
+        self.headers
             .get(CACHE_CONTROL)
             .is_some_and(|value| value.as_bytes().starts_with(b"public"))
     }
 
     pub fn requires_revalidation(&self) -> bool {
-        self.identity
-            .headers
+        self.headers
             .get(CACHE_CONTROL)
             .is_some_and(|value| value.as_bytes().ends_with(b"no-cache"))
     }
 
     pub fn max_age(&self) -> Option<Duration> {
-        let directives = self.identity.headers.get(CACHE_CONTROL)?.to_str().ok()?;
+        let directives = self.headers.get(CACHE_CONTROL)?.to_str().ok()?;
         let seconds = directives
             .split(", ")
             .find_map(|directive| directive.strip_prefix("max-age="))?;
@@ -90,15 +101,12 @@ impl EncodedResponse {
 
     pub fn build_response(&self, request_headers: &HeaderMap) -> Response {
         if self.matches_validator(request_headers) {
-            return (StatusCode::NOT_MODIFIED, self.identity.headers.clone()).into_response();
+            let mut headers = self.headers.clone();
+            headers.remove(CONTENT_ENCODING);
+            return (StatusCode::NOT_MODIFIED, headers).into_response();
         }
-        let representation = if accepts_gzip(request_headers) {
-            &self.gzip
-        } else {
-            &self.identity
-        };
-        let mut response = Response::new(Body::from(representation.body.clone()));
-        *response.headers_mut() = representation.headers.clone();
+        let mut response = Response::new(Body::from(self.body.clone()));
+        *response.headers_mut() = self.headers.clone();
         response
     }
 

@@ -19,14 +19,23 @@ use moka::sync::Cache;
 use tower::ServiceExt;
 
 use super::PeerAddress;
-use super::encoded_response::EncodedResponse;
+use super::encoded_response::{EncodedResponse, Encoding};
 use crate::error::{AppError, AppResult};
 use crate::services::AppState;
 use crate::services::publisher::changes::get_library_version;
 
-const MAX_CACHED_BYTES: u64 = 40 * 1024 * 1024;
+const MAX_CACHED_BYTES: u64 = 12 * 1024 * 1024;
+/// The headers and the cache's own records, which outweigh a small body.
+const ENTRY_OVERHEAD_BYTE_COUNT: usize = 2048;
 /// Bounds how long a response outlives a refresh of the stored text.
 const RESPONSE_LIFETIME: Duration = Duration::from_secs(600);
+
+/// Phones ask for gzip, so the much larger plain body is stored only for a client that asks for it.
+#[derive(PartialEq, Eq, Hash)]
+struct CacheKey {
+    target: String,
+    encoding: Encoding,
+}
 
 struct CacheEntry {
     response: EncodedResponse,
@@ -37,10 +46,10 @@ struct CacheEntry {
 /// Ends the life of a response at its own `max-age`, if that comes before `RESPONSE_LIFETIME`.
 struct MaxAgeExpiry;
 
-impl Expiry<String, Arc<CacheEntry>> for MaxAgeExpiry {
+impl Expiry<CacheKey, Arc<CacheEntry>> for MaxAgeExpiry {
     fn expire_after_create(
         &self,
-        _target: &String,
+        _key: &CacheKey,
         entry: &Arc<CacheEntry>,
         _created_at: Instant,
     ) -> Option<Duration> {
@@ -49,7 +58,7 @@ impl Expiry<String, Arc<CacheEntry>> for MaxAgeExpiry {
 
     fn expire_after_update(
         &self,
-        _target: &String,
+        _key: &CacheKey,
         entry: &Arc<CacheEntry>,
         _updated_at: Instant,
         _remaining: Option<Duration>,
@@ -61,15 +70,15 @@ impl Expiry<String, Arc<CacheEntry>> for MaxAgeExpiry {
 pub struct ResponseCache {
     router: Router,
     state: AppState,
-    responses_by_target: Cache<String, Arc<CacheEntry>>,
+    entries: Cache<CacheKey, Arc<CacheEntry>>,
 }
 
 impl ResponseCache {
     pub fn new(router: Router, state: AppState) -> Self {
-        let responses_by_target = Cache::builder()
+        let entries = Cache::builder()
             .max_capacity(MAX_CACHED_BYTES)
-            .weigher(|target: &String, entry: &Arc<CacheEntry>| {
-                (target.len() + entry.response.byte_count())
+            .weigher(|key: &CacheKey, entry: &Arc<CacheEntry>| {
+                (ENTRY_OVERHEAD_BYTE_COUNT + key.target.len() + entry.response.byte_count())
                     .try_into()
                     .unwrap_or(u32::MAX)
             })
@@ -80,7 +89,7 @@ impl ResponseCache {
         Self {
             router,
             state,
-            responses_by_target,
+            entries,
         }
     }
 
@@ -89,8 +98,9 @@ impl ResponseCache {
         mut request: Request,
         peer: PeerAddress,
     ) -> Response {
+        let key = build_cache_key(&request);
         if matches!(*request.method(), Method::GET | Method::HEAD)
-            && let Some(cached) = self.responses_by_target.get(get_target(&request))
+            && let Some(cached) = self.entries.get(&key)
             && cached
                 .library_version
                 .is_none_or(|version| version == get_library_version(&self.state))
@@ -99,19 +109,18 @@ impl ResponseCache {
         }
         request.extensions_mut().insert(peer);
         // A separate task finishes the import even if the client stops waiting, so its retry is fast.
-        let task = tokio::spawn(async move { self.handle_miss(request).await });
+        let task = tokio::spawn(async move { self.handle_miss(key, request).await });
         task.await
             .unwrap_or_else(|error| Err(convert_error(error)))
             .into_response()
     }
 
-    async fn handle_miss(&self, mut request: Request) -> AppResult<Response> {
+    async fn handle_miss(&self, key: CacheKey, mut request: Request) -> AppResult<Response> {
         // The ETag needs the body. Hyper omits it from the answer to HEAD.
         if request.method() == Method::HEAD {
             *request.method_mut() = Method::GET;
         }
         let is_get = request.method() == Method::GET;
-        let target = get_target(&request).to_owned();
         let request_headers = request.headers().clone();
         // Read before the handler reads, so that a change between the two invalidates the entry.
         let library_version = get_library_version(&self.state);
@@ -129,24 +138,26 @@ impl ResponseCache {
         }
         let (parts, body) = response.into_parts();
         let body = to_bytes(body, usize::MAX).await.map_err(convert_error)?;
-        let encoded = EncodedResponse::encode(parts.headers, &body).map_err(convert_error)?;
+        let encoded =
+            EncodedResponse::encode(parts.headers, &body, key.encoding).map_err(convert_error)?;
         let response = encoded.build_response(&request_headers);
         if is_get && encoded.is_cacheable() {
             let entry = CacheEntry {
                 library_version: encoded.requires_revalidation().then_some(library_version),
                 response: encoded,
             };
-            self.responses_by_target.insert(target, Arc::new(entry));
+            self.entries.insert(key, Arc::new(entry));
         }
         Ok(response)
     }
 }
 
-fn get_target(request: &Request) -> &str {
-    request
-        .uri()
-        .path_and_query()
-        .map_or("/", |target| target.as_str())
+fn build_cache_key(request: &Request) -> CacheKey {
+    let target = request.uri().path_and_query();
+    CacheKey {
+        target: target.map_or("/", |target| target.as_str()).to_owned(),
+        encoding: Encoding::negotiate(request.headers()),
+    }
 }
 
 fn convert_error(error: impl std::error::Error) -> AppError {

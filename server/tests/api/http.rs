@@ -118,8 +118,10 @@ async fn gzip_body_decodes_to_the_plain_body(pool: MySqlPool) {
 }
 
 #[sqlx::test]
-async fn refused_gzip_is_not_used(pool: MySqlPool) {
+async fn refused_gzip_is_not_used_even_if_cached(pool: MySqlPool) {
     let app = TestApp::start(pool, &[build_genesis()]).await;
+    app.send_request(build_request("accept-encoding", "gzip"))
+        .await;
 
     let response = app
         .send_request(build_request("accept-encoding", "gzip;q=0"))

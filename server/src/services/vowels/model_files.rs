@@ -21,6 +21,9 @@ pub fn get_model_directory(data_directory: &Path) -> PathBuf {
 pub async fn load_model(state: &AppState, sha256: &str) -> AppResult<Arc<Model>> {
     let path = get_model_directory(&state.data_directory).join(sha256);
     let load = async {
+        // Frees a replaced model first, so that two are not in memory together.
+        state.vowelizer_cache.invalidate_all();
+        state.vowelizer_cache.run_pending_tasks().await;
         match tokio::task::spawn_blocking(move || read_model(&path)).await? {
             Err(error) if error.kind() == ErrorKind::NotFound => Err(MODEL_NOT_READY),
             result => result.map(Arc::new).map_err(AppError::from),
