@@ -111,6 +111,9 @@ pub struct PublisherConfig {
     /// Number of reverse proxies in front of this server that append to X-Forwarded-For
     #[arg(long, env = "TRUSTED_PROXY_COUNT", default_value_t = 0)]
     pub trusted_proxy_count: usize,
+    /// Disk space for received scans, in megabytes. Uploads past it are told to try later
+    #[arg(long, env = "SCAN_QUOTA_MB", default_value_t = 10_240)]
+    pub scan_quota_mb: u32,
     /// smtps://USER:PASSWORD@HOST:465, or smtp://USER:PASSWORD@HOST:587?tls=required
     #[arg(long, env = "SMTP_URL", hide_env_values = true)]
     pub smtp_url: Option<String>,

@@ -12,6 +12,9 @@ use axum::response::{IntoResponse, Response};
 use crate::api::{ApiError, ErrorCode};
 use crate::provider::ProviderError;
 
+/// Space is freed by the publisher, not by the server.
+const STORAGE_RETRY_DELAY: Duration = Duration::from_hours(1);
+
 pub type AppResult<T> = Result<T, AppError>;
 
 /// Cloneable, because every request that waits on one import receives its error.
@@ -23,6 +26,8 @@ pub enum AppError {
     InvalidRequest(String),
     #[error("{0}")]
     LimitExceeded(String),
+    #[error("scan does not fit in the server's quota of {quota_megabyte_count} MB for scans")]
+    StorageFull { quota_megabyte_count: u64 },
     #[error("page at index {page_index} is not a PNG or JPEG image")]
     UnsupportedFileType { page_index: u32 },
     #[error("upload sent no data for {timeout_seconds} s")]
@@ -64,6 +69,7 @@ impl AppError {
             Self::RateLimited { retry_after, .. } | Self::ModelNotReady { retry_after } => {
                 *retry_after
             }
+            Self::StorageFull { .. } => STORAGE_RETRY_DELAY,
             Self::Provider(error) => match **error {
                 ProviderError::RateLimited { retry_after } => retry_after,
                 _ => return None,
@@ -78,6 +84,7 @@ impl AppError {
             Self::NotFound { .. } => (StatusCode::NOT_FOUND, ErrorCode::NotFound),
             Self::InvalidRequest(_) => (StatusCode::BAD_REQUEST, ErrorCode::InvalidRequest),
             Self::LimitExceeded(_) => (StatusCode::PAYLOAD_TOO_LARGE, ErrorCode::LimitExceeded),
+            Self::StorageFull { .. } => (StatusCode::INSUFFICIENT_STORAGE, ErrorCode::StorageFull),
             Self::UnsupportedFileType { .. } => (
                 StatusCode::UNSUPPORTED_MEDIA_TYPE,
                 ErrorCode::UnsupportedFileType,

@@ -14,6 +14,9 @@
 {{ ui::notice_banner(notice) }}
 <p id="announcement" class="visually-hidden" role="status"></p>
 <div id="queue" class="stack" data-version="{{ version }}">
+  {% if let Some(megabyte_count) = find_low_free_space() %}
+  <p class="banner" id="low-space">{{ ui::icon("alert") }}Only {{ megabyte_count }}&nbsp;MB is left for scans. One that does not fit waits on the reader’s phone. Delete declined scans, or ask whoever runs your server for more space.</p>
+  {% endif %}
   <nav class="filters" aria-label="Scans by decision">
     {% for (state, count) in counts %}
     <a id="filter-{{ state }}" href="/publisher/scans?state={{ state }}"{% if *state == filter %} aria-current="page"{% endif %}>{{ ui::state_label(state) }} <span>{{ count }}</span></a>

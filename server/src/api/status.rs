@@ -31,6 +31,8 @@ pub enum ErrorCode {
     RateLimited,
     /// The request is past a limit on size or count. The message names the limit.
     LimitExceeded,
+    /// The server's disk space for scans is used up. The same upload can succeed later.
+    StorageFull,
     /// An uploaded page is not a PNG or JPEG image.
     UnsupportedFileType,
     /// The publisher has not approved the scan for reading aloud.

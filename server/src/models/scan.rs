@@ -74,18 +74,25 @@ pub async fn count_scans(pool: &MySqlPool, state: ApprovalState) -> sqlx::Result
         .await
 }
 
+pub async fn sum_byte_counts(executor: impl MySqlExecutor<'_>) -> sqlx::Result<u64> {
+    sqlx::query_scalar("SELECT CAST(COALESCE(SUM(byte_count), 0) AS UNSIGNED) FROM scans")
+        .fetch_one(executor)
+        .await
+}
+
 /// Stores a new scan or a new revision, as pending.
 pub async fn save_scan(
     connection: &mut MySqlConnection,
     header: &ScanHeader,
     content_id: &str,
+    byte_count: u64,
 ) -> sqlx::Result<()> {
     sqlx::query(
-        "INSERT INTO scans (id, revision, title, language, page_count, content_id, state, received_at)
-         VALUES (?, ?, ?, ?, ?, ?, ?, UTC_TIMESTAMP(3))
+        "INSERT INTO scans (id, revision, title, language, page_count, content_id, byte_count, state, received_at)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, UTC_TIMESTAMP(3))
          ON DUPLICATE KEY UPDATE revision = VALUES(revision), title = VALUES(title),
              language = VALUES(language), page_count = VALUES(page_count), content_id = VALUES(content_id),
-             state = VALUES(state), received_at = VALUES(received_at), is_update = TRUE",
+             byte_count = VALUES(byte_count), state = VALUES(state), received_at = VALUES(received_at), is_update = TRUE",
     )
     .bind(&header.id)
     .bind(header.revision)
@@ -93,6 +100,7 @@ pub async fn save_scan(
     .bind(<&str>::from(header.language))
     .bind(header.page_count)
     .bind(content_id)
+    .bind(byte_count)
     .bind(<&str>::from(ApprovalState::Pending))
     .execute(connection)
     .await?;

@@ -6,3 +6,6 @@ pub mod numbering;
 pub mod presentation;
 pub mod scan_manifest;
 pub mod text;
+
+/// The unit of the limits on uploads.
+pub const MEGABYTE: u64 = 1024 * 1024;

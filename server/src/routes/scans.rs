@@ -3,16 +3,17 @@ use axum::extract::rejection::PathRejection;
 use axum::extract::{Path, Request, State};
 use utoipa::ToSchema;
 
-use super::upload::{MEGABYTE, Upload};
+use super::upload::Upload;
 use super::{CacheHeader, UNCACHEABLE};
 use crate::api::{ApiError, Approval, ScanManifest};
 use crate::error::{AppError, AppResult};
+use crate::publishing::MEGABYTE;
 use crate::services::AppState;
 use crate::services::publisher::rate_limit::ClientKey;
-use crate::services::publisher::scan_upload::{ScanUpload, count_upload};
+use crate::services::publisher::scan_upload::{ScanUpload, admit_upload};
 use crate::services::publisher::scans;
 
-const MAX_UPLOAD_BYTE_COUNT: u64 = 500 * MEGABYTE;
+pub(super) const MAX_UPLOAD_BYTE_COUNT: u64 = 500 * MEGABYTE;
 const MAX_MANIFEST_BYTE_COUNT: u64 = 32 * MEGABYTE;
 
 /// The fields of `POST /scans`, in this order.
@@ -38,6 +39,7 @@ struct ScanForm {
     request_body(content = inline(ScanForm), content_type = "multipart/form-data"),
     responses(
         (status = OK, description = "The state of the stored revision.", body = Approval),
+        (status = INSUFFICIENT_STORAGE, description = "`storage_full`: the scan does not fit now; see `Retry-After`.", body = ApiError),
         (status = "default", description = "An error. Nothing was stored.", body = ApiError),
     )
 )]
@@ -47,7 +49,7 @@ pub async fn receive_scan(
     request: Request,
 ) -> AppResult<(CacheHeader, Json<Approval>)> {
     let mut upload = Upload::start(request, MAX_UPLOAD_BYTE_COUNT).await?;
-    count_upload(&state, client)?;
+    admit_upload(&state, client, upload.declared_byte_count).await?;
     let manifest = upload
         .read_field()
         .await?

@@ -17,14 +17,16 @@ use futures_util::{FutureExt, Stream, StreamExt, stream};
 use tokio::time::timeout;
 
 use crate::error::{AppError, AppResult};
+use crate::publishing::MEGABYTE;
 
-pub const MEGABYTE: u64 = 1024 * 1024;
 const IDLE_TIMEOUT: Duration = Duration::from_secs(60);
 const DRAIN_TIMEOUT: Duration = Duration::from_secs(30);
 /// Bounds a preamble or a part's headers, which the parser holds whole.
 const MAX_UNPARSED_BYTE_COUNT: u64 = MEGABYTE;
 
 pub struct Upload {
+    /// 0 for a body with no `Content-Length`.
+    pub declared_byte_count: u64,
     multipart: Multipart,
     source: BodySource,
 }
@@ -52,18 +54,23 @@ impl Upload {
             received_byte_count: 0,
             max_byte_count,
         };
-        let declared_length = parts
+        let declared_byte_count = parts
             .headers
             .get(CONTENT_LENGTH)
-            .and_then(|value| value.to_str().ok()?.parse().ok());
-        check_size("request body", declared_length.unwrap_or(0), max_byte_count)?;
+            .and_then(|value| value.to_str().ok()?.parse().ok())
+            .unwrap_or(0);
+        check_size("request body", declared_byte_count, max_byte_count)?;
 
         let mut request = Request::from_parts(parts, Body::from_stream(receiver));
         DefaultBodyLimit::disable().apply(&mut request);
         let multipart = Multipart::from_request(request, &())
             .await
             .map_err(|rejection| AppError::InvalidRequest(rejection.body_text()))?;
-        Ok(Self { multipart, source })
+        Ok(Self {
+            declared_byte_count,
+            multipart,
+            source,
+        })
     }
 
     pub async fn read_field(&mut self) -> AppResult<Option<UploadField<'_>>> {

@@ -21,6 +21,7 @@ pub struct PlainTextBuilder {
 
 impl PlainTextBuilder {
     pub fn push_text(&mut self, text: &str) {
+        self.text.reserve(text.len());
         for character in text.chars() {
             if character.is_whitespace() {
                 self.push_space();

@@ -1,11 +1,13 @@
 //! Decodes the Unicode encodings that Notepad and Word write.
 
+use std::borrow::Cow;
+
 use super::ManuscriptError;
 
 /// Word (.docx and .doc), rich text and PDF.
 const DOCUMENT_SIGNATURES: [&[u8]; 4] = [b"PK\x03\x04", b"\xD0\xCF\x11\xE0", b"{\\rtf", b"%PDF-"];
 
-pub fn decode_text(bytes: &[u8]) -> Result<String, ManuscriptError> {
+pub fn decode_text(bytes: &[u8]) -> Result<Cow<'_, str>, ManuscriptError> {
     if DOCUMENT_SIGNATURES
         .iter()
         .any(|signature| bytes.starts_with(signature))
@@ -16,9 +18,9 @@ pub fn decode_text(bytes: &[u8]) -> Result<String, ManuscriptError> {
         return Err(ManuscriptError::LostLetters);
     }
     let text = match bytes {
-        [0xFF, 0xFE, rest @ ..] => decode_utf16(rest, u16::from_le_bytes),
-        [0xFE, 0xFF, rest @ ..] => decode_utf16(rest, u16::from_be_bytes),
-        [0xEF, 0xBB, 0xBF, rest @ ..] | rest => String::from_utf8(rest.to_vec()).ok(),
+        [0xFF, 0xFE, rest @ ..] => decode_utf16(rest, u16::from_le_bytes).map(Cow::Owned),
+        [0xFE, 0xFF, rest @ ..] => decode_utf16(rest, u16::from_be_bytes).map(Cow::Owned),
+        [0xEF, 0xBB, 0xBF, rest @ ..] | rest => str::from_utf8(rest).ok().map(Cow::Borrowed),
     };
     // UTF-32, and UTF-16 with no byte order mark, can decode without error into text with NULs.
     text.filter(|text| !text.contains('\0'))

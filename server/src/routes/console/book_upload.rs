@@ -1,5 +1,7 @@
 //! Uploads a new book, or new text for a book.
 
+use std::pin::pin;
+
 use axum::extract::{Path, Request, State};
 use futures_util::TryStreamExt;
 
@@ -7,9 +9,10 @@ use super::book_forms::{BOOKS_PATH, build_form_values, format_book_path};
 use super::forms::{BookFormKind, BookFormPage, FormValues};
 use super::page::{Notice, PageResult, redirect_with_notice, render_invalid_form, render_page};
 use crate::error::{AppError, AppResult};
+use crate::publishing::MEGABYTE;
 use crate::publishing::manuscript::{Syntax, parse_manuscript};
 use crate::publishing::text::TextSection;
-use crate::routes::upload::{MEGABYTE, Upload, UploadField};
+use crate::routes::upload::{Upload, UploadField};
 use crate::services::AppState;
 use crate::services::publisher::books::{self, BookChange};
 
@@ -131,9 +134,11 @@ async fn read_text(field: UploadField<'_>) -> AppResult<String> {
 }
 
 async fn read_bytes(field: UploadField<'_>, max_byte_count: u64) -> AppResult<Vec<u8>> {
-    field
-        .into_chunks(max_byte_count)
-        .map_ok(Vec::from)
-        .try_concat()
-        .await
+    // A buffer that grows leaves its earlier copies resident. Capacity that is never written takes no memory.
+    let mut bytes = Vec::with_capacity(max_byte_count as usize);
+    let mut chunks = pin!(field.into_chunks(max_byte_count));
+    while let Some(chunk) = chunks.try_next().await? {
+        bytes.extend_from_slice(&chunk);
+    }
+    Ok(bytes)
 }

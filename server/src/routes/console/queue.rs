@@ -7,8 +7,11 @@ use serde::Deserialize;
 use super::page::{Notice, PageResult, render_page};
 use crate::api::ApprovalState;
 use crate::models::scan::ScanRecord;
+use crate::publishing::MEGABYTE;
+use crate::routes::scans::MAX_UPLOAD_BYTE_COUNT;
 use crate::services::AppState;
 use crate::services::publisher::changes::subscribe_to_changes;
+use crate::services::publisher::scan_quota::read_free_byte_count;
 use crate::services::publisher::scans::{count_scans, list_scans};
 
 const SCANS_PER_PAGE: u32 = 50;
@@ -31,6 +34,14 @@ struct QueuePage {
     scans: Vec<ScanRecord>,
     page_number: u32,
     page_count: u32,
+    free_byte_count: u64,
+}
+
+impl QueuePage {
+    /// Returns the free megabytes, once they are too few for the largest upload.
+    fn find_low_free_space(&self) -> Option<u64> {
+        (self.free_byte_count < MAX_UPLOAD_BYTE_COUNT).then_some(self.free_byte_count / MEGABYTE)
+    }
 }
 
 pub async fn show_queue(
@@ -62,5 +73,6 @@ pub async fn show_queue(
         scans: list_scans(&state, query.state, offset, SCANS_PER_PAGE).await?,
         page_number,
         page_count,
+        free_byte_count: read_free_byte_count(&state).await?,
     })
 }

@@ -2,7 +2,7 @@
 
 use std::io;
 use std::path::Path;
-use std::time::Duration;
+use std::time::{Duration, Instant};
 
 use super::content::get_staging_root;
 use crate::error::AppResult;
@@ -24,8 +24,14 @@ pub async fn run_worker(state: AppState) {
 }
 
 pub async fn remove_expired_data(state: &AppState) -> AppResult<()> {
-    state.publisher.sign_in_limit.remove_idle_clients();
-    state.publisher.scan_upload_limit.remove_idle_clients();
+    state
+        .publisher
+        .sign_in_limit
+        .remove_idle_clients(Instant::now());
+    state
+        .publisher
+        .scan_upload_limit
+        .remove_idle_clients(Instant::now());
     enforce_query_timeout(delete_expired_sessions(&state.pool)).await?;
     let root = get_staging_root(state);
     match tokio::task::spawn_blocking(move || delete_abandoned_directories(&root)).await? {

@@ -11,6 +11,7 @@ pub mod mail;
 pub mod maintenance;
 pub(crate) mod rate_limit;
 pub(crate) mod scan_publication;
+pub(crate) mod scan_quota;
 pub(crate) mod scan_upload;
 pub mod scans;
 pub(crate) mod sessions;

@@ -3,6 +3,7 @@
 use std::fs::File;
 use std::io::{self, BufReader, Seek};
 use std::path::Path;
+use std::time::Instant;
 
 use bytes::Bytes;
 use futures_util::{Stream, TryStreamExt};
@@ -17,26 +18,41 @@ use super::content::{
 };
 use super::create_random_id;
 use super::rate_limit::ClientKey;
+use super::scan_quota::Reservation;
 use super::scans::get_approval;
 use crate::api::Approval;
 use crate::error::{AppError, AppResult};
 use crate::models::change::{Topic, begin_change};
 use crate::models::mail_job::enqueue_job;
-use crate::models::scan::{ScanRecord, find_scan, save_scan};
+use crate::models::scan::{ScanRecord, find_scan, save_scan, sum_byte_counts};
 use crate::publishing::scan_manifest::{ScanHeader, validate_manifest};
 use crate::services::AppState;
 
 const MAX_PAGE_MEGAPIXELS: usize = 110;
+/// The file system block that even a tiny file takes.
+const FILE_OVERHEAD_BYTE_COUNT: u64 = 4096;
 
 /// Dropping it deletes what was written so far.
 pub struct ScanUpload {
     directory: TempDir,
+    reservation: Reservation,
     header: ScanHeader,
     received_page_count: u32,
 }
 
-pub fn count_upload(state: &AppState, client: ClientKey) -> AppResult<()> {
-    state.publisher.scan_upload_limit.count_request(client)
+/// Refuses an upload before its body is read, if the client is past its rate limit or the scan cannot fit.
+pub async fn admit_upload(
+    state: &AppState,
+    client: ClientKey,
+    declared_byte_count: u64,
+) -> AppResult<()> {
+    state
+        .publisher
+        .scan_upload_limit
+        .count_request(client, Instant::now())?;
+    let quota = &state.publisher.scan_quota;
+    quota.set_stored_byte_count(sum_byte_counts(&state.pool).await?);
+    quota.require_free_space(declared_byte_count)
 }
 
 impl ScanUpload {
@@ -46,7 +62,8 @@ impl ScanUpload {
     ) -> AppResult<Self> {
         let directory = create_staging_directory(state).await?;
         let manifest_path = directory.path().join("manifest.json");
-        write_stream(&manifest_path, manifest).await?;
+        let mut reservation = Reservation::new(state.publisher.scan_quota.clone());
+        write_stream(&manifest_path, manifest, &mut reservation).await?;
         let _permit = state.publisher.manifest_permits.acquire().await;
         let task = tokio::task::spawn_blocking(move || {
             // From a reader, so that the file's bytes are not in memory beside the parsed text.
@@ -59,6 +76,7 @@ impl ScanUpload {
             write_text(directory.path(), sections)?;
             Ok(Self {
                 directory,
+                reservation,
                 header,
                 received_page_count: 0,
             })
@@ -73,7 +91,7 @@ impl ScanUpload {
             return Err(self.create_page_count_error());
         }
         let path = get_page_path(self.directory.path(), page_index);
-        write_stream(&path, image).await?;
+        write_stream(&path, image, &mut self.reservation).await?;
         tokio::task::spawn_blocking(move || validate_page(&path, page_index)).await?
     }
 
@@ -95,10 +113,22 @@ impl ScanUpload {
             return get_approval(state, &stored.id).await;
         }
         let Self {
-            directory, header, ..
+            directory,
+            reservation,
+            header,
+            ..
         } = self;
         let content_id = create_random_id();
-        save_scan(&mut transaction, &header, &content_id).await?;
+        save_scan(
+            &mut transaction,
+            &header,
+            &content_id,
+            reservation.byte_count(),
+        )
+        .await?;
+        // Another instance can have stored a scan since this upload was admitted.
+        let stored_byte_count = sum_byte_counts(&mut *transaction).await?;
+        reservation.commit(stored_byte_count)?;
         enqueue_job(&mut transaction, &header.id, header.revision).await?;
         // After the queries, so that a failed one leaves no directory behind.
         commit_directory(state, directory, &content_id).await?;
@@ -160,10 +190,16 @@ fn is_same_text(left: &StoredText, right: &StoredText, titles: &[String; 2]) -> 
     Ok(true)
 }
 
-async fn write_stream(path: &Path, chunks: impl Stream<Item = AppResult<Bytes>>) -> AppResult<()> {
+async fn write_stream(
+    path: &Path,
+    chunks: impl Stream<Item = AppResult<Bytes>>,
+    reservation: &mut Reservation,
+) -> AppResult<()> {
+    reservation.add_bytes(FILE_OVERHEAD_BYTE_COUNT)?;
     let mut file = tokio::fs::File::create(path).await?;
     let mut chunks = std::pin::pin!(chunks);
     while let Some(chunk) = chunks.try_next().await? {
+        reservation.add_bytes(chunk.len() as u64)?;
         file.write_all(&chunk).await?;
     }
     file.flush().await?;

@@ -1,7 +1,7 @@
 //! Signs the publisher in and out. A token is a JWT that names a row of `publisher_sessions`.
 
 use std::collections::HashSet;
-use std::time::Duration;
+use std::time::{Duration, Instant};
 
 use anyhow::ensure;
 use argon2::Argon2;
@@ -58,7 +58,10 @@ pub async fn sign_in(
     email: &str,
     password: &str,
 ) -> AppResult<Option<String>> {
-    state.publisher.sign_in_limit.count_request(client)?;
+    state
+        .publisher
+        .sign_in_limit
+        .count_request(client, Instant::now())?;
     let email = normalize_email(email);
     let password_hash = model::find_password_hash(&state.pool, &email).await?;
     if !verify_password(state, password.to_owned(), password_hash).await? {

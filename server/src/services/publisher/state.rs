@@ -1,17 +1,16 @@
-use std::num::NonZeroU32;
+use std::sync::Arc;
+use std::time::Duration;
 
-use governor::Quota;
 use reqwest::Url;
 use tokio::sync::{Semaphore, watch};
 
 use super::mail::Mailer;
 use super::rate_limit::ClientRateLimit;
+use super::scan_quota::ScanQuota;
 use super::sessions::SigningKey;
 use crate::config::PublisherConfig;
 use crate::models::change::ChangeCounters;
 
-const SIGN_IN_QUOTA: Quota = Quota::per_minute(NonZeroU32::new(10).unwrap());
-const SCAN_UPLOAD_QUOTA: Quota = Quota::per_hour(NonZeroU32::new(30).unwrap());
 /// Each check takes 19 MB of memory.
 const MAX_CONCURRENT_PASSWORD_CHECK_COUNT: usize = 2;
 /// A manifest of 32 MB takes several times that once it is parsed, and anyone can send one.
@@ -25,6 +24,7 @@ pub struct PublisherState {
     pub(super) counters: watch::Sender<ChangeCounters>,
     pub(super) sign_in_limit: ClientRateLimit,
     pub(super) scan_upload_limit: ClientRateLimit,
+    pub(super) scan_quota: Arc<ScanQuota>,
     pub(super) password_check_permits: Semaphore,
     pub(super) manifest_permits: Semaphore,
 }
@@ -38,8 +38,17 @@ impl PublisherState {
             signing_key: SigningKey::new(config.signing_key.as_deref().unwrap_or_default())?,
             mailer: Mailer::from_config(config)?,
             counters: watch::Sender::default(),
-            sign_in_limit: ClientRateLimit::new(SIGN_IN_QUOTA, "10 sign-in attempts a minute"),
-            scan_upload_limit: ClientRateLimit::new(SCAN_UPLOAD_QUOTA, "30 scan uploads an hour"),
+            sign_in_limit: ClientRateLimit::new(
+                10,
+                Duration::from_mins(1),
+                "10 sign-in attempts a minute",
+            ),
+            scan_upload_limit: ClientRateLimit::new(
+                30,
+                Duration::from_hours(1),
+                "30 scan uploads an hour",
+            ),
+            scan_quota: Arc::new(ScanQuota::new(config.scan_quota_mb)),
             password_check_permits: Semaphore::new(MAX_CONCURRENT_PASSWORD_CHECK_COUNT),
             manifest_permits: Semaphore::new(MAX_CONCURRENT_MANIFEST_COUNT),
         })

@@ -7,4 +7,6 @@ mod escaping;
 mod live_queue;
 mod mail;
 mod rate_limits;
+mod scan_quota;
 mod scan_uploads;
+mod scan_validation;

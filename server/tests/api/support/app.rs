@@ -56,6 +56,7 @@ impl TestApp {
         };
         let publisher_config = PublisherConfig {
             signing_key: Some(SIGNING_KEY.to_owned()),
+            scan_quota_mb: 1024,
             ..PublisherConfig::default()
         };
         let data_directory = Arc::new(TempDir::new().unwrap());

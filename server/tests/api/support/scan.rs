@@ -5,6 +5,7 @@ use super::{MultipartBody, TestApp, TestResponse};
 pub const SCAN_ID: &str = "scan-6f1c0a52-93d4-4b7e-8a10-2c5e7d9b3f41";
 pub const SCAN_PATH: &str = "/publisher/scans/scan-6f1c0a52-93d4-4b7e-8a10-2c5e7d9b3f41";
 pub const APPROVAL_URI: &str = "/books/scan-6f1c0a52-93d4-4b7e-8a10-2c5e7d9b3f41/approval";
+pub const NO_FILES: [&str; 0] = [];
 /// The start of a JPEG of 16 by 16 pixels.
 pub const JPEG_HEADER: &[u8] = b"\xFF\xD8\xFF\xC0\0\x0B\x08\0\x10\0\x10\x01\x01\x11\0\xFF\xD9";
 
