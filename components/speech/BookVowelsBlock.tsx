@@ -32,7 +32,7 @@ export function BookVowelsBlock({ contents }: { contents: BookContents }): React
   const { t } = useLocalization();
   const database = useDatabase();
   const { vowelFetcher } = useSpeech();
-  const fetch = useSpeechValue((speech) => speech.vowelFetcher.fetches)[bookId];
+  const vowelFetch = useSpeechValue((speech) => speech.vowelFetcher.fetches)[bookId];
   const commentatorIds = listCommentatorIds(Object.values(useCycles().cycles));
   const { formatSize } = useDownloadFormatter();
   const reportSave = useSaveReporter();
@@ -40,13 +40,13 @@ export function BookVowelsBlock({ contents }: { contents: BookContents }): React
     queryKey: ['bookVowels', bookId],
     queryFn: () => readBookVowels(database, bookId),
     // Read again when a fetch ends.
-    enabled: !fetch,
+    enabled: !vowelFetch,
     staleTime: 0,
   });
   const startFetch = (): void => void vowelFetcher.fetchBookVowels(contents, commentatorIds);
 
-  if (fetch) {
-    const { finishedCount, sectionCount, failure } = fetch;
+  if (vowelFetch) {
+    const { finishedCount, sectionCount, failure } = vowelFetch;
     const cancel = { label: t('common.cancel'), onPress: () => vowelFetcher.cancelFetch(bookId) };
     return (
       <CardBlock>

@@ -47,7 +47,7 @@ export async function launchWithVoice(options) {
 }
 
 /** Starts at a paragraph of Genesis 1, counted from 1, and plays on until `count` utterances have been due. */
-export async function listen({ controller, speaker }, paragraphNumber, count = 1) {
+export async function playFromParagraph({ controller, speaker }, paragraphNumber, count = 1) {
   await controller.startPlayback({ ...GENESIS, paragraphIndex: paragraphNumber - 1 });
   await flushPromises();
   for (let index = 1; index < count; index += 1) await speaker.finishUtterance();

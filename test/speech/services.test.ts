@@ -2,13 +2,13 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { createDurationTimer } from '@/domain/speech/playback/sleepTimer';
 
-import { launchWithVoice, listen, setOnline } from './serviceDriver';
+import { launchWithVoice, playFromParagraph, setOnline } from './serviceDriver';
 
 describe('what is read', () => {
   it('reads each layer of the cycle after its paragraph, with vowels added', async () => {
     const app = await launchWithVoice({ settings: { readAloudMode: 'withCommentary' } });
 
-    await listen(app, 3, 5);
+    await playFromParagraph(app, 3, 5);
 
     expect(app.speaker.listTexts()).toEqual(['פַסקה 3', 'דַיבור רַאשון', 'דַיבור שַני', 'Paragraph 3', 'פַסקה 4']);
   });
@@ -19,7 +19,7 @@ describe('what is read', () => {
       cycle: { readAloudMode: 'textOnly', continueChapter: false },
     });
 
-    await listen(app, 14, 2);
+    await playFromParagraph(app, 14, 2);
 
     expect(app.speaker.listTexts()).toEqual(['פַסקה 14']);
     expect(app.speaker.state).toBe('stopped');
@@ -29,7 +29,7 @@ describe('what is read', () => {
     const edits = [{ targetKind: 'section', targetId: 'genesis.2', action: 'remove', value: null }];
     const app = await launchWithVoice({ edits });
 
-    await listen(app, 14, 2);
+    await playFromParagraph(app, 14, 2);
 
     expect(app.speaker.state).toBe('stopped');
   });
@@ -38,7 +38,7 @@ describe('what is read', () => {
     const app = await launchWithVoice({ settings: { textLang: 'en' } });
     app.speaker.isEnglishVoiceInstalled = false;
 
-    await listen(app, 1);
+    await playFromParagraph(app, 1);
 
     expect(app.controller.playback.getValue().failure).toBe('noEnglishVoice');
   });
@@ -46,7 +46,7 @@ describe('what is read', () => {
   it('reads Yiddish without asking for vowels', async () => {
     const app = await launchWithVoice({ language: 'yi' });
 
-    await listen(app, 1);
+    await playFromParagraph(app, 1);
 
     expect(app.speaker.utterances).toMatchObject([{ isYiddish: true, text: { text: 'פסקה 1' } }]);
   });
@@ -57,7 +57,7 @@ describe('what is read', () => {
     section.bookId = 'publisher-1';
     section.paragraphs = [{ ...section.paragraphs[0], textHe: 'דער רבי איז געקומען' }];
 
-    await listen(app, 1);
+    await playFromParagraph(app, 1);
 
     expect(app.speaker.utterances).toMatchObject([
       { isYiddish: true, text: { text: 'דער רבי איז געקומען' } },
@@ -70,7 +70,7 @@ describe('when the contents do not load', () => {
     const app = await launchWithVoice({ settings });
     const { contents } = app.phone.server.library;
     app.phone.server.library.contents = {};
-    await listen(app, 14);
+    await playFromParagraph(app, 14);
     return { ...app, contents };
   }
 
@@ -114,7 +114,7 @@ describe('when the contents do not load', () => {
 describe('controls', () => {
   it('skips offline within a chapter that speech has continued into', async () => {
     const app = await launchWithVoice();
-    await listen(app, 14, 2);
+    await playFromParagraph(app, 14, 2);
     setOnline(app.phone, false);
 
     app.controller.skipParagraph('next');
@@ -132,7 +132,7 @@ describe('controls', () => {
     'skips to the %s paragraph from the layers of paragraph %i',
     async (direction, paragraphNumber, expected) => {
       const app = await launchWithVoice({ settings: { readAloudMode: 'withCommentary' } });
-      await listen(app, paragraphNumber, 2);
+      await playFromParagraph(app, paragraphNumber, 2);
 
       app.controller.skipParagraph(direction);
       await flushPromises();
@@ -144,7 +144,7 @@ describe('controls', () => {
 
   it('repeats the current comment at a new speed', async () => {
     const app = await launchWithVoice({ settings: { readAloudMode: 'withCommentary' } });
-    await listen(app, 3, 3);
+    await playFromParagraph(app, 3, 3);
 
     app.controller.setPreferences({
       ...app.preferences,
@@ -158,7 +158,7 @@ describe('controls', () => {
 
   it('resumes the same passage after a system control has stopped the player', async () => {
     const app = await launchWithVoice();
-    await listen(app, 3);
+    await playFromParagraph(app, 3);
     app.speaker.request.onSystemStop();
 
     app.controller.togglePause();
@@ -170,7 +170,7 @@ describe('controls', () => {
   it('plays nothing after a stop that came while the text was loading', async () => {
     const app = await launchWithVoice();
 
-    const start = listen(app, 1);
+    const start = playFromParagraph(app, 1);
     app.controller.stopPlayback();
     await start;
 
@@ -179,7 +179,7 @@ describe('controls', () => {
 
   it('pauses after the listening time of the sleep timer', async () => {
     const app = await launchWithVoice();
-    await listen(app, 1);
+    await playFromParagraph(app, 1);
     app.controller.sleepTimer.setTimer(createDurationTimer(15));
     jest.useFakeTimers();
 
@@ -195,7 +195,7 @@ describe('controls', () => {
   it('resumes at the next chapter after reading one to its end', async () => {
     const app = await launchWithVoice({ settings: { continueChapter: false } });
 
-    await listen(app, 14, 2);
+    await playFromParagraph(app, 14, 2);
 
     expect(app.history.getValue()).toMatchObject([{ sectionId: 'genesis.2', paragraphIndex: 0 }]);
   });

@@ -2,7 +2,7 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import * as foreground from '@/services/device/foreground';
 
-import { launchSpeech, launchWithVoice, listen, setOnline } from './serviceDriver';
+import { launchSpeech, launchWithVoice, playFromParagraph, setOnline } from './serviceDriver';
 import { createPhone } from '../fakes/phone';
 
 describe('the voice download', () => {
@@ -49,7 +49,7 @@ describe('the voice download', () => {
   it('leaves speech paused if the voice arrives while the app is in the background', async () => {
     const app = await launchSpeech();
     app.controller.setAutoStart(true);
-    await listen(app, 1);
+    await playFromParagraph(app, 1);
     jest.spyOn(foreground, 'isAppActive').mockReturnValueOnce(false);
 
     app.voices.downloadVoice('litvish');

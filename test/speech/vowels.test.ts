@@ -1,6 +1,6 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
-import { launchSpeech, launchWithVoice, listen, setOnline } from './serviceDriver';
+import { launchSpeech, launchWithVoice, playFromParagraph, setOnline } from './serviceDriver';
 
 describe('vowels', () => {
   it('reads a book and its commentaries offline after its vowels were fetched', async () => {
@@ -8,7 +8,7 @@ describe('vowels', () => {
     await app.vowelFetcher.fetchBookVowels(app.phone.server.library.contents.genesis, ['rashi']);
     setOnline(app.phone, false);
 
-    await listen(app, 3, 2);
+    await playFromParagraph(app, 3, 2);
 
     expect(app.speaker.listTexts()).toEqual(['פַסקה 3', 'דַיבור רַאשון']);
   });
@@ -25,9 +25,9 @@ describe('vowels', () => {
 
   it('requests the vowels of a section once', async () => {
     const app = await launchWithVoice();
-    await listen(app, 1);
+    await playFromParagraph(app, 1);
 
-    await listen(app, 2);
+    await playFromParagraph(app, 2);
 
     expect(app.phone.speech.vowelizeRequests).toEqual([
       { bookId: 'genesis', sectionId: 'genesis.1', commentatorIds: [] },
@@ -36,7 +36,7 @@ describe('vowels', () => {
 
   it('stops, and forgets the position, when the book is a scan that is deleted', async () => {
     const app = await launchWithVoice();
-    await listen(app, 1);
+    await playFromParagraph(app, 1);
 
     app.scans.store.setValue({ scans: [] });
     await flushPromises();
@@ -49,7 +49,7 @@ describe('vowels', () => {
     const app = await launchWithVoice();
     app.phone.speech.refusedSectionIds = ['genesis.2'];
 
-    await listen(app, 14, 2);
+    await playFromParagraph(app, 14, 2);
 
     expect(app.controller.playback.getValue()).toMatchObject({
       failure: 'vowelsNeeded',
@@ -67,7 +67,7 @@ describe('vowels', () => {
     ];
     app.phone.speech.refusedSectionIds = ['genesis.1'];
 
-    await listen(app, 1);
+    await playFromParagraph(app, 1);
 
     expect(app.speaker.listTexts()).toEqual(['אָמֵן']);
   });
