@@ -26,14 +26,6 @@ export function CyclesScreen({ navigation }: ScreenProps<'Cycles'>): ReactElemen
   return (
     <Page title={t('cycles.title')}>
       <AppText color="mutedText">{t('cycles.introduction')}</AppText>
-      <SegmentedCard
-        label={t('cycles.granularity')}
-        values={GRANULARITIES}
-        selectedValue={granularity}
-        formatValue={(value) => t(`cycles.granularities.${value}`)}
-        onSelect={(value) => changeSettings({ granularity: value })}
-        note={t(`cycles.granularityDescriptions.${granularity}`)}
-      />
       <Group title={t('cycles.slots')}>
         <Card>
           {SLOTS.map((slot) => {
@@ -54,6 +46,14 @@ export function CyclesScreen({ navigation }: ScreenProps<'Cycles'>): ReactElemen
           })}
         </Card>
       </Group>
+      <SegmentedCard
+        label={t('cycles.granularity')}
+        values={GRANULARITIES}
+        selectedValue={granularity}
+        formatValue={(value) => t(`cycles.granularities.${value}`)}
+        onSelect={(value) => changeSettings({ granularity: value })}
+        note={t(`cycles.granularityDescriptions.${granularity}`)}
+      />
     </Page>
   );
 }

@@ -92,7 +92,7 @@ export function KeysScreen({ navigation }: ScreenProps<'Keys'>): ReactElement {
       <Group title={t('keys.assignToCycle')}>
         <Card>{cycleCommands.map(renderCommand)}</Card>
       </Group>
-      <Group title={t('speech.assignKey')}>
+      <Group title={t('keys.assignToSpeech')}>
         <Card>{SPEECH_COMMANDS.map(renderCommand)}</Card>
       </Group>
       <Group title={t('keys.assignToBook')}>

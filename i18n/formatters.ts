@@ -24,6 +24,11 @@ export function formatCycleName(cycle: Cycle, language: Language): string {
   return cycle.presetId ? t(`cycles.presets.${cycle.presetId}`) : t('cycles.unnamed', { slot: cycle.slot });
 }
 
+/** Returns the slot and the name, such as `2 Gemara`. */
+export function formatCycleLabel(cycle: Cycle, language: Language): string {
+  return `${cycle.slot} ${formatCycleName(cycle, language)}`;
+}
+
 export function formatEndMarker(section: Section, language: Language): string {
   return getTranslator(language)('reader.endMarker', {
     section: selectByLanguage(language, section.ref, section.refHe),
@@ -55,7 +60,10 @@ function listLayerEditions(section: Section, layer: Layer): Pick<Section, 'editi
   }
 }
 
-/** Returns one line per edition that `layers` draw on in `section`, with its licence, and then the provider. */
+/**
+ * Returns one line per edition that `layers` draw on in `section`, with its licence, and then the provider.
+ * A scan and a publisher's book have no edition, and do not come from the provider.
+ */
 export function formatCredits(section: Section, layers: readonly Layer[], language: Language): string[] {
   const lines = layers.flatMap((layer) => {
     const prefix = layer.kind === 'base' ? '' : `${formatDefaultLayerName(layer, language)}: `;
@@ -63,7 +71,7 @@ export function formatCredits(section: Section, layers: readonly Layer[], langua
       .flatMap(({ editionHe, editionEn }) => [editionHe, editionEn])
       .flatMap((edition) => (edition ? prefix + formatEdition(edition, language) : []));
   });
-  return [...new Set(lines), getTranslator(language)('reader.provider')];
+  return lines.length === 0 ? [] : [...new Set(lines), getTranslator(language)('reader.provider')];
 }
 
 /** Returns the layer's name, and which of its comments or verses this is if it has several. */

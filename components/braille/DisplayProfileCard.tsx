@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { CardBlock } from '@/components/common/CardBlock';
@@ -43,6 +44,9 @@ export function DisplayProfileCard(): ReactElement {
           onChange={(cellCount) => changeSettings({ cellCount })}
         />
         <CardBlock>
+          <AppText aria-hidden variant="rowTitle">
+            {t('braille.keyboard')}
+          </AppText>
           <SegmentedControl
             label={t('braille.keyboard')}
             values={KEYBOARD_TYPES}

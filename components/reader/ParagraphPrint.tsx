@@ -45,6 +45,11 @@ export function ParagraphPrint({
   const hasGutter =
     !theme.isLargeText && theme.fontScale * Math.max(heScale, laScale) < MIN_SCALE_WITHOUT_GUTTER;
   const lineWidth = columnWidth - 2 * SIZE.screenMargin - (hasGutter ? GUTTER_WIDTH : 0);
+  const layerTag = kind !== 'base' && (
+    <DirectionView direction={theme.direction} style={!hasGutter && styles.remainingWidth}>
+      <LayerTag step={step} steps={steps} color={kind} />
+    </DirectionView>
+  );
 
   return (
     <DirectionView
@@ -58,22 +63,18 @@ export function ParagraphPrint({
     >
       {isSpoken && <View testID="spokenHighlight" style={styles.highlight} />}
       <View
-        style={[
-          styles.number,
-          hasGutter && [styles.gutter, kind === 'base' && styles[`${language}BaseGutter`]],
-        ]}
+        style={
+          hasGutter ? [styles.gutter, kind === 'base' && styles[`${language}BaseGutter`]] : styles.topLine
+        }
       >
         <AppText variant="caption" color="mutedText" style={{ writingDirection: getDirection(language) }}>
           {language === 'he' ? formatHebrewNumeral(number) : String(number)}
         </AppText>
         {isBookmarked && <Icon name="bookmark" size={14} />}
+        {!hasGutter && layerTag}
       </View>
-      <View style={[styles.blocks, hasGutter && styles.blocksBesideGutter]}>
-        {kind !== 'base' && (
-          <DirectionView direction={theme.direction}>
-            <LayerTag step={step} steps={steps} color={kind} />
-          </DirectionView>
-        )}
+      <View style={[styles.blocks, hasGutter && styles.remainingWidth]}>
+        {hasGutter && layerTag}
         {step.blocks.map((block, index) => (
           <ReadingText
             key={index}
@@ -110,10 +111,10 @@ const useStyles = createStylesHook(({ colors, needsOutlines }) => ({
     borderRadius: RADIUS.field,
     backgroundColor: colors.surface,
   },
-  number: { alignItems: 'flex-start' },
-  gutter: { minWidth: GUTTER_WIDTH, paddingEnd: SPACING.xxs },
+  topLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  gutter: { alignItems: 'flex-start', minWidth: GUTTER_WIDTH, paddingEnd: SPACING.xxs },
   heBaseGutter: { paddingTop: SPACING.sm },
   enBaseGutter: { paddingTop: SPACING.xxs },
   blocks: { gap: SPACING.xs },
-  blocksBesideGutter: { flex: 1 },
+  remainingWidth: { flex: 1 },
 }));

@@ -24,6 +24,8 @@ interface ParagraphViewProps {
   marks: MarkOptions;
   /** Replaces the label, but not the print. */
   statusText: string | undefined;
+  /** Starts the label. */
+  cycleLabel: string | undefined;
   isBookmarked: boolean;
   isPortionEnd: boolean;
   isSpoken: boolean;
@@ -40,6 +42,7 @@ export const ParagraphView = memo(function ParagraphView({
   step: sourceStep,
   marks,
   statusText,
+  cycleLabel,
   isBookmarked,
   isPortionEnd,
   isSpoken,
@@ -55,7 +58,8 @@ export const ParagraphView = memo(function ParagraphView({
   const step = { ...sourceStep, blocks: sourceStep.blocks.map((block) => stripRichTextMarks(block, marks)) };
   const stepKey = `${getLayerKey(step.layer)}:${step.commentIndex}`;
   const textLanguage = step.blocks[0]?.language ?? language;
-  const prefix = showLabelPrefix ? `${formatLabelPrefix(step, paragraph.number, textLanguage)} ` : '';
+  const layerLabel = showLabelPrefix && formatLabelPrefix(step, paragraph.number, textLanguage);
+  const text = [cycleLabel && `${cycleLabel}:`, layerLabel, getStepText(step)].filter(Boolean).join(' ');
   const heading = localizeValue(paragraph.headingEn, paragraph.headingHe);
   return (
     <View
@@ -87,8 +91,8 @@ export const ParagraphView = memo(function ParagraphView({
         />
         <ParagraphTarget
           nativeId={getParagraphNativeId(paragraphIndex)}
-          stepKey={statusText ?? stepKey}
-          label={formatLabel(statusText ?? prefix + getStepText(step))}
+          stepKey={statusText ?? cycleLabel ?? stepKey}
+          label={formatLabel(statusText ?? text)}
           language={statusText ? language : textLanguage}
           customActions={customActions}
           canEscape={step.layerIndex > 0 || !!statusText}

@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, View, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
+import { ScrollView, View, type LayoutRectangle, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
@@ -16,10 +16,12 @@ import { isEmptyCycle, SLOTS, type Slot } from '@/domain/cycles/cycle';
 import { fitPresetLabel } from '@/domain/display/presetLabel';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import type { RunCommand } from '@/hooks/useReader';
-import { formatCycleName } from '@/i18n/formatters';
+import { formatCycleLabel, formatCycleName } from '@/i18n/formatters';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
 const MAX_NAME_WIDTH = 160;
+/** In a narrower column the Edit button scrolls with the slots, which would otherwise have room for only two. */
+const MIN_WIDTH_WITH_FIXED_EDIT = 360;
 
 interface PresetBarProps {
   activeSlot: Slot;
@@ -42,7 +44,8 @@ export function PresetBar({
   const insets = useSafeAreaInsets();
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
-  const viewportWidth = useColumnWidth() - (isLargeText ? 1 : 2) * (SIZE.minTarget + SPACING.xs) - SPACING.md;
+  const geometryRef = useRef<{ activeSlot?: LayoutRectangle; viewport?: LayoutRectangle }>({});
+  const isEditFixed = useColumnWidth() >= MIN_WIDTH_WITH_FIXED_EDIT && !isLargeText;
   const hasPlayback = usePlayback((playback) => playback !== null);
 
   function selectSlot(slot: Slot): void {
@@ -50,14 +53,14 @@ export function PresetBar({
     runCommand({ type: 'selectSlot', slot });
   }
 
-  function centerSlot({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    scrollViewRef.current?.scrollTo({
-      x: Math.max(0, layout.x + (layout.width - viewportWidth) / 2),
-      animated: false,
-    });
+  function centerActiveSlot(name: 'activeSlot' | 'viewport', layout: LayoutRectangle): void {
+    geometryRef.current[name] = layout;
+    const { activeSlot: slotLayout, viewport } = geometryRef.current;
+    if (!slotLayout || !viewport) return;
+    const x = Math.max(0, slotLayout.x + (slotLayout.width - viewport.width) / 2);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
   }
 
-  // In large type it scrolls with the slots, which would otherwise have room for only one.
   const editButton = (
     <IconButton
       icon="create-outline"
@@ -74,46 +77,54 @@ export function PresetBar({
         <DirectionView direction="ltr" style={styles.viewport}>
           <ScrollView
             ref={scrollViewRef}
+            testID="presetSlots"
             horizontal
+            onLayout={({ nativeEvent }) => centerActiveSlot('viewport', nativeEvent.layout)}
             showsHorizontalScrollIndicator={false}
             contentContainerStyle={styles.slots}
           >
             {SLOTS.map((slot) => {
               const isActive = slot === activeSlot;
               const isEmpty = isEmptyCycle(cycles[slot]);
-              const name = formatCycleName(cycles[slot], language);
               return (
                 <Touchable
                   key={slot}
                   role="button"
-                  label={fitPresetLabel(`${slot} ${name}`, cellCount)}
+                  label={fitPresetLabel(formatCycleLabel(cycles[slot], language), cellCount)}
                   isSelected={isActive}
                   customActions={[{ label: t('cycles.edit', { slot }), onPress: () => onEditCycle(slot) }]}
                   onPress={() => selectSlot(slot)}
                   onLongPress={() => onEditCycle(slot)}
-                  onLayout={(event) => isActive && centerSlot(event)}
+                  onLayout={({ nativeEvent }) =>
+                    isActive && centerActiveSlot('activeSlot', nativeEvent.layout)
+                  }
                   style={[styles.slot, isEmpty && styles.emptySlot, isActive && styles.activeSlot]}
                 >
                   <DirectionView aria-hidden direction={direction} style={styles.slotLabel}>
                     <AppText
-                      variant="rowTitle"
+                      variant="barTitle"
                       color={isActive ? 'onAccent' : isEmpty ? 'mutedText' : 'text'}
                     >
                       {String(slot)}
                     </AppText>
                     {isActive && (
-                      <AppText color="onAccent" numberOfLines={1} style={styles.name}>
-                        {name}
+                      <AppText
+                        variant={isLargeText ? 'barTitle' : 'body'}
+                        color="onAccent"
+                        numberOfLines={1}
+                        style={styles.name}
+                      >
+                        {formatCycleName(cycles[slot], language)}
                       </AppText>
                     )}
                   </DirectionView>
                 </Touchable>
               );
             })}
-            {isLargeText && editButton}
+            {!isEditFixed && editButton}
           </ScrollView>
         </DirectionView>
-        {!isLargeText && editButton}
+        {isEditFixed && editButton}
         {/* It stays during playback, so that the screen reader's cursor is not displaced. */}
         <IconButton
           icon="volume-high-outline"
@@ -145,6 +156,7 @@ const useStyles = createStylesHook(({ colors, direction }) => ({
   viewport: { flex: 1 },
   slots: {
     flexGrow: 1,
+    alignItems: 'center',
     flexDirection: direction === 'rtl' ? 'row-reverse' : 'row',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
-import { createStylesHook } from '@/context/ThemeContext';
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { SIZE, SPACING } from '@/theme/layout';
 
@@ -16,32 +16,40 @@ interface ReaderNoticeProps {
 
 /** A status line above the preset bar. Unlike a toast it is not announced, so it never covers the braille line. */
 export function ReaderNotice({ icon, message, action }: ReaderNoticeProps): ReactElement {
+  const { isLargeText } = useTheme();
   const styles = useStyles();
   const formatLabel = useAccessibleLabel();
   return (
-    <View style={styles.notice}>
-      <Icon name={icon} size={20} />
-      <View accessible role="note" aria-label={formatLabel(message)} style={styles.message}>
-        <AppText aria-hidden variant="caption">
-          {message}
-        </AppText>
+    <View style={styles.bar}>
+      <View style={styles.column}>
+        {!isLargeText && <Icon name={icon} size={20} />}
+        <View accessible role="note" aria-label={formatLabel(message)} style={styles.message}>
+          <AppText aria-hidden variant="caption">
+            {message}
+          </AppText>
+        </View>
+        {action && <IconButton {...action} />}
       </View>
-      {action && <IconButton {...action} />}
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  notice: {
+  bar: {
+    alignItems: 'center',
+    borderTopWidth: SIZE.border,
+    borderColor: colors.border,
+    backgroundColor: colors.tint,
+  },
+  column: {
+    width: '100%',
+    maxWidth: SIZE.maxColumnWidth,
     minHeight: SIZE.minTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     paddingStart: SIZE.screenMargin,
-    paddingEnd: SPACING.xs,
-    borderTopWidth: SIZE.border,
-    borderColor: colors.border,
-    backgroundColor: colors.tint,
+    paddingEnd: SPACING.md,
   },
   message: { flex: 1, paddingVertical: SPACING.xs },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextStyle } from 'react-native';
+import { Text, useWindowDimensions, type TextStyle } from 'react-native';
 
 import { DirectionView } from '@/components/common/DirectionView';
 import { useSettings } from '@/context/SettingsContext';
@@ -23,6 +23,9 @@ const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
 /** Lines do not break after a hyphen that follows a Hebrew letter unless a zero-width space allows it. */
 const HEBREW_HYPHEN_PATTERN = /[־-]/g;
 
+/** The largest font size, as a fraction of the window's height, at which a whole line shows between the bars. */
+const MAX_FONT_HEIGHT_RATIO = 0.25;
+
 interface ReadingTextProps {
   richText: RichText;
   /** An `excerpt` is a search hit, whose bold words are the matches. */
@@ -34,6 +37,7 @@ interface ReadingTextProps {
 export function ReadingText({ richText, variant, lineWidth }: ReadingTextProps): ReactElement {
   const { colors, fontScale, needsOutlines } = useTheme();
   const { settings } = useSettings();
+  const maxFontSize = useWindowDimensions().height * MAX_FONT_HEIGHT_RATIO;
   const direction = getDirection(richText.language);
   const mainScript = getScript(richText.language);
   const runs = splitIntoRuns(richText).map(addLineBreakOpportunities);
@@ -44,7 +48,7 @@ export function ReadingText({ richText, variant, lineWidth }: ReadingTextProps):
       text,
       script,
       baseSize: type.fontSize,
-      scale: fontScale * factor,
+      scale: Math.min(fontScale * factor, maxFontSize / type.fontSize),
       lineWidth,
     });
     return { fontSize, lineHeight: (fontSize * type.lineHeight) / type.fontSize };

@@ -23,6 +23,7 @@ interface SectionFooterProps {
 export function SectionFooter({ section, layers, runCommand }: SectionFooterProps): ReactElement {
   const { language } = useLocalization();
   const styles = useStyles();
+  const creditLines = formatCredits(section, layers, language);
   return (
     <View style={styles.footer}>
       <View style={styles.ornament}>
@@ -34,9 +35,11 @@ export function SectionFooter({ section, layers, runCommand }: SectionFooterProp
         {formatEndMarker(section, language)}
       </AppText>
       <SectionButtons adjacentSections={section} runCommand={runCommand} nextVariant="filled" />
-      <AppText accessible variant="caption" color="mutedText" isCentered>
-        {formatCredits(section, layers, language).join('\n')}
-      </AppText>
+      {creditLines.length > 0 && (
+        <AppText accessible variant="caption" color="mutedText" isCentered>
+          {creditLines.join('\n')}
+        </AppText>
+      )}
     </View>
   );
 }

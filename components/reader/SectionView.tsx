@@ -20,6 +20,7 @@ import { useReadAloudGesture } from '@/hooks/useReadAloudGesture';
 import type { Reader } from '@/hooks/useReader';
 import { useIsScreenReaderEnabled } from '@/hooks/useScreenReader';
 import { getSwipeCommand, useSectionSwipe } from '@/hooks/useSectionSwipe';
+import { formatCycleLabel } from '@/i18n/formatters';
 import { SIZE } from '@/theme/layout';
 
 import { formatParagraphStatus } from './formatParagraphStatus';
@@ -68,7 +69,9 @@ export function SectionView({ section, reader, readAloud, onGoToParagraph }: Sec
     useReadAloudGesture(readAloud.toggleSpeech),
   );
   const portionEndIndex = findPortionEndIndex(section, state.portion);
-  const statusText = formatParagraphStatus(reader, cycles[state.slot], language);
+  const cycle = cycles[state.slot];
+  const statusText = formatParagraphStatus(reader, cycle, language);
+  const cycleLabel = state.isCycleNameShown ? formatCycleLabel(cycle, language) : undefined;
 
   const runAction = useLatestCallback<RunParagraphAction>((action, paragraphIndex) => {
     if (action === 'goToParagraph') {
@@ -124,6 +127,7 @@ export function SectionView({ section, reader, readAloud, onGoToParagraph }: Sec
                     step={resolveStep(steps, state.cursors[index])}
                     marks={reader.marks}
                     statusText={index === state.paragraphIndex ? statusText : undefined}
+                    cycleLabel={index === state.paragraphIndex ? cycleLabel : undefined}
                     isPortionEnd={index === portionEndIndex}
                     isBookmarked={!!findBookmark(section.id, index)}
                     isSpoken={index === spokenIndex}
@@ -137,7 +141,7 @@ export function SectionView({ section, reader, readAloud, onGoToParagraph }: Sec
             })}
             <SectionFooter
               section={{ ...section, ...reader.outline }}
-              layers={cycles[state.slot].layers}
+              layers={cycle.layers}
               runCommand={runCommand}
             />
           </ReaderView>

@@ -1,7 +1,7 @@
 import type { Cycle } from '@/domain/cycles/cycle';
 import { selectByLanguage, type Language } from '@/domain/language';
 import type { Reader } from '@/hooks/useReader';
-import { formatCycleName, formatStepName } from '@/i18n/formatters';
+import { formatCycleLabel, formatStepName } from '@/i18n/formatters';
 import { getTranslator } from '@/i18n/translator';
 
 /** Returns what the current paragraph's label says in place of its text, if anything. */
@@ -21,6 +21,8 @@ export function formatParagraphStatus(
     formatStepName(currentStep, language),
     selectByLanguage(language, outline?.ref, outline?.refHe),
     t('library.paragraphOf', { number: state.paragraphIndex + 1, total: section.data.paragraphs.length }),
-    `${cycle.slot} ${formatCycleName(cycle, language)}`,
+    formatCycleLabel(cycle, language),
+    // The notice that says so is after the last paragraph, where a braille reader may never pan.
+    ...(section.lacksActiveLayers ? [t('reader.layersUnavailable')] : []),
   ].join(', ');
 }

@@ -43,6 +43,8 @@ export interface ReaderState {
   cursors: Readonly<Record<number, StepCursor>>;
   /** Lasts until the next command. */
   status: ParagraphStatus | null;
+  /** True until the next command after a step to the next or previous cycle, whose result the user cannot know. */
+  isCycleNameShown: boolean;
   /** Incremented whenever the current paragraph must be scrolled into view and focused. */
   focusRequestCount: number;
 }
@@ -75,6 +77,7 @@ export function createReaderState(target: ReaderTarget, cycles: CyclesBySlot): R
     portion,
     cursors,
     status: null,
+    isCycleNameShown: false,
     focusRequestCount: 0,
   };
 }
@@ -100,7 +103,7 @@ export function reduceReaderState(
     case 'observeParagraph':
       return command.paragraphIndex === state.paragraphIndex
         ? state
-        : { ...state, paragraphIndex: command.paragraphIndex, status: null };
+        : { ...state, paragraphIndex: command.paragraphIndex, status: null, isCycleNameShown: false };
     case 'showStatus':
       return requestFocus(state, { paragraphIndex: command.paragraphIndex, status: command.status });
     case 'nextLayer':
@@ -110,7 +113,7 @@ export function reduceReaderState(
     case 'selectSlot':
     case 'nextCycle':
     case 'previousCycle':
-      return selectSlot(state, resolveSlot(command, state.slot, context.cycles));
+      return selectCycle(state, command, context.cycles);
     case 'nextSection':
       return navigateToSection(state, context.adjacentSections?.nextSectionId, state.portion?.endSectionId);
     case 'previousSection':
@@ -139,8 +142,10 @@ function changeLayer(
   });
 }
 
-function selectSlot(state: ReaderState, slot: Slot): ReaderState {
-  return slot === state.slot ? state : requestFocus(state, { slot, cursors: {} });
+function selectCycle(state: ReaderState, command: CycleCommand, cycles: CyclesBySlot): ReaderState {
+  const slot = resolveSlot(command, state.slot, cycles);
+  if (slot === state.slot) return state;
+  return requestFocus(state, { slot, cursors: {}, isCycleNameShown: command.type !== 'selectSlot' });
 }
 
 /** Leaving `portionBoundaryId`, the portion's last section in this direction, also leaves the portion. */
@@ -161,5 +166,11 @@ function navigateToSection(
 }
 
 function requestFocus(state: ReaderState, changes: Partial<ReaderState>): ReaderState {
-  return { ...state, status: null, ...changes, focusRequestCount: state.focusRequestCount + 1 };
+  return {
+    ...state,
+    status: null,
+    isCycleNameShown: false,
+    ...changes,
+    focusRequestCount: state.focusRequestCount + 1,
+  };
 }

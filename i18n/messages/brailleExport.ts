@@ -27,7 +27,7 @@ export const brailleExport = defineMessages({
     description: 'קובץ BRF או PEF להדפסה בברייל',
     format: 'סוג הקובץ',
     formatNotes: {
-      brf: 'מתאים כמעט לכל מדפסת ברייל ומחשב ברייל.',
+      brf: 'מתאים כמעט לכל מדפסת ברייל ולכל מחשב ברייל.',
       pef: 'שומר עם הברייל את גודל העמוד, את הכרכים ואת שם הספר.',
     },
     content: 'מה לייצא',
@@ -38,7 +38,7 @@ export const brailleExport = defineMessages({
     cellsPerLine: 'תאים בשורה',
     linesPerPage: 'שורות בעמוד',
     start: 'ייצוא ושיתוף',
-    running: 'מייצא',
+    running: 'בייצוא',
     fetchFailed: 'חלק מהעמודים אינם בטלפון ולא ניתן היה להביא אותם. יש לבדוק את החיבור ולנסות שוב.',
     writeFailed: 'הקובץ לא נשמר. יש לפנות מקום בטלפון ולנסות שוב.',
   },

@@ -9,6 +9,7 @@ import {
   moveToBackground,
   openGenesis,
   pressButton,
+  pressButtons,
   pressCycleChord,
   relaunchApp,
   runCustomAction,
@@ -61,6 +62,39 @@ it('skips empty slots on the way to the previous cycle', async () => {
   await runCustomAction(getParagraph(1), 'Previous cycle');
 
   expect(getActiveSlotLabel()).toBe('5 Targum');
+});
+
+describe('after a step to the next cycle', () => {
+  async function selectNextCycle() {
+    await openGenesis();
+    await pressCycleChord(3);
+    await runCustomAction(getParagraph(3), 'Next cycle');
+  }
+
+  it('starts the label with the name of that cycle', async () => {
+    await selectNextCycle();
+
+    await waitFor(() => expect(getFocusedLabel()).toBe('2 Gemara: פסקה 3'));
+  });
+
+  it('shows the first layer on the next press', async () => {
+    await selectNextCycle();
+
+    await pressCycleChord(3);
+
+    expect(getParagraphLabel(3)).toBe('דיבור ראשון דיבור שני');
+  });
+});
+
+it("says in Where am I that the cycle's commentaries are missing", async () => {
+  const phone = await openGenesis();
+  phone.server.mode = 'offline';
+  await pressButtons('Edit cycle 1', 'Add a layer', 'Ramban', 'Back');
+  await screen.findByLabelText(/^This cycle’s commentaries/);
+
+  await runCustomAction(getParagraph(1), 'Where am I');
+
+  expect(getParagraphLabel(1)).toMatch(/1 Chumash, This cycle’s commentaries are not on your phone yet\.$/);
 });
 
 it('selects the next cycle with the rotor', async () => {

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { buildParagraph } from '../builders';
 import {
   flushUpdates,
+  getFocusedLabel,
   getParagraphLabel,
   launchApp,
   openGenesis,
@@ -67,6 +68,32 @@ it('offers detection only where the platform lists paired devices', async () => 
   expect(screen.queryAllByRole('button', { name: 'Detect my display' })).toHaveLength(
     Platform.OS === 'android' ? 1 : 0,
   );
+});
+
+describe('Detect my display', () => {
+  async function detectDisplay(devices) {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const phone = createPhone();
+    phone.services.brailleDisplay.listPairedDeviceNames = async () => devices;
+    await launchApp(phone);
+    await pressButtons('Settings', /^Braille display/, 'Detect my display');
+  }
+
+  it('applies the profile of a paired display', async () => {
+    await detectDisplay({ status: 'listed', names: ['Headphones', 'APH Mantis Q40 1234'] });
+
+    expect(await screen.findByRole('button', { name: /^QWERTY/, selected: true })).toBeOnTheScreen();
+  });
+
+  it.each([
+    [{ status: 'listed', names: ['Focus 14 BT'] }, /^Found Focus 14, 14 cells/],
+    [{ status: 'listed', names: ['Headphones'] }, /^No known display is paired/],
+    [{ status: 'denied' }, /^Nekudot is not allowed to find nearby devices/],
+  ])('moves the cursor to the result for %j', async (devices, expectedLabel) => {
+    await detectDisplay(devices);
+
+    await waitFor(() => expect(getFocusedLabel()).toMatch(expectedLabel));
+  });
 });
 
 describe('the display set-up', () => {

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 
 import * as bookOverview from '@/components/book/BookOverview';
 import * as paragraphPrint from '@/components/reader/ParagraphPrint';
@@ -97,6 +97,17 @@ it('cycles through the layers of the slot chosen on the preset bar', async () =>
   await pressCycleChord(3);
 
   expect(getParagraphLabel(3)).toBe('לשון ארמית');
+});
+
+it('keeps the active slot in view when the preset bar narrows', async () => {
+  await openGenesis();
+  await pressButton('9 Empty');
+  const layOut = (element, layout) => fireEvent(element, 'layout', { nativeEvent: { layout } });
+  await layOut(screen.getByRole('button', { name: '9 Empty' }), { x: 460, width: 100 });
+
+  await layOut(screen.getByTestId('presetSlots'), { x: 0, width: 260 });
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ x: 380, animated: false });
 });
 
 it('returns to the base text when the slot changes in mid-cycle', async () => {

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { getFocusedLabel, openGenesis, pressButton, pressCycleChord, swipeSection } from '../driver';
+import { createPhone } from '../fakes/phone';
 
 it('opens the next section with the Next button while a screen reader is on', async () => {
   await openGenesis();
@@ -64,4 +65,17 @@ it('names the edition and its licence', async () => {
   await openGenesis();
 
   expect(screen.getByText(/Test Edition · CC BY-SA/)).toBeOnTheScreen();
+});
+
+it('does not credit the provider for a text with no edition, such as a scan', async () => {
+  const phone = createPhone();
+  Object.assign(phone.server.library.sections['genesis.1'], {
+    editionHe: null,
+    editionEn: null,
+    commentaries: [],
+  });
+
+  await openGenesis(phone);
+
+  expect(screen.queryByText(/Sefaria/)).toBeNull();
 });

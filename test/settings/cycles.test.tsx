@@ -66,7 +66,7 @@ it.each([' ramb', 'רמב״ן', 'רמבנ'])('finds a commentator by "%s"', asyn
 it('reorders layers with a button', async () => {
   await openEditor();
 
-  await pressButton('Move Rashi down');
+  await pressButton('Move down, Rashi');
 
   expect(listLayerNames()).toEqual(['Text', 'Translation', 'Rashi']);
 });
@@ -75,7 +75,7 @@ it('reorders layers with a custom action', async () => {
   await openEditor();
 
   await fireEvent(screen.getByRole('button', { name: /^Translation,/ }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'Move Translation up' },
+    nativeEvent: { actionName: 'Move up, Translation' },
   });
 
   expect(listLayerNames()).toEqual(['Text', 'Translation', 'Rashi']);
@@ -133,7 +133,7 @@ it('keeps a paragraph on its layer when the layers are reordered', async () => {
   await openGenesis();
   await pressCycleChord(3, 2);
 
-  await pressButtons('Edit cycle 1', 'Move Translation up', 'Back');
+  await pressButtons('Edit cycle 1', 'Move up, Translation', 'Back');
 
   expect(getParagraphLabel(3)).toBe('Paragraph 3');
 });

@@ -8,10 +8,9 @@ export const CYCLE_SCENES: Scenes = {
     await app.editCycle(2);
     await app.press(app.t('cycles.deleteLayer', { name: selectByLanguage(app.language, 'Ran', 'ר״ן') }));
   },
-  async 'cycle-editor-end'(app) {
+  async 'cycle-editor-rename'(app) {
     await app.editCycle(1);
     await app.press(app.t('layers.translation'));
-    await app.page.getByRole('button', { name: app.t('cycles.clear') }).scrollIntoViewIfNeeded();
   },
   'cycle-editor-empty': (app) => app.editCycle(6),
   async 'layer-picker'(app) {

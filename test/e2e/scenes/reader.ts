@@ -1,6 +1,8 @@
 import type { Scenes } from '../AppDriver';
 
 const CHAPTER_ONE = ['1', 'א'] as const;
+/** In the week of Bo, whose first aliyah ends in the middle of Exodus 10. */
+const WEEK_OF_BO = new Date(2027, 0, 12, 12);
 
 export const READER_SCENES: Scenes = {
   async 'reader-genesis'(app) {
@@ -27,6 +29,26 @@ export const READER_SCENES: Scenes = {
     await app.page.route('**/sections/*', (route) => route.abort());
     await app.press(CHAPTER_ONE);
     await app.waitForHeading(app.t('errors.offline.title'));
+  },
+  async 'reader-server-error'(app) {
+    await app.openBook('genesis');
+    await app.page.route('**/sections/*', (route) =>
+      route.fulfill({
+        status: 502,
+        headers: { 'access-control-allow-origin': '*' },
+        json: { code: 'provider_unavailable', message: 'the provider did not answer' },
+      }),
+    );
+    await app.press(['2', 'ב']);
+    await app.waitForHeading(app.t('errors.provider_unavailable.title'));
+  },
+  async 'reader-portion-end'(app) {
+    await app.page.clock.setSystemTime(WEEK_OF_BO);
+    await app.press(app.t('daily.title'));
+    await app.page.getByRole('button', { name: /, (Weekly Portion|פרשת השבוע)/ }).click();
+    const aliyot = app.page.getByRole('heading', { name: app.t('daily.aliyot') }).locator('..');
+    await aliyot.getByRole('button').first().click();
+    await app.page.getByText(app.t('daily.portionEnd')).scrollIntoViewIfNeeded();
   },
   async 'reader-empty-slot'(app) {
     await app.startReading('orachChayim');
