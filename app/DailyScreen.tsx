@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Group } from '@/components/common/Group';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
@@ -11,13 +10,11 @@ import { DateSelector } from '@/components/daily/DateSelector';
 import { ScheduleRow } from '@/components/daily/ScheduleRow';
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
-import { SCHEDULE_IDS, SCHEDULE_NAMES, type Portion } from '@/domain/schedules/types';
+import { listScheduleIds, SCHEDULE_GROUPS, type Portion } from '@/domain/schedules/types';
 import { usePortionTargets } from '@/hooks/usePortionTargets';
 import { useToday } from '@/hooks/useToday';
 
 import { openReader, type ScreenProps } from './routes';
-
-const SCHEDULE_GROUPS = ['torah', 'talmud', 'halakhah'] as const;
 
 export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement {
   const { t } = useLocalization();
@@ -31,9 +28,7 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
     { title: t('daily.pinned'), scheduleIds: pinnedSchedules },
     ...SCHEDULE_GROUPS.map((group) => ({
       title: t(`daily.groups.${group}`),
-      scheduleIds: SCHEDULE_IDS.filter(
-        (id) => SCHEDULE_NAMES[id].group === group && !pinnedSchedules.includes(id),
-      ),
+      scheduleIds: listScheduleIds(group).filter((id) => !pinnedSchedules.includes(id)),
     })),
   ].filter(({ scheduleIds }) => scheduleIds.length > 0);
 
@@ -58,11 +53,9 @@ export function DailyScreen({ navigation }: ScreenProps<'Daily'>): ReactElement 
         <PageTitle title={t('daily.title')} />
         <DateSelector
           date={date}
+          today={today}
           onChange={(newDate) => setChosenDate(newDate === today ? undefined : newDate)}
         />
-        {date !== today && (
-          <Button label={t('daily.today')} variant="outlined" onPress={() => setChosenDate(undefined)} />
-        )}
         <Card isEmphasized>
           <Row
             icon="sunny-outline"

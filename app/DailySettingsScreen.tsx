@@ -10,7 +10,7 @@ import { SwitchRow } from '@/components/common/SwitchRow';
 import { useSettingsEditor } from '@/components/settings/useSettingsEditor';
 import { useLocalization } from '@/context/LanguageContext';
 import { RITES } from '@/domain/prayer/types';
-import { SCHEDULE_IDS, SCHEDULE_NAMES } from '@/domain/schedules/types';
+import { listScheduleIds, SCHEDULE_GROUPS, SCHEDULE_NAMES } from '@/domain/schedules/types';
 
 const LOCATIONS = ['israel', 'diaspora'] as const;
 
@@ -42,7 +42,7 @@ export function DailySettingsScreen(): ReactElement {
       <Group title={t('daily.pinned')}>
         <Note>{t('daily.pinnedNote')}</Note>
         <Card>
-          {SCHEDULE_IDS.map((id) => (
+          {SCHEDULE_GROUPS.flatMap(listScheduleIds).map((id) => (
             <SwitchRow
               key={id}
               title={localizeValue(SCHEDULE_NAMES[id].nameEn, SCHEDULE_NAMES[id].nameHe)}

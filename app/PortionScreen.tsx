@@ -8,7 +8,7 @@ import { Row } from '@/components/common/Row';
 import { Screen, ScreenBody } from '@/components/common/Screen';
 import { useLocalization } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
-import { SCHEDULE_NAMES, type PortionPart } from '@/domain/schedules/types';
+import { SCHEDULE_NAMES, type Aliyah, type PortionPart } from '@/domain/schedules/types';
 import { usePortionFormatter } from '@/hooks/usePortionFormatter';
 import { usePortionTargets } from '@/hooks/usePortionTargets';
 import { getCategoryColor } from '@/theme/categoryColors';
@@ -25,11 +25,13 @@ export function PortionScreen({ navigation, route }: ScreenProps<'Portion'>): Re
   const findPortionTarget = usePortionTargets();
   const { nameEn, nameHe } = SCHEDULE_NAMES[scheduleId];
 
-  function renderPart(part: PortionPart, index: number): ReactElement {
+  function renderPart(part: PortionPart | Aliyah, index: number): ReactElement {
+    const isAliyah = 'nameEn' in part;
     return (
       <Row
         key={index}
-        title={formatPart(part)}
+        title={isAliyah ? localizeValue(part.nameEn, part.nameHe) : formatPart(part)}
+        description={isAliyah ? formatPart(part) : undefined}
         barColor={getCategoryColor(theme.name, part.categoryId)}
         onPress={async () => openReader(navigation, await findPortionTarget(scheduleId, part))}
       />

@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useCycles } from '@/context/CyclesContext';
-import {} from '@/context/ServicesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { listCommentatorIds } from '@/domain/cycles/cycle';
 import { addDays } from '@/domain/schedules/dates';

@@ -22,23 +22,24 @@ export function ScheduleRow({ scheduleId, date, onOpen }: ScheduleRowProps): Rea
   const { t, language, localizeValue } = useLocalization();
   const { settings } = useSettings();
   const theme = useTheme();
-  const { formatPortion } = usePortionFormatter();
+  const { formatPortion, formatPart } = usePortionFormatter();
   const name = localizeValue(SCHEDULE_NAMES[scheduleId].nameEn, SCHEDULE_NAMES[scheduleId].nameHe);
   const dayPortion = getPortion(scheduleId, date, settings);
   const portion = dayPortion ?? findNextPortion(scheduleId, date, settings);
-  if (!portion) return <InfoRow title={t('daily.noPortion')} description={name} />;
+  if (!portion) return <InfoRow title={name} description={t('daily.noPortion')} />;
   const title = formatPortion(portion);
-  return (
-    <Row
-      title={dayPortion ? title : t('daily.noPortion')}
-      description={
-        dayPortion
-          ? name
-          : `${name} · ${t('daily.nextPortion', { title, date: formatCivilDate(portion.date, language) })}`
-      }
-      hebrewTitle={dayPortion?.titleHe}
-      barColor={getCategoryColor(theme.name, portion.parts[0].categoryId)}
-      onPress={() => onOpen(portion)}
-    />
-  );
+  const rowProps = {
+    barColor: getCategoryColor(theme.name, portion.parts[0].categoryId),
+    onPress: () => onOpen(portion),
+  };
+  if (!dayPortion) {
+    const nextPortion = t('daily.nextPortion', { title, date: formatCivilDate(portion.date, language) });
+    return <Row {...rowProps} title={name} description={`${t('daily.noPortion')} ${nextPortion}`} />;
+  }
+  const [firstPart] = portion.parts;
+  if (scheduleId !== 'weeklyPortion')
+    return <Row {...rowProps} title={title} description={name} hebrewTitle={firstPart.shortNameHe} />;
+  // The weekly portion's title is a name, so the description gives its verses.
+  const description = `${name} · ${formatPart(firstPart)}`;
+  return <Row {...rowProps} title={title} description={description} hebrewTitle={portion.titleHe} />;
 }

@@ -1,6 +1,6 @@
 import { MIN_DATE } from './dates';
 import { DAYS_PER_WEEK, parseDayNumber } from './dayNumbers';
-import { getScheduleBook } from './parts';
+import { getScheduleBook, getShortNameHe } from './parts';
 import { formatPunctuatedNumeral } from './punctuatedNumeral';
 import type { Assignment, Schedule } from './schedule';
 import { SHEKALIM_SPANS, TRACTATES } from './tables/bavli.generated';
@@ -61,10 +61,10 @@ function listDafRanges(tractate: Tractate, daf: number): TextRange[] {
 }
 
 function buildDafTitle({ title }: Tractate, daf: number): { en: string; he: string } {
-  const { nameEn, nameHe } = getScheduleBook(title);
+  const book = getScheduleBook(title);
   return {
-    en: `${nameEn.replace(/^(Mishnah|Yerushalmi) /, '')} ${daf}`,
-    he: `${nameHe.replace(/^(משנה|ירושלמי) /, '')} ${formatPunctuatedNumeral(daf)}`,
+    en: `${book.nameEn.replace(/^(Mishnah|Yerushalmi) /, '')} ${daf}`,
+    he: `${getShortNameHe(book)} ${formatPunctuatedNumeral(daf)}`,
   };
 }
 

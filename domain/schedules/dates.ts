@@ -27,6 +27,17 @@ export function getCivilDate(now: Date): string {
   return `${now.getFullYear()}-${month}-${day}`;
 }
 
+/**
+ * Returns today's date in the phone's present time zone. Hermes caches the zone of `Date`'s local getters until
+ * `resetTimezoneCache`, which React Native never calls, whereas a new `Intl.DateTimeFormat` asks the system.
+ */
+export function getCurrentCivilDate(): string {
+  const format = new Intl.DateTimeFormat('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' });
+  const now = new Date();
+  const [, month, day, year] = /(\d\d)\/(\d\d)\/(\d{4})/.exec(format.format(now)) ?? [];
+  return year ? `${year}-${month}-${day}` : getCivilDate(now);
+}
+
 export function addDays(date: string, dayCount: number): string {
   return formatDayNumber(parseDayNumber(date) + dayCount);
 }

@@ -12,6 +12,10 @@ export function getScheduleBook(title: string): ScheduleBook {
   return book;
 }
 
+export function getShortNameHe({ nameHe }: ScheduleBook): string {
+  return nameHe.replace(/^(משנה|ירושלמי|הלכות) /, '');
+}
+
 export function buildPart({ title, start, end }: TextRange): PortionPart {
   const book = getScheduleBook(title);
   // "7-8:1" would read as a range within one section, so its start is written as 7:1.
@@ -21,15 +25,18 @@ export function buildPart({ title, start, end }: TextRange): PortionPart {
   const refStart = fullStart.slice(0, end.length);
   const spanEn = isOpenEnded
     ? `${start.join(':')} to the end of ${end.join(':')}`
-    : formatSpan(fullStart, end, '–');
+    : formatSpan(fullStart, end, ':', '–');
+  // Spaces keep the two addresses apart where each has a comma.
+  const dashHe = end.length > 1 && start[0] !== end[0] ? ' – ' : '–';
   const spanHe = isOpenEnded
-    ? `${toHebrewAddress(start).join(':')} עד סוף ${toHebrewAddress(end).join(':')}`
-    : formatSpan(toHebrewAddress(fullStart), toHebrewAddress(end), '–');
+    ? `${toHebrewAddress(start).join(', ')} עד סוף ${toHebrewAddress(end).join(', ')}`
+    : formatSpan(toHebrewAddress(fullStart), toHebrewAddress(end), ', ', dashHe);
   return {
     bookId: book.nodeId.replace(/\..*/, ''),
-    ref: `${title} ${formatSpan(refStart, end, '-')}`,
+    ref: `${title} ${formatSpan(refStart, end, ':', '-')}`,
     labelEn: `${book.nameEn} ${spanEn}`,
     labelHe: `${book.nameHe} ${spanHe}`,
+    shortNameHe: getShortNameHe(book),
     categoryId: book.categoryId,
     start: buildBoundary(book, start),
     end: buildBoundary(book, end),
@@ -44,10 +51,10 @@ function buildBoundary({ nodeId, sectionDepth }: ScheduleBook, address: string[]
 }
 
 /** Omits from `end` the leading levels that it shares with `start`, as the provider does. */
-function formatSpan(start: string[], end: string[], separator: string): string {
+function formatSpan(start: string[], end: string[], levelSeparator: string, dash: string): string {
   const firstDifferentIndex = start.findIndex((level, index) => level !== end[index]);
-  if (firstDifferentIndex === -1) return start.join(':');
-  return `${start.join(':')}${separator}${end.slice(firstDifferentIndex).join(':')}`;
+  if (firstDifferentIndex === -1) return start.join(levelSeparator);
+  return start.join(levelSeparator) + dash + end.slice(firstDifferentIndex).join(levelSeparator);
 }
 
 function toHebrewAddress(address: string[]): string[] {

@@ -62,7 +62,9 @@ describe('the weekly portion', () => {
   });
 
   it('lists seven aliyot and the maftir', () => {
-    const labels = getPortion('weeklyPortion', '2027-03-14', DIASPORA)?.aliyot.map((part) => part.labelEn);
+    const labels = getPortion('weeklyPortion', '2027-03-14', DIASPORA)?.aliyot.map(
+      ({ nameEn, labelEn }) => `${nameEn}: ${labelEn}`,
+    );
 
     expect([labels?.length, labels?.[0], labels?.[7]]).toEqual([
       8,
@@ -150,4 +152,12 @@ it.each([
   ['dafYomi', '2100-12-31', undefined],
 ] as const)('finds the next portion of %s after %s', (scheduleId, date, expectedDate) => {
   expect(findNextPortion(scheduleId, date, DIASPORA)?.date).toBe(expectedDate);
+});
+
+it.each([
+  ['dailyPsalms', 'תהילים י״ח–כ״ב'],
+  ['haftarah', 'ירמיהו מ״ו, י״ג–כ״ח'],
+  ['weeklyPortion', 'שמות י׳, א׳ – י״ג, ט״ז'],
+] as const)('writes the range of %s as a Hebrew citation', (scheduleId, expected) => {
+  expect(getPortion(scheduleId, '2027-01-11', DIASPORA)?.parts[0].labelHe).toBe(expected);
 });

@@ -14,7 +14,7 @@ import { HAFTARAH, WEEKLY_PORTION } from './shabbat';
 import { getTableItem } from './tables/lookup';
 import { DAILY_PSALMS, TANAKH_929, TANAKH_YOMI } from './tanakh';
 import type { TextRange } from './textRange';
-import type { Portion, PortionOptions, PortionPart, ScheduleId } from './types';
+import type { Aliyah, Portion, PortionOptions, ScheduleId } from './types';
 import { YERUSHALMI_YOMI } from './yerushalmi';
 
 const SCHEDULES: Record<ScheduleId, Schedule> = {
@@ -96,10 +96,9 @@ function buildPortion(scheduleId: ScheduleId, date: string, assignment: Assignme
   };
 }
 
-function buildAliyot(ranges: readonly TextRange[]): PortionPart[] {
+function buildAliyot(ranges: readonly TextRange[]): Aliyah[] {
   return ranges.map((range, index) => {
-    const part = buildPart(range);
     const name = index === ranges.length - 1 ? MAFTIR_NAME : getTableItem(ALIYAH_NAMES, index);
-    return { ...part, labelEn: `${name.en}: ${part.labelEn}`, labelHe: `${name.he}: ${part.labelHe}` };
+    return { ...buildPart(range), nameEn: name.en, nameHe: name.he };
   });
 }

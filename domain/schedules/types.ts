@@ -20,10 +20,11 @@ export const SCHEDULE_IDS = [
 
 export type ScheduleId = (typeof SCHEDULE_IDS)[number];
 
-export const SCHEDULE_NAMES: Record<
-  ScheduleId,
-  { nameEn: string; nameHe: string; group: 'torah' | 'talmud' | 'halakhah' }
-> = {
+export const SCHEDULE_GROUPS = ['torah', 'talmud', 'halakhah'] as const;
+
+type ScheduleGroup = (typeof SCHEDULE_GROUPS)[number];
+
+export const SCHEDULE_NAMES: Record<ScheduleId, { nameEn: string; nameHe: string; group: ScheduleGroup }> = {
   weeklyPortion: { nameEn: 'Weekly Portion', nameHe: 'פרשת השבוע', group: 'torah' },
   haftarah: { nameEn: 'Haftarah', nameHe: 'הפטרה', group: 'torah' },
   dafYomi: { nameEn: 'Daf Yomi', nameHe: 'הדף היומי', group: 'talmud' },
@@ -45,6 +46,10 @@ export const SCHEDULE_NAMES: Record<
   kitzurYomi: { nameEn: 'Kitzur Yomi', nameHe: 'קיצור שולחן ערוך יומי', group: 'halakhah' },
 };
 
+export function listScheduleIds(group: ScheduleGroup): ScheduleId[] {
+  return SCHEDULE_IDS.filter((id) => SCHEDULE_NAMES[id].group === group);
+}
+
 export interface PortionOptions {
   isIsrael: boolean;
   rite: Rite;
@@ -63,10 +68,17 @@ export interface PortionPart {
   ref: string;
   labelEn: string;
   labelHe: string;
+  /** The book's name without that of its collection. */
+  shortNameHe: string;
   /** The top-level category. */
   categoryId: string;
   start: PortionBoundary;
   end: PortionBoundary;
+}
+
+export interface Aliyah extends PortionPart {
+  nameEn: string;
+  nameHe: string;
 }
 
 export interface Portion {
@@ -77,5 +89,5 @@ export interface Portion {
   titleHe: string;
   parts: [PortionPart, ...PortionPart[]];
   /** Empty except in the weekly portion. */
-  aliyot: PortionPart[];
+  aliyot: Aliyah[];
 }

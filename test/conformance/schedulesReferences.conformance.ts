@@ -56,7 +56,7 @@ const portions = [
   ]),
 ].flat();
 const allParts = portions.flatMap((portion) => [...portion.parts, ...portion.aliyot]);
-const parts = [...new Map(allParts.map((part) => [part.labelEn, part])).values()];
+const parts = [...new Map(allParts.map((part) => [`${part.bookId} ${part.labelEn}`, part])).values()];
 const partsByBookId = Map.groupBy(parts, ({ bookId }) => bookId);
 
 const recordsByTitle = new Map(

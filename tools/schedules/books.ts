@@ -42,6 +42,7 @@ const PROVIDER_SPELLINGS: Record<string, string> = {
 /** Exceptions to the rules of `COLLECTIONS`, keyed by the title that the rules give. */
 const BOOK_OVERRIDES: Record<string, Partial<ScheduleBook> & { title?: string }> = {
   Psalms: { nameHe: 'תהילים' },
+  'Arukh HaShulchan, Orach Chaim': { nameEn: 'Orach Chayim' },
   'Mishnah Taanit': { title: "Mishnah Ta'anit" },
   'Mishnah Avot': { title: 'Pirkei Avot', nameEn: 'Pirkei Avot', nameHe: 'פרקי אבות' },
   'Mishneh Torah, Eruvin': { nameHe: 'הלכות עירובין' },
