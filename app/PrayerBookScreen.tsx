@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
+import { Group } from '@/components/common/Group';
 import { NavigationHeader } from '@/components/common/NavigationHeader';
 import { Note } from '@/components/common/Note';
 import { PageTitle } from '@/components/common/PageTitle';
@@ -8,32 +9,26 @@ import { ResourceView } from '@/components/common/ResourceView';
 import { Row } from '@/components/common/Row';
 import { Screen, ScreenBody } from '@/components/common/Screen';
 import { DownloadCard } from '@/components/downloads/DownloadCard';
+import { useArrangement } from '@/context/ArrangementContext';
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
-import { buildPrayerMenu, PRAYER_BOOK_IDS } from '@/domain/prayer/menu';
+import { buildPrayerMenu, findFirstPrayer, listSubmenus, PRAYER_BOOK_IDS } from '@/domain/prayer/menu';
 import type { PrayerMenuItem } from '@/domain/prayer/types';
 import { useBookContents } from '@/hooks/useBookContents';
 import { useTargetFactory } from '@/hooks/useTargetFactory';
 
 import { openReader, type ScreenProps } from './routes';
 
-type PrayerSubmenu = Extract<PrayerMenuItem, { kind: 'menu' }>;
-
-/** Returns the submenus that the ids of `path` name, outermost first. */
-function listSubmenus(items: PrayerMenuItem[], [id, ...remainingPath]: string[]): PrayerSubmenu[] {
-  const submenu = items.find((item) => item.id === id);
-  return submenu?.kind === 'menu' ? [submenu, ...listSubmenus(submenu.items, remainingPath)] : [];
-}
-
 /** One level of the prayer book of the user's rite. */
 export function PrayerBookScreen({ navigation, route }: ScreenProps<'PrayerBook'>): ReactElement {
   const { path } = route.params;
   const { t, localizeValue } = useLocalization();
   const { rite } = useSettings().settings;
+  const { edits } = useArrangement();
   const { createTarget } = useTargetFactory();
   const bookId = PRAYER_BOOK_IDS[rite];
   const contents = useBookContents(bookId);
-  const menu = contents.data && buildPrayerMenu(rite, contents.data);
+  const menu = contents.data && buildPrayerMenu(rite, contents.data, edits);
   const submenus = listSubmenus(menu?.items ?? [], path);
   const titles = submenus.map(({ labelEn, labelHe }) => localizeValue(labelEn, labelHe));
   const isRoot = path.length === 0;
@@ -41,6 +36,31 @@ export function PrayerBookScreen({ navigation, route }: ScreenProps<'PrayerBook'
   function openItem(item: PrayerMenuItem): void {
     if (item.kind === 'menu') navigation.push('PrayerBook', { path: [...path, item.id] });
     else openReader(navigation, createTarget(bookId, { sectionId: item.sectionId }));
+  }
+
+  function renderItem(item: PrayerMenuItem): ReactElement {
+    return (
+      <Row
+        key={item.id}
+        title={localizeValue(item.labelEn, item.labelHe)}
+        hebrewTitle={item.labelHe}
+        onPress={() => openItem(item)}
+      />
+    );
+  }
+
+  /** Skips the menus, so that a service is two presses from Daily. */
+  function renderService(service: PrayerMenuItem): ReactElement {
+    const prayer = findFirstPrayer(service) ?? service;
+    return (
+      <Row
+        key={service.id}
+        title={localizeValue(service.labelEn, service.labelHe)}
+        description={t('daily.firstPrayer', { prayer: localizeValue(prayer.labelEn, prayer.labelHe) })}
+        hebrewTitle={service.labelHe}
+        onPress={() => openItem(prayer)}
+      />
+    );
   }
 
   return (
@@ -64,23 +84,25 @@ export function PrayerBookScreen({ navigation, route }: ScreenProps<'PrayerBook'
           overline={[t(`daily.rites.${rite}`), ...titles.slice(0, -1)].join(' · ')}
         />
         <ResourceView resource={{ ...contents, data: menu }} skeleton="rows">
-          {({ items, isWeekdayOnly }) => (
-            <>
-              {isRoot && isWeekdayOnly && <Note>{t('daily.weekdayOnly')}</Note>}
-              <Card>
-                {(submenus.at(-1)?.items ?? items).map((item) => (
-                  <Row
-                    key={item.id}
-                    title={localizeValue(item.labelEn, item.labelHe)}
-                    hebrewTitle={item.labelHe}
-                    onPress={() => openItem(item)}
-                  />
-                ))}
-              </Card>
-            </>
-          )}
+          {({ items, services, isWeekdayOnly }) =>
+            isRoot ? (
+              <>
+                {services.length > 0 && (
+                  <Group title={t('daily.startService')}>
+                    <Card isEmphasized>{services.map(renderService)}</Card>
+                  </Group>
+                )}
+                <Group title={t('daily.allPrayers')}>
+                  {isWeekdayOnly && <Note>{t('daily.weekdayOnly')}</Note>}
+                  <Card>{items.map(renderItem)}</Card>
+                </Group>
+                <DownloadCard bookId={bookId} />
+              </>
+            ) : (
+              <Card>{(submenus.at(-1)?.items ?? items).map(renderItem)}</Card>
+            )
+          }
         </ResourceView>
-        {isRoot && <DownloadCard bookId={bookId} />}
       </ScreenBody>
     </Screen>
   );

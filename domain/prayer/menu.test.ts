@@ -1,4 +1,5 @@
-import { buildContents, buildSectionSummary } from '@/test/builders';
+import { arrangeContents } from '@/domain/library/arrangement';
+import { buildBook, buildContents, buildSectionSummary } from '@/test/builders';
 
 import { buildPrayerMenu } from './menu';
 
@@ -6,6 +7,7 @@ import { buildPrayerMenu } from './menu';
 function buildPrayerBook(paths: string[]) {
   const nodes = paths.map((path, index) => ({ level1: index + 1, titles: path.split(' > ') }));
   return buildContents({
+    book: buildBook({ id: 'siddur' }),
     groups: nodes
       .filter(({ titles }) => titles.length > 1)
       .map(({ level1, titles }) => ({
@@ -83,4 +85,33 @@ it.each([
   const contents = buildPrayerBook(['Weekday > Maariv > Barchu', path]);
 
   expect(buildPrayerMenu('ashkenaz', contents).isWeekdayOnly).toBe(expected);
+});
+
+it.each([
+  [
+    'after a prayer of another service',
+    'siddur.weekday.shacharit.ending.aleinu',
+    [
+      'Weekday > Morning > Hodu',
+      'Weekday > Morning > Ending > Aleinu',
+      'Weekday > Morning > Ending > Ashrei',
+    ],
+  ],
+  [
+    'to the start of the book',
+    null,
+    ['Weekday > Morning > Ashrei', 'Weekday > Morning > Hodu', 'Weekday > Morning > Ending > Aleinu'],
+  ],
+])('lists a prayer that was moved %s in its new menu', (_description, predecessorId, expected) => {
+  const contents = buildPrayerBook([
+    'Weekday > Shacharit > Hodu',
+    'Weekday > Shacharit > Ending > Aleinu',
+    'Weekday > Minchah > Ashrei',
+  ]);
+  const targetId = 'siddur.weekday.minchah.ashrei';
+  const edits = [{ targetKind: 'section', targetId, action: 'move', value: predecessorId }] as const;
+
+  const { items } = buildPrayerMenu('ashkenaz', arrangeContents(contents, edits), edits);
+
+  expect(listPaths(items)).toEqual(expected);
 });

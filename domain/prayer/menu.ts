@@ -1,6 +1,7 @@
+import type { LibraryEdit } from '@/domain/library/arrangement';
 import type { BookContents, SectionGroup, SectionSummary } from '@/domain/library/types';
 
-import type { PrayerMenuItem, Rite } from './types';
+import type { PrayerMenuItem, PrayerSubmenu, Rite } from './types';
 
 export const PRAYER_BOOK_IDS: Record<Rite, string> = {
   ashkenaz: 'siddur-ashkenaz',
@@ -58,26 +59,34 @@ type MenuHeading = Pick<PrayerMenuItem, 'id' | 'labelEn' | 'labelHe'>;
 
 interface MenuEntry {
   section: SectionSummary;
+  /** The section whose node decides the menu: `section` itself, unless the user has moved it. */
+  anchor: SectionSummary;
   /** The menus that contain the section, outermost first. */
   headings: MenuHeading[];
 }
 
-/** Returns the weekday services under the same names in every rite, then the rest of the book in its order. */
+interface PrayerMenu {
+  items: PrayerMenuItem[];
+  /** The submenus of Weekday. */
+  services: PrayerSubmenu[];
+  isWeekdayOnly: boolean;
+}
+
+/**
+ * Returns the weekday services under the same names in every rite, then the rest of the book in its order.
+ * `edits` are those with which `contents` was arranged.
+ */
 export function buildPrayerMenu(
   rite: Rite,
   contents: BookContents,
-): { items: PrayerMenuItem[]; isWeekdayOnly: boolean } {
-  const groupsByLevel = new Map(contents.groups.map((group) => [group.level1, group]));
-  let otherEntries = contents.sections.map((section): MenuEntry => ({
-    section,
-    headings: listHeadings(section, groupsByLevel.get(section.level1)),
-  }));
-
-  const services: PrayerMenuItem[] = [];
+  edits: readonly LibraryEdit[] = [],
+): PrayerMenu {
+  let otherEntries = listEntries(contents, edits);
+  const services: PrayerSubmenu[] = [];
   for (const service of SERVICES) {
     const { main, additions = [] } = SERVICE_NODES[rite][service.id];
-    const isInService = ({ section }: MenuEntry): boolean =>
-      [main, ...additions].some((nodePath) => isInNode(section, nodePath));
+    const isInService = ({ anchor }: MenuEntry): boolean =>
+      [main, ...additions].some((nodePath) => isInNode(anchor, nodePath));
     const entries = otherEntries.filter(isInService).map((entry) => removeNodeHeadings(entry, main));
     otherEntries = otherEntries.filter((entry) => !isInService(entry));
     if (entries.length > 0) services.push({ ...service, kind: 'menu', items: nestEntries(entries) });
@@ -86,9 +95,32 @@ export function buildPrayerMenu(
   const items = nestEntries(otherEntries);
   const isWeekdayOnly = !items.some((item) => item.id.includes('shabbat'));
   if (services.length > 0) {
-    items.unshift({ id: 'weekday', labelEn: 'Weekday', labelHe: 'ימי חול', kind: 'menu', items: services });
+    items.unshift({ id: 'weekday', labelEn: 'Weekday', labelHe: 'ימות החול', kind: 'menu', items: services });
   }
-  return { items, isWeekdayOnly };
+  return { items, services, isWeekdayOnly };
+}
+
+/** Returns the submenus that the ids of `path` name, outermost first. */
+export function listSubmenus(items: PrayerMenuItem[], [id, ...remainingPath]: string[]): PrayerSubmenu[] {
+  const submenu = items.find((item) => item.id === id);
+  return submenu?.kind === 'menu' ? [submenu, ...listSubmenus(submenu.items, remainingPath)] : [];
+}
+
+/** Returns `item` itself if it is a prayer, and otherwise the first prayer at any depth of it. */
+export function findFirstPrayer(item: PrayerMenuItem | undefined): PrayerMenuItem | undefined {
+  return item?.kind === 'menu' ? findFirstPrayer(item.items[0]) : item;
+}
+
+/** A moved section joins the menu of the unmoved one before it, or at the start of the book, after it. */
+function listEntries({ groups, sections }: BookContents, edits: readonly LibraryEdit[]): MenuEntry[] {
+  const groupsByLevel = new Map(groups.map((group) => [group.level1, group]));
+  const movedIds = new Set(edits.filter(({ action }) => action === 'move').map(({ targetId }) => targetId));
+  let lastUnmovedSection = sections.find(({ id }) => !movedIds.has(id));
+  return sections.map((section) => {
+    if (!movedIds.has(section.id)) lastUnmovedSection = section;
+    const anchor = lastUnmovedSection ?? section;
+    return { section, anchor, headings: listHeadings(anchor, groupsByLevel.get(anchor.level1)) };
+  });
 }
 
 function listHeadings(section: SectionSummary, group: SectionGroup | undefined): MenuHeading[] {
@@ -107,7 +139,7 @@ function isInNode(section: SectionSummary, nodePath: string): boolean {
 }
 
 function removeNodeHeadings(entry: MenuEntry, nodePath: string): MenuEntry {
-  if (!isInNode(entry.section, nodePath)) return entry;
+  if (!isInNode(entry.anchor, nodePath)) return entry;
   return { ...entry, headings: entry.headings.slice(nodePath.split('.').length) };
 }
 

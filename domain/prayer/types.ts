@@ -5,3 +5,5 @@ export type Rite = (typeof RITES)[number];
 export type PrayerMenuItem = { id: string; labelEn: string; labelHe: string } & (
   { kind: 'menu'; items: PrayerMenuItem[] } | { kind: 'section'; sectionId: string }
 );
+
+export type PrayerSubmenu = Extract<PrayerMenuItem, { kind: 'menu' }>;

@@ -45,9 +45,17 @@ async function pinDailyPsalms() {
 it('shows the Hebrew and the civil date, and the next day on request', async () => {
   await openDaily(SUNDAY);
 
-  await pressButton('Next day');
+  await pressButton(/^Next day/);
 
   expect(screen.getByLabelText('Monday, 3 Shevat 5787, 11 January 2027')).toBeOnTheScreen();
+});
+
+it('returns to today with the cursor on the date', async () => {
+  await openDaily(SUNDAY);
+
+  await pressButtons(/^Next day/, 'Back to today');
+
+  await waitFor(() => expect(getFocusedLabel()).toBe('Sunday, 2 Shevat 5787, 10 January 2027'));
 });
 
 it('follows midnight', async () => {
@@ -58,20 +66,53 @@ it('follows midnight', async () => {
   expect(screen.getByLabelText(/11 January 2027$/)).toBeOnTheScreen();
 });
 
+it('follows a change of time zone that Date does not report, as on Hermes', async () => {
+  const phone = await openDaily(new Date('2027-01-10T12:00Z'));
+  const { DateTimeFormat } = Intl;
+  const formatSpy = jest
+    .spyOn(Intl, 'DateTimeFormat')
+    .mockImplementation((locale, options) =>
+      DateTimeFormat(locale, { ...options, timeZone: 'Pacific/Auckland' }),
+    );
+
+  await act(() => phone.appStateListeners.forEach((listener) => listener('active')));
+  formatSpy.mockRestore();
+
+  expect(screen.getByLabelText(/11 January 2027$/)).toBeOnTheScreen();
+});
+
+it('shows the weekly portion of Israel once that is chosen', async () => {
+  await openDaily(new Date(2027, 5, 26, 9));
+  await screen.findByRole('button', { name: /^Beha.alotcha, Weekly Portion/ });
+
+  await pressButtons('Schedules and rite', /^Israel/, 'Back');
+
+  expect(screen.getByRole('button', { name: /^Sh.lach, Weekly Portion/ })).toBeOnTheScreen();
+});
+
+it('shows the Haftarah of the chosen rite', async () => {
+  await openDaily(new Date(2027, 0, 17, 9));
+  await screen.findByRole('button', { name: 'Judges 4:4–5:31, Haftarah' });
+
+  await pressButtons('Schedules and rite', 'Edot HaMizrach', 'Back');
+
+  expect(screen.getByRole('button', { name: 'Judges 5:1–31, Haftarah' })).toBeOnTheScreen();
+});
+
 it('offers the next portion on a day that has none', async () => {
   await openDaily(new Date(2027, 0, 9, 9));
 
   expect(
-    screen.getByRole('button', { name: /^No portion on this day, 929 · Next: .*, on 10 January 2027$/ }),
+    screen.getByRole('button', { name: /^929, No portion on this day\. Next: .*, on 10 January 2027$/ }),
   ).toBeOnTheScreen();
 });
 
 it('lists the aliyot of the weekly portion', async () => {
   await openDaily(SUNDAY);
 
-  await pressButton('Bo, Weekly Portion');
+  await pressButton('Bo, Weekly Portion · Exodus 10:1–13:16');
 
-  expect(screen.getAllByRole('button', { name: /aliyah:/ })).toHaveLength(7);
+  expect(screen.getAllByRole('button', { name: /aliyah, Exodus/ })).toHaveLength(7);
 });
 
 it('opens a portion at its first paragraph', async () => {
@@ -127,12 +168,12 @@ it('opens a pinned portion of the coming week offline', async () => {
   await waitFor(() => expect(phone.server.requestPaths).toContain('/sections/psalms.54'));
   await setConnected(phone, false);
 
-  await pressButtons(...Array(6).fill('Next day'), /Daily Psalms$/);
+  await pressButtons(...Array(6).fill(/^Next day/), /Daily Psalms$/);
 
   expect(await screen.findByText(/^End of Psalms 44/)).toBeOnTheScreen();
 });
 
-it('opens the prayer book of the chosen rite through its menus', async () => {
+async function openSefardPrayerBook() {
   const phone = createPhone();
   const bookId = 'siddur-sefard';
   const names = {
@@ -148,16 +189,21 @@ it('opens the prayer book of the chosen rite through its menus', async () => {
     sections: [buildSectionSummary(1, { ...names, number: null })],
   });
   await openDaily(SUNDAY, phone);
+  await pressButtons('Schedules and rite', 'Nusach Sefard', 'Back', /^Prayer Book/);
+}
 
-  await pressButtons(
-    'Schedules and rite',
-    'Nusach Sefard',
-    'Back',
-    /^Prayer Book/,
-    'Weekday',
-    'Morning',
-    'Hodu',
-  );
+it('opens the prayer book of the chosen rite through its menus', async () => {
+  await openSefardPrayerBook();
+
+  await pressButtons('Weekday', 'Morning', 'Hodu');
+
+  expect(await screen.findByText('End of Hodu. 14 paragraphs.')).toBeOnTheScreen();
+});
+
+it('starts a weekday service from the first menu of the prayer book', async () => {
+  await openSefardPrayerBook();
+
+  await pressButton('Morning, From Hodu');
 
   expect(await screen.findByText('End of Hodu. 14 paragraphs.')).toBeOnTheScreen();
 });
