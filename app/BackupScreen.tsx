@@ -34,7 +34,11 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
     />
   );
   return (
-    <Page title={t('backup.title')} bottom={state.status === 'confirming' && answerBar}>
+    <Page
+      title={t('backup.title')}
+      takesFocusOnMount={state.status === 'idle' && !state.isInitial}
+      bottom={state.status === 'confirming' && answerBar}
+    >
       {state.status === 'idle' && (
         <>
           <AppText color="mutedText">{t('backup.introduction')}</AppText>
@@ -74,7 +78,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactElemen
           icon="checkmark-outline"
           title={t('backup.shared.title')}
           message={t('backup.shared.message', { size: formatSize(state.byteCount) })}
-          action={{ label: t('cycles.done'), onPress: navigation.goBack }}
+          action={{ label: t('common.done'), onPress: navigation.goBack }}
           secondaryAction={{
             label: t('backup.shared.again'),
             onPress: () => backup.saveBackup(state.hasPageFiles),

@@ -17,7 +17,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const { t } = useLocalization();
   const { visits, clearVisits } = useVisits();
   const reportSave = useSaveReporter();
-  const [isAsking, setIsAsking] = useState(false);
+  // Undefined until the first question, after which the list must take the screen reader's cursor back.
+  const [isAsking, setIsAsking] = useState<boolean>();
   const stopAsking = (): void => setIsAsking(false);
 
   if (visits.data?.length === 0) {
@@ -46,7 +47,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
     );
   }
   return (
-    <Page title={t('history.title')}>
+    <Page title={t('history.title')} takesFocusOnMount={isAsking === false}>
       <ResourceView resource={visits} skeleton="rows">
         {(data) => (
           <>

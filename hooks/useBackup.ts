@@ -22,7 +22,7 @@ const ARCHIVE_MIME_TYPES = ['application/zip', 'application/x-zip-compressed', '
 export type BackupOperation = 'saving' | 'checking' | 'restoring';
 
 export type BackupState =
-  | { status: 'idle' }
+  | { status: 'idle'; isInitial: boolean }
   | { status: 'running'; operation: BackupOperation; percent: number }
   | { status: 'shared'; byteCount: number; hasPageFiles: boolean }
   | { status: 'confirming'; backup: OpenedBackup; phoneCounts: RecordCounts }
@@ -37,7 +37,7 @@ export interface Backup {
   resetState: () => void;
 }
 
-const IDLE: BackupState = { status: 'idle' };
+const IDLE: BackupState = { status: 'idle', isInitial: false };
 
 /** Runs one backup operation at a time. Leaving the screen cancels it. */
 export function useBackup(): Backup {
@@ -45,7 +45,7 @@ export function useBackup(): Backup {
   const { controller: playbackController } = useSpeech();
   const database = useDatabase();
   const reload = useReload();
-  const [state, setState] = useState(IDLE);
+  const [state, setState] = useState<BackupState>({ status: 'idle', isInitial: true });
   const controllerRef = useRef<AbortController>(undefined);
   /** The backup that awaits confirmation, whose file this hook must delete if none comes. */
   const openedBackupRef = useRef<OpenedBackup>(undefined);

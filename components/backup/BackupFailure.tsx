@@ -26,17 +26,20 @@ export function BackupFailure({ failure: { operation, cause }, backup }: BackupF
     );
   }
   const saveCause = cause === 'tooLarge' || cause === 'storage' ? cause : 'unverified';
-  const isTooLarge = saveCause === 'tooLarge';
+  const retryAction = { label: t('common.retry'), onPress: () => backup.saveBackup(true) };
+  const textOnlyAction = { label: t('backup.saveWithoutPictures'), onPress: () => backup.saveBackup(false) };
+  const actions = {
+    tooLarge: { action: textOnlyAction, secondaryAction: cancelAction },
+    // A phone with no room for a second copy of the pictures may have room for the rest.
+    storage: { action: retryAction, secondaryAction: textOnlyAction },
+    unverified: { action: retryAction, secondaryAction: cancelAction },
+  };
   return (
     <StateMessage
       icon="alert-circle-outline"
       title={t(`backup.saveFailures.${saveCause}.title`)}
       message={t(`backup.saveFailures.${saveCause}.message`, { limit })}
-      action={{
-        label: t(isTooLarge ? 'backup.saveWithoutImages' : 'common.retry'),
-        onPress: () => backup.saveBackup(!isTooLarge),
-      }}
-      secondaryAction={cancelAction}
+      {...actions[saveCause]}
     />
   );
 }

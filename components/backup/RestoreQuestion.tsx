@@ -51,7 +51,9 @@ export function RestoreQuestion({ backup, phoneCounts }: RestoreQuestionProps): 
       </FocusedMessage>
       <AppText color="mutedText">{t('backup.questionMessage')}</AppText>
       <Card>
-        {!backup.hasPageFiles && <InfoRow title={t('backup.images')} description={t('backup.noImages')} />}
+        {!backup.hasPageFiles && (
+          <InfoRow title={t('backup.pictures')} description={t('backup.noPictures')} />
+        )}
         {rows.map(({ category, backupCount, phoneCount }) => (
           <InfoRow
             key={category}

@@ -23,6 +23,6 @@ export const history = defineMessages({
     clearQuestion: 'למחוק את ההיסטוריה?',
     clearMessage: 'הסימניות ומקום הקריאה בכל ספר נשמרים.',
     emptyTitle: 'עדיין אין היסטוריה',
-    emptyMessage: 'כל מקום שלומדים בו יופיע כאן, כדי שאפשר יהיה לחזור אליו.',
+    emptyMessage: 'כל מקום שלמדת בו יופיע כאן, כדי שיהיה אפשר לחזור אליו.',
   },
 });

@@ -19,7 +19,7 @@ export interface BackupServices extends Pick<
   Services,
   'scanFileStore' | 'fileSharer' | 'keyValueStore' | 'createUuid'
 > {
-  scans: Pick<ScanLibrary, 'store' | 'importer'>;
+  scans: Pick<ScanLibrary, 'store' | 'deleteOrphanedData'>;
 }
 
 /** A valid backup on the phone, until it is passed to `restoreBackup` or `discardBackup`. */
@@ -113,7 +113,7 @@ export async function restoreBackup(
 
 /** Deletes the page files that no row refers to, the staged rows, and last the archive, which marks the work as undone. */
 async function discardRestore({ scans }: BackupServices, file: StoredFile): Promise<void> {
-  await scans.importer.deleteOrphanedData();
+  await scans.deleteOrphanedData();
   await scans.store.applyWrite(deleteStagedRows);
   await discardBackup({ file });
 }

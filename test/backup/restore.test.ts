@@ -1,6 +1,7 @@
 import { getTableName } from 'drizzle-orm';
 import { unzipSync } from 'fflate';
 
+import { RecordParser } from '@/domain/backup/records';
 import { getSendStatus } from '@/domain/scans/scan';
 import { restoreBackup, shareBackup } from '@/services/backup/backups';
 import { refreshApproval } from '@/services/scans/approvals';
@@ -68,6 +69,16 @@ it('leaves out only the tables that can be fetched again', async () => {
     'vowelled_books',
     'vowelled_sections',
   ]);
+});
+
+it('declares every column of every table in its record', async () => {
+  const records = listArchiveRecords(await createBackupBytes(await createDeviceWithData()));
+  const parser = new RecordParser();
+
+  const parsedRecords = records.map((record) => parser.parseLine(JSON.stringify(record)));
+
+  expect(Object.keys(parser.counts)).toEqual(Object.keys(TABLES_BY_KIND));
+  expect(parsedRecords).toEqual(records);
 });
 
 it('restores a page file of several chunks that is full of zip signatures', async () => {

@@ -53,6 +53,15 @@ it('deletes its copy of the file if the user declines', async () => {
   expect(phone.scanning.fileStore.files.size).toBe(0);
 });
 
+it('puts the cursor on the heading if the user declines', async () => {
+  await pickFile(backupFile.content);
+  await findHeading(/^Restore the backup/);
+
+  await pressButton('Cancel');
+
+  await waitFor(() => expect(getFocusedLabel()).toBe('Backup'));
+});
+
 it('shows the restored data with no restart', async () => {
   await pickFile(backupFile.content);
 
@@ -97,6 +106,19 @@ it('says that nothing has changed when the disk is full', async () => {
   expect(await screen.findByText(/^Free some space.*Nothing on your phone has changed\.$/)).toBeOnTheScreen();
 });
 
+it('saves a backup without pictures on a phone that has no room for them', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const phone = await saveScan();
+  await relaunchApp(phone);
+  const { fileStore } = phone.scanning;
+  for (const fileName of fileStore.files.keys()) fileStore.files.set(fileName, Buffer.alloc(100_000));
+  fileStore.capacityBytes = fileStore.countStoredBytes() + 50_000;
+
+  await pressButtons('Settings', /^Backup/, /^Save a backup/, 'Save without pictures');
+
+  expect(await findHeading('Backup made')).toBeOnTheScreen();
+});
+
 it('shares nothing after Cancel', async () => {
   const phone = await launchApp();
   const { promise, resolve } = Promise.withResolvers();
@@ -114,15 +136,15 @@ it('shares nothing after Cancel', async () => {
   expect(phone.sharedFiles).toEqual([]);
 });
 
-it('keeps the text of scans that are too large for a backup with their images', async () => {
+it('keeps the text of scans that are too large for a backup with their pictures', async () => {
   const phone = await saveScan();
   await relaunchApp(phone);
   jest.spyOn(phone.scanning.fileStore, 'getFileSize').mockResolvedValueOnce(500_000_001);
-  await pressButtons('Settings', /^Backup/, /^Save a backup/, 'Save without images');
+  await pressButtons('Settings', /^Backup/, /^Save a backup/, 'Save without pictures');
   await findHeading('Backup made');
   await screen.unmount();
   await pickFile(phone.sharedFiles[0].content);
-  await screen.findByLabelText(/^Page images, None in this backup/);
+  await screen.findByLabelText(/^Pictures of pages, None in this backup/);
 
   await pressButtons('Restore', 'Go to Library', /^My scans/, 'Sefer', 'Start reading');
 

@@ -51,7 +51,7 @@ it('lists each section with the paragraph on which it was left, the latest first
 it('returns to the paragraph from which the user jumped within a section', async () => {
   await jumpFromParagraphThreeToNine();
 
-  await pressButton('Genesis 1, Paragraph 3 of 14');
+  await pressButton('Paragraph 3 of 14, Genesis 1');
 
   await waitFor(() => expect(getFocusedLabel()).toBe(getParagraphLabel(3)));
 });
