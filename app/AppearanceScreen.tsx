@@ -4,12 +4,11 @@ import { Card } from '@/components/common/Card';
 import { CardBlock } from '@/components/common/CardBlock';
 import { Group } from '@/components/common/Group';
 import { Note } from '@/components/common/Note';
-import { Page } from '@/components/common/Page';
 import { Row } from '@/components/common/Row';
 import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { StepperRow } from '@/components/common/StepperRow';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { TextPreview } from '@/components/settings/TextPreview';
+import { PreviewPage } from '@/components/settings/PreviewPage';
 import { ThemePicker } from '@/components/settings/ThemePicker';
 import { useSettingsEditor } from '@/components/settings/useSettingsEditor';
 import { useLocalization } from '@/context/LanguageContext';
@@ -27,7 +26,7 @@ export function AppearanceScreen({ navigation }: ScreenProps<'Appearance'>): Rea
   const { t } = useLocalization();
   const [settings, changeSettings] = useSettingsEditor();
   return (
-    <Page title={t('settings.appearance')} top={<TextPreview />}>
+    <PreviewPage title={t('settings.appearance')}>
       <Group title={t('settings.hebrew')}>
         <Card>
           <CardBlock>
@@ -71,9 +70,7 @@ export function AppearanceScreen({ navigation }: ScreenProps<'Appearance'>): Rea
         </Card>
         <Note>{t('settings.sizeNote')}</Note>
       </Group>
-      <Group title={`${t('settings.theme')} · ${t(`settings.themes.${settings.theme}`)}`}>
-        <ThemePicker selectedName={settings.theme} onSelect={(theme) => changeSettings({ theme })} />
-      </Group>
-    </Page>
+      <ThemePicker selectedName={settings.theme} onSelect={(theme) => changeSettings({ theme })} />
+    </PreviewPage>
   );
 }

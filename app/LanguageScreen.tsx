@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Page } from '@/components/common/Page';
 import { SegmentedCard } from '@/components/common/SegmentedCard';
-import { TextPreview } from '@/components/settings/TextPreview';
+import { PreviewPage } from '@/components/settings/PreviewPage';
 import { useSettingsEditor } from '@/components/settings/useSettingsEditor';
 import { useLocalization } from '@/context/LanguageContext';
 import { getOtherLanguage, LANGUAGES } from '@/domain/language';
@@ -12,7 +11,7 @@ export function LanguageScreen(): ReactElement {
   const { t } = useLocalization();
   const [{ uiLang, textLang }, changeSettings] = useSettingsEditor();
   return (
-    <Page title={t('settings.language')} top={<TextPreview />}>
+    <PreviewPage title={t('settings.language')}>
       <SegmentedCard
         label={t('settings.interfaceLanguage')}
         values={LANGUAGES}
@@ -23,7 +22,6 @@ export function LanguageScreen(): ReactElement {
         }
         onSelect={(language) => changeSettings({ uiLang: language })}
       />
-
       <SegmentedCard
         label={t('settings.textLanguage')}
         values={LANGUAGES}
@@ -34,6 +32,6 @@ export function LanguageScreen(): ReactElement {
           language: t(`settings.languages.${getOtherLanguage(textLang)}`),
         })}
       />
-    </Page>
+    </PreviewPage>
   );
 }

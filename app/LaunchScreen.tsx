@@ -17,8 +17,10 @@ export function LaunchScreen({
   const { t } = useLocalization();
   if (!hasFailed) {
     return (
-      <View style={styles.splash}>
-        <BrailleLogo />
+      <View role="main" style={styles.splash}>
+        <View accessible role="heading" aria-label={`${t('common.appName')}, ${t('common.loading')}`}>
+          <BrailleLogo />
+        </View>
       </View>
     );
   }

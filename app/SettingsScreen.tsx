@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { RestoreArrangementSwitch } from '@/components/arrangement/RestoreArrangementSwitch';
 import { Card } from '@/components/common/Card';
 import { Group } from '@/components/common/Group';
 import { Page } from '@/components/common/Page';
@@ -88,18 +89,13 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('Backup')}
           />
           <Row
-            icon="arrow-undo-outline"
-            title={t('arrangement.restore')}
-            description={t('arrangement.restoreDescription')}
-            onPress={() => navigation.navigate('RestoreArrangement')}
-          />
-          <Row
             icon="information-circle-outline"
             title={t('about.title')}
             description={t('about.description')}
             onPress={() => navigation.navigate('About')}
           />
         </Card>
+        <RestoreArrangementSwitch onToggle={() => navigation.navigate('RestoreArrangement')} />
       </Group>
     </Page>
   );

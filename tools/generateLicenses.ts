@@ -70,7 +70,11 @@ const nativeRuntime: LicenseNotice = {
   names: ['ONNX Runtime'],
   text: readLicenseText('modules/page-recognition/OnnxRuntime-LICENSE.txt'),
 };
-writeFileSync(
-  'assets/licenses.json',
-  `${JSON.stringify({ fonts, libraries: [...listLibraryNotices(), nativeRuntime] }, null, 2)}\n`,
-);
+/** The schedules' tables are generated from these development dependencies. */
+const scheduleSources = ['@hebcal/learning', '@hebcal/leyning'].map((name): LicenseNotice => ({
+  license: 'BSD-2-Clause',
+  names: [name],
+  text: readLicenseText(`node_modules/${name}/LICENSE`),
+}));
+const libraries = [...listLibraryNotices(), nativeRuntime, ...scheduleSources];
+writeFileSync('assets/licenses.json', `${JSON.stringify({ fonts, libraries }, null, 2)}\n`);

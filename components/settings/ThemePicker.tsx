@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { Card } from '@/components/common/Card';
 import { DecoratedTouchable } from '@/components/common/DecoratedTouchable';
+import { Group } from '@/components/common/Group';
+import { OptionRow } from '@/components/common/OptionRow';
 import { useLocalization } from '@/context/LanguageContext';
-import { createStylesHook } from '@/context/ThemeContext';
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { THEME_NAMES, type ThemeName } from '@/domain/settings/settings';
 import { PALETTES } from '@/theme/colors';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
@@ -16,28 +19,48 @@ interface ThemePickerProps {
   onSelect: (name: ThemeName) => void;
 }
 
+/** A row of swatches or, in large text, where swatches are too small to tell apart, a list of names. */
 export function ThemePicker({ selectedName, onSelect }: ThemePickerProps): ReactElement {
   const { t } = useLocalization();
+  const { isLargeText } = useTheme();
   const styles = useStyles();
+  if (isLargeText) {
+    return (
+      <Group title={t('settings.theme')}>
+        <Card>
+          {THEME_NAMES.map((name) => (
+            <OptionRow
+              key={name}
+              title={t(`settings.themes.${name}`)}
+              isSelected={name === selectedName}
+              onPress={() => onSelect(name)}
+            />
+          ))}
+        </Card>
+      </Group>
+    );
+  }
   return (
-    <View style={styles.swatches}>
-      {THEME_NAMES.map((name) => (
-        <View key={name} style={styles.option}>
-          <DecoratedTouchable
-            label={`${t(`settings.themes.${name}`)}, ${t('settings.theme')}`}
-            isSelected={name === selectedName}
-            onPress={() => onSelect(name)}
-            style={[styles.ring, name === selectedName && styles.selectedRing]}
-          >
-            <View style={[styles.swatch, { backgroundColor: PALETTES[name].background }]}>
-              <Text allowFontScaling={false} style={[styles.letters, { color: PALETTES[name].text }]}>
-                אב
-              </Text>
-            </View>
-          </DecoratedTouchable>
-        </View>
-      ))}
-    </View>
+    <Group title={`${t('settings.theme')} · ${t(`settings.themes.${selectedName}`)}`}>
+      <View style={styles.swatches}>
+        {THEME_NAMES.map((name) => (
+          <View key={name} style={styles.option}>
+            <DecoratedTouchable
+              label={`${t(`settings.themes.${name}`)}, ${t('settings.theme')}`}
+              isSelected={name === selectedName}
+              onPress={() => onSelect(name)}
+              style={[styles.ring, name === selectedName && styles.selectedRing]}
+            >
+              <View style={[styles.swatch, { backgroundColor: PALETTES[name].background }]}>
+                <Text allowFontScaling={false} style={[styles.letters, { color: PALETTES[name].text }]}>
+                  אב
+                </Text>
+              </View>
+            </DecoratedTouchable>
+          </View>
+        ))}
+      </View>
+    </Group>
   );
 }
 

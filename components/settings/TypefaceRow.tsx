@@ -6,17 +6,34 @@ import { DecoratedTouchable } from '@/components/common/DecoratedTouchable';
 import { Icon } from '@/components/common/Icon';
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
-import { createStylesHook } from '@/context/ThemeContext';
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { stripMarks } from '@/domain/hebrew/marks';
 import type { TypefaceName } from '@/domain/settings/settings';
-import { SPACING } from '@/theme/layout';
+import { getFittingFontSize } from '@/domain/text/fontSize';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { SIZE, SPACING } from '@/theme/layout';
 import { HEBREW_TYPEFACES, READING_TYPE } from '@/theme/typography';
 
 const SAMPLE_TEXT = 'בְּרֵאשִׁ֖ית בָּרָ֣א אֱלֹהִ֑ים אֵ֥ת הַשָּׁמַ֖יִם וְאֵ֥ת הָאָֽרֶץ׃';
+/** Above this scale the sample is its first two words, so that the typefaces stay close enough to compare. */
+const MAX_VERSE_SCALE = 1.5;
+
+/** Returns the sample and its type at the size at which the user reads. */
+function useSample(): { text: string; fontSize: number; lineHeight: number } {
+  const { settings } = useSettings();
+  const scale = useTheme().fontScale * settings.heScale;
+  const lineWidth = useColumnWidth() - 2 * (SIZE.screenMargin + SPACING.md);
+  const sample = scale > MAX_VERSE_SCALE ? SAMPLE_TEXT.split(' ', 2).join(' ') : SAMPLE_TEXT;
+  const text = stripMarks(sample, settings);
+  const { fontSize: baseSize, lineHeight } = READING_TYPE.hebrewText;
+  const fontSize = getFittingFontSize({ text, script: 'hebrew', baseSize, scale, lineWidth });
+  return { text, fontSize, lineHeight: (lineHeight * fontSize) / baseSize };
+}
 
 export function TypefaceRow({ name, onSelect }: { name: TypefaceName; onSelect: () => void }): ReactElement {
   const { t } = useLocalization();
   const { settings } = useSettings();
+  const { text, ...sampleType } = useSample();
   const styles = useStyles();
   const isSelected = name === settings.font;
   const title = t(`settings.typefaces.${name}`);
@@ -31,8 +48,11 @@ export function TypefaceRow({ name, onSelect }: { name: TypefaceName; onSelect: 
           color={isSelected ? 'accent' : 'mutedText'}
         />
       </View>
-      <Text allowFontScaling={false} style={[styles.sample, { fontFamily: HEBREW_TYPEFACES[name].regular }]}>
-        {stripMarks(SAMPLE_TEXT, settings)}
+      <Text
+        allowFontScaling={false}
+        style={[styles.sample, sampleType, { fontFamily: HEBREW_TYPEFACES[name].regular }]}
+      >
+        {text}
       </Text>
     </DecoratedTouchable>
   );
@@ -42,5 +62,5 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { gap: SPACING.xxs, paddingVertical: SPACING.sm },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
-  sample: { ...READING_TYPE.hebrewText, color: colors.text, textAlign: 'center', writingDirection: 'rtl' },
+  sample: { color: colors.text, textAlign: 'center', writingDirection: 'rtl' },
 }));

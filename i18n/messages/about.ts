@@ -10,7 +10,9 @@ export const about = defineMessages({
       'Nekudot has no accounts, no analytics and no tracking. Your cycles, settings, places and scans stay on your phone. The app contacts only our own server, to fetch texts, voices and vowels, and sends nothing that identifies you. A scan leaves the phone only if you choose to send it to the publisher.',
     texts: 'Texts',
     textsCredit:
-      'The texts and the links between them come from Sefaria. Each edition is in the public domain or under CC0, CC BY, CC BY-SA or CC BY-NC, and is named with its licence at the end of every section. The links are under CC BY.',
+      'The texts and the links between them come from Sefaria. Each edition is in the public domain or under a Creative Commons licence, and is named with its licence at the end of every section. The links are under CC\u00A0BY.',
+    licenseTitle: '{{license}} licence',
+    licenseNote: 'The notices are given word for word, in their original English.',
     fonts: 'Typefaces',
     fontCount_one: '1 typeface',
     fontCount_other: '{{count}} typefaces',
@@ -24,10 +26,12 @@ export const about = defineMessages({
     version: 'גרסה {{version}}',
     privacy: 'הפרטיות שלך',
     privacyPromise:
-      'באפליקציה אין חשבונות, אין איסוף נתונים ואין מעקב. הסבבים, ההגדרות, מקומות הקריאה והסריקות נשארים בטלפון. היא פונה רק לשרת שלנו, כדי להביא ספרים, קולות וניקוד, ואינה שולחת שום פרט מזהה. סריקה יוצאת מהטלפון רק אם בחרת לשלוח אותה למוציא לאור.',
+      'באפליקציה אין חשבונות, אין איסוף נתונים ואין מעקב. הסבבים, ההגדרות, מקומות הקריאה והסריקות נשארים בטלפון. האפליקציה פונה רק לשרת שלנו, כדי להביא ספרים, קולות וניקוד, ואינה שולחת שום פרט מזהה. סריקה יוצאת מהטלפון רק אם בחרת לשלוח אותה למוציא לאור.',
     texts: 'הספרים',
     textsCredit:
-      'הספרים והקישורים שביניהם לקוחים ממאגר ספריא. כל מהדורה היא נחלת הכלל או ברישיון CC0, CC BY, CC BY-SA או CC BY-NC, והרישיון מצוין בסוף כל עמוד. הקישורים הם ברישיון CC BY.',
+      'הספרים והקישורים שביניהם לקוחים ממאגר ספריא. כל מהדורה היא נחלת הכלל או ברישיון קריאייטיב קומונס, והרישיון מצוין בסוף כל עמוד. הקישורים ברישיון CC\u00A0BY.',
+    licenseTitle: 'רישיון {{license}}',
+    licenseNote: 'נוסח הרישיון מובא מילה במילה בלשון המקור, אנגלית.',
     fonts: 'גופנים',
     fontCount_one: 'גופן אחד',
     fontCount_two: 'שני גופנים',

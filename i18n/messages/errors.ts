@@ -4,7 +4,7 @@ export const errors = defineMessages({
   en: {
     offline: {
       title: 'Not on your phone yet',
-      message: 'Connect to open it. Whatever you have opened once opens anywhere.',
+      message: 'Connect to open it. Whatever you have opened or downloaded opens anywhere.',
     },
     timeout: {
       title: 'This is taking too long',
@@ -12,7 +12,7 @@ export const errors = defineMessages({
     },
     not_found: {
       title: 'Not in the library',
-      message: 'It may have been renamed or withdrawn. Go back and choose it again.',
+      message: 'It may have been renamed or withdrawn, or not added yet. Go back and choose again.',
     },
     no_text: {
       title: 'No text yet',
@@ -38,7 +38,7 @@ export const errors = defineMessages({
   he: {
     offline: {
       title: 'עדיין לא נמצא בטלפון',
-      message: 'כדי לפתוח יש להתחבר לרשת. מה שנפתח פעם אחת נפתח בכל מקום.',
+      message: 'כדי לפתוח יש להתחבר לרשת. מה שכבר נפתח או הורד זמין גם בלי חיבור.',
     },
     timeout: {
       title: 'הטעינה מתעכבת',
@@ -46,15 +46,15 @@ export const errors = defineMessages({
     },
     not_found: {
       title: 'לא נמצא בספרייה',
-      message: 'ייתכן ששמו שונה או שהוסר. יש לחזור ולבחור אותו שוב.',
+      message: 'ייתכן שהספר הוסר, קיבל שם אחר או טרם נוסף. יש לחזור ולבחור שוב.',
     },
     no_text: {
       title: 'עדיין אין טקסט',
       message: 'עדיין אין לחיבור זה מהדורה ברישיון פתוח.',
     },
     provider_unavailable: {
-      title: 'הספרייה אינה עונה',
-      message: 'מאגר הספרים אינו זמין כעת. אפשר לנסות שוב בעוד כמה דקות.',
+      title: 'הספרייה אינה זמינה',
+      message: 'מאגר הספרים אינו מגיב כעת. אפשר לנסות שוב בעוד כמה דקות.',
     },
     rate_limited: {
       title: 'הספרייה עמוסה',
@@ -65,8 +65,8 @@ export const errors = defineMessages({
       message: 'התקלה אצלנו. נא לנסות שוב.',
     },
     launch: {
-      title: 'לא ניתן להפעיל את האפליקציה',
-      message: 'הנתונים השמורים לא נפתחו. יש לפנות מקום בטלפון ולנסות שוב.',
+      title: 'האפליקציה לא נפתחה',
+      message: 'לא הצלחנו לפתוח את הנתונים השמורים. יש לפנות מקום בטלפון ולנסות שוב.',
     },
   },
 });

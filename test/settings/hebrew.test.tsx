@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { flushUpdates, launchApp, pressButton, swipeSection } from '../driver';
 import { createPhone } from '../fakes/phone';
@@ -6,9 +6,9 @@ import { buildRecognizedPage } from '../fakes/scanning';
 import { listRenderedText } from '../renderedText';
 
 const LICENSE_NAME_PATTERN =
-  /CC0(-1\.0)?|CC BY(-SA|-NC)?|\b(MIT|ISC|0BSD|OFL-1\.1|BSD-\d-Clause|Apache-2\.0)\b/g;
+  /CC0(-1\.0)?|CC\sBY(-SA|-NC)?|\b(MIT|ISC|0BSD|OFL-1\.1|BSD-\d-Clause|Apache-2\.0)\b/g;
 /** Format names, links, and the sample word in Braille ASCII. */
-const FORMAT_PATTERN = /BRF|PEF|nekudot:\/\/\S+|^\S+ תווים חלופיים/g;
+const FORMAT_PATTERN = /BRF|PEF|PDF|nekudot:\/\/\S+|^\S+ תווים חלופיים/g;
 const GENESIS = [/^תנ״ך,/, 'בראשית'];
 const READER = [...GENESIS, 'התחלת הלימוד', '1 חומש'];
 const CYCLE_EDITOR = [...READER, 'עריכת סבב 1'];
@@ -17,7 +17,7 @@ const APPEARANCE = ['הגדרות', /^טקסט ומראה/];
 
 /** The buttons that lead to each screen. The previews show a translation, which is content. */
 const PATHS = {
-  'Library, Category and Book Detail': [/^הלכה,/, 'אורח חיים', /^א – נ/, 'עבור'],
+  'Library, Category and Book Detail': [/^הלכה,/, 'אורח חיים', /^א – נ/, 'מעבר'],
   Reader: [...READER, '9 ריק'],
   'Cycle Editor': [...CYCLE_EDITOR, 'מחיקת רש״י', /^תרגום,/],
   'layer picker': [...CYCLE_EDITOR, 'הוספת שכבה'],
@@ -25,17 +25,18 @@ const PATHS = {
   'Appearance and Typeface': [...APPEARANCE, /^כתב/],
   Language: ['הגדרות', /^שפה/],
   About: ['הגדרות', /^אודות/],
+  Licence: ['הגדרות', /^אודות/, /^ISC/],
   'Braille display': ['הגדרות', /^צג ברייל/],
   Shortcuts: ['הגדרות', /^קיצורי דרך/],
   'Assigned keys and key capture': ['הגדרות', /^מקשים אישיים/, 'הסבב הבא'],
   'Reader menu': [...READER, 'עוד'],
-  'Go to paragraph': [...READER, 'עוד', 'מעבר לפסקה', 'עבור'],
-  Bookmark: [...READER, 'עוד', /^סימנייה/],
+  'Go to paragraph': [...READER, 'עוד', 'מעבר לפסקה', 'מעבר'],
+  Bookmark: [...READER, 'עוד', /^הוספת סימנייה/],
   Export: [...READER, 'עוד', /^ייצוא/],
   'book menu': [...GENESIS, /^הורדה/, 'תפריט'],
   Rename: [...GENESIS, 'תפריט', 'שינוי שם'],
   Move: [...GENESIS, 'תפריט', 'העברה'],
-  'Arrange chapters and their menu': [...GENESIS, 'תפריט', 'סידור הפרקים', 'ב', 'הסרה'],
+  'Arrange chapters and their menu': [...GENESIS, 'תפריט', 'עריכת הפרקים', 'ב', 'הסרה'],
   'Read aloud settings': ['הגדרות', /^הקראה,/, 'הורדת הקול', 'הסרת הקול'],
   'player and Now reading': [...READER, 'הקראה', 'הורדת הקול', /^מוקרא כעת/, '15 דקות'],
   'fetch of vowels': [...GENESIS, /^הכנה להאזנה/, 'הסרת הניקוד שנוסף'],
@@ -43,27 +44,30 @@ const PATHS = {
   'Backup made': ['הגדרות', /^גיבוי/, /^שמירת גיבוי/, 'שמירת עותק נוסף'],
   History: [...READER, 'עוד', /^היסטוריה/, 'מחיקת ההיסטוריה'],
   Storage: ['הגדרות', /^אחסון/],
-  Restore: ['הגדרות', /^שחזור/],
   'Add a book': ['הוספת ספר'],
   Capture: ['הוספת ספר', /^צילום,/, 'צילום עמוד', 'צילום חוזר של עמוד 1'],
   'scan review and its editor': [...SCAN_REVIEW, 'שלום'],
   'Send to publisher': [
     ...SCAN_REVIEW,
-    'שמירה בסריקות שלי',
+    'שמירה ב״הסריקות שלי״',
     /^שליחה למוציא לאור/,
     'שליחה',
     'בדיקה אם יש תשובה',
   ],
   Search: [/^חיפוש/, /^מקץ/],
-  'Daily and Portion': [/^לימוד יומי/, /, פרשת השבוע$/],
+  'Daily and Portion': [/^לימוד יומי/, /, פרשת השבוע · /],
   'Schedules and rite': [/^לימוד יומי/, 'סדרי לימוד ונוסח'],
   'Prayer Book': [/^לימוד יומי/, /^סידור/],
 };
 const PREVIEW_TRANSLATION = 'God said: ‘Let there be light.’';
 
 function listLatinText() {
+  // A licence's legal text stays in English, and is marked as such.
+  const legalTexts = screen.container
+    .queryAll(({ props }) => props.accessibilityLanguage === 'en')
+    .flatMap((element) => listRenderedText(element));
   return listRenderedText()
-    .filter((text) => text !== PREVIEW_TRANSLATION)
+    .filter((text) => text !== PREVIEW_TRANSLATION && !legalTexts.includes(text))
     .filter((text) => /[A-Za-z]/.test(text.replace(LICENSE_NAME_PATTERN, '').replace(FORMAT_PATTERN, '')));
 }
 
@@ -77,6 +81,31 @@ async function openHebrewScreen(path) {
 
 it.each(Object.entries(PATHS))('shows no Latin letter on %s', async (_screenName, path) => {
   await openHebrewScreen(path);
+
+  expect(listLatinText()).toEqual([]);
+});
+
+it('shows no Latin letter on Restore library arrangement', async () => {
+  await openHebrewScreen(['הגדרות']);
+
+  await fireEvent(screen.getByRole('switch'), 'valueChange', false);
+  await screen.findByRole('button', { name: 'סיום' });
+
+  expect(listLatinText()).toEqual([]);
+});
+
+it('shows no Latin letter on the display set-up', async () => {
+  await launchApp({ ...createPhone({ language: 'he' }), isSetupDue: false });
+  await screen.findByRole('button', { name: 'דילוג' });
+
+  expect(listLatinText()).toEqual([]);
+});
+
+it('shows no Latin letter when the launch fails', async () => {
+  const phone = createPhone({ language: 'he', isScreenReaderEnabled: false });
+  phone.storage.mode = 'broken';
+  await launchApp(phone);
+  await screen.findByRole('button', { name: 'ניסיון נוסף' });
 
   expect(listLatinText()).toEqual([]);
 });
