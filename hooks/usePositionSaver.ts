@@ -13,6 +13,11 @@ import { recordVisit } from '@/services/storage/visits';
 
 import { POSITIONS_QUERY_KEY } from './usePositions';
 
+interface PendingPosition {
+  position: UnsavedPosition;
+  target: ReaderTarget;
+}
+
 /**
  * Stores each new `position` after a debounce, and at once when the app leaves the foreground or the
  * screen loses focus. `target` is where the Reader was last opened, so a new one marks a jump in the history.
@@ -22,7 +27,8 @@ export function usePositionSaver(position: UnsavedPosition | undefined, target: 
   const { keyValueStore } = useServices();
   const database = useDatabase();
   const queryClient = useQueryClient();
-  const pendingRef = useRef<{ position: UnsavedPosition; target: ReaderTarget }>(undefined);
+  const pendingRef = useRef<PendingPosition>(undefined);
+  const lastFlushedRef = useRef<PendingPosition>(undefined);
   const savedTargetRef = useRef<ReaderTarget>(undefined);
   const lastWriteRef = useRef(Promise.resolve());
   const [hasFailed, setHasFailed] = useState(false);
@@ -34,6 +40,7 @@ export function usePositionSaver(position: UnsavedPosition | undefined, target: 
     const savedPosition = { ...pending.position, updatedAt: new Date().toISOString() };
     const isJump = pending.target !== savedTargetRef.current;
     pendingRef.current = undefined;
+    lastFlushedRef.current = pending;
     savedTargetRef.current = pending.target;
     void writeLaunchSnapshot(keyValueStore, 'lastPosition', savedPosition);
     // Visits are recorded in order, because each is compared with the one before. The position does not wait.
@@ -42,6 +49,8 @@ export function usePositionSaver(position: UnsavedPosition | undefined, target: 
       () => setHasFailed(false),
       (error: unknown) => {
         console.warn(`position in section ${savedPosition.sectionId} was not written`, error);
+        // Unless there is a newer position, the next flush writes this one again.
+        if (lastFlushedRef.current === pending) pendingRef.current ??= pending;
         setHasFailed(true);
       },
     );

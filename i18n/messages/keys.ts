@@ -23,7 +23,7 @@ export const keys = defineMessages({
     notHeardLink:
       'To use a chord, make a Shortcut that opens {{link}} and assign it under VoiceOver’s Braille Commands.',
     notHeardActions: 'On a Perkins keyboard, use the paragraph’s actions instead.',
-    conflict: '{{key}} is in use',
+    conflict: 'Key {{key}} is in use',
     conflictMessage: 'It now runs “{{command}}”.',
     replace: 'Replace',
     pressAnother: 'Press another key',

@@ -131,3 +131,16 @@ it('says so when the position cannot be saved', async () => {
 
   expect(await screen.findByLabelText(/^Your place could not be saved/)).toBeOnTheScreen();
 });
+
+it('retries a failed write when the user leaves the Reader', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const phone = await openGenesis();
+  phone.storage.mode = 'full';
+  await pressCycleChord(7);
+  await screen.findByLabelText(/^Your place could not be saved/);
+  phone.storage.mode = 'working';
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Genesis 1, paragraph 7')).toBeOnTheScreen();
+});
