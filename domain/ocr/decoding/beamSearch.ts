@@ -5,6 +5,9 @@ const BEAM_WIDTH = 5;
 /** Applies to a frame's candidates, and to a hypothesis relative to the best one. */
 const MIN_PROBABILITY = 0.003;
 
+/** Punctuation is ignored in a spelling, because a colon and a sof pasuq, for one, have the same glyph. */
+const NON_ALPHANUMERIC = /[^\u05D0-\u05EAa-z0-9]/gi;
+
 export interface Emission {
   codePoint: number;
   /** The frame in which the symbol is most probable, and its probability there. */
@@ -14,7 +17,7 @@ export interface Emission {
 
 export interface SearchResult {
   emissions: Emission[];
-  /** The share of the best text in the scores of all the texts that were kept. */
+  /** The share of the best text's spelling in the scores of all the texts that were kept. */
   confidence: number;
 }
 
@@ -114,6 +117,11 @@ function listEmissions(hypothesis: Hypothesis): Emission[] {
   return emissions.reverse();
 }
 
+function getSpelling(hypothesis: Hypothesis): string {
+  const codePoints = listEmissions(hypothesis).map(({ codePoint }) => codePoint);
+  return String.fromCharCode(...codePoints).replace(NON_ALPHANUMERIC, '');
+}
+
 /** Runs a CTC prefix beam search over the frames of one word. `endFrame` is exclusive. */
 export function searchWord(frames: Frames, startFrame: number, endFrame: number): SearchResult {
   let best = createHypothesis(null, BLANK, startFrame);
@@ -128,13 +136,17 @@ export function searchWord(frames: Frames, startFrame: number, endFrame: number)
 
   let bestScore = 0;
   let scoreSum = 0;
+  const scoresBySpelling = new Map<string, number>();
   for (const hypothesis of beam) {
     const score = hypothesis.score * getLetterFactor(frames.letterCosts, hypothesis.context, SPACE);
+    const spelling = getSpelling(hypothesis);
+    scoresBySpelling.set(spelling, (scoresBySpelling.get(spelling) ?? 0) + score);
     scoreSum += score;
     if (score > bestScore) {
       best = hypothesis;
       bestScore = score;
     }
   }
-  return { emissions: listEmissions(best), confidence: bestScore / scoreSum };
+  const confidence = (scoresBySpelling.get(getSpelling(best)) ?? 0) / scoreSum;
+  return { emissions: listEmissions(best), confidence };
 }

@@ -128,6 +128,18 @@ it('marks only the word that has a close alternative as doubtful', () => {
   expect(decodeFrames(frames)?.words.map((word) => word.isDoubtful)).toEqual([false, true]);
 });
 
+it('does not mark a word whose alternative differs only in punctuation', () => {
+  const frames: Frame[] = [
+    ...buildFrames('אב'),
+    [
+      [':', 0.55],
+      ['׃', 0.45],
+    ],
+  ];
+
+  expect(decodeFrames(frames)?.words.map((word) => word.isDoubtful)).toEqual([false]);
+});
+
 it('names a missing model output', () => {
   expect(() => decodeLines({}, [16])).toThrow('The line model has no int32 output named symbols.');
 });
