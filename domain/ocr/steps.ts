@@ -1,7 +1,7 @@
+import { createYielder } from '@/domain/timeSlice';
+
 /** A computation that yields wherever the JavaScript thread may be released. */
 export type Steps<Result> = Generator<void, Result>;
-
-const MAX_SLICE_MS = 10;
 
 export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new Error('recognition was aborted');
@@ -19,15 +19,13 @@ export function* mapInSteps<Item, Result>(
   return results;
 }
 
-/** Runs `steps`, releasing the thread after every `MAX_SLICE_MS`. Rejects once `signal` aborts. */
+/** Runs `steps`, releasing the thread once per time slice. Rejects once `signal` aborts. */
 export async function runSteps<Result>(steps: Steps<Result>, signal?: AbortSignal): Promise<Result> {
-  let sliceStartMs = Date.now();
+  const yieldIfDue = createYielder();
   for (;;) {
     throwIfAborted(signal);
     const step = steps.next();
     if (step.done) return step.value;
-    if (Date.now() - sliceStartMs < MAX_SLICE_MS) continue;
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    sliceStartMs = Date.now();
+    await yieldIfDue();
   }
 }
