@@ -2,13 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 
 import { Page } from '@/components/common/Page';
-import { StateMessage } from '@/components/common/StateMessage';
-import { useSaveReporter } from '@/components/common/useSaveReporter';
+import { DeletionQuestion, type DeletionTarget } from '@/components/scans/DeletionQuestion';
 import { RecognitionProgress } from '@/components/scans/RecognitionProgress';
 import { RecognizedScan } from '@/components/scans/RecognizedScan';
-import { useScanFormatter } from '@/components/scans/useScanFormatter';
 import { useLocalization } from '@/context/LanguageContext';
-import { useScan, useScanLibrary } from '@/context/ScansContext';
+import { useScan } from '@/context/ScansContext';
 
 import { closeReader, type ScreenProps } from './routes';
 
@@ -18,11 +16,7 @@ export function ScanReviewScreen({ navigation, route }: ScreenProps<'ScanReview'
   const { t } = useLocalization();
   const scan = useScan(scanId);
   const isFocused = useIsFocused();
-  const { importer } = useScanLibrary();
-  const { formatPageCount } = useScanFormatter();
-  const reportSave = useSaveReporter();
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-
+  const [deletionTarget, setDeletionTarget] = useState<DeletionTarget>();
   const [selectedIndex, setSelectedIndex] = useState<number>();
 
   // An edit moves paragraphs, and an open Reader would then save a position that no longer exists.
@@ -34,27 +28,26 @@ export function ScanReviewScreen({ navigation, route }: ScreenProps<'ScanReview'
   }, [scan, isFocused, navigation]);
 
   if (!scan) return null;
-  if (isConfirmingDiscard) {
-    const discardPages = (): void =>
-      reportSave(importer.removePages(scanId, 'unsaved').then(() => setIsConfirmingDiscard(false)));
+  if (deletionTarget) {
+    const closeQuestion = (): void => setDeletionTarget(undefined);
     return (
       <Page title={t('scans.review.title')}>
-        <StateMessage
-          icon="trash-outline"
-          title={t('scans.review.discardQuestion', {
-            pages: formatPageCount(scan.pageCount - scan.savedPageCount),
-          })}
-          message={t('scans.review.discardMessage')}
-          action={{ label: t('scans.delete'), onPress: discardPages }}
-          secondaryAction={{ label: t('common.cancel'), onPress: () => setIsConfirmingDiscard(false) }}
-        />
+        <DeletionQuestion target={deletionTarget} onDeleted={closeQuestion} onCancel={closeQuestion} />
       </Page>
     );
   }
+  const confirmDiscard = (): void =>
+    setDeletionTarget({ scope: 'unsaved', scanId, pageCount: scan.pageCount - scan.savedPageCount });
   if (scan.pendingPageCount > 0) {
     return (
-      <Page title={t('scans.progress.title')}>
-        <RecognitionProgress scan={scan} onDiscard={() => setIsConfirmingDiscard(true)} />
+      <Page takesFocusOnMount title={t('scans.progress.title')}>
+        <RecognitionProgress
+          scan={scan}
+          onDiscard={confirmDiscard}
+          onDiscardPending={() =>
+            setDeletionTarget({ scope: 'pending', scanId, pageCount: scan.pendingPageCount })
+          }
+        />
       </Page>
     );
   }
@@ -69,7 +62,8 @@ export function ScanReviewScreen({ navigation, route }: ScreenProps<'ScanReview'
         setSelectedIndex(undefined);
         navigation.navigate('AddScan', { scanId });
       }}
-      onDiscard={() => setIsConfirmingDiscard(true)}
+      onDeletePage={(pageId, number) => setDeletionTarget({ scope: 'page', pageId, number })}
+      onDiscard={confirmDiscard}
       onSaved={() => navigation.popTo('BookDetail', { bookId: scanId })}
       onRestart={() => navigation.replace('AddScan')}
     />

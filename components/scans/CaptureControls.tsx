@@ -50,16 +50,29 @@ export function CaptureControls({
         <Icon name="camera" color="onAccent" size={32} />
       </Touchable>
       <View style={styles.end}>
-        <Button label={t('scans.capture.done')} variant="outlined" isDisabled={!canFinish} onPress={onDone} />
+        <Button
+          label={t('common.done')}
+          variant="outlined"
+          isDisabled={!canFinish}
+          onPress={onDone}
+          style={styles.done}
+        />
       </View>
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, isLargeText }) => ({
-  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: SPACING.xs },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
   start: { flex: isLargeText ? undefined : 1, alignItems: 'flex-start' },
   end: { flex: isLargeText ? undefined : 1, alignItems: 'flex-end' },
+  done: { paddingHorizontal: isLargeText ? SPACING.sm : SPACING.lg },
   shutter: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,

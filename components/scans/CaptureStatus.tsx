@@ -5,32 +5,41 @@ import { AppText } from '@/components/common/AppText';
 import { FocusedMessage } from '@/components/common/FocusedMessage';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { useLocalization } from '@/context/LanguageContext';
-import { getQualityStatus, type RatedPage } from '@/domain/scans/qualityStatus';
+import { useTheme } from '@/context/ThemeContext';
+import { getQualityStatus } from '@/domain/scans/qualityStatus';
 import { SIZE, SPACING } from '@/theme/layout';
 
 import { QUALITY_ICONS } from './icons';
+import type { Photo } from './PhotoList';
 import { useScanFormatter } from './useScanFormatter';
 
+export interface CaptureNotice {
+  icon: IconName;
+  message: string;
+}
+
 interface CaptureStatusProps {
-  error: string | undefined;
+  /** Replaces the status of the photos, after a failure or a deletion. */
+  notice: CaptureNotice | undefined;
   retakeNumber: number | undefined;
-  lastPhoto: (RatedPage & { number: number }) | undefined;
+  lastPhoto: Photo | undefined;
   /** The numbers of the other photos that were not readable. */
   problemNumbers: number[];
 }
 
 /** Says in words what the viewfinder cannot show a blind user. A result takes the screen reader's cursor. */
 export function CaptureStatus({
-  error,
+  notice,
   retakeNumber,
   lastPhoto,
   problemNumbers,
 }: CaptureStatusProps): ReactElement {
   const { t } = useLocalization();
+  const { isLargeText } = useTheme();
   const { formatQuality } = useScanFormatter();
 
-  function describeStatus(): { icon: IconName; message: string; takesFocus: boolean } {
-    if (error) return { icon: 'alert-circle-outline', message: error, takesFocus: true };
+  function describeStatus(): CaptureNotice & { takesFocus: boolean } {
+    if (notice) return { ...notice, takesFocus: true };
     if (retakeNumber) {
       const message = t('scans.capture.retaking', { number: retakeNumber });
       return { icon: 'camera-reverse-outline', message, takesFocus: true };
@@ -54,16 +63,15 @@ export function CaptureStatus({
   const Message = takesFocus ? FocusedMessage : AppText;
   return (
     <View style={styles.status}>
-      <Icon name={icon} size={28} />
+      {!isLargeText && <Icon name={icon} size={28} />}
       <Message style={styles.message}>{message}</Message>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Tall enough for three lines, so that the shutter stays put between messages.
   status: {
-    minHeight: SIZE.minRowHeight + SPACING.sm,
+    minHeight: SIZE.minTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

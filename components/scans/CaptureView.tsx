@@ -1,33 +1,21 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { ActionRow } from '@/components/common/ActionRow';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
-import { Group } from '@/components/common/Group';
-import { Icon } from '@/components/common/Icon';
-import { useSaveReporter } from '@/components/common/useSaveReporter';
 import { useLocalization } from '@/context/LanguageContext';
 import { useScanLibrary } from '@/context/ScansContext';
 import { useServices } from '@/context/ServicesContext';
-import { createStylesHook } from '@/context/ThemeContext';
 import { ScanInputError } from '@/domain/ocr/errors';
-import { getQualityStatus } from '@/domain/scans/qualityStatus';
-import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { needsRetake } from '@/domain/scans/qualityStatus';
 import { usePageSummaries } from '@/hooks/useScanPages';
 import type { ViewfinderHandle } from '@/services/device/camera';
-import { RADIUS, SIZE } from '@/theme/layout';
 
 import { CaptureControls } from './CaptureControls';
-import { CaptureStatus } from './CaptureStatus';
-import { QUALITY_ICONS } from './icons';
+import { CaptureLayout } from './CaptureLayout';
+import { CaptureStatus, type CaptureNotice } from './CaptureStatus';
+import { DeletionQuestion } from './DeletionQuestion';
+import { PhotoList, type Photo } from './PhotoList';
 import { useScanFormatter } from './useScanFormatter';
-
-/** The sensor's shape in portrait, so that the viewfinder shows all that the photo will hold. */
-const PHOTO_ASPECT_RATIO = 3 / 4;
-const VIEWFINDER_HEIGHT_FRACTION = 0.52;
-/** Earlier pages are retaken or deleted in the review. */
-const MAX_LISTED_PAGE_COUNT = 20;
 
 interface CaptureViewProps {
   scanId: string;
@@ -36,7 +24,7 @@ interface CaptureViewProps {
   onDone: () => void;
 }
 
-/** The viewfinder, the quality of the last photo, the shutter, and the photos so far. */
+/** The viewfinder, the shutter, the quality of the last photo, and the photos so far. */
 export function CaptureView({
   scanId,
   initialRetakePageId,
@@ -46,17 +34,15 @@ export function CaptureView({
   const { t } = useLocalization();
   const { camera, haptics } = useServices();
   const { importer } = useScanLibrary();
-  const { formatQuality, formatFailure } = useScanFormatter();
-  const reportSave = useSaveReporter();
-  const styles = useStyles();
-  const window = useWindowDimensions();
-  const columnWidth = useColumnWidth() - 2 * SIZE.screenMargin;
+  const { formatFailure } = useScanFormatter();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
-  const [cameraState, setCameraState] = useState<'starting' | 'ready' | 'busy'>('starting');
+  const [isCameraReady, setIsCameraReady] = useState(false);
+  const [isStoringPhoto, setIsStoringPhoto] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [retakePageId, setRetakePageId] = useState(initialRetakePageId);
   const [retakenPageId, setRetakenPageId] = useState<number>();
-  const [error, setError] = useState<string>();
+  const [photoToDelete, setPhotoToDelete] = useState<Photo>();
+  const [notice, setNotice] = useState<CaptureNotice>();
 
   const photos = (usePageSummaries(scanId).data ?? [])
     .map((page, index) => ({ ...page, number: index + 1 }))
@@ -64,12 +50,8 @@ export function CaptureView({
     .reverse();
   const retakeTarget = photos.find(({ id }) => id === retakePageId);
   const lastPhoto = photos.find(({ id }) => id === retakenPageId) ?? photos[0];
-  const problemNumbers = photos
-    .filter((photo) => photo !== lastPhoto && !['pending', 'readable'].includes(getQualityStatus(photo)))
-    .map(({ number }) => number)
-    .reverse();
-  const aspectRatio = window.height >= window.width ? PHOTO_ASPECT_RATIO : 1 / PHOTO_ASPECT_RATIO;
-  const height = Math.min(window.height * VIEWFINDER_HEIGHT_FRACTION, columnWidth / aspectRatio);
+  const badPhotos = photos.filter(needsRetake).reverse();
+  const suggestedRetake = lastPhoto && needsRetake(lastPhoto) ? lastPhoto : badPhotos[0];
 
   async function storePhoto(viewfinder: ViewfinderHandle): Promise<void> {
     const uri = await viewfinder.takePhoto();
@@ -79,90 +61,96 @@ export function CaptureView({
     setRetakePageId(undefined);
   }
 
-  function takePhoto(): void {
-    if (!viewfinderRef.current || cameraState !== 'ready') return;
-    setCameraState('busy');
-    setError(undefined);
-    storePhoto(viewfinderRef.current)
-      .catch((cause: unknown) =>
-        setError(
-          cause instanceof ScanInputError ? formatFailure(cause.code) : t('scans.capture.photoFailed'),
-        ),
-      )
-      .finally(() => setCameraState('ready'));
+  function reportFailure(cause: unknown): void {
+    const message =
+      cause instanceof ScanInputError ? formatFailure(cause.code) : t('scans.capture.photoFailed');
+    setNotice({ icon: 'alert-circle-outline', message });
   }
 
+  function takePhoto(): void {
+    if (!viewfinderRef.current || isStoringPhoto) return;
+    setIsStoringPhoto(true);
+    setNotice(undefined);
+    storePhoto(viewfinderRef.current)
+      .catch(reportFailure)
+      .finally(() => setIsStoringPhoto(false));
+  }
+
+  function startRetake({ id }: Photo): void {
+    setNotice(undefined);
+    setRetakePageId(id);
+  }
+
+  function confirmDeletion(photo: Photo): void {
+    // The question unmounts the viewfinder, which reports again when it is ready.
+    setIsCameraReady(false);
+    setPhotoToDelete(photo);
+  }
+
+  if (photoToDelete) {
+    const { id: pageId, number } = photoToDelete;
+    return (
+      <DeletionQuestion
+        target={{ scope: 'page', pageId, number }}
+        onDeleted={() => {
+          setNotice({ icon: 'trash-outline', message: t('scans.capture.deleted', { number }) });
+          setPhotoToDelete(undefined);
+        }}
+        onCancel={() => setPhotoToDelete(undefined)}
+      />
+    );
+  }
   return (
     <>
-      <View aria-hidden style={[styles.frame, { height, aspectRatio }]}>
-        <camera.Viewfinder
-          ref={viewfinderRef}
+      <CaptureLayout
+        viewfinder={
+          <camera.Viewfinder
+            ref={viewfinderRef}
+            isTorchOn={isTorchOn}
+            onReady={() => setIsCameraReady(true)}
+            onError={onCameraError}
+            style={styles.viewfinder}
+          />
+        }
+      >
+        <CaptureControls
+          isReady={isCameraReady}
           isTorchOn={isTorchOn}
-          onReady={() => setCameraState('ready')}
-          onError={onCameraError}
-          style={styles.viewfinder}
+          canFinish={photos.length > 0 && !isStoringPhoto}
+          onTakePhoto={takePhoto}
+          onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+          onDone={onDone}
         />
-      </View>
-      <CaptureStatus
-        error={error}
-        retakeNumber={retakeTarget?.number}
-        lastPhoto={lastPhoto}
-        problemNumbers={problemNumbers}
-      />
-      <CaptureControls
-        isReady={cameraState !== 'starting'}
-        isTorchOn={isTorchOn}
-        canFinish={photos.length > 0}
-        onTakePhoto={takePhoto}
-        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
-        onDone={onDone}
-      />
-      {retakeTarget && (
-        <Button
-          label={t('scans.capture.keepPhoto')}
-          variant="outlined"
-          onPress={() => setRetakePageId(undefined)}
+        <CaptureStatus
+          notice={notice}
+          retakeNumber={retakeTarget?.number}
+          lastPhoto={lastPhoto}
+          problemNumbers={badPhotos.filter((photo) => photo !== lastPhoto).map(({ number }) => number)}
         />
-      )}
-      {photos.length > 0 && (
-        <Group title={t('scans.capture.pages')}>
-          <Card>
-            {photos.slice(0, MAX_LISTED_PAGE_COUNT).map(({ id, number, ...page }) => (
-              <ActionRow
-                key={id}
-                title={t('scans.page', { number })}
-                description={formatQuality(page)}
-                leading={<Icon name={QUALITY_ICONS[getQualityStatus(page)]} />}
-                onPress={() => setRetakePageId(id)}
-                actions={[
-                  {
-                    icon: 'camera-reverse-outline',
-                    label: t('scans.capture.retakePage', { number }),
-                    onPress: () => setRetakePageId(id),
-                  },
-                  {
-                    icon: 'trash-outline',
-                    label: t('scans.capture.deletePage', { number }),
-                    onPress: () => reportSave(importer.removePage(id)),
-                  },
-                ]}
-              />
-            ))}
-          </Card>
-        </Group>
-      )}
+        {retakeTarget && (
+          <Button
+            label={t('scans.capture.keepPhoto')}
+            variant="outlined"
+            onPress={() => setRetakePageId(undefined)}
+          />
+        )}
+        {!retakeTarget && suggestedRetake && (
+          <Button
+            label={t('scans.capture.retakePage', { number: suggestedRetake.number })}
+            icon="camera-reverse-outline"
+            variant="outlined"
+            onPress={() => startRetake(suggestedRetake)}
+          />
+        )}
+      </CaptureLayout>
+      <PhotoList
+        photos={photos}
+        retakePageId={retakePageId}
+        onRetake={startRetake}
+        onDelete={confirmDeletion}
+      />
     </>
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
-  frame: {
-    alignSelf: 'center',
-    overflow: 'hidden',
-    borderRadius: RADIUS.card,
-    borderWidth: SIZE.border,
-    borderColor: colors.border,
-    backgroundColor: colors.tint,
-  },
-  viewfinder: { flex: 1 },
-}));
+const styles = StyleSheet.create({ viewfinder: { flex: 1 } });

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { Group } from '@/components/common/Group';
@@ -23,16 +23,18 @@ export function PageImage({ page }: { page: ScanPage }): ReactElement | null {
   const height = (width * 4) / 3;
   const size = page.quarterTurns % 2 === 0 ? { width, height } : { width: height, height: width };
   return (
-    <Group title={t('scans.block.picture')}>
-      <View aria-hidden style={[styles.frame, { height }]}>
-        <Image
-          accessibilityIgnoresInvertColors
-          source={{ uri }}
-          resizeMode="contain"
-          style={[size, { transform: [{ rotate: `${page.quarterTurns * 90}deg` }] }]}
-        />
-      </View>
-    </Group>
+    <View aria-hidden>
+      <Group title={t('scans.block.picture')}>
+        <View style={[styles.frame, { height }]}>
+          <Image
+            accessibilityIgnoresInvertColors
+            source={{ uri }}
+            resizeMode="contain"
+            style={[size, { transform: [{ rotate: `${page.quarterTurns * 90}deg` }] }]}
+          />
+        </View>
+      </Group>
+    </View>
   );
 }
 

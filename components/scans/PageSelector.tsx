@@ -19,7 +19,7 @@ export function PageSelector({ pageIndex, pageCount, onSelect }: PageSelectorPro
   const { t } = useLocalization();
   const [text, setText] = useState('');
   const [isInvalid, setIsInvalid] = useState(false);
-  const position = t('scans.pageOf', { number: pageIndex + 1, total: pageCount });
+  const position = { number: pageIndex + 1, total: pageCount };
 
   function selectTypedPage(): void {
     const number = Number(text);
@@ -50,22 +50,22 @@ export function PageSelector({ pageIndex, pageCount, onSelect }: PageSelectorPro
           onSubmit={selectTypedPage}
         />
       )}
-      {/* Each label ends with the position, so that the braille line shows the result of a press. */}
+      {/* Each label ends with the position, so that a 14-cell braille line shows the result of a press. */}
       <View style={styles.row}>
         <IconButton
           icon="chevron-back"
           variant="outlined"
-          label={`${t('scans.review.previousPage')}, ${position}`}
+          label={t('scans.review.previousPage', position)}
           isDisabled={pageIndex === 0}
           onPress={() => onSelect(pageIndex - 1)}
         />
         <AppText aria-hidden variant="strong" isCentered style={styles.position}>
-          {position}
+          {t('scans.pageOf', position)}
         </AppText>
         <IconButton
           icon="chevron-forward"
           variant="outlined"
-          label={`${t('scans.review.nextPage')}, ${position}`}
+          label={t('scans.review.nextPage', position)}
           isDisabled={pageIndex === pageCount - 1}
           onPress={() => onSelect(pageIndex + 1)}
         />

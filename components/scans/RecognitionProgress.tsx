@@ -3,69 +3,72 @@ import { useSyncExternalStore, type ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { CardBlock } from '@/components/common/CardBlock';
-import { FocusedMessage } from '@/components/common/FocusedMessage';
 import { Note } from '@/components/common/Note';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { StateMessage } from '@/components/common/StateMessage';
 import { useSaveReporter } from '@/components/common/useSaveReporter';
 import { useLocalization } from '@/context/LanguageContext';
 import { useScanLibrary } from '@/context/ScansContext';
 import { isSavedScan, type Scan } from '@/domain/scans/scan';
 
+interface RecognitionProgressProps {
+  scan: Scan;
+  onDiscard: () => void;
+  onDiscardPending: () => void;
+}
+
 export function RecognitionProgress({
   scan,
   onDiscard,
-}: {
-  scan: Scan;
-  onDiscard: () => void;
-}): ReactElement {
+  onDiscardPending,
+}: RecognitionProgressProps): ReactElement {
   const { t } = useLocalization();
-  const { importer, recognition } = useScanLibrary();
+  const { recognition } = useScanLibrary();
   const reportSave = useSaveReporter();
-  const isStalled =
-    useSyncExternalStore(recognition.state.subscribe, recognition.state.getValue) === 'stalled';
+  const queueState = useSyncExternalStore(recognition.state.subscribe, recognition.state.getValue);
   const total = scan.pageCount - scan.savedPageCount;
   const finishedCount = total - scan.pendingPageCount;
-  const pageLabel = t('scans.pageOf', { number: finishedCount + 1, total });
+  const setPaused = (isPaused: boolean): void => reportSave(recognition.setPaused(scan.id, isPaused));
+  const discardAction = {
+    label: t(isSavedScan(scan) ? 'scans.review.discardNew' : 'scans.review.discard'),
+    onPress: onDiscard,
+  };
 
+  if (queueState === 'stalled' && !scan.isPaused) {
+    return (
+      <StateMessage
+        icon="alert-circle-outline"
+        title={t('scans.progress.stalledTitle')}
+        message={t('scans.progress.stalledMessage')}
+        action={{ label: t('common.retry'), onPress: () => setPaused(false) }}
+        secondaryAction={discardAction}
+      />
+    );
+  }
   return (
     <>
       <Card>
         <CardBlock>
           <ProgressBar
-            title={pageLabel}
-            detail={t(scan.isPaused || isStalled ? 'scans.progress.paused' : 'scans.progress.running')}
+            title={t(scan.isPaused ? 'scans.progress.stoppedAt' : 'scans.pageOf', {
+              number: finishedCount + 1,
+              total,
+            })}
+            detail={`${Math.floor((100 * finishedCount) / total)}%`}
             fraction={finishedCount / total}
           />
-          {!scan.isPaused && !isStalled && <Note>{t('scans.progress.note')}</Note>}
+          {!scan.isPaused && <Note>{t('scans.progress.note')}</Note>}
         </CardBlock>
       </Card>
-      {isStalled && (
-        <>
-          <FocusedMessage role="alert" variant="strong" color="accent">
-            {t('scans.progress.stalled')}
-          </FocusedMessage>
-          <Button label={t('common.retry')} onPress={() => recognition.retryRecognition()} />
-        </>
-      )}
       <Button
         label={t(scan.isPaused ? 'scans.progress.resume' : 'common.cancel')}
         variant={scan.isPaused ? 'filled' : 'outlined'}
-        onPress={() => reportSave(importer.setPaused(scan.id, !scan.isPaused))}
+        onPress={() => setPaused(!scan.isPaused)}
       />
       {scan.isPaused && finishedCount > 0 && (
-        <Button
-          label={t('scans.progress.keepRead')}
-          variant="outlined"
-          onPress={() => reportSave(importer.removePages(scan.id, 'pending'))}
-        />
+        <Button label={t('scans.progress.keepRead')} variant="outlined" onPress={onDiscardPending} />
       )}
-      {(scan.isPaused || isStalled) && (
-        <Button
-          label={t(isSavedScan(scan) ? 'scans.review.discardNew' : 'scans.review.discard')}
-          variant="outlined"
-          onPress={onDiscard}
-        />
-      )}
+      {scan.isPaused && <Button {...discardAction} variant="outlined" />}
     </>
   );
 }

@@ -21,15 +21,14 @@ interface RecognizedScanProps extends Omit<ComponentProps<typeof ReviewForm>, 'p
 export function RecognizedScan({ onRestart, ...formProps }: RecognizedScanProps): ReactElement {
   const { scan } = formProps;
   const { t } = useLocalization();
-  const { importer } = useScanLibrary();
+  const { importer, recognition } = useScanLibrary();
   const { formatFailure } = useScanFormatter();
   const reportSave = useSaveReporter();
   const pages = useReviewPages(scan.id);
-  const discardScan = (): void => reportSave(importer.removePages(scan.id, 'all'));
 
   function restartScan(): void {
     onRestart();
-    discardScan();
+    reportSave(importer.removePages(scan.id, 'all'));
   }
 
   if (pages.data && (isSavedScan(scan) || pages.data.some(({ blockCount }) => blockCount > 0))) {
@@ -40,17 +39,17 @@ export function RecognizedScan({ onRestart, ...formProps }: RecognizedScanProps)
       <ResourceView resource={pages} skeleton="rows">
         {(emptyPages) => {
           const failure = emptyPages.every((page) => page.failure) && emptyPages[0]?.failure;
-          const retryPages = (): void => reportSave(importer.retryFailedPages(scan.id));
+          const retryPages = (): void => reportSave(recognition.retryFailedPages(scan.id));
           return (
             <StateMessage
               icon="scan-outline"
               title={t(failure ? 'scans.qualities.failed' : 'scans.qualities.noText')}
               message={failure ? formatFailure(failure) : t('scans.review.noTextMessage')}
               action={{
-                label: t('scans.review.tryAgain'),
+                label: t(failure === 'recognitionFailed' ? 'common.retry' : 'scans.review.scanAgain'),
                 onPress: failure === 'recognitionFailed' ? retryPages : restartScan,
               }}
-              secondaryAction={{ label: t('scans.review.discard'), onPress: discardScan }}
+              secondaryAction={{ label: t('scans.review.discard'), onPress: formProps.onDiscard }}
             />
           );
         }}

@@ -1,4 +1,5 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { ButtonBar } from '@/components/common/ButtonBar';
@@ -23,6 +24,8 @@ import { useScanFormatter } from './useScanFormatter';
 
 /** A new title reindexes the book, so it is stored only when the user stops typing. */
 const TITLE_DEBOUNCE_MS = 1000;
+/** In a shorter window, a pinned bar would leave too little room for the text. */
+const MIN_HEIGHT_FOR_BUTTON_BAR = 480;
 
 interface ReviewFormProps {
   scan: Scan;
@@ -32,6 +35,7 @@ interface ReviewFormProps {
   onSelectPage: (pageIndex: number) => void;
   onEditBlock: (pageId: number, blockId: number) => void;
   onRetakePage: (pageId: number) => void;
+  onDeletePage: (pageId: number, pageNumber: number) => void;
   onAddPages: () => void;
   onDiscard: () => void;
   onSaved: () => void;
@@ -52,12 +56,14 @@ export function ReviewForm({
   onSelectPage,
   onEditBlock,
   onRetakePage,
+  onDeletePage,
   onAddPages,
   onDiscard,
   onSaved,
 }: ReviewFormProps): ReactElement {
   const { t } = useLocalization();
   const { isLargeText } = useTheme();
+  const hasButtonBar = useWindowDimensions().height >= MIN_HEIGHT_FOR_BUTTON_BAR && !isLargeText;
   const { editor } = useScanLibrary();
   const { formatPageCount } = useScanFormatter();
   const reportSave = useSaveReporter();
@@ -88,7 +94,10 @@ export function ReviewForm({
   }
 
   const addButton = { label: t('scans.addPages'), variant: 'outlined', onPress: onAddPages } as const;
-  const saveLabel = t(hasUnsavedPages(scan) ? 'scans.review.save' : 'scans.capture.done');
+  const saveButton = {
+    label: t(hasUnsavedPages(scan) ? 'scans.review.save' : 'common.done'),
+    onPress: saveScan,
+  };
 
   return (
     <Screen>
@@ -106,7 +115,6 @@ export function ReviewForm({
           error={isTitleTooLong ? t('common.tooLong', { limit: MAX_NAME_LENGTH }) : undefined}
           onChangeText={changeTitle}
         />
-
         <SegmentedControl
           label={t('scans.review.language')}
           values={SCAN_LANGUAGES}
@@ -114,6 +122,9 @@ export function ReviewForm({
           formatValue={(language) => t(`scans.languages.${language}`)}
           onSelect={(language) => reportSave(editor.setLanguage(scan.id, language))}
         />
+        {!hasButtonBar && <Button {...saveButton} />}
+        {!hasButtonBar && <Button {...addButton} />}
+        <ReviewShortcuts pages={pages} pageIndex={pageIndex} onSelect={onSelectPage} />
         <Group title={t(`scans.review.headingLevels${levelCount}`)}>
           {levelCount === 0 && <Note>{t('scans.review.byPage')}</Note>}
           <PageSelector pageIndex={pageIndex} pageCount={pages.length} onSelect={onSelectPage} />
@@ -125,10 +136,10 @@ export function ReviewForm({
               number={pageIndex + 1}
               onEditBlock={(blockId) => onEditBlock(page.id, blockId)}
               onRetake={() => onRetakePage(page.id)}
+              onDelete={() => onDeletePage(page.id, pageIndex + 1)}
             />
           )}
         </Group>
-        <ReviewShortcuts pages={pages} pageIndex={pageIndex} onSelect={onSelectPage} />
         {hasUnsavedPages(scan) && (
           <Button
             label={t(isSavedScan(scan) ? 'scans.review.discardNew' : 'scans.review.discard')}
@@ -137,10 +148,8 @@ export function ReviewForm({
             onPress={onDiscard}
           />
         )}
-        {isLargeText && <Button {...addButton} />}
-        {isLargeText && <Button label={saveLabel} onPress={saveScan} />}
       </ScreenBody>
-      {!isLargeText && <ButtonBar buttons={[addButton, { label: saveLabel, onPress: saveScan }]} />}
+      {hasButtonBar && <ButtonBar buttons={[addButton, saveButton]} />}
     </Screen>
   );
 }

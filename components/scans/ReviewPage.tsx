@@ -1,14 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Card } from '@/components/common/Card';
 import { InfoRow } from '@/components/common/InfoRow';
 import { Row } from '@/components/common/Row';
 import { Skeleton } from '@/components/common/Skeleton';
-import { StateMessage } from '@/components/common/StateMessage';
 import { useSaveReporter } from '@/components/common/useSaveReporter';
 import { useLocalization } from '@/context/LanguageContext';
 import { useScanLibrary } from '@/context/ScansContext';
-import { getQualityStatus } from '@/domain/scans/qualityStatus';
+import { needsRetake } from '@/domain/scans/qualityStatus';
 import { useScanPage } from '@/hooks/useScanPages';
 import type { PageSummary } from '@/services/storage/scanPages';
 
@@ -21,6 +20,7 @@ interface ReviewPageProps {
   number: number;
   onEditBlock: (blockId: number) => void;
   onRetake: () => void;
+  onDelete: () => void;
 }
 
 /** The headings and paragraphs of one page, or the reason that it has none. */
@@ -30,28 +30,17 @@ export function ReviewPage({
   number,
   onEditBlock,
   onRetake,
+  onDelete,
 }: ReviewPageProps): ReactElement {
   const { t } = useLocalization();
-  const { editor, importer } = useScanLibrary();
+  const { editor, recognition } = useScanLibrary();
   const { formatFailure, formatQuality } = useScanFormatter();
   const reportSave = useSaveReporter();
   const page = useScanPage(summary.id);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const isPhoto = summary.pdfPageIndex === null;
   // Only a camera cuts a page off; a PDF's text may simply run to its edge.
-  const hasWarning = isPhoto ? getQualityStatus(summary) !== 'readable' : summary.blockCount === 0;
+  const hasWarning = isPhoto ? needsRetake(summary) : summary.blockCount === 0;
 
-  if (isConfirmingDeletion) {
-    return (
-      <StateMessage
-        icon="trash-outline"
-        title={t('scans.review.deletePageQuestion', { number })}
-        message={t('scans.review.deletePageMessage')}
-        action={{ label: t('scans.delete'), onPress: () => reportSave(importer.removePage(summary.id)) }}
-        secondaryAction={{ label: t('common.cancel'), onPress: () => setIsConfirmingDeletion(false) }}
-      />
-    );
-  }
   if (!page) return <Skeleton shape="rows" />;
   return (
     <Card>
@@ -76,7 +65,7 @@ export function ReviewPage({
           icon="refresh"
           title={t('scans.review.readAgain')}
           accessory={false}
-          onPress={() => reportSave(importer.retryFailedPages(scanId))}
+          onPress={() => reportSave(recognition.retryFailedPages(scanId))}
         />
       )}
       {isPhoto && summary.state !== 'saved' && (
@@ -90,7 +79,7 @@ export function ReviewPage({
         icon="trash-outline"
         title={t('scans.capture.deletePage', { number })}
         accessory={false}
-        onPress={() => setIsConfirmingDeletion(true)}
+        onPress={onDelete}
       />
     </Card>
   );

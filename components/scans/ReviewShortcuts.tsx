@@ -30,18 +30,23 @@ export function ReviewShortcuts({ pages, pageIndex, onSelect }: ReviewShortcutsP
   if (shortcuts.length === 0) return null;
   return (
     <Card>
-      {shortcuts.map(({ key, count, nextIndex }) => (
-        <Row
-          key={key}
-          icon="alert-circle-outline"
-          title={t(`scans.review.${key}`, { count })}
-          description={
-            nextIndex === pageIndex ? undefined : t('scans.review.showPage', { number: nextIndex + 1 })
-          }
-          accessory={nextIndex === pageIndex ? false : undefined}
-          onPress={() => onSelect(nextIndex)}
-        />
-      ))}
+      {shortcuts.map(({ key, count, nextIndex }) => {
+        const isOnlyOnThisPage = nextIndex === pageIndex;
+        // It stays one element when it leads nowhere, so that the screen reader's cursor stays on it.
+        return (
+          <Row
+            key={key}
+            role={isOnlyOnThisPage ? 'note' : 'button'}
+            icon="alert-circle-outline"
+            title={t(`scans.review.${key}`, { count })}
+            description={t(isOnlyOnThisPage ? 'scans.page' : 'scans.review.showPage', {
+              number: nextIndex + 1,
+            })}
+            accessory={isOnlyOnThisPage ? false : undefined}
+            onPress={() => onSelect(nextIndex)}
+          />
+        );
+      })}
     </Card>
   );
 }

@@ -1,20 +1,19 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { FocusedMessage } from '@/components/common/FocusedMessage';
 import { Group } from '@/components/common/Group';
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { InfoRow } from '@/components/common/InfoRow';
 import { Note } from '@/components/common/Note';
 import { ResourceView } from '@/components/common/ResourceView';
 import { useLocalization } from '@/context/LanguageContext';
+import { useTheme } from '@/context/ThemeContext';
 import { getSendStatus, type Scan } from '@/domain/scans/scan';
 import { usePageSummaries } from '@/hooks/useScanPages';
 import { isSentPage } from '@/services/scans/uploadBody';
-
-import { useScanFormatter } from './useScanFormatter';
 
 interface SendConfirmationProps {
   scan: Scan;
@@ -25,7 +24,8 @@ interface SendConfirmationProps {
 /** Lists everything that the upload holds. It must change whenever `writeUploadBody` does. */
 export function SendConfirmation({ scan, onConfirm, onCancel }: SendConfirmationProps): ReactElement {
   const { t } = useLocalization();
-  const { formatPageCount } = useScanFormatter();
+  const { isLargeText } = useTheme();
+  const renderIcon = (name: IconName): ReactNode => !isLargeText && <Icon name={name} />;
   return (
     <ResourceView resource={usePageSummaries(scan.id)} skeleton="rows">
       {(pages) => (
@@ -42,17 +42,17 @@ export function SendConfirmation({ scan, onConfirm, onCancel }: SendConfirmation
               <InfoRow
                 title={t('sending.text')}
                 description={t('sending.textDescription')}
-                accessory={<Icon name="document-text-outline" />}
+                accessory={renderIcon('document-text-outline')}
               />
               <InfoRow
-                title={t('sending.pictures', { pages: formatPageCount(pages.filter(isSentPage).length) })}
+                title={t('sending.pictures', { count: pages.filter(isSentPage).length })}
                 description={t('sending.picturesDescription')}
-                accessory={<Icon name="images-outline" />}
+                accessory={renderIcon('images-outline')}
               />
               <InfoRow
                 title={t('sending.number')}
                 description={t('sending.numberDescription')}
-                accessory={<Icon name="ticket-outline" />}
+                accessory={renderIcon('ticket-outline')}
               />
             </Card>
             <Note>{t('sending.stays')}</Note>

@@ -1,8 +1,10 @@
 import { useState, useSyncExternalStore, type ReactElement } from 'react';
 
+import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { CardBlock } from '@/components/common/CardBlock';
 import { FocusedMessage } from '@/components/common/FocusedMessage';
+import { Note } from '@/components/common/Note';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { StateMessage, type StateAction } from '@/components/common/StateMessage';
 import { useSaveReporter } from '@/components/common/useSaveReporter';
@@ -34,18 +36,26 @@ export function SendStatus({ scan, status, onResend, onClose }: SendStatusProps)
     approval.refresh();
   }
 
+  const closeAction = { label: t('common.done'), onPress: onClose };
+  const cancelAction = {
+    label: t('sending.cancel'),
+    onPress: () => reportSave(sender.cancelSending(scan.id)),
+  };
   const resendAction = { label: t('sending.sendAgain'), onPress: onResend };
   const secondaryActions: Record<SendState, StateAction | undefined> = {
-    queued: { label: t('sending.cancel'), onPress: () => reportSave(sender.cancelSending(scan.id)) },
+    queued: cancelAction,
     sent: { label: t('sending.check'), onPress: checkApproval },
     approved: undefined,
     declined: resendAction,
     rejected: resendAction,
   };
 
-  return (
-    <>
-      {status === 'queued' && progress?.scanId === scan.id && (
+  if (status === 'queued' && progress?.scanId === scan.id) {
+    return (
+      <>
+        <FocusedMessage role="heading" variant="heading">
+          {t('sending.inProgress')}
+        </FocusedMessage>
         <Card>
           <CardBlock>
             <ProgressBar
@@ -53,14 +63,21 @@ export function SendStatus({ scan, status, onResend, onClose }: SendStatusProps)
               detail={`${Math.floor(progress.fraction * 100)}%`}
               fraction={progress.fraction}
             />
+            <Note>{t('sending.progressNote')}</Note>
           </CardBlock>
         </Card>
-      )}
+        <Button {...closeAction} />
+        <Button {...cancelAction} variant="outlined" />
+      </>
+    );
+  }
+  return (
+    <>
       <StateMessage
         icon={SEND_STATUS_ICONS[status]}
         title={t(`sending.statuses.${status}`)}
         message={t(`sending.details.${status}`, { megabytes: MAX_SCAN_UPLOAD_MEGABYTES })}
-        action={{ label: t('sending.done'), onPress: onClose }}
+        action={closeAction}
         secondaryAction={secondaryActions[status]}
       />
       {status === 'sent' && hasRequestedApproval && approval.status !== 'checking' && (

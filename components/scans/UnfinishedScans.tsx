@@ -20,8 +20,10 @@ export function UnfinishedScans({ onOpen }: { onOpen: (scanId: string) => void }
         <Row
           key={id}
           icon="scan-outline"
-          title={t('scans.unfinished')}
-          description={[title, formatPageCount(pageCount - savedPageCount)].filter(Boolean).join(' · ')}
+          title={title || t('scans.unfinished')}
+          description={[title && t('scans.unfinished'), formatPageCount(pageCount - savedPageCount)]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={() => onOpen(id)}
         />
       ))}

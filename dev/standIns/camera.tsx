@@ -3,15 +3,22 @@ import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactEle
 import { Image, StyleSheet, View } from 'react-native';
 
 import { observeQueryParameter } from './query';
-import { drawSamplePage } from './samplePage';
+import { drawSamplePage, type PhotoFlaw } from './samplePage';
 
 const isCameraDenied = observeQueryParameter('cameraDenied', (text) => text !== null);
+const firstPhotoFlaws = observeQueryParameter('badPhotos', (text): PhotoFlaw[] =>
+  text === null ? [] : ['cutOff', 'blurred'],
+);
 
 /** Outlives the viewfinder, so that pages added later continue the book. */
 let photoCount = 0;
 
 function advancePage(): number {
   return ++photoCount;
+}
+
+function drawPhoto(photoIndex: number): Promise<Blob> {
+  return drawSamplePage(photoIndex, firstPhotoFlaws.getValue()[photoIndex]);
 }
 
 function SampleViewfinder({ ref, isTorchOn, onReady, onError, style }: ViewfinderProps): ReactElement {
@@ -25,7 +32,7 @@ function SampleViewfinder({ ref, isTorchOn, onReady, onError, style }: Viewfinde
   const reportError = useEffectEvent(onError);
 
   useEffect(() => {
-    drawSamplePage(pageIndex).then(
+    drawPhoto(pageIndex).then(
       (page) => showPage(page),
       (error: Error) => reportError(error),
     );
@@ -33,7 +40,7 @@ function SampleViewfinder({ ref, isTorchOn, onReady, onError, style }: Viewfinde
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
-      const photo = await drawSamplePage(photoCount);
+      const photo = await drawPhoto(photoCount);
       setPageIndex(advancePage());
       return URL.createObjectURL(photo);
     },
@@ -58,7 +65,10 @@ const styles = StyleSheet.create({
   unlit: { opacity: 0.85 },
 });
 
-/** Shows and photographs a drawn page, which turns after each photo. `?cameraDenied` refuses the permission. */
+/**
+ * Shows and photographs a drawn page, which turns after each photo. `?cameraDenied` refuses the permission, and
+ * `?badPhotos` cuts the first photo off and blurs the second.
+ */
 export const sampleCamera: Camera = {
   requestPermission: async () => (isCameraDenied.getValue() ? 'denied' : 'granted'),
   openSystemSettings: async () => window.alert("On a phone, this opens the app's page in Settings."),

@@ -22,6 +22,11 @@ interface Block {
   text: string;
 }
 
+export type PhotoFlaw = 'cutOff' | 'blurred';
+
+const CUT_OFF_SHIFT = 2 * MARGIN;
+const BLUR_RADIUS = 5;
+
 const sampleFile = fetchAsset(sampleAsset);
 
 /** Each page is a chapter of two sections. The pages repeat after the fourth. */
@@ -53,7 +58,7 @@ function wrapText(context: OffscreenCanvasRenderingContext2D, text: string): str
 }
 
 /** Draws a printed page of the sample library's Talmud, and returns it as a JPEG file. */
-export async function drawSamplePage(pageIndex: number): Promise<Blob> {
+export async function drawSamplePage(pageIndex: number, flaw?: PhotoFlaw): Promise<Blob> {
   await document.fonts.load(`1em ${FONT_FAMILY}`);
   const canvas = new OffscreenCanvas(PAGE_WIDTH, PAGE_HEIGHT);
   const context = canvas.getContext('2d')!;
@@ -61,6 +66,8 @@ export async function drawSamplePage(pageIndex: number): Promise<Blob> {
   context.fillRect(0, 0, PAGE_WIDTH, PAGE_HEIGHT);
   context.fillStyle = '#1d1a16';
   context.direction = 'rtl';
+  if (flaw === 'cutOff') context.translate(CUT_OFF_SHIFT, 0);
+  if (flaw === 'blurred') context.filter = `blur(${BLUR_RADIUS}px)`;
 
   let baselineY = MARGIN;
   for (const { style, text } of await listBlocks(pageIndex)) {

@@ -20,8 +20,7 @@ export function convertRecognizedBlocks(blocks: readonly RecognizedBlock[]): Sca
 
 /**
  * Replaces the block with `blockId`, whose words then count as checked unless only its kind changes.
- * Each further line of `edit.text`
- * becomes a new paragraph, and an empty text deletes the block.
+ * Each further line of `edit.text` becomes a new paragraph, and an empty text deletes the block.
  */
 export function applyBlockEdit(blocks: readonly ScanBlock[], blockId: number, edit: BlockEdit): ScanBlock[] {
   const lines = edit.text

@@ -11,3 +11,8 @@ export function getQualityStatus({ state, failure, quality }: RatedPage): Qualit
   if (quality.legibility === 'noText') return 'noText';
   return quality.cutOffEdges.length > 0 ? 'cutOff' : quality.legibility;
 }
+
+export function needsRetake(page: RatedPage): boolean {
+  const status = getQualityStatus(page);
+  return status !== 'pending' && status !== 'readable';
+}

@@ -3,7 +3,8 @@ import { convertRecognizedBlocks } from '@/domain/scans/blocks';
 import type { ScanPage } from '@/domain/scans/scan';
 import type { Unsubscribe } from '@/services/device/observable';
 import { createObservableValue } from '@/services/device/observableValue';
-import { findPendingPage, readPage, updatePage } from '@/services/storage/scanPages';
+import { findPendingPage, readPage, resetFailedPages, updatePage } from '@/services/storage/scanPages';
+import { updateScan } from '@/services/storage/scans';
 
 import type { ScanServices } from './dependencies';
 import { getPageSource } from './pageSource';
@@ -16,7 +17,7 @@ type QueueState = 'idle' | 'running' | 'stalled' | 'disposed';
 
 /** Recognises the pending pages one at a time and stores each at once, so that a kill loses at most one page's work. */
 export class RecognitionQueue {
-  /** `stalled`: a page could not be stored, and nothing runs until `retryRecognition` is called. */
+  /** `stalled`: a page could not be stored, and nothing runs until the next write to the scans. */
   readonly state = createObservableValue<QueueState>('idle');
 
   private readonly store: ScanStore;
@@ -31,9 +32,17 @@ export class RecognitionQueue {
     this.handleScansChange();
   }
 
-  retryRecognition(): void {
-    if (this.state.getValue() === 'stalled') this.setState('idle');
-    this.handleScansChange();
+  /** Pauses or resumes the recognition of a scan. Resuming also restarts a stalled queue. */
+  setPaused(scanId: string, isPaused: boolean): Promise<void> {
+    return this.store.applyWrite((database) => updateScan(database, scanId, { isPaused }));
+  }
+
+  /** Queues the pages again that failed for a cause in the phone, such as low memory, and not in their file. */
+  retryFailedPages(scanId: string): Promise<void> {
+    return this.store.applyWrite(async (database) => {
+      await updateScan(database, scanId, { isPaused: false });
+      await resetFailedPages(database, scanId);
+    });
   }
 
   dispose(): void {
@@ -55,6 +64,7 @@ export class RecognitionQueue {
     const activeScanIds = this.listActiveScanIds();
     if (this.activePage && !activeScanIds.includes(this.activePage.scanId))
       this.activePage.controller.abort();
+    if (this.state.getValue() === 'stalled') this.setState('idle');
     if (this.state.getValue() === 'idle' && activeScanIds.length > 0) void this.processPages();
   }
 

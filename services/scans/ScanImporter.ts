@@ -3,26 +3,18 @@ import { ScanInputError } from '@/domain/ocr/errors';
 import { assertPdfByteCount } from '@/domain/ocr/inputLimits';
 import type { PickedFile } from '@/services/device/filePicker';
 import type { Database } from '@/services/storage/database';
-import {
-  deletePage,
-  deleteScanPages,
-  insertPages,
-  listPageFileNames,
-  readPage,
-  resetFailedPages,
-  updatePage,
-} from '@/services/storage/scanPages';
-import { deleteEmptyScans, updateScan, upsertScan } from '@/services/storage/scans';
+import { deletePage, deleteScanPages, insertPages, readPage, updatePage } from '@/services/storage/scanPages';
+import { updateScan, upsertScan } from '@/services/storage/scans';
 
 import type { ScanServices } from './dependencies';
+import { deleteOrphans } from './orphans';
 import { reviseScan } from './revision';
 import type { ScanStore } from './ScanStore';
 
 /** Enough to open the document and count its pages. */
 const PROBE_SIDE_PIXELS = 32;
-const PAGE_FILE_PATTERN = /\.(jpg|pdf)$/;
 
-/** Adds and removes the pages of scans, and their files. A scan exists while it has a page. */
+/** Adds and removes the pages of scans. A scan exists while it has a page. */
 export class ScanImporter {
   private readonly store: ScanStore;
   private readonly services: ScanServices;
@@ -34,7 +26,7 @@ export class ScanImporter {
 
   addPhoto(scanId: string, uri: string): Promise<void> {
     return this.store.applyWrite(async (database) => {
-      this.checkPageCount(scanId, 1);
+      this.assertPageCount(scanId, 1);
       const fileName = await this.importFile(uri, 'jpg');
       await upsertScan(database, scanId, '', new Date());
       await insertPages(database, scanId, fileName);
@@ -66,7 +58,7 @@ export class ScanImporter {
       const fileName = await this.importFile(uri, 'pdf');
       assertPdfByteCount(byteCount);
       const pageCount = await this.countPdfPages(await this.services.scanFileStore.getFileUri(fileName));
-      this.checkPageCount(scanId, pageCount);
+      this.assertPageCount(scanId, pageCount);
       const title = name
         .replace(/\.pdf$/i, '')
         .replace(/[_\s]+/g, ' ')
@@ -74,18 +66,6 @@ export class ScanImporter {
         .slice(0, MAX_NAME_LENGTH);
       await upsertScan(database, scanId, title, new Date());
       await insertPages(database, scanId, fileName, pageCount);
-    });
-  }
-
-  setPaused(scanId: string, isPaused: boolean): Promise<void> {
-    return this.store.applyWrite((database) => updateScan(database, scanId, { isPaused }));
-  }
-
-  /** Queues the pages again that failed for a cause in the phone, such as low memory, and not in their file. */
-  retryFailedPages(scanId: string): Promise<void> {
-    return this.store.applyWrite(async (database) => {
-      await updateScan(database, scanId, { isPaused: false });
-      await resetFailedPages(database, scanId);
     });
   }
 
@@ -103,23 +83,10 @@ export class ScanImporter {
     return this.writeAndCleanUp((database) => deleteScanPages(database, scanId, scope));
   }
 
-  /** Deletes what a kill has left behind: scans without a page, and files without one. */
-  deleteOrphanedData(): Promise<void> {
-    return this.writeAndCleanUp(async () => undefined);
-  }
-
   private writeAndCleanUp(write: (database: Database) => Promise<void>): Promise<void> {
-    return this.store.applyWrite((database) => write(database).finally(() => this.deleteOrphans(database)));
-  }
-
-  private async deleteOrphans(database: Database): Promise<void> {
-    const { scanFileStore } = this.services;
-    await deleteEmptyScans(database);
-    const usedFileNames = new Set(await listPageFileNames(database));
-    for (const fileName of await scanFileStore.listFileNames()) {
-      if (PAGE_FILE_PATTERN.test(fileName) && !usedFileNames.has(fileName))
-        await scanFileStore.deleteFile(fileName);
-    }
+    return this.store.applyWrite((database) =>
+      write(database).finally(() => deleteOrphans(database, this.services.scanFileStore)),
+    );
   }
 
   private async importFile(uri: string, extension: 'jpg' | 'pdf'): Promise<string> {
@@ -139,7 +106,7 @@ export class ScanImporter {
     return pageCount;
   }
 
-  private checkPageCount(scanId: string, addedPageCount: number): void {
+  private assertPageCount(scanId: string, addedPageCount: number): void {
     const pageCount = (this.store.findScan(scanId)?.pageCount ?? 0) + addedPageCount;
     if (pageCount > MAX_SCAN_PAGE_COUNT) {
       throw new ScanInputError(

@@ -29,8 +29,8 @@ interface SendProgress {
 }
 
 /**
- * Uploads the scans that the user has agreed to send. The server
- * identifies an upload by scan id and revision, so repeating one never creates a second copy.
+ * Uploads the scans that the user has agreed to send. The server identifies an upload by scan id and revision, so
+ * repeating one never creates a second copy.
  */
 export class ScanSender {
   readonly progress = createObservableValue<SendProgress | undefined>(undefined);
@@ -147,11 +147,13 @@ export class ScanSender {
         signal,
         createReporter('preparing'),
       );
+      const reportUploadProgress = createReporter('uploading');
+      reportUploadProgress(0);
       const approval = await postScan(services.api, services.fileUploader, {
         fileUri: await services.scanFileStore.getFileUri(getBodyFileName(scan)),
         contentType: getBodyContentType(scan),
         signal,
-        onProgress: createReporter('uploading'),
+        onProgress: reportUploadProgress,
       });
       return convertApproval(scan, approval);
     } catch (error) {
@@ -162,7 +164,7 @@ export class ScanSender {
     }
   }
 
-  /** A body holds the scan's text and pictures, so it must not outlive the scan's place in the queue. */
+  /** A body holds the scan's text and pictures, so it must not outlive the scan's entry in the queue. */
   private async deleteUnusedBodies(): Promise<void> {
     const { scanFileStore } = this.services;
     try {

@@ -6,6 +6,7 @@ import type { Database } from '@/services/storage/database';
 
 import { refreshPendingApprovals } from './approvals';
 import type { ScanServices } from './dependencies';
+import { deleteOrphans } from './orphans';
 import { RecognitionQueue } from './RecognitionQueue';
 import { ScanBooks } from './ScanBooks';
 import { ScanEditor } from './ScanEditor';
@@ -26,6 +27,8 @@ export interface ScanLibrary {
   sender: ScanSender;
   /** A scan may be read aloud only while its current text is approved. Any other book may always. */
   getSpeechPermission(bookId: string): SpeechPermission;
+  /** Deletes what a kill has left behind: scans without a page, and files without one. */
+  deleteOrphanedData(): Promise<void>;
   dispose(): void;
 }
 
@@ -34,7 +37,6 @@ export async function openScanLibrary(services: ScanServices, database: Database
   const store = new ScanStore(database);
   await store.reloadScans();
   const books = new ScanBooks(store);
-  const importer = new ScanImporter(store, services);
   const recognition = new RecognitionQueue(store, services);
   const sender = new ScanSender(store, books, services);
   const subscriptions = [
@@ -45,16 +47,17 @@ export async function openScanLibrary(services: ScanServices, database: Database
     disableAutoLockWhileBusy(services.screenLock, recognition, sender),
   ];
   void refreshPendingApprovals(services.api, store);
-  importer
-    .deleteOrphanedData()
-    .catch((error: unknown) => console.warn('unused scan files were not deleted', error));
+  const deleteOrphanedData = (): Promise<void> =>
+    store.applyWrite(() => deleteOrphans(database, services.scanFileStore));
+  deleteOrphanedData().catch((error: unknown) => console.warn('unused scan files were not deleted', error));
   return {
     store,
     books,
-    importer,
+    importer: new ScanImporter(store, services),
     editor: new ScanEditor(store),
     recognition,
     sender,
+    deleteOrphanedData,
     getSpeechPermission(bookId) {
       if (!isScanId(bookId)) return { kind: 'allowed', language: 'he' };
       const scan = store.findScan(bookId);

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { ScanInputError } from '@/domain/ocr/errors';
 
@@ -15,7 +15,7 @@ it.each([
   [buildPage('unclear'), 'Hard to read. Page 1. Hold the phone still, add light, and retake it.'],
   [
     buildPage('readable', ['top', 'left']),
-    'Cut off at the top, the left. Page 1. Lift the phone higher and retake it.',
+    'Cut off: top, left. Page 1. Lift the phone higher and retake it.',
   ],
   [
     buildRecognizedPage([]),
@@ -33,7 +33,7 @@ it.each([
 it('turns the torch on', async () => {
   const phone = await openCamera();
 
-  await pressButton('Turn the torch on');
+  await pressButton('Turn on torch');
 
   expect(phone.scanning.isTorchOn).toBe(true);
 });
@@ -53,14 +53,69 @@ it('replaces a retaken page where it stands', async () => {
   expect(await screen.findByRole('button', { name: 'ראשון' })).toBeOnTheScreen();
 });
 
+it('leaves the cursor on the status of a photo that was retaken from the review', async () => {
+  const phone = await openCamera();
+  await takePhoto(phone, buildPage('readable'));
+  await screen.findByLabelText(/^Readable/);
+  await pressButtons('Done', 'Retake page 1');
+
+  await takePhoto(phone, buildPage('unclear'));
+  await screen.findByLabelText(/^Hard to read. Page 1. Hold/);
+  await screen.findByLabelText('Save to My scans', { includeHiddenElements: true });
+  await act(() => new Promise(requestAnimationFrame));
+
+  expect(getFocusedLabel()).toMatch(/^Hard to read. Page 1/);
+});
+
 it('deletes the file of a deleted page', async () => {
   const phone = await openCamera();
   await takePhoto(phone, buildPage('readable'));
   await screen.findByLabelText(/^Readable/);
 
-  await pressButton('Delete page 1');
+  await pressButtons('Delete page 1', 'Delete');
 
-  await waitFor(() => expect(phone.scanning.fileStore.files.size).toBe(0));
+  await screen.findByLabelText('Deleted page 1.');
+  expect(phone.scanning.fileStore.files.size).toBe(0);
+});
+
+it('keeps a photo until its deletion is confirmed', async () => {
+  const phone = await openCamera();
+  await takePhoto(phone, buildPage('readable'));
+  await screen.findByLabelText(/^Readable/);
+
+  await pressButtons('Delete page 1', 'Cancel');
+
+  expect(await screen.findByRole('button', { name: 'Page 1, Readable' })).toBeOnTheScreen();
+});
+
+it('offers the retake of a bad photo directly after its status', async () => {
+  const phone = await openCamera();
+
+  await takePhoto(phone, buildPage('unclear'));
+  await screen.findByLabelText(/^Hard to read/);
+
+  expect(screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Back',
+    'Turn on torch',
+    'Take photo',
+    'Done',
+    'Retake page 1',
+    'Page 1, Hard to read',
+    'Retake page 1',
+    'Delete page 1',
+  ]);
+});
+
+it('names the page to retake after a photo that was not kept', async () => {
+  const phone = await openCamera();
+  await takePhoto(phone, buildPage('readable'));
+  await screen.findByLabelText(/^Readable/);
+  await pressButton('Take photo');
+  await screen.findByLabelText(/^That photo was not kept/);
+
+  await pressButton('Retake page 1');
+
+  expect(await screen.findByLabelText('The next photo replaces page 1.')).toBeOnTheScreen();
 });
 
 it('says so when a photo is not kept', async () => {

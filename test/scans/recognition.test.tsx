@@ -10,7 +10,7 @@ import { buildRecognizedPage } from '../fakes/scanning';
 const THREE_PAGES = ['אחד', 'שנים', 'שלשה'].map((text) => buildRecognizedPage([text]));
 
 /** Imports three pages, and holds the recognition of the second. */
-async function stopAtSecondPage() {
+async function suspendAtSecondPage() {
   const phone = createPhone();
   phone.scanning.suspendRecognition(1);
   await importPdf(THREE_PAGES, phone);
@@ -22,19 +22,19 @@ async function stopAtSecondPage() {
 const listRecognizedIndexes = (phone) => phone.scanning.recognizedSources.map(({ pageIndex }) => pageIndex);
 
 it('resumes after a kill at the page that it had reached', async () => {
-  const phone = await stopAtSecondPage();
+  const phone = await suspendAtSecondPage();
   phone.scanning.discardSuspendedCalls();
   phone.scanning.resumeRecognition();
 
   await relaunchApp(phone);
-  await pressButton(/^Unfinished scan/);
+  await pressButton('Sefer, Unfinished scan · 3 pages');
   await screen.findByRole('button', { name: 'Save to My scans' });
 
   expect(listRecognizedIndexes(phone)).toEqual([0, 1, 1, 2]);
 });
 
 it('gives up on a page during which the app has died three times', async () => {
-  const phone = await stopAtSecondPage();
+  const phone = await suspendAtSecondPage();
   for (const callCount of [3, 4]) {
     await relaunchApp(phone);
     await waitFor(() => expect(phone.scanning.recognizedSources).toHaveLength(callCount));
@@ -46,15 +46,15 @@ it('gives up on a page during which the app has died three times', async () => {
 });
 
 it('keeps the pages read before a cancellation', async () => {
-  await stopAtSecondPage();
+  await suspendAtSecondPage();
 
-  await pressButtons('Cancel', 'Keep only the pages already read');
+  await pressButtons('Cancel', 'Keep only the finished pages', 'Delete');
 
   expect(await screen.findByLabelText('Review scan, 1 page · read on this phone')).toBeOnTheScreen();
 });
 
 it('continues a cancelled recognition', async () => {
-  const phone = await stopAtSecondPage();
+  const phone = await suspendAtSecondPage();
   await pressButton('Cancel');
   await screen.findByRole('button', { name: 'Continue' });
   phone.scanning.resumeRecognition();
@@ -65,7 +65,7 @@ it('continues a cancelled recognition', async () => {
 });
 
 it('deletes the file of a discarded scan', async () => {
-  const phone = await stopAtSecondPage();
+  const phone = await suspendAtSecondPage();
 
   await pressButtons('Cancel', 'Discard this scan', 'Delete');
 
@@ -111,7 +111,7 @@ it.each([
 });
 
 it('puts the cursor on the review when recognition ends', async () => {
-  const phone = await stopAtSecondPage();
+  const phone = await suspendAtSecondPage();
 
   phone.scanning.resumeRecognition();
 
@@ -133,7 +133,45 @@ it('reads a page again that failed for lack of memory', async () => {
   await screen.findByRole('heading', { name: 'Could not be read' });
   results[0] = THREE_PAGES[0];
 
-  await pressButton('Try again');
+  await pressButton('Retry');
 
   expect(await screen.findByRole('button', { name: 'אחד' })).toBeOnTheScreen();
+});
+
+describe('when a page cannot be stored', () => {
+  async function stallQueue() {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const phone = await suspendAtSecondPage();
+    phone.storage.mode = 'full';
+    phone.scanning.resumeRecognition();
+    await screen.findByRole('heading', { name: 'A page could not be stored' });
+    phone.storage.mode = 'working';
+    return phone;
+  }
+
+  it('continues on Retry', async () => {
+    await stallQueue();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Review scan, 3 pages · read on this phone')).toBeOnTheScreen();
+  });
+
+  it('recognises the next scan after the stalled one is discarded', async () => {
+    const phone = await stallQueue();
+    await pressButtons('Discard this scan', 'Delete');
+    phone.scanning.queuePdf([THREE_PAGES[0]]);
+
+    await pressButtons('Add a book', /^Import PDF/);
+
+    expect(await screen.findByRole('button', { name: 'אחד' })).toBeOnTheScreen();
+  });
+});
+
+it('puts the cursor on the review after a page is deleted', async () => {
+  await importPdf(THREE_PAGES);
+
+  await pressButtons('Delete page 1', 'Delete');
+
+  await waitFor(() => expect(getFocusedLabel()).toBe('Review scan, 2 pages · read on this phone'));
 });

@@ -112,6 +112,16 @@ it('repeats the same id and revision when the answer is lost', async () => {
   expect(phone.publisher.uploads[1]).toEqual(phone.publisher.uploads[0]);
 });
 
+it('shows an upload in progress as being sent, not as queued', async () => {
+  const phone = await saveScan();
+  phone.publisher.fileUploader.uploadFile = ({ onProgress }) => new Promise(() => onProgress(0.5));
+
+  await pressButtons(/^Send to publisher/, 'Send');
+  await screen.findByLabelText('50%, Uploading the pages');
+
+  expect(screen.queryByRole('heading', { name: 'Queued' })).toBeNull();
+});
+
 it('stops retrying an upload that the server refuses', async () => {
   const phone = await saveScan();
   phone.publisher.refusal = { status: 413, code: 'limit_exceeded' };
@@ -153,7 +163,7 @@ it('needs a new approval after the text changes', async () => {
   ).toBeOnTheScreen();
 });
 
-it('erases the prepared upload of a deleted scan', async () => {
+it('deletes the prepared upload of a deleted scan', async () => {
   const phone = await saveScan();
   phone.server.mode = 'offline';
   await pressButtons(/^Send to publisher/, 'Send');
