@@ -146,6 +146,7 @@ form[aria-busy] .button {
   gap: 0.75rem;
   padding: 3rem 1.25rem;
   text-align: center;
+  text-wrap: balance;
 }
 .state > .icon {
   width: 5.5rem;
@@ -234,6 +235,7 @@ input[type='file'] {
 .field-error {
   display: flex;
   gap: 0.5rem;
+  margin-top: 0.25rem;
   color: var(--accent);
 }
 .example {

@@ -87,6 +87,7 @@ main.sign-in {
   justify-items: center;
   gap: 0.625rem;
   text-align: center;
+  text-wrap: balance;
 }
 
 .back-link {
@@ -241,6 +242,10 @@ main.sign-in {
   .filters a {
     flex: auto;
     padding-inline: 0.5rem;
+  }
+  .line-separator {
+    display: block;
+    font-size: 0;
   }
   .actions {
     width: 100%;

@@ -58,6 +58,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 h1 {

@@ -10,9 +10,10 @@
 <header class="page-header">
   <div>
     <h1>{{ kind.heading() }}</h1>
+    {% if kind == BookFormKind::Replace %}<p><b>{{ ui::name(values.title_en) }} {{ ui::name(values.title_he) }}</b></p>{% endif %}
     <p class="muted">
       {% match kind %}
-      {% when BookFormKind::Upload %}You will see the book before any reader does.
+      {% when BookFormKind::Upload %}One title is enough. You will see the book before any reader does.
       {% when BookFormKind::Edit %}One title is enough. The app shows it in both languages.
       {% when BookFormKind::Replace %}You will see the new text before any reader does. Bookmarks stay with their section’s heading.
       {% when BookFormKind::PublishScan %}Every reader will be able to read the text, and the scan counts as approved. The pictures stay private.

@@ -7,7 +7,7 @@
 <header class="page-header">
   <div>
     <h1>Categories</h1>
-    <p class="muted">The app lists them in this order, once they have a published book.</p>
+    <p class="muted">The app lists them in this order, once they have a published book. Open one to rename or delete it.</p>
   </div>
 </header>
 {{ ui::notice_banner(notice) }}

@@ -46,8 +46,7 @@
 
 {% macro scan_facts(scan) -%}
 {{ scan.page_count }} page{{ scan.page_count|pluralize }} ·
-{% match scan.language %}{% when crate::api::ScanLanguage::He %}Hebrew{% when crate::api::ScanLanguage::Yi %}Yiddish{% endmatch %} ·
-<time datetime="{{ scan.received_at.to_rfc3339() }}">{{ scan.received_at.format("%-d %b %Y, %H:%M UTC") }}</time>
+{% match scan.language %}{% when crate::api::ScanLanguage::He %}Hebrew{% when crate::api::ScanLanguage::Yi %}Yiddish{% endmatch %}<span class="line-separator"> · </span><time datetime="{{ scan.received_at.to_rfc3339() }}">{{ scan.received_at.format("%-d %b %Y, %H:%M UTC") }}</time>
 {%- if scan.is_update %} · Updated{% endif %}
 {%- endmacro %}
 

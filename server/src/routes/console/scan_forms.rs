@@ -5,7 +5,7 @@ use axum::extract::{Path, Query, State};
 use serde::Deserialize;
 
 use super::HOME_PATH;
-use super::book_forms::build_form_values;
+use super::book_forms::{build_form_values, format_book_path};
 use super::forms::{BookFormKind, BookFormPage, FormValues};
 use super::page::{
     DeletePage, Notice, PageResult, VersionForm, detect_language, redirect_with_notice,
@@ -91,7 +91,7 @@ pub async fn publish_scan(
     };
     let book_id =
         scan_publication::publish_scan(&state, &scan.id, page.values.version, details).await?;
-    redirect_with_notice(&format!("/publisher/books/{book_id}"), Notice::Published)
+    redirect_with_notice(&format_book_path(&book_id), Notice::Published)
 }
 
 pub async fn show_delete(
@@ -103,7 +103,7 @@ pub async fn show_delete(
     render_page(DeletePage {
         tab: "scans",
         noun: "scan",
-        consequence: "Its pictures, its text and your decision leave the server for good. The reader keeps the scan on their phone, and a book that you published from it stays.",
+        consequence: "Its pictures, its text and your decision leave the server for good, so the server can no longer add vowels to it for reading aloud. The reader keeps the scan on their phone, and a book that you published from it stays.",
         cancel_path: format_scan_path(&scan),
         version: Some(query.revision.unwrap_or(scan.revision)),
         name: scan.title,
