@@ -1,7 +1,7 @@
 //! Keeps provider calls under the configured rate.
 //!
 //! Readers and the background import have separate budgets. A background call never waits here,
-//! because a reader can be sharing its result. The worker pays for its calls between steps.
+//! because a reader can be sharing its result. The worker waits for their budget between steps.
 
 use std::num::NonZeroU32;
 use std::sync::atomic::{AtomicU32, Ordering};
@@ -28,7 +28,7 @@ pub struct Throttle {
     background_call_interval: Duration,
     reader_limiter: DefaultDirectRateLimiter,
     background_limiter: DefaultDirectRateLimiter,
-    unpaid_background_call_count: AtomicU32,
+    uncounted_background_call_count: AtomicU32,
     paused_until: Mutex<Instant>,
 }
 
@@ -42,7 +42,7 @@ impl Throttle {
             background_limiter: RateLimiter::direct(
                 create_quota(background_rate).allow_burst(NonZeroU32::MIN),
             ),
-            unpaid_background_call_count: AtomicU32::new(0),
+            uncounted_background_call_count: AtomicU32::new(0),
             paused_until: Mutex::new(Instant::now()),
         }
     }
@@ -62,7 +62,7 @@ impl Throttle {
                     retry_after: MAX_WAIT,
                 }),
             Priority::Background => {
-                self.unpaid_background_call_count
+                self.uncounted_background_call_count
                     .fetch_add(1, Ordering::Relaxed);
                 Ok(())
             }
@@ -71,7 +71,10 @@ impl Throttle {
 
     /// Waits until the background budget covers the calls made so far and any pause is over.
     pub async fn wait_for_background_budget(&self) {
-        for _ in 0..self.unpaid_background_call_count.swap(0, Ordering::Relaxed) {
+        for _ in 0..self
+            .uncounted_background_call_count
+            .swap(0, Ordering::Relaxed)
+        {
             self.background_limiter.until_ready().await;
         }
         sleep(self.get_remaining_pause().await).await;

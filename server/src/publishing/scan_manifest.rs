@@ -38,13 +38,13 @@ pub fn validate_manifest(manifest: ScanManifest) -> AppResult<(ScanHeader, Vec<T
         language: manifest.language,
         page_count: manifest.page_count,
     };
-    require(
+    require_condition(
         is_scan_id(&header.id),
         "bookId must be scan- and a lower-case UUID",
     )?;
-    require(header.revision >= 1, "revision must be at least 1")?;
-    require(!header.title.is_empty(), "title must not be blank")?;
-    require(header.page_count >= 1, "pageCount must be at least 1")?;
+    require_condition(header.revision >= 1, "revision must be at least 1")?;
+    require_condition(!header.title.is_empty(), "title must not be blank")?;
+    require_condition(header.page_count >= 1, "pageCount must be at least 1")?;
     if header.page_count > MAX_PAGE_COUNT {
         let message = format!(
             "pageCount is {}; the limit is {MAX_PAGE_COUNT}",
@@ -68,7 +68,7 @@ pub fn validate_manifest(manifest: ScanManifest) -> AppResult<(ScanHeader, Vec<T
         .iter()
         .map(|section| section.key.as_str())
         .collect();
-    require(keys.len() == sections.len(), "section ids must be unique")?;
+    require_condition(keys.len() == sections.len(), "section ids must be unique")?;
     Ok((header, sections))
 }
 
@@ -77,11 +77,11 @@ fn validate_section(header: &ScanHeader, section: ScanSection) -> AppResult<Text
         .id
         .strip_prefix(&format!("{}.", header.id))
         .unwrap_or_default();
-    require(
+    require_condition(
         SECTION_KEY.is_match(key),
         "a section id must be bookId, a dot and up to 100 of A-Z a-z 0-9 . _ -",
     )?;
-    require(
+    require_condition(
         section
             .paragraphs
             .iter()
@@ -117,7 +117,7 @@ fn validate_name(field_name: &str, name: &str) -> AppResult<Option<String>> {
     Ok(Some(name).filter(|name| !name.is_empty()))
 }
 
-fn require(is_valid: bool, message: &str) -> AppResult<()> {
+fn require_condition(is_valid: bool, message: &str) -> AppResult<()> {
     if is_valid {
         Ok(())
     } else {

@@ -6,7 +6,7 @@ import type { SampleScan } from '@/dev/publisher/samples';
 import { registerDeployment } from './support/Deployment';
 import { createSectionProbe, describeAnswer, Load, type Probe } from './support/Load';
 import { waitUntil } from './support/polling';
-import { buildScan, fetchAnswer, postScan,  waitForDownload, waitUntilMailed } from './support/requests';
+import { buildScan, fetchAnswer, postScan, waitForDownload, waitUntilMailed } from './support/requests';
 
 const PENDING = { ttsApproved: false, state: 'pending', revision: 1 };
 const OUTAGE_COUNT = 4;
@@ -94,7 +94,10 @@ describe('MySQL', { concurrency: true }, () => {
       const failure = await fetchAnswer(`${url}/health`);
       deployment.getProxy('database').setMode('forward');
 
-      assert.deepEqual(failure, { status: 503, body: { code: 'internal', message: 'database is unavailable' } });
+      assert.deepEqual(failure, {
+        status: 503,
+        body: { code: 'internal', message: 'database is unavailable' },
+      });
       await waitUntil('the scan is stored', async () => (await postScan(url, scan)).status === 200);
       await waitUntilMailed([scan]);
     });

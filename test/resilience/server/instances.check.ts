@@ -14,7 +14,6 @@ import {
   hashDownload,
   hashReferenceDownload,
   postScan,
-  
   waitUntilMailed,
 } from './support/requests';
 

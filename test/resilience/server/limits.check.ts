@@ -15,7 +15,6 @@ import {
   createClientAddress,
   fetchAnswer,
   postScanForm,
-  
   type Answer,
 } from './support/requests';
 
@@ -46,7 +45,12 @@ describe('a server with 384 MB of memory', () => {
   const scanCases: [string, Partial<SampleScan>, Blob, RegExp][] = [
     ['a long title', { title: 'א'.repeat(201) }, buildImage(), /200 characters/],
     ['a long label', { pages: [{ ...FIRST_PAGE, label: 'א'.repeat(201) }] }, buildImage(), /200 characters/],
-    ['too many pages', { pages: Array<typeof FIRST_PAGE>(2001).fill(FIRST_PAGE) }, buildImage(), /limit is 2000/],
+    [
+      'too many pages',
+      { pages: Array<typeof FIRST_PAGE>(2001).fill(FIRST_PAGE) },
+      buildImage(),
+      /limit is 2000/,
+    ],
     ['too many pixels', {}, buildImage(11_000, 10_001), /110 megapixels/],
     ['a huge manifest', { title: 'a'.repeat(33 * MEGABYTE) }, buildImage(), /32 MB/],
   ];

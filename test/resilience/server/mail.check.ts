@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 
 import { registerDeployment } from './support/Deployment';
 import { waitUntil } from './support/polling';
-import { buildScan, countMails, postScan,  waitUntilMailed } from './support/requests';
+import { buildScan, countMails, postScan, waitUntilMailed } from './support/requests';
 
 describe('a mail server that stops during a delivery', () => {
   const deployment = registerDeployment();

@@ -21,7 +21,9 @@ describe('a failing provider', () => {
   it('leaves stored text readable, gives 502 for other text, and recovers', async (context) => {
     const storedLoad = new Load([await createSectionProbe(url, 'ruth')]);
     context.after(() => storedLoad.stop());
-    const probes = await Promise.all(['song-of-songs', 'lamentations', 'esther'].map((id) => createSectionProbe(url, id)));
+    const probes = await Promise.all(
+      ['song-of-songs', 'lamentations', 'esther'].map((id) => createSectionProbe(url, id)),
+    );
 
     deployment.getProxy('provider').setMode('reset');
     const unstoredLoad = new Load(probes);

@@ -16,7 +16,6 @@ import {
   hashDownload,
   hashReferenceDownload,
   postScan,
-  
   waitUntilMailed,
 } from './support/requests';
 
@@ -40,7 +39,10 @@ describe('a restart', { concurrency: true }, () => {
       await PartialUpload.start(server.url, buildScanForm(interruptedScan, [buildImage()]));
       await waitUntil('the upload starts', () => deployment.countFiles('staging/.*/page-0') === 1);
       await waitUntil('the mail starts', () => deployment.getProxy('mail').connectionCount > 0);
-      await waitUntil('both workers call the provider', () => deployment.getProxy('provider').connectionCount > 1);
+      await waitUntil(
+        'both workers call the provider',
+        () => deployment.getProxy('provider').connectionCount > 1,
+      );
 
       await server.stop('SIGKILL');
       deployment.getProxy('provider').setMode('forward');
@@ -87,7 +89,10 @@ describe('a restart', { concurrency: true }, () => {
       await waitUntil('the upload starts', () => deployment.countFiles('staging/.*/page-0') === 1);
 
       const exitCode = server.stop('SIGTERM');
-      await waitUntil('the port closes', async () => !(await fetchAnswer(`${server.url}/health`).catch(() => null)));
+      await waitUntil(
+        'the port closes',
+        async () => !(await fetchAnswer(`${server.url}/health`).catch(() => null)),
+      );
       upload.finish(remainder);
 
       assert.deepEqual([(await upload.answer)?.status, await exitCode], [200, 0]);

@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
 import { waitUntil } from './polling';
-import { fetchReference, fetchUncached,  type Answer } from './requests';
+import { fetchReference, fetchUncached, type Answer } from './requests';
 
 const CLIENT_COUNT = 6;
 const REQUEST_INTERVAL_MS = 50;

@@ -29,10 +29,7 @@ export class PartialUpload {
   }
 
   /** Sends all of `form` but its last `REMAINDER_BYTE_COUNT` bytes, and returns those too. */
-  static async start(
-    apiUrl: string,
-    form: FormData,
-  ): Promise<{ upload: PartialUpload; remainder: Buffer }> {
+  static async start(apiUrl: string, form: FormData): Promise<{ upload: PartialUpload; remainder: Buffer }> {
     const encoded = new Response(form);
     const bytes = Buffer.from(await encoded.arrayBuffer());
     const upload = new PartialUpload(apiUrl, encoded.headers.get('content-type') ?? '');

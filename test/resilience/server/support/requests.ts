@@ -1,6 +1,5 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 
-
 import type { SampleScan } from '@/dev/publisher/samples';
 import { buildScanForm } from '@/dev/publisher/scanUpload';
 import type { components } from '@/domain/api.generated';
@@ -46,7 +45,11 @@ export function buildScan(): SampleScan {
   return { bookId: `scan-${randomUUID()}`, title: randomUUID(), language: 'he', pages };
 }
 
-export function postScanForm(apiUrl: string, body: FormData, client = createClientAddress()): Promise<Answer> {
+export function postScanForm(
+  apiUrl: string,
+  body: FormData,
+  client = createClientAddress(),
+): Promise<Answer> {
   return fetchAnswer(`${apiUrl}/scans`, { method: 'POST', body, headers: { 'x-forwarded-for': client } });
 }
 
