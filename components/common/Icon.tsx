@@ -8,7 +8,7 @@ import { SIZE } from '@/theme/layout';
 export type IconName = IoniconsIconName;
 
 /** Icons that point along the reading direction. */
-const DIRECTIONAL_ICON_PATTERN = /back|forward|list|undo/;
+const DIRECTIONAL_ICON_PATTERN = /back|forward|list|send|undo/;
 const MIRRORED_STYLE = { transform: [{ scaleX: -1 }] };
 
 interface IconProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { createStylesHook } from '@/context/ThemeContext';
+import { createStylesHook, useTheme } from '@/context/ThemeContext';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 
 import { AppText } from './AppText';
@@ -11,6 +11,8 @@ import { Icon, type IconName } from './Icon';
 
 const BADGE_SIZE = 96;
 const MAX_MESSAGE_WIDTH = 420;
+/** In a shorter window, or with large text, the badge around the icon would push the action out of view. */
+const MIN_HEIGHT_WITH_BADGE = 500;
 
 export interface StateAction {
   label: string;
@@ -37,12 +39,20 @@ export function StateMessage({
   takesFocus = true,
 }: StateMessageProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
+  const hasBadge = useWindowDimensions().height >= MIN_HEIGHT_WITH_BADGE && !isLargeText;
   const Title = takesFocus ? FocusedMessage : AppText;
   return (
     <View style={styles.container}>
-      <View style={styles.badge}>
-        <Icon name={icon} size={44} />
-      </View>
+      {hasBadge ? (
+        <View style={styles.badge}>
+          <Icon name={icon} size={44} />
+        </View>
+      ) : (
+        <View style={styles.plainIcon}>
+          <Icon name={icon} size={32} />
+        </View>
+      )}
       <Title role="heading" variant="heading" isCentered>
         {title}
       </Title>
@@ -55,11 +65,11 @@ export function StateMessage({
   );
 }
 
-const useStyles = createStylesHook(({ colors, needsOutlines }) => ({
+const useStyles = createStylesHook(({ colors, needsOutlines, isLargeText }) => ({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: MAX_MESSAGE_WIDTH,
+    maxWidth: isLargeText ? undefined : MAX_MESSAGE_WIDTH,
     alignSelf: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
@@ -78,5 +88,6 @@ const useStyles = createStylesHook(({ colors, needsOutlines }) => ({
     borderColor: colors.accent,
     backgroundColor: colors.tint,
   },
+  plainIcon: { alignSelf: 'center' },
   button: { marginTop: SPACING.xs },
 }));
