@@ -27,7 +27,7 @@ export function RestoreArrangementScreen({ navigation }: ScreenProps<'RestoreArr
           icon="checkmark-outline"
           title={t('arrangement.originalTitle')}
           message={t('arrangement.originalMessage')}
-          action={{ label: t('cycles.done'), onPress: navigation.goBack }}
+          action={{ label: t('common.done'), onPress: navigation.goBack }}
         />
       )}
     </Page>

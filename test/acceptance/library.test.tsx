@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { launchApp, openBook, pressButton, pressButtons, typeText } from '../driver';
 
@@ -12,7 +12,7 @@ it('acceptance check 8: a search for "Brachos" lists Berakhot first', async () =
   expect(firstResult.props.accessibilityLabel).toBe('Berakhot, Talmud');
 });
 
-it('acceptance check 11: restore brings back a renamed book and a removed category', async () => {
+it('acceptance check 11: turning on restore brings back a renamed book and a removed category', async () => {
   await launchApp();
   await openBook('Tanakh', 'Genesis');
   await pressButtons('Menu', 'Rename');
@@ -22,7 +22,9 @@ it('acceptance check 11: restore brings back a renamed book and a removed catego
   await pressButtons('Back', 'Back', /^Halakhah/, 'Menu', 'Remove', 'Remove');
   expect(screen.queryByRole('button', { name: /^Halakhah/ })).toBeNull();
 
-  await pressButtons('Settings', /^Restore library arrangement/, 'Restore', 'Done', 'Back');
+  await pressButton('Settings');
+  await fireEvent(screen.getByRole('switch', { name: /^Restore library arrangement/ }), 'valueChange', true);
+  await pressButtons('Restore', 'Done', 'Back');
 
   expect(screen.getByRole('button', { name: /^Halakhah/ })).toBeOnTheScreen();
   await pressButton(/^Tanakh/);

@@ -22,6 +22,18 @@ async function renameTo(name) {
   await pressButton('Save');
 }
 
+const getRestoreSwitch = () => screen.getByRole('switch', { name: /^Restore library arrangement/ });
+
+async function turnOnRestore() {
+  await pressButton('Settings');
+  await fireEvent(getRestoreSwitch(), 'valueChange', true);
+}
+
+async function removeTalmud() {
+  await launchApp();
+  await pressButtons(/^Talmud/, 'Menu', 'Remove', 'Remove');
+}
+
 async function openPsalmMenu(number) {
   await launchApp();
   await openBook('Tanakh', 'Psalms');
@@ -133,12 +145,31 @@ it('keeps the download, the bookmark and the position on restore', async () => {
   await screen.findByLabelText('Bookmarked');
   await pressButtons('Back', 'Menu', 'Remove', 'Remove', 'Back');
 
-  await pressButtons('Settings', /^Restore library/, 'Restore', 'Done', 'Back');
+  await turnOnRestore();
+  await pressButtons('Restore', 'Done', 'Back');
   await openBook('Tanakh', 'Genesis');
 
   expect(await screen.findByLabelText(/^On your phone/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '1:4 Genesis 1, paragraph 4' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue where I left off' })).toBeOnTheScreen();
+});
+
+it('leaves the restore switch off when the question is cancelled', async () => {
+  await removeTalmud();
+  await turnOnRestore();
+
+  await pressButton('Cancel');
+
+  expect(getRestoreSwitch()).not.toBeChecked();
+});
+
+it('shows the restore switch on once the question is confirmed', async () => {
+  await removeTalmud();
+  await turnOnRestore();
+
+  await pressButtons('Restore', 'Done');
+
+  expect(getRestoreSwitch()).toBeChecked();
 });
 
 it('closes the Reader of a book that is removed', async () => {
