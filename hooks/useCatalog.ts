@@ -3,6 +3,7 @@ import { useArrangement } from '@/context/ArrangementContext';
 import { useScans } from '@/context/ScansContext';
 import { useServices } from '@/context/ServicesContext';
 import { arrangeCatalog, type LibraryEdit } from '@/domain/library/arrangement';
+import { punctuateCatalog } from '@/domain/library/catalog';
 import type { Book, Catalog } from '@/domain/library/types';
 import { addScanBooks } from '@/domain/scans/book';
 import { fetchCatalog, type TaggedCatalog } from '@/services/api/books';
@@ -15,7 +16,7 @@ const arrangements = new WeakMap<Catalog, { edits: readonly LibraryEdit[]; catal
 function getArrangedCatalog(providerCatalog: Catalog, edits: readonly LibraryEdit[]): Catalog {
   const arrangement = arrangements.get(providerCatalog);
   if (arrangement?.edits === edits) return arrangement.catalog;
-  const catalog = arrangeCatalog(providerCatalog, edits);
+  const catalog = arrangeCatalog(punctuateCatalog(providerCatalog), edits);
   arrangements.set(providerCatalog, { edits, catalog });
   return catalog;
 }
@@ -50,7 +51,7 @@ export function useUnarrangedCatalog(): Resource<Catalog> {
   return { ...resource, data: getMergedCatalog(resource.data, scanBooks) };
 }
 
-/** Returns the catalogue as the user has arranged it. */
+/** Returns the catalogue as it is shown: punctuated, and as the user has arranged it. */
 export function useCatalog(): Resource<Catalog> {
   const { edits } = useArrangement();
   const resource = useUnarrangedCatalog();

@@ -1,6 +1,6 @@
 import { buildBook, buildCategory } from '@/test/builders';
 
-import { countBooksByCategory, findBookByRef, listCatalogEntries } from './catalog';
+import { countBooksByCategory, findBookByRef, listCatalogEntries, punctuateCatalog } from './catalog';
 
 const CATALOG = {
   categories: [buildCategory(), buildCategory({ id: 'tanakh.targum', parentId: 'tanakh', order: 1 })],
@@ -29,4 +29,13 @@ it.each([
   ['Jobs 3', undefined],
 ])('finds the book of the reference "%s"', (ref, expectedId) => {
   expect(findBookByRef(CATALOG, ref)?.id).toBe(expectedId);
+});
+
+it.each([
+  ['provider', 'רש״י'],
+  ['scan', 'רש"י'],
+])('titles a book from a %s %s', (source, expected) => {
+  const catalog = { categories: [], books: [buildBook({ source, titleHe: 'רש"י' })] };
+
+  expect(punctuateCatalog(catalog).books[0].titleHe).toBe(expected);
 });

@@ -1,3 +1,5 @@
+import { restoreGershayim } from '@/domain/hebrew/gershayim';
+
 import type { Book, Catalog, Category } from './types';
 
 /** The `categoryId` of a book that the user has moved to the top level. */
@@ -64,4 +66,19 @@ export function listBookIdsInCategory(catalog: Catalog, categoryId: string): str
 
 export function isPrayerBook(categoryId: string): boolean {
   return /^liturgy\.siddur($|\.)/.test(categoryId);
+}
+
+function punctuateTitle<Item extends Book | Category>(item: Item): Item {
+  // Most titles have no quote, and this test is much faster than the replacement.
+  const hasQuote = item.titleHe.includes('"') || item.titleHe.includes("'");
+  return hasQuote && item.source === 'provider' ? { ...item, titleHe: restoreGershayim(item.titleHe) } : item;
+}
+
+/** Gives the provider's Hebrew titles gershayim for their ASCII quotes. */
+export function punctuateCatalog(catalog: Catalog): Catalog {
+  return {
+    ...catalog,
+    categories: catalog.categories.map(punctuateTitle),
+    books: catalog.books.map(punctuateTitle),
+  };
 }
