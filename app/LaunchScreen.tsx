@@ -6,6 +6,9 @@ import { Screen, ScreenBody } from '@/components/common/Screen';
 import { StateMessage } from '@/components/common/StateMessage';
 import { useLocalization } from '@/context/LanguageContext';
 
+/** Native views have no heading levels, and ignore `aria-level`. */
+const HEADING_PROPS = { role: 'heading', 'aria-level': 1 } as const;
+
 /** Continues the splash in the user's theme while the database opens, or explains why it did not. */
 export function LaunchScreen({
   hasFailed,
@@ -18,7 +21,7 @@ export function LaunchScreen({
   if (!hasFailed) {
     return (
       <View role="main" style={styles.splash}>
-        <View accessible role="heading" aria-label={`${t('common.appName')}, ${t('common.loading')}`}>
+        <View accessible {...HEADING_PROPS} aria-label={`${t('common.appName')}, ${t('common.loading')}`}>
           <BrailleLogo />
         </View>
       </View>

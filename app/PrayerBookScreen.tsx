@@ -92,11 +92,11 @@ export function PrayerBookScreen({ navigation, route }: ScreenProps<'PrayerBook'
                     <Card isEmphasized>{services.map(renderService)}</Card>
                   </Group>
                 )}
+                <DownloadCard bookId={bookId} />
                 <Group title={t('daily.allPrayers')}>
                   {isWeekdayOnly && <Note>{t('daily.weekdayOnly')}</Note>}
                   <Card>{items.map(renderItem)}</Card>
                 </Group>
-                <DownloadCard bookId={bookId} />
               </>
             ) : (
               <Card>{(submenus.at(-1)?.items ?? items).map(renderItem)}</Card>

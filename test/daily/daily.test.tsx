@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildBook, buildContents, buildParagraphs, buildSection, buildSectionSummary } from '../builders';
 import {
+  flushUpdates,
   getFocusedLabel,
   getParagraphLabel,
   launchApp,
@@ -62,6 +63,7 @@ it('follows midnight', async () => {
   await openDaily(new Date(2027, 0, 10, 23, 59, 30));
 
   await act(() => jest.advanceTimersByTime(60_000));
+  await flushUpdates();
 
   expect(screen.getByLabelText(/11 January 2027$/)).toBeOnTheScreen();
 });
@@ -76,6 +78,7 @@ it('follows a change of time zone that Date does not report, as on Hermes', asyn
     );
 
   await act(() => phone.appStateListeners.forEach((listener) => listener('active')));
+  await flushUpdates();
   formatSpy.mockRestore();
 
   expect(screen.getByLabelText(/11 January 2027$/)).toBeOnTheScreen();
