@@ -10,6 +10,7 @@ import useLatestCallback from 'use-latest-callback';
 import {
   findFollowOffset,
   findReadingParagraph,
+  getAnchorOffset,
   getParagraphTop,
   type ScrollGeometry,
 } from '@/domain/reader/scrollGeometry';
@@ -57,7 +58,7 @@ export function useParagraphScroll(
   const scrollToParagraph = useLatestCallback((viewportOffset: number) => {
     anchorFrameRef.current = undefined;
     const geometry = geometryRef.current;
-    const scrollOffset = Math.max(0, getParagraphTop(geometry, paragraphIndex) - viewportOffset);
+    const scrollOffset = getAnchorOffset(geometry, paragraphIndex, viewportOffset);
     if (Math.abs(scrollOffset - geometry.scrollOffset) < 1) return;
     geometry.scrollOffset = scrollOffset;
     scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: false });

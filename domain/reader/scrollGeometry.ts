@@ -14,6 +14,19 @@ export function getParagraphTop(geometry: ScrollGeometry, paragraphIndex: number
   return top;
 }
 
+/** The start of the current paragraph that stays in view when heights change, in points: a layer's tag and a line. */
+const MIN_ANCHORED_HEIGHT = 96;
+
+/** Returns the offset that puts a paragraph `viewportOffset` below the top, or higher if its start would not fit there. */
+export function getAnchorOffset(
+  geometry: ScrollGeometry,
+  paragraphIndex: number,
+  viewportOffset: number,
+): number {
+  const maxViewportOffset = Math.max(0, geometry.viewportHeight - MIN_ANCHORED_HEIGHT);
+  return Math.max(0, getParagraphTop(geometry, paragraphIndex) - Math.min(viewportOffset, maxViewportOffset));
+}
+
 /** The part of the previous paragraph that stays in view above a spoken one, in points. */
 const FOLLOW_MARGIN = 48;
 

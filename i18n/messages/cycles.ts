@@ -50,7 +50,7 @@ export const cycles = defineMessages({
       single: 'Comments come one at a time, which suits a braille display.',
     },
     search: 'Search commentators',
-    searchExample: 'For example, Ramban',
+    searchExample: 'Such as Ramban',
     textLayers: 'From the text',
     onBook: 'On {{book}}',
     otherCommentators: 'Commentators',

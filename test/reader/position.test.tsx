@@ -59,6 +59,17 @@ it('scrolls to the restored paragraph', async () => {
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 600, animated: false });
 });
 
+it('scrolls the first line of a layer into view when its paragraph starts at the bottom edge', async () => {
+  await openGenesis();
+  await layOutParagraphs(290);
+
+  await pressCycleChord(3);
+
+  await waitFor(() =>
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 76, animated: false }),
+  );
+});
+
 it('has Library behind a reopened Reader', async () => {
   const phone = await openGenesis();
   await pressCycleChord(7);

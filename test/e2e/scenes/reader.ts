@@ -48,6 +48,7 @@ export const READER_SCENES: Scenes = {
     await app.page.getByRole('button', { name: /, (Weekly Portion|פרשת השבוע)/ }).click();
     const aliyot = app.page.getByRole('heading', { name: app.t('daily.aliyot') }).locator('..');
     await aliyot.getByRole('button').first().click();
+    await app.cycleParagraph(12);
     await app.page.getByText(app.t('daily.portionEnd')).scrollIntoViewIfNeeded();
   },
   async 'reader-empty-slot'(app) {
