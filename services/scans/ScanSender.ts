@@ -42,6 +42,7 @@ export class ScanSender {
   private activeUpload: { bodyFileName: string; controller: AbortController } | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private lastFailedScanId: string | undefined;
   private isOnline = true;
   private queuedFileNames: string | undefined;
 
@@ -112,9 +113,12 @@ export class ScanSender {
     if (this.activeUpload) {
       const { bodyFileName, controller } = this.activeUpload;
       if (!sendableScans.map(getBodyFileName).includes(bodyFileName)) controller.abort();
-    } else if (sendableScans[0] && !this.retryTimer) {
-      void this.runUpload(sendableScans[0]);
+      return;
     }
+    // The scans are tried in turn, so that one for which the server has no space does not block the others.
+    const nextIndex = sendableScans.findIndex(({ id }) => id === this.lastFailedScanId) + 1;
+    const nextScan = sendableScans[nextIndex] ?? sendableScans[0];
+    if (nextScan && !this.retryTimer) void this.runUpload(nextScan);
   }
 
   private async runUpload(scan: Scan): Promise<void> {
@@ -125,6 +129,7 @@ export class ScanSender {
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
     } catch {
       if (!controller.signal.aborted) {
+        this.lastFailedScanId = scan.id;
         this.retryTimer = setTimeout(() => this.retryUploads(), this.retryDelayMs);
         this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
       }

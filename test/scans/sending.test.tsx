@@ -131,6 +131,22 @@ it('stops retrying an upload that the server refuses', async () => {
   expect(await findStatus('Not sent')).toBeOnTheScreen();
 });
 
+it('sends a later scan while the server has no space for an earlier one', async () => {
+  const phone = await saveScan();
+  phone.publisher.refusal = { status: 507, code: 'storage_full' };
+  await pressButtons(/^Send to publisher/, 'Send');
+  await waitFor(() => expect(listScanRequests(phone)).toEqual(['/scans']));
+  await findStatus('Queued');
+  phone.publisher.refusal = null;
+  phone.scanning.queuePdf([buildRecognizedPage(['שלום'])], { name: 'Later.pdf' });
+
+  await pressButtons('Done', 'Back', 'Add a book', /^Import PDF/, 'Save to My scans');
+  await pressButtons(/^Send to publisher/, 'Send');
+  await findStatus('Sent');
+
+  expect(phone.publisher.uploads[0].manifest.title).toBe('Later');
+});
+
 it('shows that a scan was declined', async () => {
   const phone = await sendScan();
   phone.publisher.decideScan('declined');
