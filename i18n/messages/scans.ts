@@ -68,7 +68,7 @@ export const scans = defineMessages({
     progress: {
       title: 'Recognising the text',
       stoppedAt: 'Stopped at page {{number}} of {{total}}',
-      note: 'You can leave this screen. If the app closes, it goes on from the same page next time.',
+      note: 'You can leave this screen. If the app closes, recognition goes on from the same page next time.',
       stalledTitle: 'A page could not be stored',
       stalledMessage: 'Free some space on your phone and try again.',
       resume: 'Continue',
