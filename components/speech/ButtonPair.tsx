@@ -19,6 +19,6 @@ export function ButtonPair({ first, second }: { first: PairButton; second?: Pair
 }
 
 const useStyles = createStylesHook(({ isLargeText }) => ({
-  buttons: { flexDirection: isLargeText ? 'column' : 'row', gap: SPACING.xs },
+  buttons: { ...(!isLargeText && { flexDirection: 'row', flexWrap: 'wrap' }), gap: SPACING.xs },
   button: { flexGrow: 1, paddingHorizontal: SPACING.xs },
 }));

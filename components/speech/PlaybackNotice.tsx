@@ -8,8 +8,10 @@ import { Icon, type IconName } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { useLocalization } from '@/context/LanguageContext';
+import { useScans } from '@/context/ScansContext';
 import { useSpeech } from '@/context/SpeechContext';
 import { createStylesHook, useTheme } from '@/context/ThemeContext';
+import { getSendStatus } from '@/domain/scans/scan';
 import type { PlaybackFailure } from '@/domain/speech/playback/position';
 import type { FailedPlayback } from '@/services/speech/playback';
 import { SIZE, SPACING } from '@/theme/layout';
@@ -51,6 +53,9 @@ export function PlaybackNotice({
   const { controller } = useSpeech();
   const voiceDownload = useVoiceDownloadView();
   const { formatFailure } = useSpeechFormatter();
+  const isScanSent = useScans(({ scans }) =>
+    scans.some((scan) => scan.id === position.bookId && ['queued', 'sent'].includes(getSendStatus(scan))),
+  );
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_MESSAGE_WINDOW_SHARE;
   const download = failure === 'voiceMissing' ? voiceDownload : undefined;
@@ -65,6 +70,7 @@ export function PlaybackNotice({
       controller.stopPlayback();
       onSendScan(position.bookId);
     };
+    if (isScanSent) return { label: t('speech.checkApproval'), onPress };
     return { label: t('speech.sendScan'), icon: 'send-outline', variant: 'filled', onPress };
   }
 

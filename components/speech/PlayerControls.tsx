@@ -16,9 +16,7 @@ export function PlayerControls(props: PlayerSummaryProps): ReactElement {
   const isPlaying = status === 'playing';
   return (
     <View style={styles.controls}>
-      <View style={styles.summary}>
-        <PlayerSummary {...props} />
-      </View>
+      <PlayerSummary {...props} />
       <IconButton
         icon="play-skip-back"
         label={t('speech.previous')}
@@ -43,6 +41,11 @@ export function PlayerControls(props: PlayerSummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.md, paddingEnd: SPACING.xs },
-  summary: { flex: 1 },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingStart: SPACING.md,
+    paddingEnd: SPACING.xs,
+  },
 });

@@ -32,7 +32,7 @@ export function PlayerSummary({
   playback,
   visibleSectionId,
   onOpenPlayer,
-}: PlayerSummaryProps): ReactElement {
+}: PlayerSummaryProps): ReactElement | null {
   const { position, location } = playback;
   const { t, language } = useLocalization();
   const { isLargeText } = useTheme();
@@ -41,6 +41,7 @@ export function PlayerSummary({
   const { accentName, formatSleepTimer } = useSpeechFormatter();
   const formatRef = useRefFormatter();
   const hasTitle = useColumnWidth() >= MIN_LARGE_TITLE_COLUMN_WIDTH || !isLargeText;
+  if (!hasTitle && !onOpenPlayer) return null;
   const timerText = formatSleepTimer(sleepTimer);
   const warning = isEnglishSkipped(playback) ? t('speech.englishSkipped') : undefined;
   // The left-to-right marks keep the sign after the number in a Hebrew line.
@@ -71,7 +72,7 @@ export function PlayerSummary({
   );
   if (!onOpenPlayer) {
     return (
-      <View aria-hidden style={styles.summary}>
+      <View aria-hidden style={[styles.frame, styles.summary]}>
         {content}
       </View>
     );
@@ -79,13 +80,16 @@ export function PlayerSummary({
   // The label omits the passage, since a screen reader would speak each change over the voice.
   const label = [t('speech.nowPlaying'), warning, t('speech.options')].filter(Boolean).join(', ');
   return (
-    <DecoratedTouchable label={label} onPress={onOpenPlayer} style={styles.summary}>
-      {content}
-    </DecoratedTouchable>
+    <View style={styles.frame}>
+      <DecoratedTouchable label={label} onPress={onOpenPlayer} style={styles.summary}>
+        {content}
+      </DecoratedTouchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
   summary: { minHeight: SIZE.minTarget, justifyContent: 'center', gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xxs },
   text: { flexShrink: 1 },

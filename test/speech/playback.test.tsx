@@ -28,6 +28,12 @@ async function readFromParagraph(phone, paragraphNumber) {
   await waitForUtterance(phone, `פַסקה ${paragraphNumber}`);
 }
 
+/** The Reader repeats its opening focus request until the screen reader confirms it. */
+async function confirmOpeningFocus(paragraphLabel) {
+  await waitFor(() => expect(getFocusedLabel()).toBe(paragraphLabel));
+  await moveCursor(1);
+}
+
 function performMagicTap(buttonName) {
   return fireEvent(screen.getByRole('button', { name: buttonName }), 'doubleTapWithTwoFingers');
 }
@@ -46,9 +52,7 @@ describe('what is read', () => {
 
   it('continues into the next chapter without moving the cursor or the Reader', async () => {
     const phone = await startListening(await createListenerPhone());
-    // The Reader repeats its opening focus request until the screen reader confirms it.
-    await waitFor(() => expect(getFocusedLabel()).toBe('פַסקה 1'));
-    await moveCursor(1);
+    await confirmOpeningFocus('פַסקה 1');
     await readFromParagraph(phone, 14);
     jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
 
@@ -71,6 +75,16 @@ it('plays no audio for an unapproved scan, and leads to sending it', async () =>
 
   expect(await screen.findByRole('heading', { name: /^Send to/ })).toBeOnTheScreen();
   expect(phone.speaker.utterances).toEqual([]);
+});
+
+it('offers to check the approval of a scan that was sent', async () => {
+  await saveScan();
+  await pressButtons(/^Send to publisher/, 'Send');
+  await screen.findByRole('heading', { name: 'Sent' });
+
+  await pressButtons('Back', 'Start reading', 'Read aloud');
+
+  expect(await screen.findByRole('button', { name: 'Check the approval' })).toBeOnTheScreen();
 });
 
 it('counts the files of scans in Storage', async () => {
@@ -222,6 +236,7 @@ describe('vowels', () => {
 
   it('returns the cursor to the reason when Retry fails', async () => {
     const phone = await openGenesis();
+    await confirmOpeningFocus('פסקה 1');
     phone.speech.refusedSectionIds = ['genesis.1'];
     await pressButton('Read aloud');
     await waitFor(() => expect(getFocusedLabel()).toBe('Vowels needed — connect to read aloud.'));
