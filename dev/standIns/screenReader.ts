@@ -5,5 +5,10 @@ import { observeQueryParameter } from './query';
 /** With `?screenReader`, keyboard focus stands in for the screen reader's cursor. */
 export const browserScreenReader: ScreenReader = {
   isEnabled: observeQueryParameter('screenReader', (text) => text !== null),
-  setFocus: (view) => (view as unknown as HTMLElement).focus({ preventScroll: true }),
+  setFocus(view) {
+    const element = view as unknown as HTMLElement;
+    // A heading or a message can take keyboard focus only if it has a tab index.
+    if (!element.hasAttribute('tabindex')) element.tabIndex = -1;
+    element.focus({ preventScroll: true });
+  },
 };
