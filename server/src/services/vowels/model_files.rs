@@ -17,15 +17,21 @@ pub fn get_model_directory(data_directory: &Path) -> PathBuf {
     data_directory.join("vowelizer")
 }
 
-/// Reads the model on first use. The worker trains another if its file is missing.
+/// Reads the model on first use. The worker trains another if its file is missing or was corrupt.
 pub async fn load_model(state: &AppState, sha256: &str) -> AppResult<Arc<Model>> {
     let path = get_model_directory(&state.data_directory).join(sha256);
     let load = async {
         // Frees a replaced model first, so that two are not in memory together.
         state.vowelizer_cache.invalidate_all();
         state.vowelizer_cache.run_pending_tasks().await;
-        match tokio::task::spawn_blocking(move || read_model(&path)).await? {
+        let source = path.clone();
+        match tokio::task::spawn_blocking(move || read_model(&source)).await? {
             Err(error) if error.kind() == ErrorKind::NotFound => Err(MODEL_NOT_READY),
+            Err(error) if error.kind() == ErrorKind::InvalidData => {
+                tracing::warn!(%error, sha256, "deleting a corrupt vowelizer model");
+                tokio::fs::remove_file(&path).await?;
+                Err(MODEL_NOT_READY)
+            }
             result => result.map(Arc::new).map_err(AppError::from),
         }
     };

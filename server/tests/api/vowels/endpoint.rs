@@ -139,6 +139,19 @@ async fn cached_result_needs_no_model_file(pool: MySqlPool) {
 }
 
 #[sqlx::test]
+async fn corrupt_model_file_is_deleted_so_that_it_is_trained_again(pool: MySqlPool) {
+    let app = start_trained_app(pool).await;
+    let mut entries = std::fs::read_dir(app.data_directory.path().join("vowelizer")).unwrap();
+    let path = entries.next().unwrap().unwrap().path();
+    std::fs::write(&path, "corrupt").unwrap();
+
+    let response = request_vowels(&app, "berakhot.2a").await;
+
+    assert_eq!(describe_error(&response), (503, json!("model_not_ready")));
+    assert!(!path.exists());
+}
+
+#[sqlx::test]
 async fn changed_publisher_text_is_vowelized_again(pool: MySqlPool) {
     let console = start_trained_console(pool).await;
     let book_id = console.add_published_book("יום ראשון").await;
