@@ -22,8 +22,17 @@ export function FocusedMessage({ role = 'note', style, ...textProps }: FocusedMe
     return () => cancelAnimationFrame(frame);
   }, [message, focusMessage]);
   useTransitionEnd(focusMessage);
+  // A DOM renderer needs the level of a heading, which native views ignore.
+  const levelProps = role === 'heading' && { 'aria-level': 1 };
   return (
-    <View ref={viewRef} accessible role={role} aria-label={formatLabel(message)} style={style}>
+    <View
+      {...levelProps}
+      ref={viewRef}
+      accessible
+      role={role}
+      aria-label={formatLabel(message)}
+      style={style}
+    >
       <AppText aria-hidden {...textProps} />
     </View>
   );

@@ -34,7 +34,7 @@ export function ToastHost(): ReactElement {
         error: ({ text1, isVisible }) =>
           isVisible &&
           text1 && (
-            <View style={styles.toast}>
+            <View role="alert" style={styles.toast}>
               <Icon name="alert-circle-outline" />
               <AppText style={styles.message}>{text1}</AppText>
             </View>
