@@ -41,4 +41,9 @@ const services: Services = {
   voiceFileStore: createBrowserFileStore(VOICES_DIRECTORY_NAME),
 };
 
+// A phone has no scroll anchoring, which would move the page a second time after the Reader has kept its paragraph.
+const styleSheet = new CSSStyleSheet();
+styleSheet.replaceSync('* { overflow-anchor: none }');
+document.adoptedStyleSheets.push(styleSheet);
+
 registerRootComponent(() => createElement(App, { services }));
