@@ -1,6 +1,9 @@
 import { useArrangement } from '@/context/ArrangementContext';
 import { useLocalization } from '@/context/LanguageContext';
+import { restoreGershayim } from '@/domain/hebrew/gershayim';
 import { renameRefs, type SectionNames } from '@/domain/library/arrangement';
+import { punctuateTitle } from '@/domain/library/catalog';
+import { isScanId } from '@/domain/scans/scan';
 
 import { useUnarrangedCatalog } from './useCatalog';
 
@@ -13,7 +16,11 @@ export function useRefFormatter(): FormatRef {
   const catalog = useUnarrangedCatalog().data;
   return (section) => {
     const book = edits.length > 0 ? catalog?.books.find(({ id }) => id === section.bookId) : undefined;
-    const { ref, refHe } = book ? renameRefs(edits, book, section.sectionId, section) : section;
+    // A scan's references are the user's own words, and stay as typed.
+    const names = isScanId(section.bookId)
+      ? section
+      : { ref: section.ref, refHe: restoreGershayim(section.refHe) };
+    const { ref, refHe } = book ? renameRefs(edits, punctuateTitle(book), section.sectionId, names) : names;
     return localizeValue(ref, refHe);
   };
 }

@@ -46,7 +46,8 @@ export function NameResults({ results, onOpen }: NameResultsProps): ReactElement
         key={section?.id ?? bookId}
         title={title}
         description={
-          result.isAddressOutOfRange
+          // Under a better result, a book of the same name need not explain that it lacks the address.
+          result.isAddressOutOfRange && result === results[0]
             ? t('search.outOfRange')
             : path.map(({ titleEn, titleHe }) => localizeValue(titleEn, titleHe)).join(' · ')
         }

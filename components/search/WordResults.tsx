@@ -10,8 +10,9 @@ import { Note } from '@/components/common/Note';
 import { ReadingText } from '@/components/reader/ReadingText';
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
+import { restoreGershayim } from '@/domain/hebrew/gershayim';
 import { stripRichTextMarks } from '@/domain/hebrew/marks';
-import { formatHebrewNumeral } from '@/domain/hebrew/numerals';
+import { formatPunctuatedNumeral } from '@/domain/schedules/punctuatedNumeral';
 import { getBookMarkOptions } from '@/domain/settings/settings';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { useRefFormatter } from '@/hooks/useRefFormatter';
@@ -58,9 +59,10 @@ function WordHitRow({ hit, onPress }: { hit: WordHit; onPress: () => void }): Re
   const formatRef = useRefFormatter();
   const lineWidth = useColumnWidth() - 2 * (SIZE.screenMargin + SPACING.md);
   const context = stripRichTextMarks(hit.context, getBookMarkOptions(settings, hit.bookId));
-  const commentator = hit.source.kind === 'commentary' && localizeValue(hit.source.nameEn, hit.source.nameHe);
+  const commentator =
+    hit.source.kind === 'commentary' && localizeValue(hit.source.nameEn, restoreGershayim(hit.source.nameHe));
   const reference = [
-    `${formatRef(hit)}:${localizeValue(String(hit.paragraphNumber), formatHebrewNumeral(hit.paragraphNumber))}`,
+    `${formatRef(hit)}:${localizeValue(String(hit.paragraphNumber), formatPunctuatedNumeral(hit.paragraphNumber))}`,
     commentator,
   ]
     .filter(Boolean)

@@ -68,10 +68,10 @@ export function isPrayerBook(categoryId: string): boolean {
   return /^liturgy\.siddur($|\.)/.test(categoryId);
 }
 
-function punctuateTitle<Item extends Book | Category>(item: Item): Item {
+export function punctuateTitle<Item extends Book | Category>(item: Item): Item {
   // Most titles have no quote, and this test is much faster than the replacement.
   const hasQuote = item.titleHe.includes('"') || item.titleHe.includes("'");
-  return hasQuote && item.source === 'provider' ? { ...item, titleHe: restoreGershayim(item.titleHe) } : item;
+  return hasQuote && item.source !== 'scan' ? { ...item, titleHe: restoreGershayim(item.titleHe) } : item;
 }
 
 /** Gives the provider's Hebrew titles gershayim for their ASCII quotes. */

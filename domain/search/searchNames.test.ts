@@ -128,6 +128,14 @@ describe('titles', () => {
     expect(listResultIds(query)[0]).toBe('genesis');
   });
 
+  it('offers a book whose name is followed by an unknown word', () => {
+    expect(listResultIds('Genesis xyzzy')[0]).toBe('genesis');
+  });
+
+  it('offers nothing for a typo that is followed by an unknown word', () => {
+    expect(listResultIds('Henesis xyzzy')).toEqual([]);
+  });
+
   it('completes the last word', () => {
     expect(listResultIds('bava k')[0]).toBe('bava-kamma');
   });

@@ -1,5 +1,6 @@
 import { parseAddresses, type Address } from './address';
 import type { IndexedBook } from './bookIndex';
+import { TYPO_COST } from './distance';
 import { getBaseBook, getHeadingIndex, getStructure, type IndexedHeading, type NameIndex } from './nameIndex';
 import { parseQuery, type QueryWord } from './query';
 import { getOmissionCost } from './ranks';
@@ -36,6 +37,12 @@ const MAX_COST_ABOVE_BEST = 16;
 const MAX_HEADING_SEARCH_COUNT = 2;
 const MIN_HEADING_WORD_LENGTH = 2;
 
+/** A name that needed a typo to match is no result if words follow it: `יהי אור` is a verse, not the parasha ויחי. */
+function getIgnoredWordsCost({ cost, target }: TargetMatch<unknown>, ignoredWordCount: number): number {
+  if (ignoredWordCount === 0) return 0;
+  return cost - target.rankCost < TYPO_COST ? ignoredWordCount * IGNORED_WORD_COST : Infinity;
+}
+
 function compareByCost(
   first: { cost: number; order: number },
   second: { cost: number; order: number },
@@ -63,7 +70,7 @@ function completeBookMatch(search: Search, book: IndexedBook, match: TargetMatch
     const isExactName = wordCount === query.length && cost === target.rankCost;
     const totalCost = isExactName
       ? Math.min(cost, EXACT_NAME_COST + cost * EXACT_NAME_RANK_FACTOR)
-      : cost + (query.length - wordCount) * IGNORED_WORD_COST;
+      : cost + getIgnoredWordsCost(match, query.length - wordCount);
     return { book, resolution: undefined, cost: totalCost, order: target.order };
   }
   const { units } = getStructure(index, book);
@@ -86,7 +93,7 @@ function completeHeadingMatch(
   const addresses = search.addressesByPosition[position] ?? [];
   const resolution = resolveAddresses(addresses, (address) => resolveAddress(heading.units, [], address));
   if (addresses.length === 0) {
-    const ignoredCost = (search.query.length - position) * IGNORED_WORD_COST;
+    const ignoredCost = getIgnoredWordsCost(match, search.query.length - position);
     return { book, resolution: resolveHeading(heading), cost: match.cost + ignoredCost, order };
   }
   const cost = match.cost + getResolutionCost(resolution);
@@ -177,7 +184,7 @@ export function searchNames(index: NameIndex, query: string, limit: number): Nam
     ...listExtraNameCandidates(search),
     ...listBookCandidates(search),
     ...index.headings.findMatches(words).map((match) => completeHeadingMatch(search, match, match.wordCount)),
-  ];
+  ].filter(({ cost }) => cost < Infinity);
   const maxCost = Math.min(...candidates.map((candidate) => candidate.cost)) + MAX_COST_ABOVE_BEST;
 
   const resultsById = new Map<string, NameSearchResult>();
