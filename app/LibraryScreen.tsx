@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Group } from '@/components/common/Group';
 import { IconButton } from '@/components/common/IconButton';
 import { PageTitle } from '@/components/common/PageTitle';
-
 import { ResourceView } from '@/components/common/ResourceView';
 import { Screen, ScreenBody } from '@/components/common/Screen';
 import { StateMessage } from '@/components/common/StateMessage';

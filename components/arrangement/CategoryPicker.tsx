@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { FocusedMessage } from '@/components/common/FocusedMessage';
@@ -29,6 +30,7 @@ export function CategoryPicker({ catalog, target, onSelect }: CategoryPickerProp
     .filter(({ id }) => canMoveTo(catalog, target, id));
   return (
     <>
+      <AppText color="mutedText">{t('arrangement.chooseCategory')}</AppText>
       <FocusedMessage role="heading" variant="heading">
         {path.map(({ titleEn, titleHe }) => localizeValue(titleEn, titleHe)).join(' · ') ||
           t('library.title')}

@@ -25,7 +25,7 @@ interface BookOverviewProps {
   children: ReactNode;
 }
 
-/** The body of Book Detail: the description, the Continue or Start button, and the contents. */
+/** The body of Book Detail: the Continue or Start button, the description, and the contents. */
 export function BookOverview({
   contents,
   onOpenTarget,
@@ -66,8 +66,8 @@ export function BookOverview({
         </>
       ) : (
         <>
-          {!!description && <AppText color="mutedText">{description}</AppText>}
           <Button label={t('book.start')} onPress={() => openSection(firstSection)} />
+          {!!description && <AppText color="mutedText">{description}</AppText>}
         </>
       )}
       {children}

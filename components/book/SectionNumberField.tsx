@@ -42,7 +42,7 @@ export function SectionNumberField({
     <TextField
       label={t('book.goTo', { unit: unitName?.toLowerCase() ?? t('book.defaultUnit') })}
       value={query}
-      placeholder={isLargeText ? last : `${first} – ${last}`}
+      placeholder={isLargeText ? undefined : `${first} – ${last}`}
       inputMode={hasOnlyDigits ? 'numeric' : 'text'}
       autoCapitalize="none"
       returnKeyType="go"

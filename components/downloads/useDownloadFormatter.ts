@@ -1,6 +1,7 @@
 import { useLocalization } from '@/context/LanguageContext';
 import type { BookDownload } from '@/services/downloads/types';
 
+const BYTES_PER_KILOBYTE = 1000;
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MIN_DISPLAYED_MEGABYTES = 0.1;
 
@@ -23,7 +24,15 @@ export function useDownloadFormatter(): DownloadFormatter {
     formatProgress({ state, downloadedBytes, totalBytes }) {
       if (totalBytes === 0) return '';
       if (state === 'complete') return formatSize(totalBytes);
-      return t('reader.stepOf', { number: formatMegabytes(downloadedBytes), total: formatSize(totalBytes) });
+      if (totalBytes >= BYTES_PER_MEGABYTE)
+        return t('downloads.megabyteProgress', {
+          size: formatMegabytes(downloadedBytes),
+          total: formatMegabytes(totalBytes),
+        });
+      return t('downloads.kilobyteProgress', {
+        size: Math.floor(downloadedBytes / BYTES_PER_KILOBYTE),
+        total: Math.ceil(totalBytes / BYTES_PER_KILOBYTE),
+      });
     },
   };
 }

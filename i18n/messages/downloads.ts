@@ -4,7 +4,7 @@ export const downloads = defineMessages({
   en: {
     download: 'Download',
     downloadLater: 'Download when connected',
-    downloadDescription: 'With your cycles’ commentaries, to read anywhere',
+    downloadDescription: 'Read offline, with your commentaries',
     downloadAll: 'Download all',
     categoryQuestion: 'Download {{books}}?',
     categoryMessage:
@@ -14,6 +14,8 @@ export const downloads = defineMessages({
     stop: 'Stop',
     stopAll: 'Stop all downloads',
     size: '{{size}} MB',
+    megabyteProgress: '{{size}} of {{total}} MB',
+    kilobyteProgress: '{{size}} of {{total}} kB',
     updating: 'The book is on your phone. This adds a commentary or a newer edition.',
     states: {
       preparing: 'Preparing',
@@ -53,7 +55,7 @@ export const downloads = defineMessages({
   he: {
     download: 'הורדה',
     downloadLater: 'הורדה כשיהיה חיבור',
-    downloadDescription: 'עם המפרשים שבסבבים, ללימוד בכל מקום',
+    downloadDescription: 'ללימוד בלי חיבור, עם המפרשים',
     downloadAll: 'הורדת הכול',
     categoryQuestion: 'להוריד {{books}}?',
     categoryMessage: 'הספרים יורדים בזה אחר זה, כל אחד עם התרגום ועם המפרשים שבסבבים.',
@@ -62,6 +64,8 @@ export const downloads = defineMessages({
     stop: 'עצירה',
     stopAll: 'עצירת כל ההורדות',
     size: '{{size}} מ״ב',
+    megabyteProgress: '{{size}} מתוך {{total}} מ״ב',
+    kilobyteProgress: '{{size}} מתוך {{total}} ק״ב',
     updating: 'הספר כבר בטלפון. ההורדה מוסיפה לו פירוש או מהדורה חדשה.',
     states: {
       preparing: 'בהכנה',

@@ -65,7 +65,8 @@ it("uses a chapter's new name in the Reader", async () => {
 
   await pressButton('The shepherd');
 
-  expect(await screen.findByRole('heading', { name: 'Psalms, The shepherd' })).toBeOnTheScreen();
+  await screen.findByText(/^End of/);
+  expect(screen.getByRole('heading', { name: 'Psalms, The shepherd' })).toBeOnTheScreen();
 });
 
 it('skips a removed chapter with Next', async () => {

@@ -69,6 +69,12 @@ it('labels progress in steps of ten per cent', async () => {
   expect(await screen.findByLabelText('40%, Downloading')).toBeOnTheScreen();
 });
 
+it('counts the progress of a small book in kilobytes', async () => {
+  await startStalledDownload();
+
+  expect(await screen.findByText('0 of 2 kB', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it('completes after Pause and Resume', async () => {
   const { downloads } = await startStalledDownload();
   await pressButton('Pause');
