@@ -3,6 +3,7 @@
 
 mod beam_search;
 mod candidates;
+mod checksum;
 mod concordance;
 mod context;
 mod context_model;

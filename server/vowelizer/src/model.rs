@@ -4,6 +4,7 @@ use std::io::{Error, ErrorKind, Read, Result, Write};
 
 use borsh::{BorshDeserialize, BorshSerialize};
 
+use crate::checksum::ChecksumStream;
 use crate::evidence::Scorers;
 use crate::ranker::Ranker;
 use crate::sentence::Sentence;
@@ -12,7 +13,7 @@ use crate::stem_history::StemHistory;
 use crate::word::Word;
 
 /// Increase it with every change to the features, the hashes or the stored fields.
-pub const FORMAT_VERSION: u32 = 2;
+pub const FORMAT_VERSION: u32 = 3;
 const TIE_BREAK_WEIGHT: f32 = 0.01;
 
 #[derive(BorshSerialize, BorshDeserialize)]
@@ -22,20 +23,33 @@ pub struct Model {
 }
 
 impl Model {
-    pub fn write_to(&self, mut writer: &mut dyn Write) -> Result<()> {
+    /// Writes `FORMAT_VERSION`, the fields, and the checksum of both.
+    pub fn write_to(&self, writer: &mut dyn Write) -> Result<()> {
+        let mut writer = ChecksumStream::new(writer);
         FORMAT_VERSION.serialize(&mut writer)?;
         self.serialize(&mut writer)?;
+        writer.checksum().serialize(&mut writer)?;
         writer.flush()
     }
 
-    pub fn read_from(mut reader: &mut dyn Read) -> Result<Self> {
+    /// Fails with `InvalidData` for a truncated or corrupted file. The tables hold indexes into each
+    /// other, so a model that loaded with a changed byte could panic when used.
+    pub fn read_from(reader: &mut dyn Read) -> Result<Self> {
+        let mut reader = ChecksumStream::new(reader);
         let format_version = u32::deserialize_reader(&mut reader)?;
         if format_version != FORMAT_VERSION {
             let message =
                 format!("model has format version {format_version}, expected {FORMAT_VERSION}");
             return Err(Error::new(ErrorKind::InvalidData, message));
         }
-        borsh::from_reader(&mut reader)
+        let model = Self::deserialize_reader(&mut reader)?;
+        let checksum = reader.checksum();
+        let stored_checksum: u64 = borsh::from_reader(&mut reader)?;
+        if checksum != stored_checksum {
+            let message = format!("model has checksum {checksum:x}, expected {stored_checksum:x}");
+            return Err(Error::new(ErrorKind::InvalidData, message));
+        }
+        Ok(model)
     }
 
     /// Chooses the likeliest pronunciation of the word at `index`, and then its likeliest marks.
