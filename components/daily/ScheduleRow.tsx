@@ -11,6 +11,9 @@ import { SCHEDULE_NAMES, type Portion, type ScheduleId } from '@/domain/schedule
 import { usePortionFormatter } from '@/hooks/usePortionFormatter';
 import { getCategoryColor } from '@/theme/categoryColors';
 
+/** A longer title needs the room that the book's Hebrew name would take. */
+const MAX_DECORATED_TITLE_LENGTH = 22;
+
 interface ScheduleRowProps {
   scheduleId: ScheduleId;
   date: string;
@@ -37,8 +40,10 @@ export function ScheduleRow({ scheduleId, date, onOpen }: ScheduleRowProps): Rea
     return <Row {...rowProps} title={name} description={`${t('daily.noPortion')} ${nextPortion}`} />;
   }
   const [firstPart] = portion.parts;
-  if (scheduleId !== 'weeklyPortion')
-    return <Row {...rowProps} title={title} description={name} hebrewTitle={firstPart.shortNameHe} />;
+  if (scheduleId !== 'weeklyPortion') {
+    const hebrewTitle = title.length <= MAX_DECORATED_TITLE_LENGTH ? firstPart.shortNameHe : undefined;
+    return <Row {...rowProps} title={title} description={name} hebrewTitle={hebrewTitle} />;
+  }
   // The weekly portion's title is a name, so the description gives its verses.
   const description = `${name} · ${formatPart(firstPart)}`;
   return <Row {...rowProps} title={title} description={description} hebrewTitle={portion.titleHe} />;

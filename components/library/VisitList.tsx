@@ -35,7 +35,7 @@ export function VisitList({ visits, onOpen }: VisitListProps): ReactElement {
     return (
       <Row
         key={visit.id}
-        icon={isSameSection ? 'reorder-three-outline' : 'book-outline'}
+        icon={isSameSection ? 'locate-outline' : 'book-outline'}
         title={isSameSection ? paragraph : ref}
         description={isSameSection ? ref : paragraph}
         onPress={() => onOpen(visit)}

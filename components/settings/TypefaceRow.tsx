@@ -21,8 +21,10 @@ const MAX_VERSE_SCALE = 1.5;
 /** Returns the sample and its type at the size at which the user reads. */
 function useSample(): { text: string; fontSize: number; lineHeight: number } {
   const { settings } = useSettings();
-  const scale = useTheme().fontScale * settings.heScale;
-  const lineWidth = useColumnWidth() - 2 * (SIZE.screenMargin + SPACING.md);
+  const { fontScale, portraitWidth } = useTheme();
+  const scale = fontScale * settings.heScale;
+  // The portrait width also keeps a row within a landscape window.
+  const lineWidth = Math.min(useColumnWidth(), portraitWidth) - 2 * (SIZE.screenMargin + SPACING.md);
   const sample = scale > MAX_VERSE_SCALE ? SAMPLE_TEXT.split(' ', 2).join(' ') : SAMPLE_TEXT;
   const text = stripMarks(sample, settings);
   const { fontSize: baseSize, lineHeight } = READING_TYPE.hebrewText;

@@ -1,7 +1,7 @@
 import type { LibraryEdit } from '@/domain/library/arrangement';
 import type { BookContents, SectionGroup, SectionSummary } from '@/domain/library/types';
 
-import type { PrayerMenuItem, PrayerSubmenu, Rite } from './types';
+import type { PrayerMenu, PrayerMenuItem, PrayerSubmenu, Rite } from './types';
 
 export const PRAYER_BOOK_IDS: Record<Rite, string> = {
   ashkenaz: 'siddur-ashkenaz',
@@ -63,13 +63,6 @@ interface MenuEntry {
   anchor: SectionSummary;
   /** The menus that contain the section, outermost first. */
   headings: MenuHeading[];
-}
-
-interface PrayerMenu {
-  items: PrayerMenuItem[];
-  /** The submenus of Weekday. */
-  services: PrayerSubmenu[];
-  isWeekdayOnly: boolean;
 }
 
 /**

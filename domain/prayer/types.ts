@@ -7,3 +7,10 @@ export type PrayerMenuItem = { id: string; labelEn: string; labelHe: string } & 
 );
 
 export type PrayerSubmenu = Extract<PrayerMenuItem, { kind: 'menu' }>;
+
+export interface PrayerMenu {
+  items: PrayerMenuItem[];
+  /** The submenus of Weekday. */
+  services: PrayerSubmenu[];
+  isWeekdayOnly: boolean;
+}

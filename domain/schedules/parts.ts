@@ -4,6 +4,8 @@ import type { ScheduleBook } from './tables/types';
 import type { TextRange } from './textRange';
 import type { PortionBoundary, PortionPart } from './types';
 
+/** A comma and a no-break space. */
+const LEVEL_SEPARATOR_HE = ',\u00A0';
 const SIDE_NAMES_HE: Record<string, string> = { a: ' ע״א', b: ' ע״ב' };
 
 export function getScheduleBook(title: string): ScheduleBook {
@@ -29,8 +31,8 @@ export function buildPart({ title, start, end }: TextRange): PortionPart {
   // Spaces keep the two addresses apart where each has a comma.
   const dashHe = end.length > 1 && start[0] !== end[0] ? ' – ' : '–';
   const spanHe = isOpenEnded
-    ? `${toHebrewAddress(start).join(', ')} עד סוף ${toHebrewAddress(end).join(', ')}`
-    : formatSpan(toHebrewAddress(fullStart), toHebrewAddress(end), ', ', dashHe);
+    ? `${toHebrewAddress(start).join(LEVEL_SEPARATOR_HE)} עד סוף ${toHebrewAddress(end).join(LEVEL_SEPARATOR_HE)}`
+    : formatSpan(toHebrewAddress(fullStart), toHebrewAddress(end), LEVEL_SEPARATOR_HE, dashHe);
   return {
     bookId: book.nodeId.replace(/\..*/, ''),
     ref: `${title} ${formatSpan(refStart, end, ':', '-')}`,

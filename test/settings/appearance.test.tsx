@@ -56,6 +56,14 @@ it('sets Hebrew in the chosen typeface', async () => {
   expect(screen.getAllByText('פסקה', HIDDEN)[0]).toHaveStyle({ fontFamily: 'NotoRashi-Regular' });
 });
 
+it('shows the typeface samples at the size at which the user reads', async () => {
+  await launchApp(createPhone({ fontScale: 1.25 }));
+
+  await pressButtons('Settings', /^Text and appearance/, 'Plain, Vowels and cantillation', /^Typeface/);
+
+  expect(screen.getAllByText(/הארץ:$/, HIDDEN)[0]).toHaveStyle({ fontSize: 30 });
+});
+
 it('keeps a theme after a relaunch', async () => {
   const phone = await launchApp();
   await pressButton('Settings');

@@ -19,7 +19,12 @@ const COLLECTIONS: Record<
     categoryId: 'talmud',
   },
   rambam: { titlePrefix: 'Mishneh Torah, ', prefixEn: '', prefixHe: '', categoryId: 'halakhah' },
-  arukhHaShulchan: { titlePrefix: 'Arukh HaShulchan, ', prefixEn: '', prefixHe: '', categoryId: 'halakhah' },
+  arukhHaShulchan: {
+    titlePrefix: 'Arukh HaShulchan, ',
+    prefixEn: 'Arukh HaShulchan, ',
+    prefixHe: 'ערוך השולחן, ',
+    categoryId: 'halakhah',
+  },
 };
 
 const PROVIDER_SPELLINGS: Record<string, string> = {
@@ -42,7 +47,6 @@ const PROVIDER_SPELLINGS: Record<string, string> = {
 /** Exceptions to the rules of `COLLECTIONS`, keyed by the title that the rules give. */
 const BOOK_OVERRIDES: Record<string, Partial<ScheduleBook> & { title?: string }> = {
   Psalms: { nameHe: 'תהילים' },
-  'Arukh HaShulchan, Orach Chaim': { nameEn: 'Orach Chayim' },
   'Mishnah Taanit': { title: "Mishnah Ta'anit" },
   'Mishnah Avot': { title: 'Pirkei Avot', nameEn: 'Pirkei Avot', nameHe: 'פרקי אבות' },
   'Mishneh Torah, Eruvin': { nameHe: 'הלכות עירובין' },
