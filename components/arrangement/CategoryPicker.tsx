@@ -30,11 +30,11 @@ export function CategoryPicker({ catalog, target, onSelect }: CategoryPickerProp
     .filter(({ id }) => canMoveTo(catalog, target, id));
   return (
     <>
-      <AppText color="mutedText">{t('arrangement.chooseCategory')}</AppText>
       <FocusedMessage role="heading" variant="heading">
         {path.map(({ titleEn, titleHe }) => localizeValue(titleEn, titleHe)).join(' · ') ||
           t('library.title')}
       </FocusedMessage>
+      <AppText color="mutedText">{t('arrangement.chooseCategory')}</AppText>
       <Button label={t('arrangement.moveHere')} onPress={() => onSelect(categoryId)} />
       <Card>
         {categoryId !== null && (

@@ -1,6 +1,5 @@
 import { parseAddresses, type Address } from './address';
 import type { IndexedBook } from './bookIndex';
-import { TYPO_COST } from './distance';
 import { getBaseBook, getHeadingIndex, getStructure, type IndexedHeading, type NameIndex } from './nameIndex';
 import { parseQuery, type QueryWord } from './query';
 import { getOmissionCost } from './ranks';
@@ -31,16 +30,18 @@ const OUT_OF_RANGE_COST = 4;
 const UNSUPPORTED_ADDRESS_COST = 5;
 /** The book is still offered when the words after its name mean nothing. */
 const IGNORED_WORD_COST = 14;
+/** Allows a name in another tradition's spelling, but no typo. */
+const MAX_CLOSE_MATCH_COST = 5;
 /** A result that costs this much more than the best is noise. */
 const MAX_COST_ABOVE_BEST = 16;
 /** The number of books whose headings are searched for the rest of one query. */
 const MAX_HEADING_SEARCH_COUNT = 2;
 const MIN_HEADING_WORD_LENGTH = 2;
 
-/** A name that needed a typo to match is no result if words follow it: `יהי אור` is a verse, not the parasha ויחי. */
+/** A loosely matched name is no result if unexplained words follow it: `יהי אור` is a verse, not the parasha ויחי. */
 function getIgnoredWordsCost({ cost, target }: TargetMatch<unknown>, ignoredWordCount: number): number {
   if (ignoredWordCount === 0) return 0;
-  return cost - target.rankCost < TYPO_COST ? ignoredWordCount * IGNORED_WORD_COST : Infinity;
+  return cost - target.rankCost <= MAX_CLOSE_MATCH_COST ? ignoredWordCount * IGNORED_WORD_COST : Infinity;
 }
 
 function compareByCost(
