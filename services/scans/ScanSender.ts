@@ -145,20 +145,22 @@ export class ScanSender {
     const { services, books } = this;
     const createReporter = (phase: SendProgress['phase']) => (fraction: number) =>
       this.progress.setValue({ scanId: scan.id, phase, fraction });
+    const reportPreparation = createReporter('preparing');
+    const reportUpload = createReporter('uploading');
     try {
+      reportPreparation(0);
       await writeUploadBody(
         { services, books, database: this.store.database },
         scan,
         signal,
-        createReporter('preparing'),
+        reportPreparation,
       );
-      const reportUploadProgress = createReporter('uploading');
-      reportUploadProgress(0);
+      reportUpload(0);
       const approval = await postScan(services.api, services.fileUploader, {
         fileUri: await services.scanFileStore.getFileUri(getBodyFileName(scan)),
         contentType: getBodyContentType(scan),
         signal,
-        onProgress: reportUploadProgress,
+        onProgress: reportUpload,
       });
       return convertApproval(scan, approval);
     } catch (error) {

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
 import { ConsoleDriver } from './ConsoleDriver';
-import { saveScan } from './scenes/scans';
+import { saveScan, setConnected } from './scenes/scans';
 
 let publisher;
 
@@ -14,20 +14,17 @@ test.beforeEach(async ({ browser }) => {
 
 test.afterEach(() => publisher.page.close());
 
-test('a scan sent offline reaches the console, and its approval reaches the app', async ({
-  page,
-  context,
-}) => {
+test('a scan sent offline reaches the console, and its approval reaches the app', async ({ page }) => {
   const app = new AppDriver(page, 'en');
   await page.goto('/');
   await saveScan(app, 'ספר הדרך');
-  await context.setOffline(true);
+  await setConnected(app, false);
   await app.press('Send to publisher');
   await app.press('Send');
   await app.waitForHeading('Queued');
   await expect(publisher.locateLink('ספר הדרך')).toBeHidden();
 
-  await context.setOffline(false);
+  await setConnected(app, true);
   await app.waitForHeading('Sent');
   await publisher.approveScan('ספר הדרך');
   await app.press('Check for an answer');

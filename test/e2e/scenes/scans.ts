@@ -13,6 +13,13 @@ async function reloadWithParameter(app: AppDriver, name: string): Promise<void> 
   await app.page.goto(url.href);
 }
 
+/** Playwright's offline mode does not fire the event that NetInfo listens to in Chromium. */
+export async function setConnected(app: AppDriver, isConnected: boolean): Promise<void> {
+  await app.page.context().setOffline(!isConnected);
+  await app.page.waitForFunction((isOnline) => navigator.onLine === isOnline, isConnected);
+  await app.page.evaluate(() => Reflect.get(navigator, 'connection').dispatchEvent(new Event('change')));
+}
+
 async function openCamera(app: AppDriver): Promise<void> {
   await app.press(app.t('scans.add'));
   await app.press(app.t('scans.photograph'));
@@ -159,7 +166,7 @@ export const SCAN_SCENES: Scenes = {
   'scan-send': openSending,
   async 'scan-queued'(app) {
     await openSending(app);
-    await app.page.context().setOffline(true);
+    await setConnected(app, false);
     await app.press(app.t('sending.send'));
     await app.waitForHeading(app.t('sending.statuses.queued'));
   },
