@@ -24,7 +24,7 @@ export function StepperRow({ title, values, value, formatValue, onChange }: Step
   const styles = useStyles();
   const smallerValue = values.filter((candidate) => candidate < value).at(-1);
   const largerValue = values.find((candidate) => candidate > value);
-  // Each button's label ends with the value, so that the braille line shows the result of a press.
+  // The direction and the value start each label, so that a short braille line shows the result of a press.
   const valueText = formatValue(value);
   return (
     <View style={styles.row}>
@@ -35,7 +35,7 @@ export function StepperRow({ title, values, value, formatValue, onChange }: Step
         <IconButton
           icon="remove"
           variant="outlined"
-          label={`${t('settings.smaller', { name: title })}, ${valueText}`}
+          label={`${t('settings.less')}, ${valueText}, ${title}`}
           isDisabled={smallerValue === undefined}
           onPress={() => onChange(smallerValue ?? value)}
         />
@@ -45,7 +45,7 @@ export function StepperRow({ title, values, value, formatValue, onChange }: Step
         <IconButton
           icon="add"
           variant="outlined"
-          label={`${t('settings.larger', { name: title })}, ${valueText}`}
+          label={`${t('settings.more')}, ${valueText}, ${title}`}
           isDisabled={largerValue === undefined}
           onPress={() => onChange(largerValue ?? value)}
         />

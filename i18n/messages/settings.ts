@@ -18,8 +18,8 @@ export const settings = defineMessages({
     typefaces: { ezra: 'Classic', cardo: 'Scholarly', sans: 'Modern', rashi: 'Rashi script' },
     size: 'Size',
     sizeNote: 'These multiply your phone’s text size, up to the size at which a word still fits the line.',
-    smaller: '{{name}}: less',
-    larger: '{{name}}: more',
+    less: 'Less',
+    more: 'More',
     theme: 'Theme',
     themes: {
       light: 'Light',
@@ -52,8 +52,8 @@ export const settings = defineMessages({
     typefaces: { ezra: 'מסורתי', cardo: 'ספרותי', sans: 'מודרני', rashi: 'כתב רש״י' },
     size: 'גודל',
     sizeNote: 'ההגדלה נוספת על גודל הטקסט שנקבע בטלפון, כל עוד מילה שלמה נכנסת בשורה.',
-    smaller: '{{name}}: פחות',
-    larger: '{{name}}: יותר',
+    less: 'פחות',
+    more: 'יותר',
     theme: 'צבעים',
     themes: {
       light: 'בהיר',

@@ -55,7 +55,7 @@ it('starts a label with the layer and number when the prefix is on', async () =>
 it('fits the preset labels to a 14-cell display', async () => {
   await openGenesis();
 
-  await pressButtons(...BRAILLE_SETTINGS, ...Array(4).fill(/^Cells: less/), 'Back', 'Back');
+  await pressButtons(...BRAILLE_SETTINGS, ...Array(4).fill(/^Less, \d+, Cells/), 'Back', 'Back');
 
   expect(screen.getByRole('button', { selected: true }).props.accessibilityLabel).toBe('1 Ch');
 });

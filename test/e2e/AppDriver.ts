@@ -47,7 +47,7 @@ export class AppDriver {
   /** Presses the control whose label is `name`, or starts with it and a comma. */
   async press(name: string | BilingualName): Promise<void> {
     const label = typeof name === 'string' ? name : selectByLanguage(this.language, ...name);
-    const pattern = new RegExp(`^${RegExp.escape(label).replaceAll('״', '["״]')}($|,)`);
+    const pattern = new RegExp(`^${RegExp.escape(label)}($|,)`);
     await this.page.getByRole('button', { name: pattern }).first().click();
   }
 

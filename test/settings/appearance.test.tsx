@@ -29,7 +29,7 @@ it('stays on paragraph 7 when the text size goes from 1× to 4×', async () => {
   await layOutParagraphs(100);
   await scrollSection(600);
 
-  await changeAppearance(...Array(8).fill(/^Hebrew: more/));
+  await changeAppearance(...Array(8).fill(/^More, .+, Hebrew$/));
   await layOutParagraphs(400);
   await pressButton('Back');
 
@@ -42,7 +42,7 @@ it('multiplies the system size by the factor of each script inside one paragraph
   phone.server.library.sections['genesis.1'].paragraphs = [buildParagraph(0, { textHe: 'שלום peace' })];
   await openGenesis(phone);
 
-  await changeAppearance(/^Hebrew: more/);
+  await changeAppearance(/^More, .+, Hebrew$/);
 
   expect(screen.getByText('שלום', HIDDEN)).toHaveStyle({ fontSize: 36 });
   expect(screen.getByText('peace', HIDDEN)).toHaveStyle({ fontSize: 18 * 1.2 });

@@ -15,7 +15,7 @@ async function applyAppearance(app: AppDriver, { theme, isLargest }: Variant): P
   await app.openSettings(app.t('settings.appearance'));
   await app.press(app.t(`settings.themes.${theme}`));
   for (const language of isLargest ? (['he', 'en'] as const) : []) {
-    const name = app.t('settings.larger', { name: app.t(`settings.languages.${language}`) });
+    const name = new RegExp(`^${app.t('settings.more')}, .+, ${app.t(`settings.languages.${language}`)}$`);
     await app.page.getByRole('button', { name }).evaluate(async (button: HTMLElement) => {
       while (button.ariaDisabled !== 'true') {
         button.click();
