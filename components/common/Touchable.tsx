@@ -1,5 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewInstance,
+  type ViewStyle,
+} from 'react-native';
 
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import { DISABLED_OPACITY, PRESSED_OPACITY, SIZE } from '@/theme/layout';
@@ -14,6 +21,7 @@ export interface TouchableProps extends Pick<
   PressableProps,
   'role' | 'onLongPress' | 'onPressIn' | 'onPressOut' | 'onLayout'
 > {
+  ref?: Ref<ViewInstance>;
   label: string;
   onPress: () => void;
   /** Starts the label, and is not converted to the user's braille output mode. */

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 
 import { ActionRow } from '@/components/common/ActionRow';
 import { IconButton } from '@/components/common/IconButton';
@@ -9,6 +9,7 @@ import { useLocalization } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
 import type { Cycle, Layer } from '@/domain/cycles/cycle';
 import { canMoveLayer, moveLayer, renameLayer } from '@/domain/cycles/editing';
+import { useFocusRequest } from '@/hooks/useFocusRequest';
 import { formatDefaultLayerName, formatLayerName } from '@/i18n/formatters';
 import { SPACING } from '@/theme/layout';
 
@@ -25,8 +26,15 @@ export function LayerRow({ cycle, layer, layerIndex, onChange, onDelete }: Layer
   const { t, language } = useLocalization();
   const { isLargeText } = useTheme();
   const [isRenaming, setIsRenaming] = useState(false);
+  const rowRef = useRef<ViewInstance>(null);
+  const focusRow = useFocusRequest(rowRef);
   const name = formatLayerName(layer, language);
   const defaultName = formatDefaultLayerName(layer, language);
+
+  function closeNameField(): void {
+    setIsRenaming(false);
+    requestAnimationFrame(focusRow);
+  }
 
   const allActions = [
     {
@@ -48,6 +56,7 @@ export function LayerRow({ cycle, layer, layerIndex, onChange, onDelete }: Layer
   return (
     <View>
       <ActionRow
+        ref={rowRef}
         title={name}
         description={name === defaultName ? t(`cycles.layerDescriptions.${layer.kind}`) : defaultName}
         stateLabel={`${t('cycles.layerNumber', { number: layerIndex + 1, total: cycle.layers.length })}, ${t('cycles.renameLayer')}`}
@@ -64,13 +73,13 @@ export function LayerRow({ cycle, layer, layerIndex, onChange, onDelete }: Layer
             placeholder={defaultName}
             name={layer.name}
             onChange={(newName) => onChange(renameLayer(cycle, layerIndex, newName))}
-            onSubmit={() => setIsRenaming(false)}
+            onSubmit={closeNameField}
             accessory={
               <IconButton
                 icon="checkmark"
                 variant="filled"
                 label={t('cycles.done')}
-                onPress={() => setIsRenaming(false)}
+                onPress={closeNameField}
               />
             }
           />

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   flushUpdates,
+  getFocusedLabel,
   getParagraphLabel,
   launchApp,
   openGenesis,
@@ -88,6 +89,14 @@ it('names a layer', async () => {
   await fireEvent.changeText(screen.getByLabelText('Name of this layer'), 'Peshat');
 
   expect(listLayerNames()).toEqual(['Text', 'Peshat', 'Translation']);
+});
+
+it('returns the cursor to a layer when its name field closes', async () => {
+  await openEditor();
+
+  await pressButtons(/^Rashi, Commentary/, 'Done');
+
+  await waitFor(() => expect(getFocusedLabel()).toMatch(/^Rashi, Commentary/));
 });
 
 it('restores a cleared cycle with Undo', async () => {
