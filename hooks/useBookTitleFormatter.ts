@@ -6,7 +6,7 @@ import { useCatalog, useUnarrangedCatalog } from './useCatalog';
 
 /** Returns a function that gives a book's title: the user's, or the provider's for a book that was removed. */
 export function useBookTitleFormatter(): (bookId: string) => string {
-  const { localizeValue } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   const providerBooks = useUnarrangedCatalog().data?.books;
   const arrangedBooks = useCatalog().data?.books;
   const booksById = useMemo(
@@ -15,6 +15,7 @@ export function useBookTitleFormatter(): (bookId: string) => string {
   );
   return (bookId) => {
     const book = booksById.get(bookId);
-    return book ? localizeValue(book.titleEn, book.titleHe) : bookId;
+    if (book) return localizeValue(book.titleEn, book.titleHe);
+    return providerBooks ? t('library.unlistedBook') : t('common.loading');
   };
 }

@@ -68,7 +68,6 @@ export function CatalogList({
   const shortTitles = listShortTitles(titles);
   return (
     <Card>
-      {' '}
       {entries.map((entry, index) => {
         const { id, titleHe } = getEntryItem(entry);
         const title = titles[index] ?? '';

@@ -4,6 +4,7 @@ import { Card } from '@/components/common/Card';
 import { Group } from '@/components/common/Group';
 import { Row } from '@/components/common/Row';
 import { useLocalization } from '@/context/LanguageContext';
+import { listShortTitles } from '@/domain/library/shortTitles';
 import { groupVisitsByDay, type Visit } from '@/domain/reader/visit';
 import { addDays, formatCivilDate } from '@/domain/schedules/dates';
 import { useRefFormatter } from '@/hooks/useRefFormatter';
@@ -18,6 +19,7 @@ export function VisitList({ visits, onOpen }: VisitListProps): ReactElement {
   const { t, language } = useLocalization();
   const formatRef = useRefFormatter();
   const today = useToday();
+  const shortRefs = listShortTitles(visits.map(formatRef));
 
   function formatDay(date: string): string {
     if (date === today) return t('history.today');
@@ -31,12 +33,14 @@ export function VisitList({ visits, onOpen }: VisitListProps): ReactElement {
       number: visit.paragraphIndex + 1,
       total: visit.paragraphCount,
     });
+    const shortRef = shortRefs[visits.indexOf(visit)];
     const isSameSection = visit.sectionId === visitAbove?.sectionId;
     return (
       <Row
         key={visit.id}
         icon={isSameSection ? 'locate-outline' : 'book-outline'}
         title={isSameSection ? paragraph : ref}
+        labelPrefix={isSameSection || shortRef === ref ? undefined : `${shortRef},`}
         description={isSameSection ? ref : paragraph}
         onPress={() => onOpen(visit)}
       />

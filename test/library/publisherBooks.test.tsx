@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, openBook, relaunchApp } from '../driver';
+import { downloadGenesis, launchApp, openBook, pressButtons, relaunchApp } from '../driver';
 import { createPhone } from '../fakes/phone';
 
 function publishGenesis({ server }) {
@@ -40,4 +40,15 @@ it('lists a new category at the next launch', async () => {
   await relaunchApp(phone);
 
   expect(await screen.findByRole('button', { name: 'Extra, 1 book' })).toBeOnTheScreen();
+});
+
+it('lists a withdrawn book in Storage as no longer offered', async () => {
+  const phone = await downloadGenesis();
+  const { catalog } = phone.server.library;
+  phone.server.library.catalog = { ...catalog, books: catalog.books.filter(({ id }) => id !== 'genesis') };
+  await relaunchApp(phone);
+
+  await pressButtons('Settings', /^Storage/);
+
+  expect(await screen.findByRole('button', { name: /^Book no longer offered/ })).toBeOnTheScreen();
 });

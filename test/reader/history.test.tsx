@@ -99,6 +99,26 @@ it('opens from Library, grouped by day', async () => {
   expect(headings.map((heading) => heading.children[0])).toEqual(['Today', 'Yesterday', '5 January 2020']);
 });
 
+it('starts the rows of a long title with the words that differ', async () => {
+  const phone = await launchApp(createPhone());
+  await screen.unmount();
+  const database = await openDatabase(phone.storage.connection);
+  for (const chapter of [1, 2]) {
+    const position = {
+      ...POSITION,
+      sectionId: `blessings.${chapter}`,
+      ref: `Mishneh Torah, Blessings ${chapter}`,
+    };
+    await writePosition(database, position);
+    await recordVisit(database, position, false);
+  }
+  await launchApp(phone);
+
+  await pressButton('History');
+
+  expect(await screen.findByRole('button', { name: /^Blessings 1, Mishneh Torah/ })).toBeOnTheScreen();
+});
+
 it('keeps the latest 100 visits', async () => {
   const database = await openDatabase(createFakeStorage().connection);
 
