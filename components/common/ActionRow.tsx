@@ -18,7 +18,8 @@ interface ActionRowProps extends ComponentProps<typeof Row> {
 /** A row with icon buttons at its end. Each enabled button is also a custom action of the row. */
 export function ActionRow({ actions, ...rowProps }: ActionRowProps): ReactElement {
   const { isLargeText } = useTheme();
-  const isSingleLine = useColumnWidth() - actions.length * SIZE.minTarget >= MIN_ROW_WIDTH && !isLargeText;
+  const hasRoom = useColumnWidth() - actions.length * SIZE.minTarget >= MIN_ROW_WIDTH;
+  const isSingleLine = hasRoom && (!isLargeText || actions.length === 1);
   return (
     <View style={isSingleLine && styles.singleLine}>
       <View style={isSingleLine && styles.row}>

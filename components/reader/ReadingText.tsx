@@ -64,7 +64,7 @@ export function ReadingText({ richText, variant, lineWidth }: ReadingTextProps):
   // In the two-colour themes the accent is the text colour, so a match is inverted.
   const matchStyle = needsOutlines
     ? { color: colors.onAccent, backgroundColor: colors.accent }
-    : { color: colors.accent };
+    : { color: colors.accent, backgroundColor: colors.tint };
   const blockStyle: TextStyle = {
     color: colors.text,
     fontFamily: typefaces[mainScript].regular,
