@@ -1,4 +1,4 @@
-import { createYielder } from '@/services/timeSlice';
+import { createYielder } from '@/domain/timeSlice';
 
 export interface TaskOptions {
   signal: AbortSignal;

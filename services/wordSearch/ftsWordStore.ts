@@ -1,7 +1,7 @@
 import type { Language } from '@/domain/language';
 import { TIER_COUNT } from '@/domain/search/words/documents';
+import { createYielder } from '@/domain/timeSlice';
 import type { SqlConnection, SqlValue } from '@/services/storage/database';
-import { createYielder } from '@/services/timeSlice';
 
 import {
   BOOK_KEYS_PER_RANK,

@@ -2,8 +2,8 @@ import type { Section } from '@/domain/library/types';
 import { buildContext } from '@/domain/search/words/context';
 import { findDocumentText, type DocumentAddress } from '@/domain/search/words/documents';
 import { parseWordQueries, type WordQuery } from '@/domain/search/words/query';
+import { createYielder } from '@/domain/timeSlice';
 import type { InstalledBooks } from '@/services/library/installedBooks';
-import { createYielder } from '@/services/timeSlice';
 
 import type { WordSearchDependencies } from './dependencies';
 import type { WordHit, WordHitSource, WordSearchOptions, WordSearchResult } from './types';

@@ -1,1 +1,0 @@
-export { createYielder } from '@/domain/timeSlice';
