@@ -1,7 +1,7 @@
 import type { DocumentAddress } from '@/domain/search/words/documents';
 import { matchesQuery } from '@/domain/search/words/matching';
 import { listReadings, type Word } from '@/domain/search/words/words';
-import { createYielder } from '@/services/timeSlice';
+import { createYielder } from '@/domain/timeSlice';
 import type { DocumentLocation, IndexedBook, WordStore } from '@/services/wordSearch/wordStore';
 
 interface StoredDocument {
