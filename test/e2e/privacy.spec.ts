@@ -39,9 +39,16 @@ async function tourApp(app) {
   await app.press(app.t('speech.title'));
   await app.press('Stop reading');
   await returnToLibrary(app, 2);
-  await app.press('Daily learning');
-  await returnToLibrary(app, 1);
+  for (const name of ['Daily learning', 'Prayer Book', 'Morning']) await app.press(name);
+  await app.page.getByRole('article').first().waitFor();
+  await returnToLibrary(app, 3);
+  for (const name of ['Guides', 'A Path to Study']) await app.press(name);
+  await app.page.getByText('On your phone', { exact: true }).waitFor();
+  await returnToLibrary(app, 2);
   await app.openSettings('About');
+  await returnToLibrary(app, 1);
+  await app.press('Backup');
+  await Promise.all([app.page.waitForEvent('download'), app.press('Save a backup')]);
   await returnToLibrary(app, 2);
   await saveScan(app, 'ספר המסע');
   await app.press('Send to publisher');
