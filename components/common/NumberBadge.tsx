@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '@/context/ThemeContext';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
+import { getInterfaceScale } from '@/theme/theme';
 
 import { AppText } from './AppText';
 
@@ -19,15 +20,19 @@ export function NumberBadge({ number }: { number: number }): ReactElement {
   );
 }
 
-const useStyles = createStylesHook(({ colors, needsOutlines }) => ({
-  badge: {
-    minHeight: BADGE_SIZE,
-    aspectRatio: 1,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xxs,
-    borderRadius: RADIUS.full,
-    borderWidth: needsOutlines ? SIZE.border : 0,
-    borderColor: colors.accent,
-    backgroundColor: colors.tint,
-  },
-}));
+const useStyles = createStylesHook((theme) => {
+  const { colors, needsOutlines } = theme;
+  const size = BADGE_SIZE * getInterfaceScale(theme, 'label');
+  return {
+    badge: {
+      minWidth: size,
+      minHeight: size,
+      justifyContent: 'center',
+      paddingHorizontal: SPACING.xxs,
+      borderRadius: RADIUS.full,
+      borderWidth: needsOutlines ? SIZE.border : 0,
+      borderColor: colors.accent,
+      backgroundColor: colors.tint,
+    },
+  };
+});
