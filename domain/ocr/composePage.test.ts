@@ -217,5 +217,6 @@ it('never repeats a line, however the lines overlap', async () => {
 
       expect(new Set(words).size).toBe(words.length);
     }),
+    { seed: 20270111 },
   );
 });

@@ -301,5 +301,6 @@ it('returns only books of the catalogue for any text', async () => {
     fc.property(fc.array(word), (words) =>
       searchNames(defaultIndex, words.join(' '), 10).every(({ bookId }) => bookIds.includes(bookId)),
     ),
+    { seed: 20270111 },
   );
 });

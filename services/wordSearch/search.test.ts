@@ -153,6 +153,7 @@ describe.each([
       fc.asyncProperty(fc.string({ unit, maxLength: 200 }), async (query) => {
         await expect(wordSearch.searchWords(query, LIMIT)).resolves.toHaveProperty('hits');
       }),
+      { seed: 20270111 },
     );
   });
 
