@@ -14,6 +14,7 @@ import { formatDayNumber, parseDayNumber } from '@/domain/schedules/dayNumbers';
 import { parseAddresses } from '@/domain/search/address';
 import { parseHebrewNumeral } from '@/domain/search/numbers';
 import { parseQuery } from '@/domain/search/query';
+import { parseStructure, resolveAddress, resolveHeading } from '@/domain/search/structure';
 import { listTokens } from '@/domain/search/tokens';
 import { parseWordQueries } from '@/domain/search/words/query';
 import { splitIntoWords } from '@/domain/search/words/words';
@@ -139,6 +140,38 @@ describe('search queries', () => {
     await checkProperty(anyText, (text) => {
       const expectedWords = splitIntoWords(text).map((word) => word.text);
       for (const query of parseWordQueries(text)) expect(query.flat()).toEqual(expectedWords);
+    });
+  });
+});
+
+describe('book structures', () => {
+  const book = { id: 'book', ref: 'Book', refHe: 'ספר' };
+  const sectionNumbers = fc.integer({ min: 1, max: 200 });
+  const anyLines = fc.string({
+    maxLength: 80,
+    size: 'max',
+    unit: fc.oneof({ weight: 20, arbitrary: fc.constantFrom(...'\t\t\t\n :-it0129') }, anyText),
+  });
+
+  it('resolves exactly the section numbers that the runs of a unit contain', async () => {
+    const runLists = fc.array(fc.tuple(sectionNumbers, sectionNumbers), { minLength: 1 });
+
+    await checkProperty(runLists, sectionNumbers, (runs, number) => {
+      const { units } = parseStructure(book, `i\t${runs.map((run) => run.join('-')).join(' ')}`, '');
+      const resolution = resolveAddress(units, [], { numbers: [number] });
+      const isInRun = runs.some(([first, last]) => number >= first && number <= last);
+      expect(resolution.id ?? resolution).toBe(isInRun ? `book.${number}` : 'outOfRange');
+    });
+  });
+
+  it('yields no section of another book for any units and headings', async () => {
+    await checkProperty(anyLines, anyLines, sectionNumbers, (unitLines, headingLines, number) => {
+      const { units, headings } = parseStructure(book, unitLines, headingLines);
+      const resolutions = [
+        ...headings.map(resolveHeading),
+        ...['chapter', 'daf'].map((unit) => resolveAddress(units, headings, { unit, numbers: [number] })),
+      ];
+      return resolutions.every((section) => typeof section !== 'object' || section.id.startsWith('book'));
     });
   });
 });
