@@ -1,6 +1,7 @@
 // The files in test/fixtures/v1 are what version 1 of the app stored. Never regenerate them; see docs/formats.md.
 import { readdirSync, readFileSync } from 'node:fs';
 
+import { parseVoicePack } from '@/domain/speech/voicePack';
 import { readBookmarks } from '@/services/storage/bookmarks';
 import { readKeyBindings } from '@/services/storage/keyBindings';
 import { readLaunchSnapshot } from '@/services/storage/launchSnapshot';
@@ -107,6 +108,15 @@ it('opens the launch snapshot whole', async () => {
     lastPosition: { sectionId: 'genesis.1', paragraphIndex: 2, slot: 1 },
     isReaderOpen: true,
   });
+});
+
+it('opens the voice pack whole', () => {
+  const pack = parseVoicePack(readFileSync(`${DIRECTORY}/voice.pack`));
+
+  expect(pack).toMatchObject({ accent: 'litvish', sampleRate: 22_050, license: '© Nekudot test data' });
+  expect([...pack.units.subarray(-3)]).toEqual([0, 1, 2]);
+  expect([...pack.marks]).toEqual([0, 2, 4]);
+  expect([...pack.samples]).toEqual([0, 32_767, 0, -32_768, 0]);
 });
 
 it('restores the backup whole', async () => {
