@@ -36,7 +36,7 @@ export function DisplaySetupScreen({ navigation }: ScreenProps<'DisplaySetup'>):
           onChange={setIsSingle}
         />
       </Card>
-      <Button label={t('cycles.done')} onPress={finishSetup} />
+      <Button label={t('common.done')} onPress={finishSetup} />
     </Page>
   );
 }

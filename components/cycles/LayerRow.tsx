@@ -78,7 +78,7 @@ export function LayerRow({ cycle, layer, layerIndex, onChange, onDelete }: Layer
               <IconButton
                 icon="checkmark"
                 variant="filled"
-                label={t('cycles.done')}
+                label={t('common.done')}
                 onPress={closeNameField}
               />
             }

@@ -5,10 +5,10 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { useLocalization } from '@/context/LanguageContext';
-import { useServices } from '@/context/ServicesContext';
 import { useTheme } from '@/context/ThemeContext';
 import { addDays, formatCivilDate, formatHebrewDate, MAX_DATE, MIN_DATE } from '@/domain/schedules/dates';
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
+import { useFocusRequest } from '@/hooks/useFocusRequest';
 import { SPACING } from '@/theme/layout';
 
 interface DateSelectorProps {
@@ -18,8 +18,8 @@ interface DateSelectorProps {
 }
 
 export function DateSelector({ date, today, onChange }: DateSelectorProps): ReactElement {
-  const { screenReader } = useServices();
   const datesRef = useRef<ViewInstance>(null);
+  const focusDates = useFocusRequest(datesRef);
   const { t, language } = useLocalization();
   const { isLargeText } = useTheme();
   const formatLabel = useAccessibleLabel();
@@ -32,9 +32,7 @@ export function DateSelector({ date, today, onChange }: DateSelectorProps): Reac
   /** The pressed button disappears, so the screen reader's cursor moves to the date. */
   function showToday(): void {
     onChange(today);
-    requestAnimationFrame(() => {
-      if (datesRef.current && screenReader.isEnabled.getValue()) screenReader.setFocus(datesRef.current);
-    });
+    requestAnimationFrame(focusDates);
   }
 
   const dates = (

@@ -85,7 +85,7 @@ export class AppDriver {
   async downloadGenesis(): Promise<void> {
     await this.openBook('genesis');
     await this.press(this.t('downloads.download'));
-    await this.page.getByText(this.t('downloads.states.complete'), { exact: true }).waitFor();
+    await this.waitForText(this.t('downloads.states.complete'));
     for (let depth = 0; depth < PATHS.genesis.length; depth += 1) await this.press(this.t('common.back'));
   }
 
@@ -97,6 +97,10 @@ export class AppDriver {
   async editCycle(slot: number): Promise<void> {
     await this.openSettings(this.t('cycles.title'));
     await this.page.getByRole('button', { name: new RegExp(`^${slot} `) }).click();
+  }
+
+  async waitForText(text: string): Promise<void> {
+    await this.page.getByText(text, { exact: true }).filter({ visible: true }).waitFor();
   }
 
   async waitForHeading(name: string): Promise<void> {

@@ -17,7 +17,7 @@ import { fetchBookContents, fetchCatalog } from '@/services/api/books';
 import { fetchSection } from '@/services/api/sections';
 
 import { readInputLines } from './input';
-import { api, resolveSectionRef } from './library';
+import { api, normalizeRef, resolveSectionRef } from './library';
 import { printRecords } from './output';
 
 interface ExportScope {
@@ -43,7 +43,7 @@ export function addBrailleCommands(program: Command): void {
 }
 
 async function resolveExportScope(rawRef: string): Promise<ExportScope> {
-  const ref = rawRef.replace(/[\s_]+/g, ' ').trim();
+  const ref = normalizeRef(rawRef);
   const catalog = await fetchCatalog(api);
   const book = findBookByRef(catalog, ref);
   if (book?.titleEn.length === ref.length) {

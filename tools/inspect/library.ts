@@ -5,9 +5,14 @@ import { createApiClient } from '@/services/api/client';
 
 export const api = createApiClient(process.env.API_URL ?? 'http://127.0.0.1:4100');
 
+/** Replaces each run of white space or underscores in `rawRef` with one space. */
+export function normalizeRef(rawRef: string): string {
+  return rawRef.replace(/[\s_]+/g, ' ').trim();
+}
+
 /** Resolves the provider's English reference to a section, such as `Berakhot 2a`. */
 export async function resolveSectionRef(catalog: Catalog, rawRef: string): Promise<SectionSummary> {
-  const ref = rawRef.replace(/[\s_]+/g, ' ').trim();
+  const ref = normalizeRef(rawRef);
   const book = findBookByRef(catalog, ref);
   if (!book) throw new Error(`REF "${ref}" does not start with the title of a book in the catalogue`);
   const { sections } = await fetchBookContents(api, book.id);

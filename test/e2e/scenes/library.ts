@@ -4,10 +4,6 @@ import type { ThemeName } from '@/domain/settings/settings';
 
 import { PATHS, type AppDriver, type Scenes } from '../AppDriver';
 
-async function waitForText(app: AppDriver, text: string): Promise<void> {
-  await app.page.getByText(text, { exact: true }).waitFor();
-}
-
 /** Launches the app without its database, and so without a catalogue, in the theme that it had. */
 async function reinstallApp(app: AppDriver): Promise<void> {
   const appUrl = app.page.url();
@@ -92,18 +88,18 @@ export const LIBRARY_SCENES: Scenes = {
     await app.press(app.t('common.back'));
     await app.page.route('**/downloads/*', () => {});
     await app.press(app.t('downloads.download'));
-    await waitForText(app, app.t('downloads.states.downloading'));
+    await app.waitForText(app.t('downloads.states.downloading'));
   },
   async 'book-paused'(app) {
     await startStalledDownload(app);
     await app.press(app.t('downloads.pause'));
-    await waitForText(app, app.t('downloads.states.paused'));
+    await app.waitForText(app.t('downloads.states.paused'));
   },
   async 'book-failed'(app) {
     await app.openBook('berakhot');
     await app.page.route('**/downloads/*', (route) => route.fulfill({ status: 200, body: '' }));
     await app.press(app.t('downloads.download'));
-    await waitForText(app, app.t('downloads.states.failed'));
+    await app.waitForText(app.t('downloads.states.failed'));
   },
   'book-menu': (app) => app.openBookMenu(),
   rename: (app) => app.openBookMenu(app.t('arrangement.rename')),
@@ -123,6 +119,6 @@ export const LIBRARY_SCENES: Scenes = {
     await app.press(PATHS.berakhot[0]);
     for (const key of ['arrangement.menu', 'downloads.downloadAll', 'downloads.download'] as const)
       await app.press(app.t(key));
-    await waitForText(app, app.t('downloads.states.downloading'));
+    await app.waitForText(app.t('downloads.states.downloading'));
   },
 };

@@ -1,10 +1,6 @@
 import type { AppDriver, Scenes } from '../AppDriver';
 import { saveScan } from './scans';
 
-async function waitForText(app: AppDriver, text: string): Promise<void> {
-  await app.page.getByText(text, { exact: true }).filter({ visible: true }).waitFor();
-}
-
 /** Accepts the Reader's offer of the voice, and waits until Genesis 1:1 is being read. */
 export async function startListening(app: AppDriver): Promise<void> {
   await app.startReading('genesis');
@@ -14,7 +10,7 @@ export async function startListening(app: AppDriver): Promise<void> {
 }
 
 /** Ends on Library. */
-async function enableCommentaries(app: AppDriver): Promise<void> {
+export async function enableCommentaries(app: AppDriver): Promise<void> {
   await app.openSettings(app.t('speech.title'));
   await app.press(app.t('speech.modes.withCommentary'));
   await app.press(app.t('common.back'));
@@ -25,7 +21,7 @@ export const SPEECH_SCENES: Scenes = {
   'speech-settings': (app) => app.openSettings(app.t('speech.title')),
   async 'speech-settings-voice'(app) {
     await app.openSettings(app.t('speech.title'), app.t('speech.downloadVoice'));
-    await waitForText(app, app.t('speech.playSample'));
+    await app.waitForText(app.t('speech.playSample'));
   },
   async 'speech-settings-failed'(app) {
     // A 404 is not retried, so the download fails at once.
@@ -33,7 +29,7 @@ export const SPEECH_SCENES: Scenes = {
       route.fulfill({ status: 404, json: { code: 'not_found', message: 'no voices' } }),
     );
     await app.openSettings(app.t('speech.title'), app.t('speech.downloadVoice'));
-    await waitForText(app, app.t('speech.voiceServerFailure'));
+    await app.waitForText(app.t('speech.voiceServerFailure'));
   },
   async 'voice-license'(app) {
     await app.openSettings(app.t('speech.title'), app.t('speech.license'));
@@ -44,20 +40,20 @@ export const SPEECH_SCENES: Scenes = {
     await app.page.route('**/voices/*', () => {});
     await app.press(app.t('speech.title'));
     await app.press(app.t('speech.downloadVoice'));
-    await waitForText(app, app.t('speech.downloadingVoice'));
+    await app.waitForText(app.t('speech.downloadingVoice'));
   },
   async 'reader-vowels-needed'(app) {
     await enableCommentaries(app);
     await app.startReading('berakhot');
     await app.page.route('**/vowelise', (route) => route.abort());
     await app.press(app.t('speech.title'));
-    await waitForText(app, app.t('speech.failures.vowelsNeeded'));
+    await app.waitForText(app.t('speech.failures.vowelsNeeded'));
   },
   async 'reader-awaiting-approval'(app) {
     await saveScan(app, 'מסילת ישרים');
     await app.press(app.t('book.start'));
     await app.press(app.t('speech.title'));
-    await waitForText(app, app.t('speech.failures.awaitingApproval'));
+    await app.waitForText(app.t('speech.failures.awaitingApproval'));
   },
   async 'reader-speaking'(app) {
     await startListening(app);
@@ -85,6 +81,6 @@ export const SPEECH_SCENES: Scenes = {
     await app.press(app.t('common.back'));
     await app.page.route('**/sections/genesis.3*', () => {});
     await app.press(app.t('speech.vowels.fetch'));
-    await waitForText(app, app.t('speech.vowels.fetching'));
+    await app.waitForText(app.t('speech.vowels.fetching'));
   },
 };
