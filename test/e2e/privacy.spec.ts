@@ -1,9 +1,12 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from '@playwright/test';
 
 import { AppDriver, PATHS } from './AppDriver';
 import { SERVER_URL } from './ConsoleDriver';
+import { openWeeklyPortion } from './scenes/reader';
 import { saveScan } from './scenes/scans';
-import { startListening } from './scenes/speech';
+import { enableCommentaries, startListening } from './scenes/speech';
 
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 /** Added by the browser to every request, and not by the app. */
@@ -18,12 +21,15 @@ const ANONYMOUS_HEADERS = [
   'pragma',
   'range',
 ];
+const API_PATHS = Object.keys(JSON.parse(readFileSync('server/openapi.json', 'utf8')).paths);
+/** The app reads the licence from the list of voices. */
+const UNUSED_API_PATHS = ['/health', '/voices/license'];
 
 const requests = [];
 let cookies;
 
-async function returnToLibrary(app, depth) {
-  for (let step = 0; step < depth; step += 1) await app.press('Back');
+async function goBack(app, stepCount) {
+  for (let step = 0; step < stepCount; step += 1) await app.press('Back');
 }
 
 /** Uses every feature that could make a request. */
@@ -31,25 +37,30 @@ async function tourApp(app) {
   await app.downloadGenesis();
   await startListening(app);
   await app.press('Stop reading');
-  await returnToLibrary(app, PATHS.genesis.length + 1);
+  for (const name of ['More', app.t('brailleExport.title')]) await app.press(name);
+  await Promise.all([app.page.waitForEvent('download'), app.press(app.t('brailleExport.start'))]);
+  await goBack(app, PATHS.genesis.length + 2);
+  await enableCommentaries(app);
   await app.search('brachos 2a');
   await app.press('Berakhot 2a');
   await app.cycleParagraph(1);
   await app.page.getByRole('article').first().waitFor();
-  await app.press(app.t('speech.title'));
+  await Promise.all([app.page.waitForRequest('**/vowelise'), app.press(app.t('speech.title'))]);
   await app.press('Stop reading');
-  await returnToLibrary(app, 2);
-  for (const name of ['Daily learning', 'Prayer Book', 'Morning']) await app.press(name);
+  await goBack(app, 2);
+  await openWeeklyPortion(app);
+  await goBack(app, 2);
+  for (const name of ['Prayer Book', 'Morning']) await app.press(name);
   await app.page.getByRole('article').first().waitFor();
-  await returnToLibrary(app, 3);
+  await goBack(app, 3);
   for (const name of ['Guides', 'A Path to Study']) await app.press(name);
   await app.page.getByText('On your phone', { exact: true }).waitFor();
-  await returnToLibrary(app, 2);
+  await goBack(app, 2);
   await app.openSettings('About');
-  await returnToLibrary(app, 1);
+  await goBack(app, 1);
   await app.press('Backup');
   await Promise.all([app.page.waitForEvent('download'), app.press('Save a backup')]);
-  await returnToLibrary(app, 2);
+  await goBack(app, 2);
   await saveScan(app, 'ספר המסע');
   await app.press('Send to publisher');
   await app.press('Send');
@@ -62,7 +73,9 @@ test.beforeAll(async ({ browser }) => {
   const page = await browser.newPage();
   page
     .context()
-    .on('request', (request) => requests.push({ url: new URL(request.url()), headers: request.headers() }));
+    .on('request', (request) =>
+      requests.push({ url: new URL(request.url()), headers: request.headers(), body: request.postData() }),
+    );
   await page.goto('/');
   await tourApp(new AppDriver(page, 'en'));
   cookies = await page.context().cookies();
@@ -75,6 +88,45 @@ test('a full tour contacts only our server and the preview itself', ({ baseURL }
   const origins = requests.filter(({ url }) => url.protocol !== 'data:').map(({ url }) => url.origin);
 
   expect(new Set(origins)).toEqual(new Set([baseURL, SERVER_URL]));
+});
+
+/** Returns the OpenAPI path that `url` matches, or else its own path. */
+function findApiPath({ pathname }) {
+  const matchesPath = (path) => new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}$`).test(pathname);
+  return API_PATHS.includes(pathname) ? pathname : (API_PATHS.find(matchesPath) ?? pathname);
+}
+
+function listBodies(path) {
+  return listServerRequests()
+    .filter(({ url, body }) => url.pathname === path && body)
+    .map(({ body }) => body);
+}
+
+test('a full tour reaches every public endpoint that the app uses, and no other', () => {
+  const paths = listServerRequests().map(({ url }) => findApiPath(url));
+
+  expect(new Set(paths)).toEqual(new Set(API_PATHS).difference(new Set(UNUSED_API_PATHS)));
+});
+
+test('the only query parameter is the list of commentators', () => {
+  const names = listServerRequests().flatMap(({ url }) => [...url.searchParams.keys()]);
+
+  expect(new Set(names)).toEqual(new Set(['commentators']));
+});
+
+test('a request for vowels has only the ids of a book, a section and commentators', () => {
+  const keys = listBodies('/vowelise').flatMap((body) => Object.keys(JSON.parse(body)));
+
+  expect(new Set(keys)).toEqual(new Set(['bookId', 'sectionId', 'commentatorIds']));
+});
+
+test('a sent scan has only a manifest and pages, and its manifest describes only the book', () => {
+  const [body] = listBodies('/scans');
+  const fieldNames = Array.from(body.matchAll(/form-data; name="(\w+)"/g), ([, name]) => name);
+  const manifest = JSON.parse(/^\{.*\}$/m.exec(body)[0]);
+
+  expect(fieldNames).toEqual(['manifest', 'page']);
+  expect(Object.keys(manifest)).toEqual(['bookId', 'revision', 'title', 'language', 'pageCount', 'sections']);
 });
 
 test('a full tour sets no cookie', () => {
@@ -100,5 +152,5 @@ test('the only random id in an address is that of the sent scan, in the request 
 });
 
 test('no search query leaves the phone', () => {
-  expect(requests.filter(({ url }) => url.href.includes('brachos'))).toEqual([]);
+  expect(requests.filter(({ url, body }) => `${url.href} ${body}`.includes('brachos'))).toEqual([]);
 });

@@ -1,8 +1,18 @@
-import type { Scenes } from '../AppDriver';
+import type { AppDriver, Scenes } from '../AppDriver';
 
 const CHAPTER_ONE = ['1', 'א'] as const;
 /** In the week of Bo, whose first aliyah ends in the middle of Exodus 10. */
 const WEEK_OF_BO = new Date(2027, 0, 12, 12);
+
+/** Ends in the Reader, at the first aliyah of Bo. */
+export async function openWeeklyPortion(app: AppDriver): Promise<void> {
+  await app.page.clock.setSystemTime(WEEK_OF_BO);
+  await app.press(app.t('daily.title'));
+  await app.page.getByRole('button', { name: /, (Weekly Portion|פרשת השבוע)/ }).click();
+  const aliyot = app.page.getByRole('heading', { name: app.t('daily.aliyot') }).locator('..');
+  await aliyot.getByRole('button').first().click();
+  await app.page.getByRole('article').first().waitFor();
+}
 
 export const READER_SCENES: Scenes = {
   async 'reader-genesis'(app) {
@@ -43,11 +53,7 @@ export const READER_SCENES: Scenes = {
     await app.waitForHeading(app.t('errors.provider_unavailable.title'));
   },
   async 'reader-portion-end'(app) {
-    await app.page.clock.setSystemTime(WEEK_OF_BO);
-    await app.press(app.t('daily.title'));
-    await app.page.getByRole('button', { name: /, (Weekly Portion|פרשת השבוע)/ }).click();
-    const aliyot = app.page.getByRole('heading', { name: app.t('daily.aliyot') }).locator('..');
-    await aliyot.getByRole('button').first().click();
+    await openWeeklyPortion(app);
     await app.cycleParagraph(12);
     await app.page.getByText(app.t('daily.portionEnd')).scrollIntoViewIfNeeded();
   },
