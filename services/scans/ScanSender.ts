@@ -42,6 +42,8 @@ export class ScanSender {
   private activeUpload: { bodyFileName: string; controller: AbortController } | undefined;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  /** Holds the scans for which the server had no space. `retryUploads` does not shorten their delay. */
+  private readonly deferralTimersByScanId = new Map<string, ReturnType<typeof setTimeout>>();
   private lastFailedScanId: string | undefined;
   private isOnline = true;
   private queuedFileNames: string | undefined;
@@ -73,7 +75,7 @@ export class ScanSender {
       const changes = { sendState: 'queued', sentRevision } as const;
       return updateScan(database, id, isRenumbered ? { ...changes, revision: sentRevision } : changes);
     });
-    this.retryUploads();
+    this.endDeferral(id);
   }
 
   async cancelSending(scanId: string): Promise<void> {
@@ -85,6 +87,7 @@ export class ScanSender {
   dispose(): void {
     this.isOnline = false;
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.deferralTimersByScanId.forEach((timer) => clearTimeout(timer));
     this.retryUploads();
   }
 
@@ -93,6 +96,12 @@ export class ScanSender {
     clearTimeout(this.retryTimer);
     this.retryTimer = undefined;
     this.updateUpload();
+  }
+
+  private endDeferral(scanId: string): void {
+    clearTimeout(this.deferralTimersByScanId.get(scanId));
+    this.deferralTimersByScanId.delete(scanId);
+    this.retryUploads();
   }
 
   private listQueuedScans(): Scan[] {
@@ -109,13 +118,15 @@ export class ScanSender {
 
   /** Stops an upload that was cancelled, edited or deleted, and starts the next one. */
   private updateUpload(): void {
-    const sendableScans = this.isOnline ? this.listQueuedScans() : [];
+    const sendableScans = this.isOnline
+      ? this.listQueuedScans().filter(({ id }) => !this.deferralTimersByScanId.has(id))
+      : [];
     if (this.activeUpload) {
       const { bodyFileName, controller } = this.activeUpload;
       if (!sendableScans.map(getBodyFileName).includes(bodyFileName)) controller.abort();
       return;
     }
-    // The scans are tried in turn, so that one for which the server has no space does not block the others.
+    // The scans are tried in turn, so that one that keeps failing does not block the others.
     const nextIndex = sendableScans.findIndex(({ id }) => id === this.lastFailedScanId) + 1;
     const nextScan = sendableScans[nextIndex] ?? sendableScans[0];
     if (nextScan && !this.retryTimer) void this.runUpload(nextScan);
@@ -127,17 +138,25 @@ export class ScanSender {
     try {
       await recordSendState(this.store, scan, await this.uploadScan(scan, controller.signal));
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
-    } catch {
-      if (!controller.signal.aborted) {
-        this.lastFailedScanId = scan.id;
-        this.retryTimer = setTimeout(() => this.retryUploads(), this.retryDelayMs);
-        this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
-      }
+    } catch (error) {
+      if (!controller.signal.aborted) this.scheduleRetry(scan.id, error);
     }
     await this.deleteUnusedBodies();
     this.activeUpload = undefined;
     this.progress.setValue(undefined);
     this.updateUpload();
+  }
+
+  private scheduleRetry(scanId: string, error: unknown): void {
+    // Space is freed only by the publisher, and each attempt uploads the body from its first byte.
+    if (error instanceof RequestError && error.code === 'storage_full') {
+      const timer = setTimeout(() => this.endDeferral(scanId), MAX_RETRY_DELAY_MS);
+      this.deferralTimersByScanId.set(scanId, timer);
+      return;
+    }
+    this.lastFailedScanId = scanId;
+    this.retryTimer = setTimeout(() => this.retryUploads(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);
   }
 
   /** Resolves to the scan's new state, and rejects if the upload should be tried again. */

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { flushUpdates, pressButton, pressButtons, relaunchApp, setConnected, typeText } from '../driver';
 import { saveScan } from './driver';
@@ -19,6 +19,17 @@ async function queueScanOffline() {
   await setConnected(phone, false);
   await pressButtons(/^Send to publisher/, 'Send');
   await findStatus('Queued');
+  return phone;
+}
+
+/** The server refuses the first upload, and has space for the later ones. */
+async function sendScanToFullServer() {
+  const phone = await saveScan();
+  phone.publisher.refusal = { status: 507, code: 'storage_full' };
+  await pressButtons(/^Send to publisher/, 'Send');
+  await waitFor(() => expect(listScanRequests(phone)).toEqual(['/scans']));
+  await findStatus('Queued');
+  phone.publisher.refusal = null;
   return phone;
 }
 
@@ -131,13 +142,33 @@ it('stops retrying an upload that the server refuses', async () => {
   expect(await findStatus('Not sent')).toBeOnTheScreen();
 });
 
+describe('a scan for which the server had no space', () => {
+  const advanceMinutes = (minutes) => act(() => jest.advanceTimersByTimeAsync(minutes * 60_000));
+
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+  afterEach(() => jest.useRealTimers());
+
+  it('is not uploaded again within 15 minutes, even after a reconnection', async () => {
+    const phone = await sendScanToFullServer();
+
+    await setConnected(phone, false);
+    await setConnected(phone, true);
+    await advanceMinutes(14);
+
+    expect(listScanRequests(phone)).toEqual(['/scans']);
+  });
+
+  it('is uploaded again after 15 minutes', async () => {
+    await sendScanToFullServer();
+
+    await advanceMinutes(15);
+
+    expect(await findStatus('Sent')).toBeOnTheScreen();
+  });
+});
+
 it('sends a later scan while the server has no space for an earlier one', async () => {
-  const phone = await saveScan();
-  phone.publisher.refusal = { status: 507, code: 'storage_full' };
-  await pressButtons(/^Send to publisher/, 'Send');
-  await waitFor(() => expect(listScanRequests(phone)).toEqual(['/scans']));
-  await findStatus('Queued');
-  phone.publisher.refusal = null;
+  const phone = await sendScanToFullServer();
   phone.scanning.queuePdf([buildRecognizedPage(['שלום'])], { name: 'Later.pdf' });
 
   await pressButtons('Done', 'Back', 'Add a book', /^Import PDF/, 'Save to My scans');
