@@ -5,7 +5,12 @@ import { useCycles } from '@/context/CyclesContext';
 import { useSettings } from '@/context/SettingsContext';
 import { listSectionSteps, resolveStep, type CycleStep, type CycleSteps } from '@/domain/cycles/steps';
 import type { MarkOptions } from '@/domain/hebrew/marks';
-import { findSectionOutline, getDisplayRefs, type SectionOutline } from '@/domain/library/contents';
+import {
+  findSectionOutline,
+  getDisplayRefs,
+  getOwnOutline,
+  type SectionOutline,
+} from '@/domain/library/contents';
 import type { ReaderTarget, UnsavedPosition } from '@/domain/reader/position';
 import {
   createReaderState,
@@ -49,7 +54,9 @@ function useReaderSection({ bookId, sectionId, slot }: ReaderState): Pick<Reader
   if (resolvedId) {
     return {
       section,
-      outline: (contents.data && findSectionOutline(contents.data, resolvedId)) ?? section.data,
+      outline:
+        (contents.data && findSectionOutline(contents.data, resolvedId)) ??
+        (section.data && getOwnOutline(section.data)),
     };
   }
   const error = contents.data

@@ -1,6 +1,18 @@
-import { buildContents, buildSectionSummaries, buildSectionSummary } from '@/test/builders';
+import {
+  buildBook,
+  buildContents,
+  buildSection,
+  buildSectionSummaries,
+  buildSectionSummary,
+} from '@/test/builders';
 
-import { findSectionByNumber, listAddressableSections, listSectionRanges } from './contents';
+import {
+  findSectionByNumber,
+  getOwnOutline,
+  listAddressableSections,
+  listSectionRanges,
+  punctuateContents,
+} from './contents';
 
 const TALMUD_SIDES = [
   buildSectionSummary(31, { labelEn: '31a', labelHe: 'לא ע״א' }),
@@ -46,4 +58,22 @@ it('offers no number field where numbers restart in each group', () => {
   const contents = buildContents({ sections: [...buildSectionSummaries(40), ...buildSectionSummaries(40)] });
 
   expect(listAddressableSections(contents)).toEqual([]);
+});
+
+it.each([
+  ['provider', 'רש״י א'],
+  ['scan', 'רש"י א'],
+])('names a section of a %s book %s', (source, expectedRef) => {
+  const sections = [buildSectionSummary(1, { refHe: 'רש"י א' })];
+
+  const contents = punctuateContents(buildContents({ book: buildBook({ source }), sections }));
+
+  expect(contents.sections[0].refHe).toBe(expectedRef);
+});
+
+it.each([
+  ['rashi-on-genesis', 'רש״י א'],
+  ['scan-00000000-0000-4000-8000-000000000000', 'רש"י א'],
+])('names a section of %s %s without its contents', (bookId, expectedRef) => {
+  expect(getOwnOutline(buildSection({ bookId, refHe: 'רש"י א' })).refHe).toBe(expectedRef);
 });

@@ -1,4 +1,7 @@
-import { isPrayerBook } from './catalog';
+import { restoreGershayim } from '@/domain/hebrew/gershayim';
+import { isScanId } from '@/domain/scans/scan';
+
+import { isPrayerBook, punctuateTitle } from './catalog';
 import type { BookContents, Section, SectionGroup, SectionSummary } from './types';
 
 /** Above this many sections the contents are shown as collapsed ranges. */
@@ -26,6 +29,32 @@ export function getDisplayRefs(
   return isPrayerBook(categoryId)
     ? { ref: section.labelEn, refHe: section.labelHe }
     : { ref: section.ref, refHe: section.refHe };
+}
+
+/** Gives the provider's Hebrew names gershayim for their ASCII quotes. A scan's names stay as typed. */
+export function punctuateContents(contents: BookContents): BookContents {
+  if (contents.book.source === 'scan') return contents;
+  return {
+    ...contents,
+    book: punctuateTitle(contents.book),
+    groups: contents.groups.map((group) => ({ ...group, labelHe: restoreGershayim(group.labelHe) })),
+    sections: contents.sections.map((section) =>
+      /["']/.test(section.refHe + section.labelHe)
+        ? { ...section, refHe: restoreGershayim(section.refHe), labelHe: restoreGershayim(section.labelHe) }
+        : section,
+    ),
+  };
+}
+
+/** Returns the punctuated outline of `section` itself, for use when its book's contents have not loaded. */
+export function getOwnOutline(section: Section): SectionOutline {
+  if (isScanId(section.bookId)) return section;
+  const { refHe, groupLabelHe } = section;
+  return {
+    ...section,
+    refHe: restoreGershayim(refHe),
+    groupLabelHe: groupLabelHe && restoreGershayim(groupLabelHe),
+  };
 }
 
 export function findSectionOutline(

@@ -1,6 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, launchApp, pressButton, swipeSection } from '../driver';
+import { openDatabase } from '@/services/storage/database';
+import { appendLibraryEdit } from '@/services/storage/libraryEdits';
+
+import {
+  flushUpdates,
+  getParagraph,
+  getParagraphLabel,
+  launchApp,
+  pressButton,
+  pressButtons,
+  runCustomAction,
+  swipeSection,
+} from '../driver';
 import { createPhone } from '../fakes/phone';
 import { buildRecognizedPage } from '../fakes/scanning';
 import { listRenderedText } from '../renderedText';
@@ -136,4 +148,38 @@ it('switches to a right-to-left Hebrew interface with no restart', async () => {
   await pressButton('עברית, Menus and buttons');
 
   expect(screen.getByText('הטקסט העיקרי')).toHaveStyle({ writingDirection: 'rtl' });
+});
+
+describe('a section whose reference has an ASCII quote', () => {
+  async function openQuotedSection(phone = createPhone({ language: 'he' })) {
+    phone.server.library.contents.genesis.sections[0].refHe = 'רש"י א';
+    await launchApp(phone);
+    await pressButtons(...READER);
+  }
+
+  it("has gershayim in the Reader's header and end marker", async () => {
+    await openQuotedSection();
+
+    expect(await screen.findByRole('heading', { name: /^רש״י א/ })).toBeOnTheScreen();
+    expect(await screen.findByText(/^סוף רש״י א\./)).toBeOnTheScreen();
+  });
+
+  it('has gershayim in Where am I', async () => {
+    await openQuotedSection();
+    await screen.findByText(/^סוף /);
+
+    await runCustomAction(getParagraph(1), 'היכן אני');
+
+    expect(getParagraphLabel(1)).toContain('רש״י א');
+  });
+
+  it("keeps the user's own name for it as typed", async () => {
+    const phone = createPhone({ language: 'he' });
+    const edit = { targetKind: 'section', targetId: 'genesis.1', action: 'rename', value: 'מהר"ל' };
+    await appendLibraryEdit(await openDatabase(phone.storage.connection), edit);
+
+    await openQuotedSection(phone);
+
+    expect(await screen.findByText(/^סוף בראשית, מהר"ל\./)).toBeOnTheScreen();
+  });
 });
