@@ -1,6 +1,7 @@
 //! Scores and completes the readings of one word with the letter model.
 
 use crate::context::Context;
+use crate::letter_features::get_following_glyphs;
 use crate::letter_model::{Embedding, LetterModel, MarksProbabilities};
 use crate::word::{Word, hash_glyphs};
 
@@ -71,7 +72,7 @@ impl<'a> BeamSearch<'a> {
     }
 
     fn predict_marks(&mut self, word: &Word, index: usize) -> &MarksProbabilities {
-        let key = hash_glyphs(&word[index + 1..word.len().min(index + 5)]);
+        let key = hash_glyphs(get_following_glyphs(word, index));
         let known = &mut self.predictions[index];
         let known_index = known
             .iter()

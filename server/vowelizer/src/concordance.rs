@@ -67,7 +67,7 @@ impl Concordance {
         let mut text = Vec::with_capacity(lines.iter().map(|line| line.positions.len() + 1).sum());
         let mut occurrences = Vec::with_capacity(text.capacity());
         for line in lines {
-            for (position, word_id) in corpus.list_vowelled(line) {
+            for (position, word_id) in corpus.list_vowelled_words(line) {
                 occurrences.push((
                     readings[word_id],
                     (text.len() + position - line.positions.start) as u32,

@@ -88,7 +88,7 @@ impl Corpus {
         self.word_counts_by_genre.iter().sum()
     }
 
-    /// Returns true if `tokens` is a duplicate.
+    /// Returns true if earlier calls recorded `DUPLICATE_SHARE` of the shingles of `tokens`.
     fn record_shingles(&mut self, tokens: &[Token]) -> bool {
         let skeletons: Vec<u32> = tokens
             .iter()
@@ -173,7 +173,7 @@ impl Corpus {
     }
 
     /// Lists the position and the index in `words` of each vowelled word of `line`.
-    pub(crate) fn list_vowelled(&self, line: &Line) -> impl Iterator<Item = (usize, usize)> {
+    pub(crate) fn list_vowelled_words(&self, line: &Line) -> impl Iterator<Item = (usize, usize)> {
         let entries = line
             .positions
             .clone()
@@ -183,9 +183,9 @@ impl Corpus {
             .map(|(position, token)| (position, token.word_id as usize))
     }
 
-    /// Like `list_vowelled`, without the repeated pairs.
-    pub(crate) fn list_counted(&self, line: &Line) -> impl Iterator<Item = (usize, usize)> {
-        self.list_vowelled(line)
+    /// Like `list_vowelled_words`, without the repeated pairs.
+    pub(crate) fn list_counted_words(&self, line: &Line) -> impl Iterator<Item = (usize, usize)> {
+        self.list_vowelled_words(line)
             .filter(|&(position, _)| !self.tokens[position].is_repeat)
     }
 }

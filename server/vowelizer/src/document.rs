@@ -2,7 +2,7 @@
 
 use crate::glyph::{DAGESH, SHIN_DOT, SIN_DOT, is_letter, is_mark};
 use crate::model::Model;
-use crate::sentence::{DocumentState, Sentence};
+use crate::paragraph::{DocumentState, Paragraph};
 use crate::stem_history::StemHistory;
 use crate::tokenizer::{TokenKind, tokenize_text};
 use crate::word::Word;
@@ -37,14 +37,14 @@ impl<'a> Vowelizer<'a> {
     /// Lists the marks for the unvowelled words of `text`, by ascending offset.
     pub fn list_insertions(&mut self, text: &str) -> Vec<Insertion> {
         let (tokens, ranges) = tokenize_text(text);
-        let mut sentence = Sentence::new(tokens, &self.model.scorers, &mut self.state);
+        let mut paragraph = Paragraph::new(tokens, &self.model.scorers, &mut self.state);
         let mut insertions = Vec::new();
         for (index, range) in ranges.into_iter().enumerate() {
-            if sentence.tokens[index].kind == TokenKind::Unvowelled {
+            if paragraph.tokens[index].kind == TokenKind::Unvowelled {
                 let word = self
                     .model
-                    .choose_reading(&sentence, index, &mut self.history);
-                sentence.tokens[index].word = word;
+                    .choose_reading(&paragraph, index, &mut self.history);
+                paragraph.tokens[index].word = word;
                 push_insertions(&mut insertions, &text[range.clone()], range.start, &word);
             }
         }

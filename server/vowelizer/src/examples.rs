@@ -73,7 +73,7 @@ impl<'a> Examples<'a> {
         for (line, line_index) in self.lines.iter().zip(0..) {
             let positions = self
                 .corpus
-                .list_counted(line)
+                .list_counted_words(line)
                 .map(|(position, _)| position as u32);
             examples.extend(positions.map(|position| Example {
                 position,

@@ -3,37 +3,30 @@
 
 use borsh::{BorshDeserialize, BorshSerialize};
 
+use crate::count_table::CountTable;
 use crate::glyph::Glyph;
 use crate::hash::combine_hash;
 use crate::spelling::reduce_spelling;
 use crate::word::{Word, hash_glyphs};
 
 const FRAGMENT_LENGTHS: [usize; 3] = [3, 4, 5];
-const MAX_COUNTER_COUNT: usize = 1 << 21;
 const UNSEEN_COUNT: f32 = 0.3;
 
 #[derive(BorshSerialize, BorshDeserialize)]
 pub struct FragmentCounts {
-    /// Indexed by hash. The length is a power of two.
-    counts: Vec<u8>,
+    counts: CountTable,
 }
 
 impl FragmentCounts {
     pub fn new<'a>(words: impl ExactSizeIterator<Item = &'a Word>) -> Self {
-        let mut counts = vec![
-            0_u8;
-            (words.len() * 32)
-                .next_power_of_two()
-                .min(MAX_COUNTER_COUNT)
-        ];
-        let mask = counts.len() - 1;
+        let mut counts = CountTable::new(words.len());
         for word in words {
             let padded = pad_reading(word);
             for hash in FRAGMENT_LENGTHS
                 .into_iter()
                 .flat_map(|length| hash_fragments(&padded, length))
             {
-                counts[hash & mask] = counts[hash & mask].saturating_add(1);
+                counts.increment_count(hash);
             }
         }
         Self { counts }
@@ -45,8 +38,7 @@ impl FragmentCounts {
         FRAGMENT_LENGTHS.map(|length| {
             let hashes = hash_fragments(&padded, length);
             let fragment_count = hashes.len().max(1) as f32;
-            let counts = hashes
-                .map(|hash| f32::from(self.counts[hash & (self.counts.len() - 1)]) + UNSEEN_COUNT);
+            let counts = hashes.map(|hash| self.counts.get_count(hash) + UNSEEN_COUNT);
             counts.product::<f32>().ln() / fragment_count
         })
     }
@@ -63,12 +55,12 @@ fn pad_reading(word: &Word) -> Word {
 }
 
 /// Leaves out what affixes change: the dagesh of the first letter and the vowel of the last.
-fn hash_fragments(word: &Word, length: usize) -> impl ExactSizeIterator<Item = usize> {
+fn hash_fragments(word: &Word, length: usize) -> impl ExactSizeIterator<Item = u32> {
     word.windows(length).map(move |fragment| {
         let hash = combine_hash(
             hash_glyphs(&fragment[1..length - 1]),
             fragment[0].with_dagesh(false).into(),
         );
-        combine_hash(hash, fragment[length - 1].with_vowel(None).into()) as usize
+        combine_hash(hash, fragment[length - 1].with_vowel(None).into())
     })
 }

@@ -42,9 +42,9 @@ pub struct Stem {
 #[derive(BorshSerialize, BorshDeserialize)]
 pub struct Lexicon {
     entries: Vec<Entry>,
-    entry_index: HashIndex,
+    entries_by_skeleton: HashIndex,
     stems: Vec<Stem>,
-    stem_index: HashIndex,
+    stems_by_skeleton: HashIndex,
     genre_sizes: GenreWeights,
     pub fragments: FragmentCounts,
     pub morphology: MorphologyCounts,
@@ -60,7 +60,7 @@ impl Lexicon {
             .collect();
         let mut genre_sizes = [1.0; GENRE_COUNT];
         for line in lines {
-            for (_, word_id) in corpus.list_counted(line) {
+            for (_, word_id) in corpus.list_counted_words(line) {
                 let count = &mut entries[word_id].counts[line.genre as usize];
                 *count = count.saturating_add(1);
                 genre_sizes[line.genre as usize] += 1.0;
@@ -70,7 +70,7 @@ impl Lexicon {
         entries
             .sort_by_cached_key(|entry| (hash_skeleton(&entry.word), -(entry.sum_counts() as i32)));
         entries.shrink_to_fit();
-        let entry_index = HashIndex::new(
+        let entries_by_skeleton = HashIndex::new(
             entries
                 .iter()
                 .map(|entry| hash_skeleton(&entry.word))
@@ -81,9 +81,9 @@ impl Lexicon {
         let morphology = MorphologyCounts::new(entries.iter().map(|entry| &entry.word));
         Self {
             entries,
-            entry_index,
+            entries_by_skeleton,
             stems,
-            stem_index: HashIndex::new(stem_skeletons),
+            stems_by_skeleton: HashIndex::new(stem_skeletons),
             genre_sizes,
             fragments,
             morphology,
@@ -92,7 +92,7 @@ impl Lexicon {
 
     /// Lists the entries of every spelling with the skeleton of `word`.
     pub fn find_entries(&self, word: &Word) -> &[Entry] {
-        &self.entries[self.entry_index.find_range(hash_skeleton(word))]
+        &self.entries[self.entries_by_skeleton.find_range(hash_skeleton(word))]
     }
 
     pub fn find_exact_entries(&self, word: &Word) -> impl Iterator<Item = &Entry> {
@@ -101,7 +101,7 @@ impl Lexicon {
 
     /// Lists the stems with the skeleton of `word`, each with its glyphs.
     pub fn find_stems(&self, word: &Word) -> impl Iterator<Item = (&Stem, Word)> {
-        let stems = &self.stems[self.stem_index.find_range(hash_skeleton(word))];
+        let stems = &self.stems[self.stems_by_skeleton.find_range(hash_skeleton(word))];
         stems.iter().map(|stem| {
             let entry = &self.entries[stem.entry_index as usize];
             (

@@ -2,8 +2,9 @@
 
 const LANE_COUNT: usize = 16;
 
-/// `N` must be a multiple of `LANE_COUNT`. Separate sums let the additions run in parallel.
+/// Separate sums let the additions run in parallel.
 pub fn compute_dot<const N: usize>(left: &[f32; N], right: &[f32; N]) -> f32 {
+    const { assert!(N.is_multiple_of(LANE_COUNT)) };
     let mut sums = [0.0; LANE_COUNT];
     let chunk_pairs = left
         .as_chunks::<LANE_COUNT>()
@@ -22,6 +23,18 @@ pub fn add_scaled<const N: usize>(target: &mut [f32; N], source: &[f32; N], scal
     for (target, source) in target.iter_mut().zip(source) {
         *target += scale * source;
     }
+}
+
+/// The lengths of `groups` must add up to `N`.
+pub fn concatenate_values<const N: usize>(groups: &[&[f32]]) -> [f32; N] {
+    let mut values = [0.0; N];
+    let mut length = 0;
+    for group in groups {
+        values[length..length + group.len()].copy_from_slice(group);
+        length += group.len();
+    }
+    assert_eq!(length, N, "groups have {length} values, expected {N}");
+    values
 }
 
 /// Replaces scores with probabilities.

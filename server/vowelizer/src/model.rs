@@ -6,8 +6,8 @@ use borsh::{BorshDeserialize, BorshSerialize};
 
 use crate::checksum::ChecksumStream;
 use crate::evidence::Scorers;
+use crate::paragraph::Paragraph;
 use crate::ranker::Ranker;
-use crate::sentence::Sentence;
 use crate::spelling::hash_pronunciation;
 use crate::stem_history::StemHistory;
 use crate::word::Word;
@@ -55,11 +55,11 @@ impl Model {
     /// Chooses the likeliest pronunciation of the word at `index`, and then its likeliest marks.
     pub(crate) fn choose_reading(
         &self,
-        sentence: &Sentence,
+        paragraph: &Paragraph,
         index: usize,
         history: &mut StemHistory,
     ) -> Word {
-        let evidence = self.scorers.gather_evidence(sentence, index);
+        let evidence = self.scorers.gather_evidence(paragraph, index);
         if let [word] = evidence.words[..] {
             return word;
         }
@@ -69,13 +69,15 @@ impl Model {
         }
         let pronunciations: Vec<u32> = evidence.words.iter().map(hash_pronunciation).collect();
         let compute_score = |index: usize| {
-            let same_sound = (0..pronunciations.len())
+            let homophone_indexes = (0..pronunciations.len())
                 .filter(|&other| pronunciations[other] == pronunciations[index]);
-            same_sound.map(|other| probabilities[other]).sum::<f32>()
+            homophone_indexes
+                .map(|other| probabilities[other])
+                .sum::<f32>()
                 + TIE_BREAK_WEIGHT * probabilities[index]
         };
         let best_index = (0..evidence.words.len())
             .max_by(|&left, &right| compute_score(left).total_cmp(&compute_score(right)));
-        best_index.map_or(sentence.tokens[index].word, |index| evidence.words[index])
+        best_index.map_or(paragraph.tokens[index].word, |index| evidence.words[index])
     }
 }

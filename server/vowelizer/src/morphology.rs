@@ -5,12 +5,12 @@ use std::ops::Range;
 
 use borsh::{BorshDeserialize, BorshSerialize};
 
+use crate::count_table::CountTable;
 use crate::glyph::{Glyph, SHEVA};
 use crate::hash::{combine_hash, hash_values, tag_features};
 use crate::spelling::{count_prefix_letters, extract_stem};
 use crate::word::{Word, hash_glyphs, hash_spelling};
 
-const MAX_COUNTER_COUNT: usize = 1 << 21;
 /// Longest first.
 const SUFFIXES: [&str; 30] = [
     "תיהם", "תיהן", "תיכם", "תינו", "תיו", "תיה", "תיך", "תנו", "ות", "הם", "הן", "הו", "כם", "נו",
@@ -21,27 +21,20 @@ const RELATION_COUNT: usize = 6;
 
 #[derive(BorshSerialize, BorshDeserialize)]
 pub struct MorphologyCounts {
-    /// Indexed by hash. The length is a power of two.
-    counts: Vec<u8>,
+    counts: CountTable,
 }
 
 impl MorphologyCounts {
     pub fn new<'a>(words: impl ExactSizeIterator<Item = &'a Word>) -> Self {
-        let counter_count = (words.len() * 32).next_power_of_two();
-        let mut counts = vec![0_u8; counter_count.min(MAX_COUNTER_COUNT)];
-        let mask = counts.len() - 1;
-        for word in words {
-            for hash in list_hashes(word) {
-                let count = &mut counts[hash as usize & mask];
-                *count = count.saturating_add(1);
-            }
+        let mut counts = CountTable::new(words.len());
+        for hash in words.flat_map(list_hashes) {
+            counts.increment_count(hash);
         }
         Self { counts }
     }
 
-    pub fn count_relatives(&self, word: &Word) -> [f32; RELATION_COUNT] {
-        let mask = self.counts.len() - 1;
-        list_hashes(word).map(|hash| f32::from(self.counts[hash as usize & mask]))
+    pub fn count_related_words(&self, word: &Word) -> [f32; RELATION_COUNT] {
+        list_hashes(word).map(|hash| self.counts.get_count(hash))
     }
 }
 

@@ -20,11 +20,11 @@ const EMBEDDING_LEARNING_RATE: f32 = 0.07;
 /// The letter model matters most for rare words of later prose, so it samples the others less.
 const SAMPLING_EXPONENT: f32 = -0.7;
 const BIBLICAL_SAMPLING_SHARE: f32 = 0.5;
-const MAX_RIVAL_COUNT: usize = 8;
-const MAX_STEM_RIVAL_COUNT: usize = 5;
+const MAX_ALTERNATIVE_COUNT: usize = 8;
+const MAX_STEM_ALTERNATIVE_COUNT: usize = 5;
 /// A rarer spelling also competes with the other readings of its stem.
 const RARE_SPELLING_COUNT: f32 = 20.0;
-const UNSEEN_RIVAL_COUNT: f32 = 0.15;
+const UNSEEN_ALTERNATIVE_COUNT: f32 = 0.15;
 
 #[derive(BorshSerialize, BorshDeserialize)]
 pub struct Networks {
@@ -69,17 +69,17 @@ impl Networks {
             },
         );
         examples.run_epochs(1, random, |example, remaining_share, random| {
-            let rivals = list_rivals(
+            let alternatives = list_alternatives(
                 examples.lexicon,
                 &examples.get_word(example),
                 examples.count_spelling(example),
             );
-            if rivals.len() == 1 {
+            if alternatives.len() == 1 {
                 return;
             }
             let choice = Choice {
                 context: list_context_features(&examples.create_context(example, random)),
-                readings: rivals
+                readings: alternatives
                     .iter()
                     .map(|(word, count)| (list_reading_features(word), count.ln()))
                     .collect(),
@@ -95,15 +95,17 @@ impl Networks {
 
 /// Lists `word` and then the other readings of its spelling, each with a smoothed count. The counts
 /// leave out this occurrence, as they would in a new text.
-fn list_rivals(lexicon: &Lexicon, word: &Word, spelling_count: f32) -> Vec<(Word, f32)> {
-    let mut rivals = vec![(*word, UNSEEN_RIVAL_COUNT)];
-    let mut add_count =
-        |rival: Word, count: f32| match rivals.iter().position(|known| known.0 == rival) {
-            Some(index) => rivals[index].1 += count,
-            None => rivals.push((rival, UNSEEN_RIVAL_COUNT + count)),
-        };
+fn list_alternatives(lexicon: &Lexicon, word: &Word, spelling_count: f32) -> Vec<(Word, f32)> {
+    let mut alternatives = vec![(*word, UNSEEN_ALTERNATIVE_COUNT)];
+    let mut add_count = |alternative: Word, count: f32| match alternatives
+        .iter()
+        .position(|known| known.0 == alternative)
+    {
+        Some(index) => alternatives[index].1 += count,
+        None => alternatives.push((alternative, UNSEEN_ALTERNATIVE_COUNT + count)),
+    };
     for (index, entry) in lexicon.find_exact_entries(word).enumerate() {
-        if index < MAX_RIVAL_COUNT || entry.word == *word {
+        if index < MAX_ALTERNATIVE_COUNT || entry.word == *word {
             add_count(
                 entry.word,
                 entry.sum_counts() - f32::from(entry.word == *word),
@@ -111,26 +113,32 @@ fn list_rivals(lexicon: &Lexicon, word: &Word, spelling_count: f32) -> Vec<(Word
         }
     }
     if spelling_count < RARE_SPELLING_COUNT {
-        let stem_rivals = list_stem_rivals(lexicon, word);
-        let total: f32 = stem_rivals.iter().map(|rival| rival.1).sum();
-        for (rival, count) in stem_rivals {
-            add_count(rival, (count - f32::from(rival == *word)) / total);
+        let stem_alternatives = list_stem_alternatives(lexicon, word);
+        let total: f32 = stem_alternatives
+            .iter()
+            .map(|alternative| alternative.1)
+            .sum();
+        for (alternative, count) in stem_alternatives {
+            add_count(
+                alternative,
+                (count - f32::from(alternative == *word)) / total,
+            );
         }
     }
-    rivals
+    alternatives
 }
 
-fn list_stem_rivals(lexicon: &Lexicon, word: &Word) -> Vec<(Word, f32)> {
+fn list_stem_alternatives(lexicon: &Lexicon, word: &Word) -> Vec<(Word, f32)> {
     let prefix_length = count_prefix_letters(word);
     let tail = word.copy_tail(prefix_length);
-    let rivals = lexicon.find_stems(&tail).filter_map(|(stem, glyphs)| {
-        let mut rival = *word;
-        rival[prefix_length..].copy_from_slice(&transfer_marks(&glyphs, &tail)?);
-        rival[prefix_length] = rival[prefix_length].with_dagesh(tail[0].has_dagesh());
+    let alternatives = lexicon.find_stems(&tail).filter_map(|(stem, glyphs)| {
+        let mut alternative = *word;
+        alternative[prefix_length..].copy_from_slice(&transfer_marks(&glyphs, &tail)?);
+        alternative[prefix_length] = alternative[prefix_length].with_dagesh(tail[0].has_dagesh());
         Some((
-            rival,
+            alternative,
             f32::from(stem.prefixed_count) + f32::from(stem.unprefixed_count),
         ))
     });
-    rivals.take(MAX_STEM_RIVAL_COUNT).collect()
+    alternatives.take(MAX_STEM_ALTERNATIVE_COUNT).collect()
 }

@@ -2,8 +2,8 @@
 
 use borsh::{BorshDeserialize, BorshSerialize};
 
-use crate::evidence::{Evidence, SCORE_COUNT, SHARED_FEATURE_COUNT, join_scores};
-use crate::math::{add_scaled, apply_softmax, compute_dot, create_random_rows};
+use crate::evidence::{Evidence, SCORE_COUNT, SHARED_FEATURE_COUNT};
+use crate::math::{add_scaled, apply_softmax, compute_dot, concatenate_values, create_random_rows};
 
 /// Each score, its distance from the highest among the candidates, and the shared features.
 const INPUT_SIZE: usize = 2 * SCORE_COUNT + SHARED_FEATURE_COUNT;
@@ -97,7 +97,7 @@ fn list_inputs(evidence: &Evidence) -> Vec<Input> {
     let create_input = |scores: &[f32; SCORE_COUNT]| {
         let distances: [f32; SCORE_COUNT] =
             std::array::from_fn(|column| scores[column] - max_scores[column]);
-        join_scores(&[scores, &distances, &evidence.shared_features])
+        concatenate_values(&[scores, &distances, &evidence.shared_features])
     };
     evidence.scores.iter().map(create_input).collect()
 }

@@ -40,7 +40,7 @@ mod tests {
     use crate::tokenizer::tokenize_text;
 
     #[test]
-    fn favours_an_earlier_stem_under_another_prefix() {
+    fn favors_an_earlier_stem_under_another_prefix() {
         let parse_words = |text| -> Vec<Word> {
             tokenize_text(text)
                 .0

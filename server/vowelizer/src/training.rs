@@ -11,9 +11,9 @@ use crate::genre::Genre;
 use crate::lexicon::Lexicon;
 use crate::model::Model;
 use crate::networks::Networks;
+use crate::paragraph::{DocumentState, Paragraph};
 use crate::quotations::{QuotationSampler, TrainingToken};
 use crate::ranker::Ranker;
-use crate::sentence::{DocumentState, Sentence};
 use crate::spelling::hash_pronunciation;
 
 const RANDOM_SEED: u64 = 1;
@@ -35,7 +35,7 @@ pub fn train_model(mut corpus: Corpus) -> Option<Model> {
     let networks = Networks::new(corpus.word_count(), &mut random);
     let scorers = train_scorers(&corpus, &lines, networks, 1.0, &mut random);
     let ranker = train_ranker(&scorers, &corpus, &held_out_lines, &mut random);
-    let networks = scorers.into_networks();
+    let networks = scorers.networks;
     let scorers = train_scorers(
         &corpus,
         corpus.lines(),
@@ -76,7 +76,7 @@ fn train_scorers(
 fn list_training_tokens(corpus: &Corpus, line: &Line) -> Vec<TrainingToken> {
     let tokens = corpus.list_tokens(line).into_iter();
     let mut tokens: Vec<_> = tokens.map(|token| (token, false)).collect();
-    for (position, _) in corpus.list_counted(line) {
+    for (position, _) in corpus.list_counted_words(line) {
         tokens[position - line.positions.start].1 = true;
     }
     tokens
@@ -92,11 +92,11 @@ fn train_ranker(scorers: &Scorers, corpus: &Corpus, lines: &[Line], random: &mut
             sampler.insert_quotations(&mut tokens, random);
         }
         let (tokens, is_example): (Vec<_>, Vec<_>) = tokens.into_iter().unzip();
-        let mut sentence = Sentence::new(tokens, scorers, &mut state);
-        sentence.genre = line.genre;
+        let mut paragraph = Paragraph::new(tokens, scorers, &mut state);
+        paragraph.genre = line.genre;
         for index in (0..is_example.len()).filter(|&index| is_example[index]) {
-            let evidence = scorers.gather_evidence(&sentence, index);
-            let expected = hash_pronunciation(&sentence.tokens[index].word);
+            let evidence = scorers.gather_evidence(&paragraph, index);
+            let expected = hash_pronunciation(&paragraph.tokens[index].word);
             let is_correct: Vec<bool> = evidence
                 .words
                 .iter()

@@ -26,7 +26,7 @@ impl DocumentState {
     }
 }
 
-pub struct Sentence<'a> {
+pub struct Paragraph<'a> {
     /// Those before the current word hold their chosen vowels.
     pub tokens: Vec<Token>,
     pub fingerprints: Vec<Fingerprint>,
@@ -36,7 +36,7 @@ pub struct Sentence<'a> {
     likelihoods: Vec<GenreWeights>,
 }
 
-impl<'a> Sentence<'a> {
+impl<'a> Paragraph<'a> {
     pub fn new(tokens: Vec<Token>, scorers: &Scorers, state: &'a mut DocumentState) -> Self {
         let likelihoods: Vec<_> = tokens
             .iter()
