@@ -1,11 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Group } from '@/components/common/Group';
 import { Note } from '@/components/common/Note';
 import { Screen, ScreenBody } from '@/components/common/Screen';
 import { DownloadCard } from '@/components/downloads/DownloadCard';
-import { NameSearch } from '@/components/search/NameSearch';
+import { NameSearch, type NameSearchHandle } from '@/components/search/NameSearch';
 import { SearchField } from '@/components/search/SearchField';
 import { WordResults } from '@/components/search/WordResults';
 import { useSettingsEditor } from '@/components/settings/useSettingsEditor';
@@ -34,6 +34,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
   const formatBookTitle = useBookTitleFormatter();
   const isBookReadable = useInstalledRevision(bookId) !== undefined;
   const [text, setText] = useState('');
+  const nameSearchRef = useRef<NameSearchHandle>(null);
   const isTooLong = text.length > MAX_NAME_LENGTH;
   const query = isTooLong ? '' : text.trim();
 
@@ -62,6 +63,7 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
         label={t(bookId ? 'search.inBook' : 'search.placeholder')}
         query={text}
         onChange={setText}
+        onSubmit={() => nameSearchRef.current?.openAddress()}
       />
       <ScreenBody>
         {isTooLong && (
@@ -74,7 +76,14 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
             {isBookReadable ? <Note>{t('search.inBookNote')}</Note> : <DownloadCard bookId={bookId} />}
           </Group>
         )}
-        {!bookId && <NameSearch query={query} onSelectSuggestion={setText} onOpen={openNameResult} />}
+        {!bookId && (
+          <NameSearch
+            ref={nameSearchRef}
+            query={query}
+            onSelectSuggestion={setText}
+            onOpen={openNameResult}
+          />
+        )}
         {query !== '' && <WordResults query={query} bookId={bookId} onOpen={openWordHit} />}
       </ScreenBody>
     </Screen>

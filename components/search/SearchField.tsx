@@ -13,10 +13,11 @@ interface SearchFieldProps {
   label: string;
   query: string;
   onChange: (query: string) => void;
+  onSubmit: () => void;
 }
 
 /** The Search screen's header: Back and the query. */
-export function SearchField({ label, query, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, query, onChange, onSubmit }: SearchFieldProps): ReactElement {
   const navigation = useNavigation();
   const { t } = useLocalization();
   const theme = useTheme();
@@ -34,6 +35,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
           placeholder={theme.isLargeText ? t('search.title') : label}
           value={query}
           onChangeText={onChange}
+          onSubmitEditing={onSubmit}
           allowFontScaling={false}
           autoCorrect={false}
           autoCapitalize="none"

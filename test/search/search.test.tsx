@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import {
@@ -24,6 +24,16 @@ it('opens the Reader at an address', async () => {
   await searchFor('tehilim 23');
 
   await pressButton('Psalms 23, Tanakh');
+
+  expect(await screen.findByText(/^End of Psalms 23/)).toBeOnTheScreen();
+});
+
+it('opens an address with the Enter key', async () => {
+  await launchApp();
+  await searchFor('tehilim 23');
+  await screen.findByText('Go to');
+
+  await fireEvent(screen.getByLabelText('Book, daf or chapter'), 'submitEditing');
 
   expect(await screen.findByText(/^End of Psalms 23/)).toBeOnTheScreen();
 });
