@@ -19,7 +19,10 @@ const BATCH_SIZE = 4;
 interface ExportRequest {
   format: ExportFormat;
   bookId: string;
+  /** In the language of the text. */
   title: string;
+  /** The title in the interface language, which names the file. */
+  fileTitle: string;
   identifier: string;
   sections: { id: string; heading: string }[];
   cycle: Cycle;
@@ -86,7 +89,7 @@ export function useBrailleExport(): BrailleExport {
     const content = file.finish(creditLines);
     setState({ status: 'idle' });
     await fileSharer.shareFile({
-      name: formatExportFileName(title, format),
+      name: formatExportFileName(request.fileTitle, format),
       mimeType: MIME_TYPES[format],
       content,
     });

@@ -51,6 +51,9 @@ export function ExportForm({ contents, page, isPageSelected, cycle }: ExportForm
       title: selectedPage
         ? getHeading(selectedPage)
         : selectByLanguage(settings.textLang, book.titleEn, book.titleHe),
+      fileTitle: selectedPage
+        ? localizeValue(selectedPage.ref, selectedPage.refHe)
+        : localizeValue(book.titleEn, book.titleHe),
       identifier: (selectedPage ?? book).id,
       sections: (selectedPage ? [selectedPage] : contents.sections).map((section) => ({
         id: section.id,

@@ -27,7 +27,7 @@ it('acceptance check 10: the page is shared as a PEF file with page elements', a
   await pressButtons('More', /^Export/, /^PEF/, 'Export and share');
 
   await waitFor(() =>
-    expect(sharedFiles).toMatchObject([{ name: 'בראשית א.pef', mimeType: 'application/x-pef+xml' }]),
+    expect(sharedFiles).toMatchObject([{ name: 'Genesis 1.pef', mimeType: 'application/x-pef+xml' }]),
   );
   expect(listElementNames(sharedFiles[0].content)).toEqual([
     'pef',
