@@ -55,8 +55,10 @@ runScript(async () => {
     },
   );
 
+  const previewUrl = `http://localhost:${DEVELOPMENT_PORTS.preview}`;
+  await processes.waitUntilReady(`${previewUrl}/status`);
   console.log(`
-Browser preview  http://localhost:${DEVELOPMENT_PORTS.preview}
+Browser preview  ${previewUrl} (the first visit builds it, which takes about a minute)
 Server           ${apiUrl} (from a phone: ${phoneApiUrl})
 Publisher        ${apiUrl}/publisher (${TEST_LOGIN.email}, password ${TEST_LOGIN.password})
 Mail inbox       ${mailInboxUrl}
