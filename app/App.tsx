@@ -42,7 +42,7 @@ export function App({ services }: { services: Services }): ReactElement {
 
 function Launcher(): ReactElement | null {
   const { keyValueStore, systemPreferences } = useServices();
-  const { snapshot, refreshSnapshot, userData, reloadCause, reload } = useLaunch();
+  const { snapshot, refreshSnapshot, userData, reloadCause, reloadUserData } = useLaunch();
   // If a font fails to load, the system's font takes its place.
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const canRender = !!snapshot && (areFontsLoaded || !!fontError);
@@ -75,14 +75,14 @@ function Launcher(): ReactElement | null {
       <RecoveryScreen
         action={{
           label: getTranslator(settings.uiLang)('recovery.openLibrary'),
-          onPress: () => reload('renderError'),
+          onPress: () => reloadUserData('renderError'),
         }}
       />
     </AppFrame>
   );
   return (
     <ErrorBoundary renderFallback={() => recoveryScreen} onError={handleRenderError}>
-      <ReloadContext value={reload}>
+      <ReloadContext value={reloadUserData}>
         <UserDataProvider userData={userData.data}>
           <Main initialRoute={reloadCause === 'restore' ? { name: 'Restored' } : readerRoute} />
         </UserDataProvider>

@@ -31,7 +31,7 @@ export function KeyCaptureScreen({ navigation, route }: ScreenProps<'KeyCapture'
   const formatCommand = useCommandFormatter();
   const reportSave = useSaveReporter();
   const [capture, setCapture] = useState<Capture>({ status: 'listening' });
-  const listenAgain = (): void => setCapture({ status: 'listening' });
+  const restartCapture = (): void => setCapture({ status: 'listening' });
 
   function assignKey(keyName: string): void {
     reportSave(saveBinding({ keyName, command }).then(() => navigation.popTo('Keys')));
@@ -68,7 +68,7 @@ export function KeyCaptureScreen({ navigation, route }: ScreenProps<'KeyCapture'
           icon="help-circle-outline"
           title={t('keys.notHeard')}
           message={`${t('keys.notHeardMessage')} ${Platform.OS === 'ios' ? t('keys.notHeardLink', { link: formatCommandLink(command) }) : t('keys.notHeardActions')}`}
-          action={{ label: t('common.retry'), onPress: listenAgain }}
+          action={{ label: t('common.retry'), onPress: restartCapture }}
         />
       )}
       {capture.status === 'conflict' && (
@@ -77,7 +77,7 @@ export function KeyCaptureScreen({ navigation, route }: ScreenProps<'KeyCapture'
           title={t('keys.conflict', { key: formatKeyName(capture.keyName) })}
           message={t('keys.conflictMessage', { command: formatCommand(capture.existingCommand) })}
           action={{ label: t('keys.replace'), onPress: () => assignKey(capture.keyName) }}
-          secondaryAction={{ label: t('keys.pressAnother'), onPress: listenAgain }}
+          secondaryAction={{ label: t('keys.pressAnother'), onPress: restartCapture }}
         />
       )}
     </Page>

@@ -7,11 +7,11 @@ import { useServices } from '@/context/ServicesContext';
 /** While `isActive` and the screen is focused, Android's Back calls `listener` instead of leaving the screen. */
 export function useBackInterceptor(isActive: boolean, listener: () => void): void {
   const { backButton } = useServices();
-  const latestListener = useLatestCallback(listener);
+  const callListener = useLatestCallback(listener);
   useFocusEffect(
     useCallback(
-      () => (isActive ? backButton.intercept(latestListener) : undefined),
-      [backButton, isActive, latestListener],
+      () => (isActive ? backButton.intercept(callListener) : undefined),
+      [backButton, isActive, callListener],
     ),
   );
 }

@@ -44,7 +44,7 @@ export function useBackup(): Backup {
   const services = { ...useServices(), scans: useScanLibrary() };
   const { controller: playbackController } = useSpeech();
   const database = useDatabase();
-  const reload = useReload();
+  const reloadUserData = useReload();
   const [state, setState] = useState<BackupState>({ status: 'idle', isInitial: true });
   const controllerRef = useRef<AbortController>(undefined);
   /** The backup that awaits confirmation, whose file this hook must delete if none comes. */
@@ -100,7 +100,7 @@ export function useBackup(): Backup {
         playbackController.stopPlayback();
         await restoreBackup(services, backup, options);
         // This also runs after a cancellation that came too late to stop the restore.
-        reload('restore');
+        reloadUserData('restore');
         return { status: 'running', operation: 'restoring', percent: 100 };
       });
     },

@@ -7,9 +7,9 @@ import { getKeyName } from '@/domain/keys/keyBinding';
 /** Calls `listener` with the name of each hardware key that is pressed outside a text field. */
 export function useKeyListener(listener: (keyName: string) => void): void {
   const { brailleDisplay } = useServices();
-  const latestListener = useLatestCallback(listener);
+  const callListener = useLatestCallback(listener);
   useEffect(
-    () => brailleDisplay.addKeyListener((key) => latestListener(getKeyName(key))),
-    [brailleDisplay, latestListener],
+    () => brailleDisplay.addKeyListener((key) => callListener(getKeyName(key))),
+    [brailleDisplay, callListener],
   );
 }

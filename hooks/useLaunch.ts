@@ -18,10 +18,10 @@ interface Launch {
   userData: Resource<UserData>;
   /** Undefined until the first reload. */
   reloadCause: ReloadCause | undefined;
-  reload: Reload;
+  reloadUserData: Reload;
 }
 
-/** Reads the launch snapshot and the user's data, in parallel, at launch and after each `reload`. */
+/** Reads the launch snapshot and the user's data, in parallel, at launch and after each `reloadUserData`. */
 export function useLaunch(): Launch {
   const services = useServices();
   const queryClient = useQueryClient();
@@ -55,7 +55,7 @@ export function useLaunch(): Launch {
       disposalRef.current = userData.dispose();
     };
   }, [userData]);
-  const reload = useLatestCallback<Reload>((cause) =>
+  const reloadUserData = useLatestCallback<Reload>((cause) =>
     setLastReload(({ count }) => ({ count: count + 1, cause })),
   );
   return {
@@ -67,6 +67,6 @@ export function useLaunch(): Launch {
       retry: () => void userDataQuery.refetch(),
     },
     reloadCause: lastReload.cause,
-    reload,
+    reloadUserData,
   };
 }

@@ -7,12 +7,12 @@ import useLatestCallback from 'use-latest-callback';
 export function useTransitionEnd(listener: () => void): void {
   // Undefined on the launch screen, which is outside the navigator.
   const navigation = use(NavigationContext) as NativeStackNavigationProp<ParamListBase> | undefined;
-  const latestListener = useLatestCallback(listener);
+  const callListener = useLatestCallback(listener);
   useEffect(
     () =>
       navigation?.addListener('transitionEnd', (event) => {
-        if (!event.data.closing) latestListener();
+        if (!event.data.closing) callListener();
       }),
-    [navigation, latestListener],
+    [navigation, callListener],
   );
 }

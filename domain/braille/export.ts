@@ -62,7 +62,7 @@ export function createBrailleExport(options: BrailleExportOptions): BrailleExpor
   validatePageSize(options);
   const { title, marks, textLang, layers } = options;
   const fileFormat = options.format === 'brf' ? BRF_FORMAT : PEF_FORMAT;
-  const translate = createTranslator(options.chartName);
+  const translateText = createTranslator(options.chartName);
   let volumePages: string[] = [];
   const volumes = [volumePages];
   const layout = createPageLayout(options, (rows) => volumePages.push(fileFormat.formatPage(rows)));
@@ -72,7 +72,7 @@ export function createBrailleExport(options: BrailleExportOptions): BrailleExpor
   function writeText(text: string, alignment: Alignment): void {
     const lines = text.split('\n').flatMap(splitByScript);
     lines.forEach((line, index) => {
-      layout.writeCells(translate(line), index > 0 && alignment === 'indented' ? 'flush' : alignment);
+      layout.writeCells(translateText(line), index > 0 && alignment === 'indented' ? 'flush' : alignment);
     });
   }
 

@@ -123,10 +123,10 @@ describe('UEB grade 1', () => {
   });
 
   it('does not carry the cells of a passage over to a later text', () => {
-    const translate = createTranslator('ueb');
-    translate('I AM HE');
+    const translateText = createTranslator('ueb');
+    translateText('I AM HE');
 
-    expect(translate('AM')).toBe('⠠⠠⠁⠍');
+    expect(translateText('AM')).toBe('⠠⠠⠁⠍');
   });
 });
 

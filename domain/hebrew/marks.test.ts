@@ -4,27 +4,27 @@ import { VOWEL_MODES } from '@/domain/settings/settings';
 
 import { stripMarks, stripRichTextMarks } from './marks';
 
-const fromCodes = (codes) => String.fromCodePoint(...codes.split(' ').map((code) => parseInt(code, 16)));
+const parseHex = (codes) => String.fromCodePoint(...codes.split(' ').map((code) => parseInt(code, 16)));
 const listCharacters = (first, last) =>
   Array.from({ length: last - first + 1 }, (_, index) => String.fromCodePoint(first + index));
 
 it.each([
   ['a maqaf', 'plain', false, 'עַל־פְּנֵי', 'על-פני'],
-  ['qamats qatan', 'plain', true, fromCodes('5DB 5BC 5C7 5DC'), fromCodes('5DB 5BC 5DC')],
-  ['qamats qatan', 'plain', false, fromCodes('5DB 5BC 5C7 5DC'), 'כל'],
+  ['qamats qatan', 'plain', true, parseHex('5DB 5BC 5C7 5DC'), parseHex('5DB 5BC 5DC')],
+  ['qamats qatan', 'plain', false, parseHex('5DB 5BC 5C7 5DC'), 'כל'],
   ['a paseq between spaces', 'plain', true, 'אור\u2009׀ יום', 'אור יום'],
   ['a paseq with no spaces', 'plain', true, 'אור׀יום', 'אור יום'],
   ['sof pasuq', 'plain', true, 'אור׃', 'אור:'],
-  ['a grapheme joiner', 'full', true, fromCodes('5DC 5B7 34F 5B4 5DD'), fromCodes('5DC 5B7 34F 5B4 5DD')],
-  ['a grapheme joiner', 'plain', true, fromCodes('5DC 5B7 34F 5B4 5DD'), 'לם'],
-  ['an accent and a meteg', 'vowels', true, fromCodes('5D0 5B8 5BD 591'), fromCodes('5D0 5B8 5BD')],
-  ['shuruk', 'vowels', false, fromCodes('5D1 5BC 5D5 596 5BC'), fromCodes('5D1 5D5 5BC')],
-  ['shuruk', 'plain', true, fromCodes('5D1 5BC 5D5 5BC'), fromCodes('5D1 5BC 5D5')],
-  ['a vav with dagesh before its vowel', 'full', false, fromCodes('5D5 5BC 5B8'), fromCodes('5D5 5B8')],
-  ['a vav with dagesh after its vowel', 'plain', true, fromCodes('5D5 5B8 5BC'), fromCodes('5D5 5BC')],
-  ['a doubled vav before shuruk', 'vowels', false, fromCodes('5D5 5BC 5D5 5BC'), fromCodes('5D5 5D5 5BC')],
-  ['a presentation form', 'plain', true, fromCodes('FB2C FB4B'), fromCodes('5E9 5BC 5C1 5D5')],
-  ['shin dot and rafe', 'full', false, fromCodes('5E9 5C1 591 5E4 5BF'), fromCodes('5E9 591 5E4')],
+  ['a grapheme joiner', 'full', true, parseHex('5DC 5B7 34F 5B4 5DD'), parseHex('5DC 5B7 34F 5B4 5DD')],
+  ['a grapheme joiner', 'plain', true, parseHex('5DC 5B7 34F 5B4 5DD'), 'לם'],
+  ['an accent and a meteg', 'vowels', true, parseHex('5D0 5B8 5BD 591'), parseHex('5D0 5B8 5BD')],
+  ['shuruk', 'vowels', false, parseHex('5D1 5BC 5D5 596 5BC'), parseHex('5D1 5D5 5BC')],
+  ['shuruk', 'plain', true, parseHex('5D1 5BC 5D5 5BC'), parseHex('5D1 5BC 5D5')],
+  ['a vav with dagesh before its vowel', 'full', false, parseHex('5D5 5BC 5B8'), parseHex('5D5 5B8')],
+  ['a vav with dagesh after its vowel', 'plain', true, parseHex('5D5 5B8 5BC'), parseHex('5D5 5BC')],
+  ['a doubled vav before shuruk', 'vowels', false, parseHex('5D5 5BC 5D5 5BC'), parseHex('5D5 5D5 5BC')],
+  ['a presentation form', 'plain', true, parseHex('FB2C FB4B'), parseHex('5E9 5BC 5C1 5D5')],
+  ['shin dot and rafe', 'full', false, parseHex('5E9 5C1 591 5E4 5BF'), parseHex('5E9 591 5E4')],
 ])('converts %s in %s mode with dots %s', (_description, vowelMode, showDots, input, expected) => {
   expect(stripMarks(input, { vowelMode, showDots })).toBe(expected);
 });

@@ -47,11 +47,11 @@ export function buildScanOutline(blocks: readonly OutlineBlock[]): ScanOutline {
     index > lastParagraphIndex ? { ...block, kind: 'paragraph' } : block,
   );
   return effectiveBlocks.some(({ kind }) => kind !== 'paragraph')
-    ? sectionByHeadings(effectiveBlocks)
-    : sectionByPages(effectiveBlocks);
+    ? buildOutlineByHeadings(effectiveBlocks)
+    : buildOutlineByPages(effectiveBlocks);
 }
 
-function sectionByPages(blocks: readonly OutlineBlock[]): ScanOutline {
+function buildOutlineByPages(blocks: readonly OutlineBlock[]): ScanOutline {
   const sections: OutlineSection[] = [];
   for (const block of blocks) {
     let section = sections.at(-1);
@@ -64,7 +64,7 @@ function sectionByPages(blocks: readonly OutlineBlock[]): ScanOutline {
   return { hasHeadings: false, groupLabels: [], sections };
 }
 
-function sectionByHeadings(blocks: readonly OutlineBlock[]): ScanOutline {
+function buildOutlineByHeadings(blocks: readonly OutlineBlock[]): ScanOutline {
   const kinds = new Set(blocks.map(({ kind }) => kind));
   const groupKind = kinds.has('heading1') && kinds.has('heading2') ? 'heading1' : undefined;
   const groupLabels: string[] = [];

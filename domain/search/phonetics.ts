@@ -74,7 +74,7 @@ function isConsonantalVav(spelling: string, index: number): boolean {
 }
 
 /** One pass builds both strings, because this runs for every word of the catalogue. */
-function pronounce(spelling: string, cost: number): Pronunciation {
+function pronounceSpelling(spelling: string, cost: number): Pronunciation {
   const isHebrew = isHebrewSpelling(spelling);
   let phonemes = '';
   let key = '';
@@ -101,10 +101,10 @@ function pronounce(spelling: string, cost: number): Pronunciation {
 
 /** Returns the plain pronunciation, and the one without a leading particle if there can be one. */
 export function listPronunciations(spelling: string): Pronunciation[] {
-  const plain = pronounce(spelling, 0);
+  const plain = pronounceSpelling(spelling, 0);
   const particle = PARTICLE_INITIALS.includes(spelling[0] ?? '') && PARTICLE_PATTERN.exec(spelling)?.[0];
   if (!particle) return [plain];
-  const stem = pronounce(spelling.slice(particle.length), PARTICLE_COST);
+  const stem = pronounceSpelling(spelling.slice(particle.length), PARTICLE_COST);
   stem.spelling = spelling;
   return [plain, stem];
 }
@@ -113,7 +113,7 @@ export function listQueryPronunciations(spelling: string): Pronunciation[] {
   const pronunciations = listPronunciations(spelling);
   for (const { cost, respell } of RESPELLINGS) {
     const respelling = respell(spelling);
-    if (respelling !== spelling) pronunciations.push(pronounce(respelling, cost));
+    if (respelling !== spelling) pronunciations.push(pronounceSpelling(respelling, cost));
   }
   return pronunciations;
 }

@@ -19,15 +19,19 @@ const JPS_1917 = 'The Holy Scriptures A New Translation (JPS 1917)';
 const JPS_GENDER_SENSITIVE = 'THE JPS TANAKH Gender-Sensitive Edition';
 
 /** Returns the mismatches among the vectors of `tableName`. */
-function checkVectors(fileName: string, tableName: string, translate: (input: string) => string): string[] {
+function checkVectors(
+  fileName: string,
+  tableName: string,
+  translateText: (input: string) => string,
+): string[] {
   const vectors = readFileSync(join(getSharedCorpusDirectory(), '../braille/vectors', fileName), 'utf8')
     .split('\n')
     .map((row) => row.split('\t'))
     .filter(([, , table]) => table === tableName);
   assert.ok(vectors.length > 0, `${fileName} has no vector for ${tableName}`);
   return vectors
-    .filter(([input = '', expected]) => translate(input) !== expected)
-    .map(([input = '', expected]) => `${input}: expected ${expected}, received ${translate(input)}`);
+    .filter(([input = '', expected]) => translateText(input) !== expected)
+    .map(([input = '', expected]) => `${input}: expected ${expected}, received ${translateText(input)}`);
 }
 
 function collectText(node: DefaultTreeAdapterTypes.ChildNode): string {
@@ -57,12 +61,12 @@ describe('the liblouis vectors', () => {
   }
 
   it('of the Katz code all match the default chart without sheva and zaqef qatan', () => {
-    const translate = (input: string): string =>
+    const translateText = (input: string): string =>
       translateToCells(input.replaceAll(ZAQEF_QATAN, ''), 'default').replaceAll(
         translateToCells(SHEVA, 'default'),
         '',
       );
-    assertNoProblems(checkVectors('hbo.tsv', 'hbo-slim.utb', translate));
+    assertNoProblems(checkVectors('hbo.tsv', 'hbo-slim.utb', translateText));
   });
 });
 

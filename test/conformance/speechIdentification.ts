@@ -11,7 +11,7 @@ import { listPhonemes, type Phoneme } from '@/domain/speech/pronunciation/phonem
 import { pronouncePhrase } from '@/domain/speech/pronunciation/pronounce';
 import { synthesizePhrase } from '@/domain/speech/synthesizer';
 import type { VoicePack } from '@/domain/speech/voicePack';
-import { resample } from '@/tools/voices/resample';
+import { resampleAudio } from '@/tools/voices/resample';
 
 export interface TestWord {
   phrase: Phrase;
@@ -68,7 +68,7 @@ function formatDictionaryEntries({ phonemes }: TestWord, index: number): string[
 function recordWord(voice: VoicePack, { phrase }: TestWord, speed: number): Int16Array {
   const samples = synthesizePhrase(voice, phrase, speed);
   const speech = samples.subarray(0, samples.findLastIndex(Boolean) + 1);
-  const resampled = resample(speech, voice.sampleRate, RECOGNIZER_SAMPLE_RATE);
+  const resampled = resampleAudio(speech, voice.sampleRate, RECOGNIZER_SAMPLE_RATE);
   const clip = new Int16Array(resampled.length + 2 * PADDING_SAMPLE_COUNT);
   clip.set(resampled, PADDING_SAMPLE_COUNT);
   let seed = resampled.length;

@@ -49,14 +49,14 @@ async function renderText(text: string, fontSize: number, width: number): Promis
 async function renderBlock(block: PageBlock): Promise<(TextImage & { left: number })[]> {
   const right = PAGE_WIDTH - MARGIN;
   const alignRight = (image: TextImage, edge: number) => ({ ...image, left: edge - image.width });
-  const center = (image: TextImage) => ({ ...image, left: Math.round((PAGE_WIDTH - image.width) / 2) });
+  const centerImage = (image: TextImage) => ({ ...image, left: Math.round((PAGE_WIDTH - image.width) / 2) });
   if ('heading' in block)
-    return [center(await renderText(block.heading, FONT_SIZES[block.level], TEXT_WIDTH))];
+    return [centerImage(await renderText(block.heading, FONT_SIZES[block.level], TEXT_WIDTH))];
   if ('paragraph' in block)
     return [alignRight(await renderText(block.paragraph, FONT_SIZES.body, TEXT_WIDTH), right)];
   if ('runningHead' in block) {
     return [
-      center(await renderText(block.runningHead, FONT_SIZES.body, TEXT_WIDTH)),
+      centerImage(await renderText(block.runningHead, FONT_SIZES.body, TEXT_WIDTH)),
       alignRight(await renderText(String(block.pageNumber), FONT_SIZES.body, TEXT_WIDTH), right),
     ];
   }

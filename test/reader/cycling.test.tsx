@@ -102,10 +102,10 @@ it('cycles through the layers of the slot chosen on the preset bar', async () =>
 it('keeps the active slot in view when the preset bar narrows', async () => {
   await openGenesis();
   await pressButton('9 Empty');
-  const layOut = (element, layout) => fireEvent(element, 'layout', { nativeEvent: { layout } });
-  await layOut(screen.getByRole('button', { name: '9 Empty' }), { x: 460, width: 100 });
+  const layOutElement = (element, layout) => fireEvent(element, 'layout', { nativeEvent: { layout } });
+  await layOutElement(screen.getByRole('button', { name: '9 Empty' }), { x: 460, width: 100 });
 
-  await layOut(screen.getByTestId('presetSlots'), { x: 0, width: 260 });
+  await layOutElement(screen.getByTestId('presetSlots'), { x: 0, width: 260 });
 
   expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ x: 380, animated: false });
 });

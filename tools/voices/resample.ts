@@ -19,7 +19,7 @@ function getKernel(cutoff: number): Float64Array {
   return kernel;
 }
 
-export function resample(input: ArrayLike<number>, inputRate: number, outputRate: number): Float64Array {
+export function resampleAudio(input: ArrayLike<number>, inputRate: number, outputRate: number): Float64Array {
   const step = inputRate / outputRate;
   const kernel = getKernel(BANDWIDTH * Math.min(1, 1 / step));
   const padded = new Float64Array(input.length + 2 * HALF_TAP_COUNT);

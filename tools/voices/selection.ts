@@ -3,7 +3,7 @@ import { isStop, isVoiced, SILENCE, type Phone } from '@/domain/speech/synthesis
 
 import type { DiphoneGroup } from './festivalGroup';
 import { amplifyGrain, createGrain, SAMPLE_RATE, type Grain } from './grains';
-import { resample } from './resample';
+import { resampleAudio } from './resample';
 import { takeEnd, type Unit } from './units';
 
 const SOURCE_SAMPLE_RATE = 44100;
@@ -31,7 +31,7 @@ type Halves = Pick<Unit, 'left' | 'right'>;
 
 function readHalves(group: DiphoneGroup, name: string): Halves {
   const recording = group.decodeDiphone(name);
-  const samples = resample(recording.samples, SOURCE_SAMPLE_RATE, SAMPLE_RATE);
+  const samples = resampleAudio(recording.samples, SOURCE_SAMPLE_RATE, SAMPLE_RATE);
   const marks = recording.marks.map((mark) => Math.round((mark * SAMPLE_RATE) / SOURCE_SAMPLE_RATE));
   const grains = marks.map((mark, index) =>
     createGrain(

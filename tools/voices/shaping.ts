@@ -73,7 +73,7 @@ const FRICATION_DB = -6;
 const WHISPER_VOICE_DB = -20;
 
 /** Returns the piecewise linear function through `points`, which ascend in x, at `x`. */
-function interpolate(points: readonly (readonly [number, number])[], x: number): number {
+function interpolatePoints(points: readonly (readonly [number, number])[], x: number): number {
   const index = points.findIndex(([pointX]) => pointX >= x);
   const [endX = 0, endY = 0] = points.at(index) ?? [];
   const [startX = 0, startY = 0] = points[index - 1] ?? [];
@@ -82,16 +82,16 @@ function interpolate(points: readonly (readonly [number, number])[], x: number):
 
 function moveFormants(grain: Grain, moves: readonly FormantMove[], share: number): Grain {
   const envelope = measureEnvelope(grain, FORMANT_BAND_HZ);
-  const keep = (hz: number): FormantMove => [hz, hz];
+  const createIdentityMove = (hz: number): FormantMove => [hz, hz];
   const sourcesByTarget = [
-    keep(0),
-    keep(FORMANT_RANGE_HZ[0]),
+    createIdentityMove(0),
+    createIdentityMove(FORMANT_RANGE_HZ[0]),
     ...moves.map(([fromHz, toHz]) => [fromHz + (toHz - fromHz) * share, fromHz] as const),
-    keep(FORMANT_RANGE_HZ[1]),
-    keep(SAMPLE_RATE / 2),
+    createIdentityMove(FORMANT_RANGE_HZ[1]),
+    createIdentityMove(SAMPLE_RATE / 2),
   ];
   const moved = filterGrain(grain, (bin) => {
-    const sourceBin = Math.round(interpolate(sourcesByTarget, bin * BIN_HZ) / BIN_HZ);
+    const sourceBin = Math.round(interpolatePoints(sourcesByTarget, bin * BIN_HZ) / BIN_HZ);
     return Math.min(MAX_FORMANT_GAIN_DB, (envelope[sourceBin] ?? 0) - (envelope[bin] ?? 0));
   });
   return amplifyGrain(moved, measureLevel(grain) - measureLevel(moved));
@@ -134,7 +134,10 @@ function shapeHalf(unit: Unit, half: 'left' | 'right', seed: number): Grain[] {
       grain = addGrains(voice, createBreath(grain, seed + distance));
     }
     const share = isRelease || neighbor === SILENCE ? 1 : Math.min(1, (distance + 1) / GAIN_RAMP_COUNT);
-    return filterGrain(grain, (bin) => share * ((shape.gainDb ?? 0) + interpolate(equalizer, bin * BIN_HZ)));
+    return filterGrain(
+      grain,
+      (bin) => share * ((shape.gainDb ?? 0) + interpolatePoints(equalizer, bin * BIN_HZ)),
+    );
   });
 }
 

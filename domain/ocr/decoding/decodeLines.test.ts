@@ -11,7 +11,7 @@ function buildFrames(symbols: string): Frame[] {
   return (symbols.match(/.\p{M}*/gu) ?? []).map((cluster) => [[cluster, 1]]);
 }
 
-function padToThree(values: number[]): number[] {
+function padToThreeValues(values: number[]): number[] {
   return [...values, 0, 0, 0].slice(0, 3);
 }
 
@@ -19,11 +19,13 @@ function buildOutputs(lines: Frame[][], { uprightProbability = 1, rareNgram = ''
   const frames = lines.flat();
   const shape = [lines.length, frames.length / lines.length, 3];
   const symbols = frames.flatMap((frame) =>
-    padToThree(frame.map(([text]) => (text === '_' ? 0 : text.charCodeAt(0)))),
+    padToThreeValues(frame.map(([text]) => (text === '_' ? 0 : text.charCodeAt(0)))),
   );
-  const probabilities = frames.flatMap((frame) => padToThree(frame.map(([, probability]) => probability)));
+  const probabilities = frames.flatMap((frame) =>
+    padToThreeValues(frame.map(([, probability]) => probability)),
+  );
   const marks = frames.flatMap((frame) =>
-    padToThree([...(frame[0]?.[0] ?? '')].slice(1).map((mark) => mark.charCodeAt(0))),
+    padToThreeValues([...(frame[0]?.[0] ?? '')].slice(1).map((mark) => mark.charCodeAt(0))),
   );
   const letterCosts = new Uint8Array(TOKENS.length ** 4).fill(NEUTRAL_COST);
   letterCosts[[...rareNgram].reduce((index, token) => index * TOKENS.length + TOKENS.indexOf(token), 0)] =

@@ -2,7 +2,7 @@ import type { Accent } from '../accent';
 import { splitPhrases, type SpeechLanguage } from '../phrases';
 import { transcribePhrases } from './pronounce';
 
-function transcribe(text: string, accent: Accent = 'litvish', language: SpeechLanguage = 'he'): string {
+function transcribeText(text: string, accent: Accent = 'litvish', language: SpeechLanguage = 'he'): string {
   return transcribePhrases(splitPhrases({ language: 'he', text, spans: [] }, { language }), accent);
 }
 
@@ -41,13 +41,13 @@ describe('the two accents', () => {
   ];
 
   it.each(examples)('reads %s as %s in Litvish', (word, expected) => {
-    expect(transcribe(word, 'litvish')).toBe(expected);
+    expect(transcribeText(word, 'litvish')).toBe(expected);
   });
 
   it.each(examples.map(([word, , expected]) => [word, expected]))(
     'reads %s as %s in Chassidish',
     (word, expected) => {
-      expect(transcribe(word, 'chassidish')).toBe(expected);
+      expect(transcribeText(word, 'chassidish')).toBe(expected);
     },
   );
 });
@@ -59,7 +59,7 @@ describe('a pointed word', () => {
     ['under a doubled letter', 'דִּבְּרוּ', 'ˈdibəru'],
     ['before the same letter', 'הִנְנִי', 'ˈhinəni'],
   ])('sounds a sheva %s', (_, word, expected) => {
-    expect(transcribe(word)).toBe(expected);
+    expect(transcribeText(word)).toBe(expected);
   });
 
   it.each([
@@ -67,7 +67,7 @@ describe('a pointed word', () => {
     ['after a long vowel', 'אוֹמְרִים', 'ˈɔjmrim'],
     ['in a final pair', 'וַיֵּבְךְּ', 'vaˈjejvk'],
   ])('leaves a sheva silent %s', (_, word, expected) => {
-    expect(transcribe(word)).toBe(expected);
+    expect(transcribeText(word)).toBe(expected);
   });
 
   it.each([
@@ -76,7 +76,7 @@ describe('a pointed word', () => {
     ['a stop after the sheva', 'קָרְבָּן', 'ˈkɔrbɔn'],
     ['a listed stem', 'בְּקָדְשׁוֹ', 'bəˈkɔdʃɔj'],
   ])('has a kamatz katan, known by %s', (_, word, expected) => {
-    expect(transcribe(word, 'chassidish')).toBe(expected);
+    expect(transcribeText(word, 'chassidish')).toBe(expected);
   });
 
   it.each([
@@ -85,14 +85,14 @@ describe('a pointed word', () => {
     ['וּבֵין', 'uˈvejn'],
     ['שֶׁהוּא', 'ʃɛˈhu'],
   ])('does not stress the article or conjunction of %s', (word, expected) => {
-    expect(transcribe(word)).toBe(expected);
+    expect(transcribeText(word)).toBe(expected);
   });
 
   it.each([
     ['כַּמָּה', 'ˈkamɔ'],
     ['לָמָּה', 'ˈlɔmɔ'],
   ])('stresses the first syllable of %s, which is no article', (word, expected) => {
-    expect(transcribe(word)).toBe(expected);
+    expect(transcribeText(word)).toBe(expected);
   });
 
   it.each([
@@ -105,11 +105,11 @@ describe('a pointed word', () => {
     ['לָאו', 'lɔv'],
     ['גּוֹי', 'gɔj'],
   ])('tells the consonants vav and yod from vowel letters in %s', (word, expected) => {
-    expect(transcribe(word)).toBe(expected);
+    expect(transcribeText(word)).toBe(expected);
   });
 
   it('sounds a furtive patach before a final he with mappiq', () => {
-    expect(transcribe('גָּבוֹהַּ')).toBe('gɔˈvɔjah');
+    expect(transcribeText('גָּבוֹהַּ')).toBe('gɔˈvɔjah');
   });
 
   it.each([
@@ -117,13 +117,13 @@ describe('a pointed word', () => {
     ['יִשָּׂשכָר', 'jiˈsɔxɔr'],
     ['יְרוּשָׁלַ\u034Fִם', 'jəruʃɔˈlajim'],
   ])('follows the perpetual qere of %s', (word, expected) => {
-    expect(transcribe(word)).toBe(expected);
+    expect(transcribeText(word)).toBe(expected);
   });
 
   it.each(['\u05D1\u05BC\u05B8\u05D0', '\u05D1\u05B8\u05BC\u05D0', '\uFB31\u05B8\u0596\u05D0'])(
     'reads the marks of %s in any order and encoding',
     (word) => {
-      expect(transcribe(word)).toBe('bɔ');
+      expect(transcribeText(word)).toBe('bɔ');
     },
   );
 
@@ -132,7 +132,7 @@ describe('a pointed word', () => {
     ['וַיּאמֶר', 'vaˈjɔjmɛr'],
     ['הַחֲמור', 'haxaˈmɔjr'],
   ])('restores the holam that an edition omits from %s', (word, expected) => {
-    expect(transcribe(word)).toBe(expected);
+    expect(transcribeText(word)).toBe(expected);
   });
 });
 
@@ -157,11 +157,11 @@ describe('a Divine Name', () => {
     ['בָּרוּךְ אַתָּה ה׳', 'ˈbɔrux ˈatɔ haˈʃejm'],
     ['ד׳ אֶחָד', 'haˈʃejm ˈɛxɔd'],
   ])('is substituted in %s', (text, expected) => {
-    expect(transcribe(text)).toBe(expected);
+    expect(transcribeText(text)).toBe(expected);
   });
 
   it('is Elokim where it has a hiriq, as in Genesis 15:2', () => {
-    expect(transcribe('אֲדֹנָ֤י יֱהֹוִה֙')).toBe('haˈʃejm ɛˈlɔjkim');
+    expect(transcribeText('אֲדֹנָ֤י יֱהֹוִה֙')).toBe('haˈʃejm ɛˈlɔjkim');
   });
 
   it.each([
@@ -174,13 +174,13 @@ describe('a Divine Name', () => {
     ['שָׂרֵי צְבָאוֹת', 'ˈsɔrej tsəˈvɔɔjs'],
     ['אֶהְיֶה עִמָּךְ', 'ˈɛhjɛ ˈimɔx'],
   ])('is not found in the ordinary words %s', (text, expected) => {
-    expect(transcribe(text)).toBe(expected);
+    expect(transcribeText(text)).toBe(expected);
   });
 });
 
 describe('an abbreviation', () => {
   it.each(['אע״פ', 'אע"פ', "אע''פ"])('is expanded when written %s', (text) => {
-    expect(transcribe(text)).toBe('af al pi');
+    expect(transcribeText(text)).toBe('af al pi');
   });
 
   it.each([
@@ -188,22 +188,22 @@ describe('an abbreviation', () => {
     ['דר׳', 'dəˈrabi'],
     ['להרמב״ם', 'ləhaˈrambam'],
   ])('keeps the prefix of %s', (text, expected) => {
-    expect(transcribe(text)).toBe(expected);
+    expect(transcribeText(text)).toBe(expected);
   });
 
   it.each([
     ['רש״י', 'ˈraʃi'],
     ['רַלְבַּ״ג', 'ˈralbag'],
   ])('is said as a word if it is the acronym %s', (text, expected) => {
-    expect(transcribe(text)).toBe(expected);
+    expect(transcribeText(text)).toBe(expected);
   });
 
   it('is spelled if it is unknown', () => {
-    expect(transcribe('אב״ג')).toBe('ˈalɛf bejs giml');
+    expect(transcribeText('אב״ג')).toBe('ˈalɛf bejs giml');
   });
 
   it('is not found in a quotation that follows a prefix', () => {
-    expect(transcribe('דְּ״אָמַר״')).toBe('dəˈɔmar');
+    expect(transcribeText('דְּ״אָמַר״')).toBe('dəˈɔmar');
   });
 });
 
@@ -217,7 +217,7 @@ describe('a number', () => {
     ['ה׳ אַמּוֹת', 'hej ˈamɔjs'],
     ['בג׳ יָמִים', 'bəˈgiml ˈjɔmim'],
   ])('is said as letter names in %s', (text, expected) => {
-    expect(transcribe(text)).toBe(expected);
+    expect(transcribeText(text)).toBe(expected);
   });
 
   it.each([
@@ -227,17 +227,17 @@ describe('a number', () => {
     ['3,000', 'ʃəˈlɔjʃɛs aˈlɔfim'],
     ['07', 'ˈɛfɛs ˈʃɛva'],
   ])('is said in Hebrew when written %s', (text, expected) => {
-    expect(transcribe(text)).toBe(expected);
+    expect(transcribeText(text)).toBe(expected);
   });
 });
 
 describe('an unpointed word', () => {
   it('is read correctly if it is common', () => {
-    expect(transcribe('ולא')).toBe('vəˈlɔj');
+    expect(transcribeText('ולא')).toBe('vəˈlɔj');
   });
 
   it('is otherwise guessed from its vowel letters', () => {
-    expect(transcribe('שופטים')).toBe('ʃɔjˈfatim');
+    expect(transcribeText('שופטים')).toBe('ʃɔjˈfatim');
   });
 });
 
@@ -251,14 +251,14 @@ describe('Yiddish', () => {
     ['יאָר', 'jɔr'],
     ['אַ בוך', 'a bux'],
   ])('reads the vowel letters of %s', (text, expected) => {
-    expect(transcribe(text, 'litvish', 'yi')).toBe(expected);
+    expect(transcribeText(text, 'litvish', 'yi')).toBe(expected);
   });
 
   it('reads a word in Hebrew spelling as Hebrew', () => {
-    expect(transcribe('פֿון מִצרַיִם', 'litvish', 'yi')).toBe('fun mitsˈrajim');
+    expect(transcribeText('פֿון מִצרַיִם', 'litvish', 'yi')).toBe('fun mitsˈrajim');
   });
 
   it('follows the accent', () => {
-    expect(transcribe('און זײ', 'chassidish', 'yi')).toBe('in zaj');
+    expect(transcribeText('און זײ', 'chassidish', 'yi')).toBe('in zaj');
   });
 });
