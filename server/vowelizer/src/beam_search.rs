@@ -27,11 +27,11 @@ impl<'a> BeamSearch<'a> {
         }
     }
 
-    /// Returns the log probability of the marks of `word`.
-    pub fn score_word(&mut self, word: &Word) -> f32 {
+    /// Returns the log probability of the marks of each letter of `word`, given the following ones.
+    pub fn score_letters(&mut self, word: &Word) -> Vec<f32> {
         (0..word.len())
             .map(|index| self.predict_marks(word, index)[usize::from(word[index].marks)].ln())
-            .sum()
+            .collect()
     }
 
     /// Returns the best readings that keep the marks of `word` from `fixed_index`.

@@ -31,6 +31,7 @@ pub struct StemCounts {
     pub unprefixed: f32,
     pub prefixed: f32,
     pub prefixed_entries: f32,
+    pub by_genre: GenreWeights,
 }
 
 impl Candidate {
@@ -103,6 +104,7 @@ pub fn add_novel_candidates(
                     unprefixed: f32::from(stem.unprefixed_count),
                     prefixed: f32::from(stem.prefixed_count),
                     prefixed_entries: f32::from(stem.prefixed_entry_count),
+                    by_genre: stem.counts_by_genre.map(f32::from),
                 };
             }
         }

@@ -8,18 +8,24 @@ use crate::candidates::{Candidate, add_novel_candidates, list_known_candidates};
 use crate::concordance::{Concordance, Direction};
 use crate::context::Context;
 use crate::genre::{GENRE_COUNT, Genre, GenreWeights};
+use crate::glyph::{KAMATZ, PATACH};
 use crate::lexicon::Lexicon;
 use crate::math::concatenate_values;
 use crate::networks::Networks;
 use crate::paragraph::Paragraph;
+use crate::spelling::{count_omitted_letters, count_prefix_letters};
 use crate::word::Word;
-use crate::word_features::{list_context_features, list_reading_features};
+use crate::word_features::{LEXICAL_FEATURE_COUNT, list_context_features, list_reading_features};
 
 /// A spelling with this many occurrences is assumed to have no reading outside the lexicon.
 const FREQUENT_COUNT: f32 = 40.0;
-const MIN_LETTER_SCORE: f32 = -25.0;
+const MIN_WORD_SCORE: f32 = -25.0;
+const MIN_PART_SCORE: f32 = -12.0;
+const WEIGHTED_COUNT_SCALE: f32 = 8.0;
 
-pub const SCORE_COUNT: usize = 40;
+pub const SCORE_COUNT: usize = 48;
+/// The last of the scores describe a reading and are no evidence for it by themselves.
+pub const FORM_FEATURE_COUNT: usize = 3;
 pub const SHARED_FEATURE_COUNT: usize = 4 + 2 * GENRE_COUNT;
 
 pub struct Evidence {
@@ -86,35 +92,36 @@ impl Scorers {
         context: &Context,
         search: &mut BeamSearch,
     ) -> Vec<[f32; SCORE_COUNT]> {
-        let Networks {
-            context_model,
-            embedding_model,
-            ..
-        } = &self.networks;
+        let embedding_model = &self.networks.embedding_model;
         let morphology = &self.lexicon.morphology;
-        let context_features = list_context_features(context);
-        let context_embedding = embedding_model.embed_context(&context_features);
+        let context_embedding = embedding_model.embed_context(&list_context_features(context));
         let text_weights = self.lexicon.weigh_genres(&paragraph.mixture);
         let local_weights = self.lexicon.weigh_genres(&context.local_mixture);
         let score_candidate = |candidate: &Candidate| {
             let reading = list_reading_features(&candidate.word);
+            let (lexical, formal) = reading.split_at(LEXICAL_FEATURE_COUNT);
+            let [lexical_score, form_score] = [lexical, formal]
+                .map(|features| embedding_model.score_reading(features, &context_embedding) / 3.0);
+            let letter_scores = search.score_letters(&candidate.word);
             concatenate_values(&[
                 &[
-                    search.score_word(&candidate.word).max(MIN_LETTER_SCORE) / 4.0,
-                    context_model.score_reading(&reading, &context_features) / 3.0,
+                    letter_scores.iter().sum::<f32>().max(MIN_WORD_SCORE) / 4.0,
+                    lexical_score + form_score,
                 ],
                 &score_counts(candidate, context.genre, &text_weights, &local_weights),
-                &score_stems(candidate),
+                &score_stems(candidate, &text_weights, &local_weights),
                 &self.score_phrases(candidate, paragraph, index, &text_weights),
                 &self
                     .lexicon
                     .fragments
                     .score_word(&candidate.word)
                     .map(|score| score / 2.0),
-                &[embedding_model.score_reading(&reading, &context_embedding) / 3.0],
                 &morphology
                     .count_related_words(&candidate.word)
                     .map(compress_count),
+                &[lexical_score],
+                &score_word_parts(&candidate.word, &letter_scores),
+                &describe_form(&candidate.word),
             ])
         };
         candidates.iter().map(score_candidate).collect()
@@ -177,9 +184,20 @@ fn score_counts(
     ]
 }
 
-fn score_stems(candidate: &Candidate) -> [f32; 6] {
+fn score_stems(
+    candidate: &Candidate,
+    text_weights: &GenreWeights,
+    local_weights: &GenreWeights,
+) -> [f32; 8] {
     let [whole, first, second, third] = candidate.stem_counts;
     let entry_counts = candidate.stem_counts.map(|stem| stem.prefixed_entries);
+    let get_max_weighted_count = |weights| {
+        let counts = candidate
+            .stem_counts
+            .iter()
+            .map(|stem| sum_weighted(&stem.by_genre, weights));
+        WEIGHTED_COUNT_SCALE * counts.fold(0.0, f32::max)
+    };
     [
         whole.prefixed,
         whole.unprefixed,
@@ -187,8 +205,31 @@ fn score_stems(candidate: &Candidate) -> [f32; 6] {
         first.unprefixed,
         second.prefixed + second.unprefixed + third.prefixed + third.unprefixed,
         entry_counts.into_iter().fold(0.0, f32::max),
+        get_max_weighted_count(text_weights),
+        get_max_weighted_count(local_weights),
     ]
     .map(compress_count)
+}
+
+/// The letter model's scores for the prefix, the last two letters and the least likely letter.
+fn score_word_parts(word: &Word, letter_scores: &[f32]) -> [f32; 3] {
+    [
+        letter_scores[..count_prefix_letters(word)].iter().sum(),
+        letter_scores.iter().rev().take(2).sum(),
+        letter_scores.iter().copied().fold(0.0, f32::min),
+    ]
+    .map(|score: f32| score.max(MIN_PART_SCORE) / 3.0)
+}
+
+/// The length of the prefix, whether it has the article's vowel, and the omitted vowel letters.
+fn describe_form(word: &Word) -> [f32; FORM_FEATURE_COUNT] {
+    let prefix_length = count_prefix_letters(word);
+    let prefix_vowel = word[..prefix_length].last().and_then(|glyph| glyph.vowel());
+    [
+        prefix_length as f32 / 2.0,
+        f32::from(matches!(prefix_vowel, Some(PATACH | KAMATZ))),
+        count_omitted_letters(&word[prefix_length..]) as f32,
+    ]
 }
 
 fn sum_weighted(counts: &GenreWeights, weights: &GenreWeights) -> f32 {
@@ -208,5 +249,5 @@ fn compress_count(count: f32) -> f32 {
 }
 
 fn compress_weighted_count(count: f32) -> f32 {
-    compress_count(8.0 * count)
+    compress_count(WEIGHTED_COUNT_SCALE * count)
 }

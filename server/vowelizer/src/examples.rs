@@ -7,6 +7,7 @@ use crate::corpus::{Corpus, Line};
 use crate::genre::{Genre, GenreTracker, GenreWeights, UNIFORM_WEIGHTS};
 use crate::lexicon::{Entry, Lexicon};
 use crate::word::Word;
+use crate::word_features::{ReadingFeatures, list_reading_features};
 
 const UNPUNCTUATED_SHARE: f32 = 0.25;
 
@@ -23,6 +24,7 @@ pub struct Examples<'a> {
     mixtures_by_line: Vec<GenreWeights>,
     likelihoods_by_word_id: Vec<GenreWeights>,
     spelling_counts_by_word_id: Vec<f32>,
+    reading_features_by_word_id: Vec<Option<ReadingFeatures>>,
 }
 
 impl<'a> Examples<'a> {
@@ -51,6 +53,10 @@ impl<'a> Examples<'a> {
             lines,
             mixtures_by_line: mixtures.collect(),
             likelihoods_by_word_id: likelihoods,
+            reading_features_by_word_id: words
+                .clone()
+                .map(|word| word.has_vowels().then(|| list_reading_features(word)))
+                .collect(),
             spelling_counts_by_word_id: words
                 .map(|word| {
                     lexicon
@@ -90,6 +96,10 @@ impl<'a> Examples<'a> {
         }
     }
 
+    pub fn corpus_word_count(&self) -> usize {
+        self.corpus.word_count()
+    }
+
     pub fn get_word(&self, example: Example) -> Word {
         self.corpus.get_token(example.position as usize).word
     }
@@ -101,6 +111,12 @@ impl<'a> Examples<'a> {
     pub fn count_spelling(&self, example: Example) -> f32 {
         let word_id = self.corpus.get_word_id(example.position as usize);
         word_id.map_or(0.0, |word_id| self.spelling_counts_by_word_id[word_id])
+    }
+
+    /// Returns the features of the word `offset` positions from `example`, if it is vowelled.
+    pub fn get_reading_features(&self, example: Example, offset: isize) -> Option<ReadingFeatures> {
+        let position = (example.position as usize).wrapping_add_signed(offset);
+        self.reading_features_by_word_id[self.corpus.get_word_id(position)?]
     }
 
     pub fn create_context(&self, example: Example, random: &mut Rng) -> Context {

@@ -36,6 +36,8 @@ pub struct Stem {
     pub prefixed_entry_count: u8,
     pub prefixed_count: u16,
     pub unprefixed_count: u16,
+    /// Occurrences with or without a prefix.
+    pub counts_by_genre: [u16; GENRE_COUNT],
 }
 
 /// Both tables are sorted by skeleton, and then by descending frequency.
@@ -157,6 +159,7 @@ fn collect_stems(entries: &[Entry]) -> (Vec<u32>, Vec<Stem>) {
                 prefixed_entry_count: u8::from(is_prefixed),
                 prefixed_count: if is_prefixed { count } else { 0 },
                 unprefixed_count: if is_prefixed { 0 } else { count },
+                counts_by_genre: entry.counts,
             };
             stems.push(((hash_skeleton(&word), hash_glyphs(&word)), stem));
         }
@@ -170,6 +173,9 @@ fn collect_stems(entries: &[Entry]) -> (Vec<u32>, Vec<Stem>) {
                 .saturating_add(stem.prefixed_entry_count);
             kept.prefixed_count = kept.prefixed_count.saturating_add(stem.prefixed_count);
             kept.unprefixed_count = kept.unprefixed_count.saturating_add(stem.unprefixed_count);
+            for (total, count) in kept.counts_by_genre.iter_mut().zip(stem.counts_by_genre) {
+                *total = total.saturating_add(count);
+            }
         }
         is_same
     });

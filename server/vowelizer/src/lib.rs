@@ -6,7 +6,6 @@ mod candidates;
 mod checksum;
 mod concordance;
 mod context;
-mod context_model;
 mod corpus;
 mod count_table;
 mod document;

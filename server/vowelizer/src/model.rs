@@ -13,7 +13,7 @@ use crate::stem_history::StemHistory;
 use crate::word::Word;
 
 /// Increase it with every change to the features, the hashes or the stored fields.
-pub const FORMAT_VERSION: u32 = 3;
+pub const FORMAT_VERSION: u32 = 4;
 const TIE_BREAK_WEIGHT: f32 = 0.01;
 
 #[derive(BorshSerialize, BorshDeserialize)]

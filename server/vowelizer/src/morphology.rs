@@ -27,19 +27,45 @@ pub struct MorphologyCounts {
 impl MorphologyCounts {
     pub fn new<'a>(words: impl ExactSizeIterator<Item = &'a Word>) -> Self {
         let mut counts = CountTable::new(words.len());
-        for hash in words.flat_map(list_hashes) {
+        for hash in words.flat_map(|word| hash_morphology(word).list_hashes()) {
             counts.increment_count(hash);
         }
         Self { counts }
     }
 
     pub fn count_related_words(&self, word: &Word) -> [f32; RELATION_COUNT] {
-        list_hashes(word).map(|hash| self.counts.get_count(hash))
+        hash_morphology(word)
+            .list_hashes()
+            .map(|hash| self.counts.get_count(hash))
     }
 }
 
-/// The base is the stem without its suffix, and its last `ROOT_LENGTH` letters approximate the root.
-fn list_hashes(word: &Word) -> [u32; RELATION_COUNT] {
+pub struct MorphologyHashes {
+    /// The stem without its suffix.
+    base: u32,
+    /// The base without the vowel that inflection changes.
+    pub invariant_base: u32,
+    /// The last `ROOT_LENGTH` glyphs of the base.
+    vowelled_root: u32,
+    conjugated_root: u32,
+    root: u32,
+    pub pattern: u32,
+}
+
+impl MorphologyHashes {
+    fn list_hashes(&self) -> [u32; RELATION_COUNT] {
+        tag_features([
+            self.base,
+            self.invariant_base,
+            self.vowelled_root,
+            self.conjugated_root,
+            self.root,
+            self.pattern,
+        ])
+    }
+}
+
+pub fn hash_morphology(word: &Word) -> MorphologyHashes {
     let stem = extract_stem(word, count_prefix_letters(word));
     let base = strip_suffix(&stem);
     let root_index = base.len().saturating_sub(ROOT_LENGTH);
@@ -53,14 +79,14 @@ fn list_hashes(word: &Word) -> [u32; RELATION_COUNT] {
         root[0].vowel() == Some(SHEVA),
         root.get_padded(1).has_dagesh(),
     ]);
-    tag_features([
-        hash_glyphs(&base),
-        hash_glyphs(&invariant_base),
-        hash_glyphs(&root),
-        combine_hash(hash_spelling(&root), conjugation),
-        hash_spelling(&root),
-        hash_pattern(&stem, root_index..base.len()),
-    ])
+    MorphologyHashes {
+        base: hash_glyphs(&base),
+        invariant_base: hash_glyphs(&invariant_base),
+        vowelled_root: hash_glyphs(&root),
+        conjugated_root: combine_hash(hash_spelling(&root), conjugation),
+        root: hash_spelling(&root),
+        pattern: hash_pattern(&stem, root_index..base.len()),
+    }
 }
 
 /// Hashes `stem` with one letter for the gutturals in `root_range` and one for the other consonants.
@@ -81,13 +107,15 @@ fn hash_pattern(stem: &Word, root_range: Range<usize>) -> u32 {
 /// Removes an inflectional suffix and the marks of the letter before it.
 fn strip_suffix(stem: &Word) -> Word {
     let has_suffix = |suffix: &&str| {
-        let length = suffix.chars().count();
-        stem.len() >= length + ROOT_LENGTH
-            && stem
-                .get_last(length)
-                .iter()
-                .map(|glyph| glyph.letter())
-                .eq(suffix.chars())
+        let mut letters = stem
+            .iter()
+            .skip(ROOT_LENGTH)
+            .rev()
+            .map(|glyph| glyph.letter());
+        suffix
+            .chars()
+            .rev()
+            .all(|letter| letters.next() == Some(letter))
     };
     let suffix_length = SUFFIXES
         .into_iter()

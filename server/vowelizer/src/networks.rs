@@ -1,22 +1,26 @@
-//! The three models that learn from every word of the corpus, and their training pass.
+//! The two models that learn from every word of the corpus, and their training pass.
 
 use borsh::{BorshDeserialize, BorshSerialize};
 use fastrand::Rng;
 
-use crate::context_model::ContextModel;
 use crate::embedding_model::EmbeddingModel;
-use crate::examples::Examples;
+use crate::examples::{Example, Examples};
 use crate::genre::Genre;
 use crate::letter_model::LetterModel;
 use crate::lexicon::Lexicon;
 use crate::spelling::{count_prefix_letters, transfer_marks};
 use crate::word::Word;
-use crate::word_features::{Choice, list_context_features, list_reading_features};
+use crate::word_features::{list_context_features, list_reading_features};
 
 const LETTER_EPOCH_COUNT: usize = 5;
 const LETTER_LEARNING_RATE: f32 = 0.03;
-const CONTEXT_LEARNING_RATE: f32 = 0.025;
-const EMBEDDING_LEARNING_RATE: f32 = 0.07;
+/// The embeddings start near zero, so a corpus with fewer words is repeated.
+const MIN_CONTEXT_STEP_COUNT: usize = 2000;
+const ALTERNATIVE_LEARNING_RATE: f32 = 0.05;
+const NEGATIVE_LEARNING_RATE: f32 = 0.025;
+const NEGATIVE_SAMPLE_COUNT: usize = 4;
+/// Words within this distance share their genre and subject, so only their neighbours tell them apart.
+const NEGATIVE_SAMPLE_RADIUS: isize = 1000;
 /// The letter model matters most for rare words of later prose, so it samples the others less.
 const SAMPLING_EXPONENT: f32 = -0.7;
 const BIBLICAL_SAMPLING_SHARE: f32 = 0.5;
@@ -29,7 +33,6 @@ const UNSEEN_ALTERNATIVE_COUNT: f32 = 0.15;
 #[derive(BorshSerialize, BorshDeserialize)]
 pub struct Networks {
     pub letter_model: LetterModel,
-    pub context_model: ContextModel,
     pub embedding_model: EmbeddingModel,
 }
 
@@ -37,7 +40,6 @@ impl Networks {
     pub fn new(corpus_word_count: usize, random: &mut Rng) -> Self {
         Self {
             letter_model: LetterModel::new(corpus_word_count, random),
-            context_model: ContextModel::new(corpus_word_count),
             embedding_model: EmbeddingModel::new(corpus_word_count, random),
         }
     }
@@ -48,48 +50,73 @@ impl Networks {
             LETTER_EPOCH_COUNT,
             random,
             |example, remaining_share, random| {
-                let genre_share = match examples.get_genre(example) {
-                    Genre::Tanakh | Genre::Targum => BIBLICAL_SAMPLING_SHARE,
-                    _ => 1.0,
-                };
-                if random.f32()
-                    > genre_share * examples.count_spelling(example).powf(SAMPLING_EXPONENT)
-                {
-                    return;
-                }
-                let (word, context) = (
-                    examples.get_word(example),
-                    examples.create_context(example, random),
-                );
-                let learning_rate = LETTER_LEARNING_RATE * rate_scale * remaining_share;
-                for index in 0..word.len() {
-                    self.letter_model
-                        .learn_marks(&word, index, &context, learning_rate, random);
-                }
+                self.learn_letters(examples, example, rate_scale * remaining_share, random);
             },
         );
-        examples.run_epochs(1, random, |example, remaining_share, random| {
-            let alternatives = list_alternatives(
-                examples.lexicon,
-                &examples.get_word(example),
-                examples.count_spelling(example),
-            );
-            if alternatives.len() == 1 {
-                return;
-            }
-            let choice = Choice {
-                context: list_context_features(&examples.create_context(example, random)),
-                readings: alternatives
-                    .iter()
-                    .map(|(word, count)| (list_reading_features(word), count.ln()))
-                    .collect(),
-            };
-            let scale = rate_scale * remaining_share;
-            self.context_model
-                .learn_choice(&choice, CONTEXT_LEARNING_RATE * scale);
-            self.embedding_model
-                .learn_choice(&choice, EMBEDDING_LEARNING_RATE * scale);
+        let epoch_count = MIN_CONTEXT_STEP_COUNT.div_ceil(examples.corpus_word_count());
+        examples.run_epochs(epoch_count, random, |example, remaining_share, random| {
+            self.learn_context(examples, example, rate_scale * remaining_share, random);
         });
+    }
+
+    fn learn_letters(
+        &mut self,
+        examples: &Examples,
+        example: Example,
+        rate_scale: f32,
+        random: &mut Rng,
+    ) {
+        let genre_share = match examples.get_genre(example) {
+            Genre::Tanakh | Genre::Targum => BIBLICAL_SAMPLING_SHARE,
+            _ => 1.0,
+        };
+        if random.f32() > genre_share * examples.count_spelling(example).powf(SAMPLING_EXPONENT) {
+            return;
+        }
+        let word = examples.get_word(example);
+        let context = examples.create_context(example, random);
+        let learning_rate = LETTER_LEARNING_RATE * rate_scale;
+        for index in 0..word.len() {
+            self.letter_model
+                .learn_marks(&word, index, &context, learning_rate, random);
+        }
+    }
+
+    /// Contrasts the word with random nearby words, so that a spelling with one reading teaches
+    /// syntax too, and then with the other readings of its spelling.
+    fn learn_context(
+        &mut self,
+        examples: &Examples,
+        example: Example,
+        rate_scale: f32,
+        random: &mut Rng,
+    ) {
+        let context = list_context_features(&examples.create_context(example, random));
+        let negative_offsets = (0..NEGATIVE_SAMPLE_COUNT)
+            .map(|_| random.isize(-NEGATIVE_SAMPLE_RADIUS..NEGATIVE_SAMPLE_RADIUS));
+        let readings: Vec<_> = std::iter::once(0)
+            .chain(negative_offsets)
+            .filter_map(|offset| Some((examples.get_reading_features(example, offset)?, 0.0)))
+            .collect();
+        self.embedding_model
+            .learn_choice(&context, &readings, NEGATIVE_LEARNING_RATE * rate_scale);
+
+        let alternatives = list_alternatives(
+            examples.lexicon,
+            &examples.get_word(example),
+            examples.count_spelling(example),
+        );
+        if alternatives.len() > 1 {
+            let readings: Vec<_> = alternatives
+                .iter()
+                .map(|(word, count)| (list_reading_features(word), count.ln()))
+                .collect();
+            self.embedding_model.learn_choice(
+                &context,
+                &readings,
+                ALTERNATIVE_LEARNING_RATE * rate_scale,
+            );
+        }
     }
 }
 

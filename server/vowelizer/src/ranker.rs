@@ -2,7 +2,7 @@
 
 use borsh::{BorshDeserialize, BorshSerialize};
 
-use crate::evidence::{Evidence, SCORE_COUNT, SHARED_FEATURE_COUNT};
+use crate::evidence::{Evidence, FORM_FEATURE_COUNT, SCORE_COUNT, SHARED_FEATURE_COUNT};
 use crate::math::{add_scaled, apply_softmax, compute_dot, concatenate_values, create_random_rows};
 
 /// Each score, its distance from the highest among the candidates, and the shared features.
@@ -29,7 +29,7 @@ impl Ranker {
                 INITIAL_WEIGHTS
                     .get(index)
                     .copied()
-                    .unwrap_or(0.5 * f32::from(index < SCORE_COUNT))
+                    .unwrap_or(0.5 * f32::from(index < SCORE_COUNT - FORM_FEATURE_COUNT))
             }),
             hidden_weights: create_random_rows(INPUT_SIZE, 0.3, random),
             output_weights: create_random_rows(1, 0.05, random)[0],

@@ -110,6 +110,17 @@ fn align_marks(source: &[Glyph], target: &mut [Glyph]) -> bool {
     false
 }
 
+/// Counts the vowel letters that a plene spelling would add to `glyphs`.
+pub fn count_omitted_letters(glyphs: &[Glyph]) -> usize {
+    let omits_letter = |pair: &&[Glyph]| match pair[0].vowel() {
+        Some(KUBUTZ) => true,
+        Some(HOLAM) => pair[0].letter() != 'ו' && pair[1].letter() != 'א',
+        Some(HIRIQ) => pair[1].has_dagesh(),
+        _ => false,
+    };
+    glyphs.windows(2).filter(omits_letter).count()
+}
+
 /// Identifies a vowelled word in any spelling.
 pub fn hash_reading(word: &Word) -> u32 {
     hash_glyphs(&reduce_spelling(word))
@@ -162,4 +173,22 @@ pub fn extract_stem(word: &Word, start_index: usize) -> Word {
     let mut stem = reduce_spelling(&word.copy_tail(start_index));
     stem[0] = stem[0].with_dagesh(false);
     stem
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::tokenizer::tokenize_text;
+
+    #[test]
+    fn counts_the_letters_that_a_plene_spelling_adds() {
+        let (tokens, _) = tokenize_text("שֻׁלְחָן גָּדֹל סִפֵּר סִיפֵּר גָּדוֹל רֹאשׁ");
+
+        let counts: Vec<_> = tokens
+            .iter()
+            .map(|token| count_omitted_letters(&token.word))
+            .collect();
+
+        assert_eq!(counts, [1, 1, 1, 0, 0, 0]);
+    }
 }

@@ -3,27 +3,32 @@
 use crate::context::Context;
 use crate::genre::find_main_genre;
 use crate::hash::{combine_hash, tag_features};
-use crate::math::apply_softmax;
+use crate::morphology::hash_morphology;
 use crate::spelling::{count_prefix_letters, extract_stem, reduce_spelling};
 use crate::word::{Word, hash_glyphs, hash_skeleton, hash_spelling, hash_vowels};
 
-pub const CONTEXT_FEATURE_COUNT: usize = 20;
-const MIN_ERROR: f32 = 0.005;
+/// The first features of a reading, which identify its word or stem. The others describe its form.
+pub const LEXICAL_FEATURE_COUNT: usize = 3;
 
-pub type ReadingFeatures = [u32; 6];
-pub type ContextFeatures = [u32; CONTEXT_FEATURE_COUNT];
+pub type ReadingFeatures = [u32; 9];
+pub type ContextFeatures = [u32; 24];
 
 pub fn list_reading_features(word: &Word) -> ReadingFeatures {
     let reduced = reduce_spelling(word);
     let prefix_length = count_prefix_letters(word);
     let stem = extract_stem(word, prefix_length);
+    let morphology = hash_morphology(word);
+    let (prefix, ending) = (hash_glyphs(&word[..prefix_length]), hash_ending(&reduced));
     tag_features([
         hash_glyphs(&reduced),
         hash_glyphs(&stem),
+        morphology.invariant_base,
+        morphology.pattern,
         hash_template(&stem),
-        hash_ending(&reduced),
         hash_beginning(&reduced),
-        hash_glyphs(&word[..prefix_length]),
+        prefix,
+        ending,
+        combine_hash(prefix, ending),
     ])
 }
 
@@ -51,9 +56,13 @@ pub fn list_context_features(context: &Context) -> ContextFeatures {
         combine_hash(hash_beginning(&next), after),
         combine_hash(hash_spelling(next.get_first(1)), after),
         hash_template(&next),
+        hash_spelling(&context.next[0]),
         hash_glyphs(&second_previous),
-        hash_glyphs(&second_next),
+        hash_stem(&context.previous[1]),
+        hash_beginning(&second_previous),
         hash_ending(&second_previous),
+        hash_glyphs(&second_next),
+        hash_stem(&context.next[1]),
         hash_beginning(&second_next),
         hash_ending(&second_next),
     ])
@@ -83,35 +92,4 @@ fn hash_suffix_letter(word: &Word) -> u32 {
         .last()
         .filter(|glyph| "אהויךםןת".contains(glyph.letter()));
     suffix.map_or(0, |&glyph| glyph.into())
-}
-
-/// One training example: the readings of a word, each with a prior score that the model learns to correct.
-pub struct Choice {
-    pub context: ContextFeatures,
-    /// The first is the correct one.
-    pub readings: Vec<(ReadingFeatures, f32)>,
-}
-
-impl Choice {
-    /// Returns the gradient of the log likelihood for each reading where it is not negligible.
-    pub fn compute_errors(
-        &self,
-        score_reading: impl Fn(&ReadingFeatures) -> f32,
-    ) -> Vec<(&ReadingFeatures, f32)> {
-        let mut probabilities: Vec<f32> = self
-            .readings
-            .iter()
-            .map(|(reading, prior)| prior + score_reading(reading))
-            .collect();
-        apply_softmax(&mut probabilities);
-        probabilities[0] -= 1.0;
-        let errors = self
-            .readings
-            .iter()
-            .zip(probabilities)
-            .map(|((reading, _), gradient)| (reading, -gradient));
-        errors
-            .filter(|(_, error)| error.abs() > MIN_ERROR)
-            .collect()
-    }
 }
