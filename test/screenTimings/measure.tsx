@@ -1,7 +1,7 @@
 // Run by `npm run bench -- screens`, and not by `npm test`.
 import { stdout } from 'node:process';
 
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
 import { App } from '@/app/App';
@@ -15,7 +15,16 @@ const ROUND_COUNT = 3;
 const IDLE_TICK_COUNT = 5;
 const TIMEOUT_MS = 900_000;
 
-/** One walk through the app. A named step is timed; the others only lead on. */
+const toggleRestoreSwitch = () => fireEvent(screen.getByRole('switch'), 'valueChange', true);
+const enableScreenReader = ({ services }) => act(() => services.screenReader.isEnabled.setValue(true));
+const queueSavedBackup = ({ scanning, sharedFiles }) =>
+  scanning.queueFile('backup.zip', sharedFiles.at(-1).content);
+const listBackSteps = (count) => Array(count).fill(['Back']);
+
+/**
+ * One walk through every screen. A step is a button's name or a function of the phone. One with a screen's name is timed,
+ * up to the heading that its third item names, if any; the others only lead on.
+ */
 const STEPS = [
   [/^Tanakh,/, 'Category'],
   ['Genesis', 'Book Detail'],
@@ -25,32 +34,75 @@ const STEPS = [
   ['Menu'],
   ['Move', 'Move'],
   ['Back'],
+  ['Menu'],
+  ['Rename', 'Rename'],
+  ['Back'],
   [/^(Start reading|Continue where)/, 'Reader'],
   ['More', 'Reader menu'],
   [/^History/, 'History'],
   ['Back'],
-  ['More'],
-  [/^Export/, 'Export'],
-  ['Back'],
+  ...['Bookmark', 'Go to paragraph', 'Export'].flatMap((title) => [
+    ['More'],
+    [new RegExp(`^${title}`), title],
+    ['Back'],
+  ]),
   [/^Edit cycle/, 'Cycle Editor'],
   ['Add a layer', 'layer picker'],
-  ...Array(5).fill(['Back']),
+  ...listBackSteps(2),
+  ['Read aloud'],
+  ['Download the voice'],
+  [/^Now reading/, 'Now reading'],
+  ['Stop reading'],
+  ...listBackSteps(4),
   [/^Search/, 'Search'],
   ['Back'],
   [/^Daily learning/, 'Daily'],
+  [/, Weekly Portion · /, 'Portion'],
   ['Back'],
+  [/^Prayer Book/, 'Prayer Book'],
+  ['Weekday'],
+  ['Morning', 'a prayer service'],
+  ...listBackSteps(4),
   ['Add a book', 'Add a book'],
   ['Back'],
   [/^My scans/],
   ['Sefer', 'Book Detail of a scan'],
   [/^Review and edit/, 'Review scan'],
+  [/יסוד החסידות/, 'scan paragraph editor'],
   ['Back'],
+  ['Add pages'],
+  [/^Photograph/, 'Capture'],
+  ...listBackSteps(2),
   [/^Send to publisher/, 'Send to publisher'],
-  ...Array(3).fill(['Back']),
+  ...listBackSteps(3),
   ['Settings', 'Settings'],
-  ...['Cycles', 'Text and appearance', 'Read aloud', 'Braille display', 'Storage', 'Backup', 'About'].flatMap(
-    (title) => [[new RegExp(`^${title}`), title], ['Back']],
-  ),
+  ...[
+    ['Cycles'],
+    ['Text and appearance', [/^Typeface/, 'Typeface']],
+    ['Read aloud', [/^Voice licence/, 'Voice licence']],
+    ['Schedules and rite'],
+    ['Braille display'],
+    ['Shortcuts'],
+    ['Assigned keys', ['Next cycle', 'key capture']],
+    ['Language'],
+    ['Storage'],
+    ['About', [/^MIT/, 'Licence']],
+  ].flatMap(([title, ...childSteps]) => [
+    [new RegExp(`^${title}`), title],
+    ...childSteps,
+    ...listBackSteps(1 + childSteps.length),
+  ]),
+  [toggleRestoreSwitch, 'Restore arrangement'],
+  ['Back'],
+  [/^Backup/, 'Backup'],
+  [/^Save a backup/, 'Backup made', 'Backup made'],
+  [queueSavedBackup],
+  ['Back'],
+  [/^Backup/],
+  [/^Restore from/],
+  ['Restore', 'Restored', 'Backup restored'],
+  ['Go to Library'],
+  [enableScreenReader, 'display set-up', 'Set up your display'],
 ];
 
 let lastCommitMs = 0;
@@ -68,19 +120,23 @@ async function measureUntilIdle(action) {
 }
 
 async function measureWalk(scale) {
-  const { services } = await createScaledPhone(scale);
+  const phone = await createScaledPhone(scale);
   const launchApp = () =>
     render(
       <Profiler id="app" onRender={() => (lastCommitMs = performance.now())}>
-        <App services={services} />
+        <App services={phone.services} />
       </Profiler>,
     );
   const times = { 'first launch': await measureUntilIdle(launchApp) };
   await screen.unmount();
   times.launch = await measureUntilIdle(launchApp);
-  for (const [name, screenName] of STEPS) {
-    const [button] = await screen.findAllByRole('button', { name });
-    const elapsedMs = await measureUntilIdle(() => fireEvent.press(button));
+  for (const [target, screenName, headingName] of STEPS) {
+    const [button] =
+      typeof target === 'function' ? [] : await screen.findAllByRole('button', { name: target });
+    const elapsedMs = await measureUntilIdle(async () => {
+      await (button ? fireEvent.press(button) : target(phone));
+      if (headingName) await screen.findByRole('heading', { name: headingName });
+    });
     if (screenName) times[screenName] = elapsedMs;
   }
   await screen.unmount();

@@ -1,14 +1,24 @@
+import { PRAYER_BOOK_IDS } from '@/domain/prayer/menu';
 import { createBookmark } from '@/domain/reader/bookmark';
 import { convertRecognizedBlocks } from '@/domain/scans/blocks';
+import { createObservableValue } from '@/services/device/observableValue';
 import { writeBookmark } from '@/services/storage/bookmarks';
 import { openDatabase } from '@/services/storage/database';
+import { writeKeyBinding } from '@/services/storage/keyBindings';
 import { appendLibraryEdit } from '@/services/storage/libraryEdits';
 import { writePosition } from '@/services/storage/positions';
 import { insertPages, updatePage } from '@/services/storage/scanPages';
 import { upsertScan } from '@/services/storage/scans';
 import { recordVisit } from '@/services/storage/visits';
 
-import { buildBook, buildCategory, buildParagraphs, buildSectionSummaries } from '../builders';
+import {
+  buildBook,
+  buildCategory,
+  buildContents,
+  buildParagraphs,
+  buildSectionSummaries,
+  buildSectionSummary,
+} from '../builders';
 import { createPhone } from '../fakes/phone';
 import { buildRecognizedPage } from '../fakes/scanning';
 
@@ -20,11 +30,29 @@ const COUNTS = {
   commentators: 50,
   sections: 50,
   paragraphs: 30,
+  prayers: 40,
   savedItems: 10,
   scanPages: 20,
 };
 
 const listIndexes = (count) => Array.from({ length: count }, (_, index) => index);
+
+/** Every prayer is in the morning service. */
+function buildPrayerContents(prayerCount) {
+  const bookId = PRAYER_BOOK_IDS.ashkenaz;
+  return buildContents({
+    book: buildBook({ id: bookId, titleEn: 'Siddur Ashkenaz', categoryId: 'liturgy.siddur' }),
+    groups: [{ level1: 1, labelEn: 'Weekday · Shacharit', labelHe: 'ימות החול · שחרית' }],
+    sections: listIndexes(prayerCount).map((index) =>
+      buildSectionSummary(index + 1, {
+        id: `${bookId}.weekday.shacharit.p${index}`,
+        bookId,
+        level1: 1,
+        number: null,
+      }),
+    ),
+  });
+}
 
 function scaleLibrary(library, scale) {
   const { catalog, contents, sections } = library;
@@ -49,6 +77,7 @@ function scaleLibrary(library, scale) {
     });
   }
   contents.genesis.sections = buildSectionSummaries(COUNTS.sections * scale);
+  contents[PRAYER_BOOK_IDS.ashkenaz] = buildPrayerContents(COUNTS.prayers * scale);
   sections['genesis.1'].paragraphs = buildParagraphs(COUNTS.paragraphs * scale);
 }
 
@@ -74,6 +103,10 @@ async function storeUserData(database, scale) {
       database,
       createBookmark({ ...names, bookId: 'genesis', sectionId: 'genesis.1', paragraphIndex: index }, now),
     );
+    await writeKeyBinding(database, {
+      keyName: `Alt+F${index}`,
+      command: { type: 'openBook', bookId: `b${index}` },
+    });
     await appendLibraryEdit(database, {
       targetKind: 'book',
       targetId: `b${index}`,
@@ -96,6 +129,7 @@ async function storeUserData(database, scale) {
 /** A phone on which every list is `scale` times its usual length. */
 export async function createScaledPhone(scale) {
   const phone = createPhone({ isScreenReaderEnabled: false });
+  phone.services.screenReader.isEnabled = createObservableValue(false);
   scaleLibrary(phone.server.library, scale);
   await storeUserData(await openDatabase(phone.storage.connection), scale);
   return phone;
