@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { useTheme } from '@/context/ThemeContext';
+import { isolateForeignTitles } from '@/domain/text/bidi';
 import { containsHebrew } from '@/domain/text/runs';
 import { useAccessibleLabel } from '@/hooks/useAccessibleLabel';
 import type { ColorPalette } from '@/theme/colors';
@@ -33,6 +34,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const theme = useTheme();
   const label = useAccessibleLabel()(children);
+  const visibleText = isolateForeignTitles(children, theme.direction);
   const layoutStyle: TextStyle = {
     color: theme.colors[color],
     textAlign: isCentered ? 'center' : 'start',
@@ -42,12 +44,12 @@ export function AppText({
     <Text
       // On iOS, updating a mounted Text posts a layout notification that disturbs VoiceOver; replacing it does not.
       key={`${color}:${children}`}
-      aria-label={label === children ? undefined : label}
+      aria-label={label === visibleText ? undefined : label}
       {...props}
       allowFontScaling={false}
       style={[getInterfaceTextStyle(theme, variant, children), layoutStyle, style]}
     >
-      {children}
+      {visibleText}
     </Text>
   );
 }

@@ -13,10 +13,14 @@ interface ReaderHeaderProps {
 export function ReaderHeader({ reader, onOpenMenu, onOpenContents }: ReaderHeaderProps): ReactElement {
   const { t, localizeValue } = useLocalization();
   const section = reader.section.data;
+  const title = localizeValue(reader.outline?.ref, reader.outline?.refHe);
+  const groupLabel = localizeValue(reader.outline?.groupLabelEn, reader.outline?.groupLabelHe);
+  // The reference of a scan's section has the group as one of its comma-separated parts.
+  const isGroupInTitle = `, ${title},`.includes(`, ${groupLabel},`);
   return (
     <NavigationHeader
-      title={localizeValue(reader.outline?.ref, reader.outline?.refHe)}
-      subtitle={localizeValue(reader.outline?.groupLabelEn, reader.outline?.groupLabelHe)}
+      title={title}
+      subtitle={isGroupInTitle ? undefined : groupLabel}
       takesFocus={!section}
       actions={[
         { icon: 'list-outline', label: t('reader.contents'), onPress: onOpenContents },

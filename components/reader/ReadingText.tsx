@@ -5,6 +5,7 @@ import { DirectionView } from '@/components/common/DirectionView';
 import { useSettings } from '@/context/SettingsContext';
 import { useTheme } from '@/context/ThemeContext';
 import { getDirection } from '@/domain/language';
+import { DIRECTION_MARKS } from '@/domain/text/bidi';
 import { getFittingFontSize } from '@/domain/text/fontSize';
 import type { RichText } from '@/domain/text/richText';
 import { getScript, splitIntoRuns, type Script, type TextRun } from '@/domain/text/runs';
@@ -16,9 +17,6 @@ import {
   type Typeface,
   type TypeSize,
 } from '@/theme/typography';
-
-/** Android takes a paragraph's direction from its first strong character, so each one starts with a mark. */
-const DIRECTION_MARKS = { ltr: '\u200E', rtl: '\u200F' };
 
 /** Lines do not break after a hyphen that follows a Hebrew letter unless a zero-width space allows it. */
 const HEBREW_HYPHEN_PATTERN = /[־-]/g;

@@ -58,7 +58,7 @@ it('acceptance check 7: a page photographed in airplane mode is recognised and s
   await pressButtons('Done', 'Save to My scans');
   await pressButton('Start reading');
 
-  expect(await screen.findByText('End of פרק ראשון. 1 paragraph.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('End of פרק ראשון. 1 paragraph.')).toBeOnTheScreen();
   expect(getParagraphLabel(1)).toBe(PARAGRAPH);
   expect(phone.server.requestPaths).toEqual([]);
   expect(otherChannels.flatMap((channel) => channel.mock.calls)).toEqual([]);

@@ -44,7 +44,28 @@ it('sections by a paragraph that the user has made a heading', async () => {
   await screen.findByText('One heading level found');
   await pressButtons('Save to My scans', 'Start reading');
 
-  expect(await screen.findByText('End of Sefer, הקדמה. 1 paragraph.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('End of Sefer, הקדמה. 1 paragraph.')).toBeOnTheScreen();
+});
+
+it('separates a Hebrew title from the count in the visible end marker, and not in its label', async () => {
+  await saveScan();
+
+  await pressButton('Start reading');
+
+  expect(await screen.findByLabelText('End of Sefer, שער הזהירות, פרק א. 2 paragraphs.')).toHaveTextContent(
+    'End of Sefer, שער הזהירות, פרק א\u200E. 2 paragraphs.',
+  );
+});
+
+it('names the first-level heading once in the Reader’s header', async () => {
+  await saveScan();
+
+  await pressButton('Start reading');
+
+  expect(await screen.findByRole('heading', { name: /^Sefer, שער/ })).toHaveProp(
+    'aria-label',
+    'Sefer, שער הזהירות, פרק א',
+  );
 });
 
 it('lists a scan in My scans on a phone that has never been online', async () => {
@@ -145,5 +166,5 @@ it('starts no section at a running head that was read as a heading', async () =>
 
   await pressButton('Start reading');
 
-  expect(await screen.findByText('End of Sefer, הלכות שבת. 3 paragraphs.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('End of Sefer, הלכות שבת. 3 paragraphs.')).toBeOnTheScreen();
 });
