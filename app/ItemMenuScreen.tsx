@@ -87,7 +87,7 @@ export function ItemMenuScreen({ navigation, route }: ScreenProps<'ItemMenu'>): 
         <>
           <Card>
             <Row
-              icon="pencil-outline"
+              icon="create-outline"
               title={t('arrangement.rename')}
               onPress={() => navigation.replace('Rename', { item })}
             />

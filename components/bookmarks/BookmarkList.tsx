@@ -39,7 +39,7 @@ export function BookmarkList({ contents, onOpen, onEdit, onDelete }: BookmarkLis
           });
           const name = bookmark.label || location;
           const actions = [
-            { icon: 'pencil-outline', label: t('bookmarks.edit', { name }), onPress: () => onEdit(bookmark) },
+            { icon: 'create-outline', label: t('bookmarks.edit', { name }), onPress: () => onEdit(bookmark) },
             {
               icon: 'trash-outline',
               label: t('bookmarks.delete', { name }),

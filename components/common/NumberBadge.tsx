@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { createStylesHook } from '@/context/ThemeContext';
 import { RADIUS, SIZE, SPACING } from '@/theme/layout';
 import { getInterfaceScale } from '@/theme/theme';
+import { INTERFACE_TYPE } from '@/theme/typography';
 
 import { AppText } from './AppText';
 
-const BADGE_SIZE = 32;
+const MIN_BADGE_SIZE = 32;
 
 export function NumberBadge({ number }: { number: number }): ReactElement {
   const styles = useStyles();
@@ -22,7 +23,10 @@ export function NumberBadge({ number }: { number: number }): ReactElement {
 
 const useStyles = createStylesHook((theme) => {
   const { colors, needsOutlines } = theme;
-  const size = BADGE_SIZE * getInterfaceScale(theme, 'label');
+  const size = Math.max(
+    MIN_BADGE_SIZE,
+    INTERFACE_TYPE.label.lineHeight * getInterfaceScale(theme, 'label') + SPACING.xxs,
+  );
   return {
     badge: {
       minWidth: size,

@@ -71,7 +71,7 @@ export function PlaybackNotice({
       onSendScan(position.bookId);
     };
     if (isScanSent) return { label: t('speech.checkApproval'), onPress };
-    return { label: t('speech.sendScan'), icon: 'send-outline', variant: 'filled', onPress };
+    return { label: t('speech.sendScan'), icon: 'paper-plane-outline', variant: 'filled', onPress };
   }
 
   return (
