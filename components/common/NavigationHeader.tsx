@@ -13,6 +13,8 @@ import { ScreenHeading } from './ScreenHeading';
 
 const MIN_TITLE_WIDTH = 160;
 const MAX_CENTERED_TITLE_LENGTH = 20;
+/** The bar does not scroll, so a long name of the user's must not fill the screen. */
+const MAX_TITLE_LINE_COUNT = 3;
 
 interface NavigationHeaderProps {
   /** Omitted on a screen whose body starts with a `PageTitle`. */
@@ -53,7 +55,7 @@ export function NavigationHeader({
             takesFocus={takesFocus}
             takesFocusOnMount={takesFocusOnMount}
           >
-            <AppText variant="barTitle" isCentered>
+            <AppText variant="barTitle" isCentered numberOfLines={MAX_TITLE_LINE_COUNT}>
               {title}
             </AppText>
             {subtitle && !isLargeText && (
