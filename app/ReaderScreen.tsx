@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { OfflineBookState } from '@/components/book/OfflineBookState';
 import { ResourceView } from '@/components/common/ResourceView';
 import { Screen, ScreenBody } from '@/components/common/Screen';
 import { StateMessage } from '@/components/common/StateMessage';
-import { DownloadCard } from '@/components/downloads/DownloadCard';
 import { PresetBar } from '@/components/reader/PresetBar';
 import { ReaderHeader } from '@/components/reader/ReaderHeader';
 import { ReaderNotice } from '@/components/reader/ReaderNotice';
@@ -79,17 +79,20 @@ export function ReaderScreen({ navigation, route }: ScreenProps<'Reader'>): Reac
           </>
         ) : (
           <ScreenBody>
-            <ResourceView resource={section} skeleton="paragraphs">
-              {() => (
-                <StateMessage
-                  icon="document-outline"
-                  title={t('reader.emptyTitle')}
-                  message={t('reader.emptyMessage')}
-                  action={{ label: t('reader.contents'), onPress: openContents }}
-                />
-              )}
-            </ResourceView>
-            {isOfflineError(section.error) && <DownloadCard bookId={state.bookId} />}
+            {isOfflineError(section.error) ? (
+              <OfflineBookState bookId={state.bookId} onRetry={section.retry} />
+            ) : (
+              <ResourceView resource={section} skeleton="paragraphs">
+                {() => (
+                  <StateMessage
+                    icon="document-outline"
+                    title={t('reader.emptyTitle')}
+                    message={t('reader.emptyMessage')}
+                    action={{ label: t('reader.contents'), onPress: openContents }}
+                  />
+                )}
+              </ResourceView>
+            )}
             {reader.outline && (section.error || section.data) && (
               <SectionButtons
                 adjacentSections={reader.outline}

@@ -6,7 +6,7 @@ import { DownloadCard } from '@/components/downloads/DownloadCard';
 import { useDownloadManager, useDownloads } from '@/context/DownloadsContext';
 import { useLocalization } from '@/context/LanguageContext';
 
-/** The body of Book Detail when the phone is offline and has never had the book's contents. */
+/** Stands in for a book's contents or section that the phone does not have while it is offline. */
 export function OfflineBookState({ bookId, onRetry }: { bookId: string; onRetry: () => void }): ReactElement {
   const { t } = useLocalization();
   const manager = useDownloadManager();
