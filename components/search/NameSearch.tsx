@@ -1,13 +1,13 @@
 import { useImperativeHandle, type ReactElement, type Ref } from 'react';
 
 import { Group } from '@/components/common/Group';
-import { Note } from '@/components/common/Note';
 import { ResourceView } from '@/components/common/ResourceView';
 import { useLocalization } from '@/context/LanguageContext';
 import type { NameSearchResult } from '@/domain/search/types';
 import { useNameSearch } from '@/hooks/useNameSearch';
 
 import { NameResults } from './NameResults';
+import { SearchNote } from './SearchNote';
 import { SearchSuggestions } from './SearchSuggestions';
 
 export interface NameSearchHandle {
@@ -40,7 +40,7 @@ export function NameSearch({ ref, query, onSelectSuggestion, onOpen }: NameSearc
           <NameResults results={results} onOpen={onOpen} />
         ) : (
           <Group title={t('library.books')}>
-            <Note>{t('search.noNames')}</Note>
+            <SearchNote icon="search-outline">{t('search.noNames')}</SearchNote>
           </Group>
         )
       }

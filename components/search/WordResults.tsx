@@ -6,7 +6,6 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { DecoratedTouchable } from '@/components/common/DecoratedTouchable';
 import { Group } from '@/components/common/Group';
-import { Note } from '@/components/common/Note';
 import { ReadingText } from '@/components/reader/ReadingText';
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
@@ -20,6 +19,8 @@ import { useWordHits } from '@/hooks/useWordHits';
 import type { WordHit } from '@/services/wordSearch/types';
 import { SIZE, SPACING } from '@/theme/layout';
 
+import { SearchNote } from './SearchNote';
+
 interface WordResultsProps {
   query: string;
   bookId: string | undefined;
@@ -31,11 +32,17 @@ export function WordResults({ query, bookId, onOpen }: WordResultsProps): ReactE
   const { hits, hasDownloads, isIndexing, hasFailed, showMore } = useWordHits(query, bookId);
   return (
     <Group title={t('search.inText')}>
-      {!hasDownloads && <Note>{t(bookId ? 'search.downloadBook' : 'search.downloadBooks')}</Note>}
-      {hasDownloads && hasFailed && <Note>{t('search.failed')}</Note>}
-      {hasDownloads && !hasFailed && isIndexing && <Note>{t('search.indexing')}</Note>}
+      {!hasDownloads && (
+        <SearchNote icon="cloud-download-outline">
+          {t(bookId ? 'search.downloadBook' : 'search.downloadBooks')}
+        </SearchNote>
+      )}
+      {hasDownloads && hasFailed && <SearchNote icon="alert-circle-outline">{t('search.failed')}</SearchNote>}
+      {hasDownloads && !hasFailed && isIndexing && (
+        <SearchNote icon="hourglass-outline">{t('search.indexing')}</SearchNote>
+      )}
       {hasDownloads && !isIndexing && hits?.length === 0 && (
-        <Note>{t(bookId ? 'search.noWordsInBook' : 'search.noWords')}</Note>
+        <SearchNote icon="search-outline">{t(bookId ? 'search.noWordsInBook' : 'search.noWords')}</SearchNote>
       )}
       {hasDownloads && !!hits?.length && (
         <Card>
