@@ -1,18 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { CardBlock } from '@/components/common/CardBlock';
-import { DirectionView } from '@/components/common/DirectionView';
+import { Note } from '@/components/common/Note';
 import { Page } from '@/components/common/Page';
 import { ResourceView } from '@/components/common/ResourceView';
+import { LicenseText } from '@/components/settings/LicenseText';
 import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
 import { useSpeech } from '@/context/SpeechContext';
 
-/** The voice's notice word for word, and so in English in both interfaces. */
 export function VoiceLicenseScreen(): ReactElement {
   const { t } = useLocalization();
   const { accent } = useSettings().settings;
@@ -26,23 +23,14 @@ export function VoiceLicenseScreen(): ReactElement {
     <Page title={t('speech.license')}>
       <ResourceView resource={{ data, error, retry: () => void refetch() }} skeleton="paragraphs">
         {(license) => (
-          <DirectionView direction="ltr">
+          <>
+            <Note>{t('about.licenseNote')}</Note>
             <Card>
-              <CardBlock>
-                {license.split(/\n\s*\n/).map((paragraph, index) => (
-                  <AppText key={index} variant="caption" selectable style={styles.english}>
-                    {paragraph.replace(/\s+/g, ' ').trim()}
-                  </AppText>
-                ))}
-              </CardBlock>
+              <LicenseText text={license} />
             </Card>
-          </DirectionView>
+          </>
         )}
       </ResourceView>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  english: { writingDirection: 'ltr' },
-});
