@@ -10,6 +10,7 @@ import { useLocalization } from '@/context/LanguageContext';
 import { createCommentatorSearch } from '@/domain/cycles/commentators';
 import { createCommentaryLayer, type Cycle, type Layer } from '@/domain/cycles/cycle';
 import { hasLayer } from '@/domain/cycles/editing';
+import { restoreGershayim } from '@/domain/hebrew/gershayim';
 import type { BookContents, Commentator } from '@/domain/library/types';
 
 /** The catalogue has hundreds of commentators; the rest are reached by search. */
@@ -25,7 +26,7 @@ interface CommentatorListProps {
 }
 
 function createLayer({ id, nameEn, nameHe }: Commentator): Layer {
-  return createCommentaryLayer(id, nameEn, nameHe);
+  return createCommentaryLayer(id, nameEn, restoreGershayim(nameHe));
 }
 
 /** The commentators that match `query`: those on the open book first, in the catalogue's order, then the others. */
@@ -51,7 +52,7 @@ export function CommentatorList({
     return (
       <Row
         key={commentator.id}
-        title={localizeValue(commentator.nameEn, commentator.nameHe)}
+        title={localizeValue(commentator.nameEn, restoreGershayim(commentator.nameHe))}
         description={isAdded ? t('cycles.alreadyAdded') : undefined}
         hebrewTitle={commentator.nameHe}
         accessory={<Icon name={isAdded ? 'checkmark' : 'add'} />}
