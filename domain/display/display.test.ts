@@ -18,11 +18,13 @@ it('recognises no model among other devices', () => {
 });
 
 it.each([
-  [14, '1 Ch'],
-  [20, '1 Chumash'],
-  [80, '1 Chumash'],
-])('fits a preset label to %i cells', (cellCount, expected) => {
-  expect(fitPresetLabel('1 Chumash', cellCount)).toBe(expected);
+  ['1 Chumash', 14, '1 Chumash'],
+  ['6 Chumash with Rashi', 14, '6 Chumash'],
+  ['6 Chumash with Rashi', 16, '6 Chumash with'],
+  ['6 Chumash with Rashi', 40, '6 Chumash with Rashi'],
+  ['6 Commentaries', 14, '6 Commentari'],
+])('fits the preset label "%s" to %i cells', (label, cellCount, expected) => {
+  expect(fitPresetLabel(label, cellCount)).toBe(expected);
 });
 
 it.each([

@@ -52,12 +52,12 @@ it('starts a label with the layer and number when the prefix is on', async () =>
   expect(getParagraphLabel(3)).toBe('רש״י 3 דיבור ראשון דיבור שני');
 });
 
-it('fits the preset labels to a 14-cell display', async () => {
+it('gives a preset label the whole line of a 14-cell display', async () => {
   await openGenesis();
 
   await pressButtons(...BRAILLE_SETTINGS, ...Array(4).fill(/^Less, \d+, Cells/), 'Back', 'Back');
 
-  expect(screen.getByRole('button', { selected: true }).props.accessibilityLabel).toBe('1 Ch');
+  expect(screen.getByRole('button', { selected: true }).props.accessibilityLabel).toBe('1 Chumash');
 });
 
 it('offers detection only where the platform lists paired devices', async () => {
