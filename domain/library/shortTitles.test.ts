@@ -19,8 +19,36 @@ it('shortens a whole series when some of it needs that', () => {
   expect(listShortTitles(titles)).toEqual(['Genesis', 'Job', 'Joel']);
 });
 
-it('keeps the last word of a title that starts another', () => {
-  expect(listShortTitles(['Likutei Moharan', 'Likutei Moharan II'])).toEqual(['Moharan', 'Moharan II']);
+it.each([
+  ['Shulchan Arukh', 'Shulchan Arukh HaRav'],
+  ['Responsa of Rema', 'Responsa of Rashi'],
+])('splits no name to distinguish "%s" from "%s"', (...titles) => {
+  expect(listShortTitles(titles)).toEqual(titles);
+});
+
+it('drops the words that most rows start with', () => {
+  const titles = ['Job', 'Psalms', 'Proverbs', 'Ruth'].map((name) => `Aramaic Targum to ${name}`);
+
+  expect(listShortTitles(titles)).toEqual(['Job', 'Psalms', 'Proverbs', 'Ruth']);
+});
+
+it('keeps the name that three tractates share', () => {
+  const titles = ['Kamma', 'Metzia', 'Batra'].map((name) => `Rashba on Bava ${name}`);
+
+  expect(listShortTitles(titles)).toEqual(['Bava Kamma', 'Bava Metzia', 'Bava Batra']);
+});
+
+it.each([
+  [
+    ['Noda BiYehudah I', 'Noda BiYehudah II'],
+    ['I', 'II'],
+  ],
+  [
+    ['Mishnah Berurah 242', 'Mishnah Berurah 243'],
+    ['242', '243'],
+  ],
+])('returns the number where only that distinguishes %j', (titles, expected) => {
+  expect(listShortTitles(titles)).toEqual(expected);
 });
 
 it('keeps the word before a volume number', () => {
