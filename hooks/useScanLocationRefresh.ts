@@ -7,9 +7,9 @@ import type { ScanSnapshot } from '@/services/scans/ScanStore';
 import { POSITIONS_QUERY_KEY } from './usePositions';
 
 const formatRevisions = ({ scans }: ScanSnapshot): string =>
-  scans.map(({ id, revision }) => `${id} ${revision}`).join();
+  scans.map(({ id, revision, title }) => `${id} ${revision} ${title}`).join();
 
-/** Rereads the bookmarks and positions after a scan is revised or deleted, which moves or deletes its own. */
+/** Rereads the bookmarks and positions after a scan is revised, renamed or deleted, which changes its own. */
 export function useScanLocationRefresh(): void {
   const { store } = useScanLibrary();
   const queryClient = useQueryClient();

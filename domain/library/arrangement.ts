@@ -92,7 +92,7 @@ export function arrangeCatalog(providerCatalog: Catalog, edits: readonly Library
   };
 }
 
-function findName(
+export function findName(
   edits: readonly LibraryEdit[],
   targetKind: LibraryEdit['targetKind'],
   targetId: string,

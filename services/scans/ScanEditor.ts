@@ -13,7 +13,7 @@ import {
 } from '@/services/storage/scanPages';
 import { updateScan } from '@/services/storage/scans';
 
-import { reviseScan } from './revision';
+import { renameScan, reviseScan } from './revision';
 import type { ScanStore } from './ScanStore';
 
 const LANGUAGE_SAMPLE_PAGE_COUNT = 5;
@@ -43,7 +43,11 @@ export class ScanEditor {
   }
 
   setTitle(scanId: string, title: string): Promise<void> {
-    return this.store.applyWrite((database) => updateScan(database, scanId, { title }));
+    return this.store.applyWrite(async (database) => {
+      // A debounced call can follow the scan's deletion.
+      const scan = this.store.findScan(scanId);
+      if (scan) await renameScan(database, scan, title);
+    });
   }
 
   setLanguage(scanId: string, language: ScanLanguage): Promise<void> {
@@ -65,7 +69,7 @@ export class ScanEditor {
   /** Adds the reviewed pages to the book. */
   saveScan(scanId: string, title: string): Promise<void> {
     return this.applyScanWrite(scanId, async (database, scan) => {
-      await updateScan(database, scanId, { title });
+      await renameScan(database, scan, title);
       if (!hasUnsavedPages(scan)) return;
       await reviseScan(database, { ...scan, title }, () =>
         changePageStates(database, scanId, 'inReview', 'saved'),

@@ -29,14 +29,31 @@ export async function reviseScan(
   scan: Scan,
   changeText: () => Promise<void>,
 ): Promise<void> {
-  const readOutline = async (): Promise<ScanOutline> =>
-    buildScanOutline(await listOutlineBlocks(database, scan.id));
-  const oldOutline = await readOutline();
+  const oldOutline = await readOutline(database, scan);
   // The revision comes first: if the app is killed between the writes, no changed text keeps its approval.
   await updateScan(database, scan.id, { revision: getNextRevision(scan.revision, new Date()) });
   await changeText();
-  const newOutline = await readOutline();
+  await relocateItems(database, scan, oldOutline, await readOutline(database, scan));
+}
 
+/** Sets the title of `scan`, also in the references of its bookmarks, positions and visits. The revision is kept. */
+export async function renameScan(database: Database, scan: Scan, title: string): Promise<void> {
+  if (title === scan.title) return;
+  await updateScan(database, scan.id, { title });
+  const outline = await readOutline(database, scan);
+  await relocateItems(database, { ...scan, title }, outline, outline);
+}
+
+async function readOutline(database: Database, scan: Scan): Promise<ScanOutline> {
+  return buildScanOutline(await listOutlineBlocks(database, scan.id));
+}
+
+async function relocateItems(
+  database: Database,
+  scan: Scan,
+  oldOutline: ScanOutline,
+  newOutline: ScanOutline,
+): Promise<void> {
   function relocateItem<Item extends Location>(item: Item): Item {
     const oldSection = oldOutline.sections.find(
       (section) => formatScanSectionId(scan.id, section) === item.sectionId,

@@ -9,7 +9,7 @@ import {
   runCustomAction,
   typeText,
 } from '../driver';
-import { buildHeading, importPdf, saveScan, TWO_LEVEL_PAGES } from './driver';
+import { buildHeading, importPdf, renameScan, saveScan, TWO_LEVEL_PAGES } from './driver';
 import { createPhone } from '../fakes/phone';
 import { buildRecognizedPage } from '../fakes/scanning';
 
@@ -120,6 +120,18 @@ it('keeps a bookmark on its paragraph when a heading above it changes', async ()
   await pressButton('Done');
 
   expect(await screen.findByRole('button', { name: /^פרק א:4 / })).toBeOnTheScreen();
+});
+
+it('shows the new title of a renamed scan in the reading position', async () => {
+  await saveScan();
+  await pressButton('Start reading');
+  await screen.findByText(/^End of/);
+  await pressButton('Back');
+
+  await renameScan('Mussar');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /Mussar, שער הזהירות, פרק א/ })).toBeOnTheScreen();
 });
 
 it('adds later pages to the book', async () => {

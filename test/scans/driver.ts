@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchApp, pressButton, pressButtons } from '../driver';
+import { launchApp, pressButton, pressButtons, typeText } from '../driver';
 import { createPhone } from '../fakes/phone';
 import { buildRecognizedPage } from '../fakes/scanning';
 
@@ -30,6 +30,14 @@ export async function saveScan(results = TWO_LEVEL_PAGES, phone = createPhone())
   await pressButton('Save to My scans');
   await screen.findByRole('button', { name: 'Start reading' });
   return phone;
+}
+
+/** Starts and ends on the book's page. */
+export async function renameScan(title) {
+  await pressButtons('Menu', 'Rename');
+  await typeText('Name', title);
+  await pressButton('Save');
+  await screen.findByRole('heading', { name: new RegExp(`^${title}`) });
 }
 
 export async function openCamera(phone = createPhone()) {

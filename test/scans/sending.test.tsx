@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { flushUpdates, pressButton, pressButtons, relaunchApp, setConnected, typeText } from '../driver';
-import { saveScan } from './driver';
+import { renameScan, saveScan } from './driver';
 import { buildRecognizedPage } from '../fakes/scanning';
 
 const listScanRequests = (phone) => phone.server.requestPaths.filter((path) => path.includes('scan'));
@@ -219,4 +219,23 @@ it('deletes the prepared upload of a deleted scan', async () => {
   await pressButtons('Done', 'Menu', /^Delete/, 'Delete');
 
   await waitFor(() => expect([...phone.scanning.fileStore.files.keys()]).toEqual([]));
+});
+
+it('sends a renamed scan under its new title', async () => {
+  const phone = await saveScan();
+  await renameScan('Mussar');
+
+  await pressButtons(/^Send to publisher/, 'Send');
+  await findStatus('Sent');
+
+  expect(phone.publisher.uploads[0].manifest.title).toBe('Mussar');
+});
+
+it('keeps the approval of a renamed scan', async () => {
+  await approveScan();
+  await pressButton('Back');
+
+  await renameScan('Mussar');
+
+  expect(await screen.findByRole('button', { name: /^Approved/ })).toBeOnTheScreen();
 });
