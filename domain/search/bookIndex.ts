@@ -23,7 +23,7 @@ const VOLUME_PATTERN = /^(I+) (.+)/;
 export function createIndexedBook(book: Book, aliases: BookAliases | undefined): IndexedBook {
   const title = aliases?.titleEn ?? book.titleEn;
   const phrases = splitTitle(title);
-  // Commentaries are most of the catalogue, and are in no profiled category.
+  // Commentaries are most of the catalogue, and no category profile ranks them.
   const profile = phrases.length === 1 ? findCategoryProfile(book.categoryId) : undefined;
   return { book, aliases, title, phrases, rankCost: profile?.rankCost ?? getTitleRankCost(phrases) };
 }

@@ -7,7 +7,8 @@ const WELL_KNOWN_COMMENTARY_RANK_COST = 3;
 
 interface CategoryProfile {
   pattern: RegExp;
-  rankCost: number;
+  /** If absent, each book is ranked by its title. */
+  rankCost?: number;
   /** The `units` of `GET /aliases` that every book here has, assumed until its own arrive. */
   units: string;
 }
@@ -18,6 +19,8 @@ const CATEGORY_PROFILES: CategoryProfile[] = [
   { pattern: /^mishnah\.seder-[a-z]+$/, rankCost: 1, units: 'i\t1-' },
   { pattern: /^halakhah\.(?:shulchan-arukh|mishneh-torah\.sefer-[a-z]+)$/, rankCost: 2, units: 'i\t1-' },
   { pattern: /^talmud\.yerushalmi\.seder-[a-z]+$/, rankCost: 2, units: 'ii\t1-' },
+  // Some commentaries, such as Mishnah Berurah, do not name the base text whose simanim they follow.
+  { pattern: /^halakhah\.shulchan-arukh\.commentary(?:$|\.)/, units: 'i\t1-' },
 ];
 
 const WELL_KNOWN_TITLES = new Set([

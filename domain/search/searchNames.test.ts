@@ -11,6 +11,12 @@ const BOOKS = [
   ['Rashi on Chullin', 'רש"י על חולין', COMMENTARIES, { units: 't\t3-283' }],
   ['Rashi on Genesis', 'רש"י על בראשית', 'tanakh.rishonim-on-tanakh', { units: 'i\t1-50' }],
   ['Mishnah Berakhot', 'משנה ברכות', 'mishnah.seder-zeraim', { units: 'i\t1-9' }],
+  [
+    'Mishnah Berurah',
+    'משנה ברורה',
+    'halakhah.shulchan-arukh.commentary.mishnah-berurah',
+    { units: 'i\t1-697' },
+  ],
   ['Mishnah Peah', 'משנה פאה', 'mishnah.seder-zeraim', { units: 'i\t1-8' }],
   [
     'Jerusalem Talmud Peah',
@@ -284,6 +290,7 @@ describe('without aliases', () => {
   it.each([
     ['brachos 26b', 'berakhot.26b'],
     ['Tehillim 23', 'psalms.23'],
+    ['mishna berura 9', 'mishnah-berurah.9'],
     ['Nefesh HaChayim 3', 'nefesh-hachayim'],
   ])('resolves %s as far as the category allows', (query, expectedId) => {
     expect(listResultIds(query, buildIndex({ aliases: undefined }))[0]).toBe(expectedId);
