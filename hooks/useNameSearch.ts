@@ -11,6 +11,7 @@ import type { ExtraName, NameSearchResult } from '@/domain/search/types';
 import { useAliases } from './useAliases';
 import type { Resource } from './useCachedDocument';
 import { useCatalog, useUnarrangedCatalog } from './useCatalog';
+import { useScanHeadings } from './useScanHeadings';
 
 const MAX_RESULT_COUNT = 20;
 /** The index is built in slices of this length, so that typing stays responsive. */
@@ -33,11 +34,13 @@ export function useNameSearch(query: string): Resource<NameSearchResult[]> {
   const { data: catalog, error, retry } = useCatalog();
   const providerCatalog = useUnarrangedCatalog().data;
   const aliases = useAliases();
+  const scanHeadings = useScanHeadings();
   const [index, setIndex] = useState<NameIndex>();
 
   useEffect(() => {
     if (!catalog) return;
-    const builder = buildNameIndex({ catalog, aliases, extraNames: listExtraNames(edits, providerCatalog) });
+    const extraNames = [...listExtraNames(edits, providerCatalog), ...scanHeadings];
+    const builder = buildNameIndex({ catalog, aliases, extraNames });
     function buildSlice(): void {
       const deadline = Date.now() + BUILD_SLICE_MS;
       let step = builder.next();
@@ -47,7 +50,7 @@ export function useNameSearch(query: string): Resource<NameSearchResult[]> {
     }
     let timer = setTimeout(buildSlice, 0);
     return () => clearTimeout(timer);
-  }, [catalog, providerCatalog, aliases, edits]);
+  }, [catalog, providerCatalog, aliases, edits, scanHeadings]);
 
   const data = useMemo(() => {
     const removedIds = listRemovedIds(edits, 'section');

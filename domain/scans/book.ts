@@ -1,5 +1,6 @@
 import { formatHebrewNumeral } from '@/domain/hebrew/numerals';
 import type { Book, BookContents, Catalog, Category, Section, SectionSummary } from '@/domain/library/types';
+import type { ExtraName } from '@/domain/search/types';
 
 import type { BlockAddress, OutlineSection, ScanOutline } from './outline';
 import type { Scan, ScanPage } from './scan';
@@ -80,6 +81,17 @@ export function buildScanContents(scan: ScanName, outline: ScanOutline): BookCon
     })),
     sections,
   };
+}
+
+/** Lists each heading of a scan with the section that it starts. Page numbers are no headings. */
+export function listScanHeadings({ book, groups, sections }: BookContents): ExtraName[] {
+  return sections.flatMap(({ id, ref, labelHe, number, level1, level2 }) => {
+    if (number !== null) return [];
+    const group = level2 === 1 ? groups.find((candidate) => candidate.level1 === level1) : undefined;
+    return [...new Set([labelHe, group?.labelHe ?? labelHe])]
+      .filter((name) => name !== book.titleHe)
+      .map((name) => ({ bookId: book.id, sectionId: id, name, ref }));
+  });
 }
 
 /** `pages` must include every page of the section. */

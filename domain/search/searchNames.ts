@@ -162,10 +162,10 @@ function listBookCandidates(search: Search): Candidate[] {
 function listExtraNameCandidates(search: Search): Candidate[] {
   return search.index.extraNames.findMatches(search.query).flatMap((match) => {
     const { book, extraName } = match.target.value;
-    const { sectionId, name } = extraName;
+    const { sectionId, name, ref = name } = extraName;
     if (sectionId === undefined) return [completeBookMatch(search, book, match)];
     if (match.wordCount < search.query.length) return [];
-    const section = { id: sectionId, ref: name, refHe: name };
+    const section = { id: sectionId, ref, refHe: ref };
     return [{ book, resolution: section, cost: match.cost, order: match.target.order }];
   });
 }

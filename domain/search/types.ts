@@ -5,11 +5,13 @@ import type { Catalog } from '@/domain/library/types';
 export type AliasCatalog = components['schemas']['AliasCatalog'];
 export type BookAliases = components['schemas']['BookAliases'];
 
-/** A name that the user gave to a book or to one of its sections. */
+/** A name that the user gave to a book or to one of its sections, or a heading of a scan. */
 export interface ExtraName {
   bookId: string;
   sectionId?: string;
   name: string;
+  /** The section's reference in a result. The default is `name`. */
+  ref?: string;
 }
 
 export interface NameSources {

@@ -91,6 +91,19 @@ it('finds a scan by its title', async () => {
   expect(await screen.findByRole('button', { name: /^Sefer, My scans/ })).toBeOnTheScreen();
 });
 
+it.each([
+  ['שער הזהירות', /^Sefer, שער הזהירות, פרק א, My scans/],
+  ['הזהירות', /^Sefer, שער הזהירות, פרק א, My scans/],
+  ['פרק ב', /^Sefer, שער הזהירות, פרק ב, My scans/],
+])('finds a section of a scan by the heading %s', async (query, expectedName) => {
+  await saveScan();
+
+  await pressButtons('Back', /^Search/);
+  await typeText('Book, daf or chapter', query);
+
+  expect(await screen.findByRole('button', { name: expectedName })).toBeOnTheScreen();
+});
+
 it('finds a word of a scan', async () => {
   await saveScan();
 
