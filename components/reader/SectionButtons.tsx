@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { useLocalization } from '@/context/LanguageContext';
 import { useTheme } from '@/context/ThemeContext';
-import type { AdjacentSections } from '@/domain/library/contents';
+import type { AdjacentSections, SectionOutline } from '@/domain/library/contents';
 import type { RunCommand } from '@/hooks/useReader';
 import { useIsScreenReaderEnabled } from '@/hooks/useScreenReader';
 import { SPACING } from '@/theme/layout';
 
 interface SectionButtonsProps {
-  adjacentSections: AdjacentSections;
+  adjacentSections: AdjacentSections & Pick<SectionOutline, 'nextGroup'>;
   runCommand: RunCommand;
   nextVariant: 'filled' | 'outlined';
 }
@@ -20,16 +20,21 @@ export function SectionButtons({
   runCommand,
   nextVariant,
 }: SectionButtonsProps): ReactElement {
-  const { t } = useLocalization();
+  const { t, localizeValue } = useLocalization();
   const { isLargeText } = useTheme();
   // Screen readers order elements by geometry, and one pan past the end marker must reach Next.
   const isStacked = useIsScreenReaderEnabled() || isLargeText;
   const buttonStyle = !isStacked && styles.rowButton;
+  const { nextGroup } = adjacentSections;
   return (
     <View style={[styles.buttons, !isStacked && styles.row]}>
       {adjacentSections.nextSectionId && (
         <Button
-          label={t('reader.next')}
+          label={
+            nextGroup
+              ? t('reader.nextGroup', { title: localizeValue(nextGroup.labelEn, nextGroup.labelHe) })
+              : t('reader.next')
+          }
           variant={nextVariant}
           style={buttonStyle}
           onPress={() => runCommand({ type: 'nextSection' })}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { useLocalization } from '@/context/LanguageContext';
 import { createStylesHook } from '@/context/ThemeContext';
 import type { Layer } from '@/domain/cycles/cycle';
+import type { SectionOutline } from '@/domain/library/contents';
 import type { Section } from '@/domain/library/types';
 import type { RunCommand } from '@/hooks/useReader';
 import { formatCredits, formatEndMarker } from '@/i18n/formatters';
@@ -15,7 +16,7 @@ import { SectionButtons } from './SectionButtons';
 const ORNAMENT_DOT_SIZE = 7;
 
 interface SectionFooterProps {
-  section: Section;
+  section: Section & SectionOutline;
   layers: readonly Layer[];
   runCommand: RunCommand;
 }

@@ -19,7 +19,10 @@ export type AdjacentSections = Pick<Section, 'previousSectionId' | 'nextSectionI
 
 /** What is known of a section without its text. */
 export type SectionOutline = AdjacentSections &
-  Pick<Section, 'ref' | 'refHe' | 'groupLabelEn' | 'groupLabelHe'>;
+  Pick<Section, 'ref' | 'refHe' | 'groupLabelEn' | 'groupLabelHe'> & {
+    /** In a prayer book, the service or other group that the next section starts. */
+    nextGroup?: SectionGroup;
+  };
 
 /** A prayer goes by its own name, because its reference is the whole path of menus that leads to it. */
 export function getDisplayRefs(
@@ -65,7 +68,9 @@ export function findSectionOutline(
   const section = sections[index];
   if (!section) return undefined;
   const group = groups.find(({ level1 }) => level1 === section.level1);
+  const nextGroup = groups.find(({ level1 }) => level1 === sections[index + 1]?.level1);
   return {
+    ...(isPrayerBook(book.categoryId) && nextGroup !== group && { nextGroup }),
     ...getDisplayRefs(book.categoryId, section),
     groupLabelEn: group?.labelEn ?? null,
     groupLabelHe: group?.labelHe ?? null,

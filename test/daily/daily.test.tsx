@@ -188,8 +188,20 @@ async function openSefardPrayerBook() {
   phone.server.library.sections[names.id] = buildSection(names);
   phone.server.library.contents[bookId] = buildContents({
     book: buildBook({ id: bookId, titleEn: 'Siddur Sefard', categoryId: 'liturgy.siddur' }),
-    groups: [{ level1: 1, labelEn: 'Weekday Shacharit', labelHe: 'שחרית' }],
-    sections: [buildSectionSummary(1, { ...names, number: null })],
+    groups: [
+      { level1: 1, labelEn: 'Weekday Shacharit', labelHe: 'שחרית' },
+      { level1: 2, labelEn: 'Weekday Mincha', labelHe: 'מנחה' },
+    ],
+    sections: [
+      buildSectionSummary(1, { ...names, number: null }),
+      buildSectionSummary(2, {
+        id: `${bookId}.weekday-mincha.ashrei`,
+        bookId,
+        ref: 'Siddur Sefard, Weekday Mincha, Ashrei',
+        labelEn: 'Ashrei',
+        number: null,
+      }),
+    ],
   });
   await openDaily(SUNDAY, phone);
   await pressButtons('Schedules and rite', 'Nusach Sefard', 'Back', /^Prayer Book/);
@@ -209,6 +221,14 @@ it('starts a weekday service from the first menu of the prayer book', async () =
   await pressButton('Morning, From Hodu');
 
   expect(await screen.findByText('End of Hodu. 14 paragraphs.')).toBeOnTheScreen();
+});
+
+it('names the next service on Next after the last prayer of a service', async () => {
+  await openSefardPrayerBook();
+
+  await pressButton('Morning, From Hodu');
+
+  expect(await screen.findByRole('button', { name: 'Next: Weekday Mincha' })).toBeOnTheScreen();
 });
 
 it("leaves the user's own position in the book alone", async () => {
