@@ -3,7 +3,7 @@ const MIN_CELL_COUNT = 14;
 /** Matches a final volume number or address, and captures it. */
 const NUMBER_PATTERN = / ([IVX]+|\d[\d:]*[ab]?|[א-ת]['׳]?|[א-ת]{1,2}["״][א-ת])$/;
 /** Matches a prefix that ends in a separator, or in the name of a collection of tractates. */
-const BOUNDARY_PATTERN = /(?:[,;:]| on| על|Jerusalem Talmud|תלמוד ירושלמי|Tosefta|תוספתא) $/;
+const BOUNDARY_PATTERN = /(?:[,;:]| on| to| על|Jerusalem Talmud|תלמוד ירושלמי|Tosefta|תוספתא) $/;
 /** Fewer titles that start alike, such as the three that start with `Bava`, are no series. */
 const MIN_SERIES_TITLE_COUNT = 4;
 
