@@ -11,7 +11,7 @@ import { useLocalization } from '@/context/LanguageContext';
 import { useSettings } from '@/context/SettingsContext';
 import { restoreGershayim } from '@/domain/hebrew/gershayim';
 import { stripRichTextMarks } from '@/domain/hebrew/marks';
-import { formatPunctuatedNumeral } from '@/domain/schedules/punctuatedNumeral';
+import { formatPunctuatedNumeral } from '@/domain/hebrew/numerals';
 import { getBookMarkOptions } from '@/domain/settings/settings';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { useRefFormatter } from '@/hooks/useRefFormatter';

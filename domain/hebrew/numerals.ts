@@ -34,3 +34,10 @@ export function formatHebrewNumeral(value: number): string {
   // By custom 15 and 16 are written 9 + 6 and 9 + 7, so as not to spell a Divine Name.
   return numeral.replace(/יה$/, 'טו').replace(/יו$/, 'טז');
 }
+
+/** Formats `value` in letters, with a geresh after a single letter or the thousands, or gershayim before the last letter. */
+export function formatPunctuatedNumeral(value: number): string {
+  const letters = formatHebrewNumeral(value % 1000);
+  if (value >= 1000) return `${formatHebrewNumeral(Math.floor(value / 1000))}׳${letters}`;
+  return letters.length === 1 ? `${letters}׳` : `${letters.slice(0, -1)}״${letters.slice(-1)}`;
+}

@@ -1,7 +1,8 @@
+import { formatPunctuatedNumeral } from '@/domain/hebrew/numerals';
+
 import { MIN_DATE } from './dates';
 import { DAYS_PER_WEEK, parseDayNumber } from './dayNumbers';
 import { getScheduleBook, getShortNameHe } from './parts';
-import { formatPunctuatedNumeral } from './punctuatedNumeral';
 import type { Assignment, Schedule } from './schedule';
 import { SHEKALIM_SPANS, TRACTATES } from './tables/bavli.generated';
 import { getTableItem, locateCycleUnit } from './tables/lookup';

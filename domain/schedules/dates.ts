@@ -1,8 +1,8 @@
+import { formatPunctuatedNumeral } from '@/domain/hebrew/numerals';
 import type { Language } from '@/domain/language';
 
 import { formatDayNumber, getWeekday, parseDayNumber } from './dayNumbers';
 import { getHebrewDate, HEBREW_MONTH_NAMES } from './hebrewCalendar';
-import { formatPunctuatedNumeral } from './punctuatedNumeral';
 
 /** The first day of Daf Yomi, the oldest of the cycles. */
 export const MIN_DATE = '1923-09-11';

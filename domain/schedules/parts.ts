@@ -1,4 +1,5 @@
-import { formatPunctuatedNumeral } from './punctuatedNumeral';
+import { formatPunctuatedNumeral } from '@/domain/hebrew/numerals';
+
 import { BOOKS } from './tables/books.generated';
 import type { ScheduleBook } from './tables/types';
 import type { TextRange } from './textRange';

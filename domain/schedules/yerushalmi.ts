@@ -1,6 +1,7 @@
+import { formatPunctuatedNumeral } from '@/domain/hebrew/numerals';
+
 import { getHebrewYear, listMajorFastDayNumbers } from './hebrewCalendar';
 import { getScheduleBook } from './parts';
-import { formatPunctuatedNumeral } from './punctuatedNumeral';
 import { getCycleUnit, type Schedule } from './schedule';
 import { YERUSHALMI_VOLUMES } from './tables/yerushalmi.generated';
 

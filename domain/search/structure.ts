@@ -1,4 +1,4 @@
-import { formatHebrewNumeral } from '@/domain/hebrew/numerals';
+import { formatHebrewNumeral, formatPunctuatedNumeral } from '@/domain/hebrew/numerals';
 
 import type { Address } from './address';
 import type { SectionReference } from './types';
@@ -67,12 +67,6 @@ export function parseStructure(book: SectionReference, unitLines: string, headin
     };
   });
   return { units, headings };
-}
-
-function formatPunctuatedNumeral(value: number): string {
-  const letters = formatHebrewNumeral(value % 1000);
-  if (value >= 1000) return `${formatHebrewNumeral(Math.floor(value / 1000))}׳${letters}`;
-  return letters.length === 1 ? `${letters}׳` : `${letters.slice(0, -1)}״${letters.slice(-1)}`;
 }
 
 function formatNumber(value: number, isTalmudSide: boolean): { en: string; he: string } {

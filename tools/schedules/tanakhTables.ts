@@ -3,8 +3,8 @@ import { calculate929 } from '@hebcal/learning';
 import { tanakhYomi, tanakhYomiStart, type TanakhYomi } from '@hebcal/learning/tanakhYomiBase';
 import { NUM_VERSES } from '@hebcal/leyning';
 
+import { formatPunctuatedNumeral } from '@/domain/hebrew/numerals';
 import { MAX_DATE } from '@/domain/schedules/dates';
-import { formatPunctuatedNumeral } from '@/domain/schedules/punctuatedNumeral';
 import type { NamedReading, Volume, YearTable } from '@/domain/schedules/tables/types';
 import { parseCitation } from '@/domain/schedules/textRange';
 
