@@ -14,6 +14,8 @@ const TEST_PATTERNS = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves a core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 import { defineConfig } from '@playwright/test';
@@ -26,7 +27,7 @@ export default defineConfig({
   outputDir: 'output/playwright',
   reporter: 'list',
   // The default of half the cores would leave one worker on a two-core machine.
-  workers: 2,
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: Boolean(process.env.CI),
   timeout: 60_000,
   expect: { timeout: 15_000 },
