@@ -45,7 +45,9 @@ export function SearchScreen({ navigation, route }: ScreenProps<'Search'>): Reac
 
   function openNameResult({ bookId: resultBookId, section }: NameSearchResult): void {
     openTarget(
-      section ? createTarget(resultBookId, { sectionId: section.id }) : createResumeTarget(resultBookId),
+      section
+        ? createTarget(resultBookId, { sectionId: section.id, segmentNumber: section.segmentNumber })
+        : createResumeTarget(resultBookId),
     );
   }
 

@@ -215,6 +215,10 @@ describe('addresses', () => {
     expect(listResultIds(query)[0]).toBe(expectedId);
   });
 
+  it('leaves out a loosely matched book that cannot have the address', () => {
+    expect(listResultIds('Brachos 2b')).not.toContain('genesis');
+  });
+
   it('formats both references as the server does', () => {
     expect(searchNames(defaultIndex, 'Chullin 118b', 1)[0].section).toEqual({
       id: 'chullin.118b',

@@ -38,10 +38,14 @@ const MAX_COST_ABOVE_BEST = 16;
 const MAX_HEADING_SEARCH_COUNT = 2;
 const MIN_HEADING_WORD_LENGTH = 2;
 
+function isCloseMatch({ cost, target }: TargetMatch<unknown>): boolean {
+  return cost - target.rankCost <= MAX_CLOSE_MATCH_COST;
+}
+
 /** A loosely matched name is no result if unexplained words follow it: `יהי אור` is a verse, not the parasha ויחי. */
-function getIgnoredWordsCost({ cost, target }: TargetMatch<unknown>, ignoredWordCount: number): number {
+function getIgnoredWordsCost(match: TargetMatch<unknown>, ignoredWordCount: number): number {
   if (ignoredWordCount === 0) return 0;
-  return cost - target.rankCost <= MAX_CLOSE_MATCH_COST ? ignoredWordCount * IGNORED_WORD_COST : Infinity;
+  return isCloseMatch(match) ? ignoredWordCount * IGNORED_WORD_COST : Infinity;
 }
 
 function compareByCost(
@@ -57,9 +61,11 @@ function resolveAddresses(addresses: Address[], resolve: (address: Address) => R
   return resolutions.find((resolution) => typeof resolution !== 'string') ?? resolutions[0] ?? 'unsupported';
 }
 
-function getResolutionCost(resolution: Resolution): number {
+/** An address that the book cannot have tells against a loosely matched name: `Brachos 2b` is not Bereishis. */
+function getResolutionCost(match: TargetMatch<unknown>, resolution: Resolution): number {
   if (resolution === 'outOfRange') return OUT_OF_RANGE_COST;
-  return resolution === 'unsupported' ? UNSUPPORTED_ADDRESS_COST : ADDRESS_COST;
+  if (resolution !== 'unsupported') return ADDRESS_COST;
+  return isCloseMatch(match) ? UNSUPPORTED_ADDRESS_COST : IGNORED_WORD_COST;
 }
 
 /** Reads the words after a book's name as its address. */
@@ -80,7 +86,7 @@ function completeBookMatch(search: Search, book: IndexedBook, match: TargetMatch
       address.unit === 'chapter' ? getStructure(index, getBaseBook(index, book) ?? book).headings : [];
     return resolveAddress(units, headings, address);
   });
-  return { book, resolution, cost: cost + getResolutionCost(resolution), order: target.order };
+  return { book, resolution, cost: cost + getResolutionCost(match, resolution), order: target.order };
 }
 
 /** Reads the words after a heading's name, which end at `position`, as an address within it. */
@@ -97,7 +103,7 @@ function completeHeadingMatch(
     const ignoredCost = getIgnoredWordsCost(match, search.query.length - position);
     return { book, resolution: resolveHeading(heading), cost: match.cost + ignoredCost, order };
   }
-  const cost = match.cost + getResolutionCost(resolution);
+  const cost = match.cost + getResolutionCost(match, resolution);
   return {
     book,
     resolution: resolution === 'unsupported' ? resolveHeading(heading) : resolution,

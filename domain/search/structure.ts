@@ -146,7 +146,8 @@ export function resolveAddress(
   if (!unit || number === undefined) return 'unsupported';
   if (!unit.levels.startsWith('t')) {
     if (address.unit === 'daf') return 'unsupported';
-    return findSection(unit, address.numbers.slice(0, unit.levels.length)) ?? 'outOfRange';
+    const section = findSection(unit, address.numbers.slice(0, unit.levels.length));
+    return section ? { ...section, segmentNumber: address.numbers[unit.levels.length] } : 'outOfRange';
   }
   if (address.unit === 'chapter') {
     const chapters = headings.filter((heading) => heading.start.length > 0);

@@ -25,6 +25,8 @@ export interface SectionReference {
   id: string;
   ref: string;
   refHe: string;
+  /** The verse, mishnah or se'if within the section, if the query has one. */
+  segmentNumber?: number;
 }
 
 export interface NameSearchResult {

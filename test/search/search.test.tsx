@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import {
   downloadGenesis,
+  getFocusedLabel,
   getParagraphLabel,
   launchApp,
   openBook,
@@ -26,6 +27,15 @@ it('opens the Reader at an address', async () => {
   await pressButton('Psalms 23, Tanakh');
 
   expect(await screen.findByText(/^End of Psalms 23/)).toBeOnTheScreen();
+});
+
+it('opens the Reader on the verse of an address', async () => {
+  await launchApp();
+  await searchFor('Genesis 1:5');
+
+  await pressButton('Genesis 1, Tanakh');
+
+  await waitFor(() => expect(getFocusedLabel()).toBe('פסקה 5'));
 });
 
 it('opens an address with the Enter key', async () => {
