@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildParagraph } from '../builders';
 import {
@@ -23,6 +24,9 @@ async function renameTo(name) {
 }
 
 const getRestoreSwitch = () => screen.getByRole('switch', { name: /^Restore library arrangement/ });
+
+/** `toBeChecked` reads only `value`, which Android's native switch calls `on`. */
+const isRestoreSwitchOn = () => getRestoreSwitch().props[Platform.OS === 'android' ? 'on' : 'value'];
 
 async function turnOnRestore() {
   await pressButton('Settings');
@@ -161,7 +165,7 @@ it('leaves the restore switch off when the question is cancelled', async () => {
 
   await pressButton('Cancel');
 
-  expect(getRestoreSwitch()).not.toBeChecked();
+  expect(isRestoreSwitchOn()).toBe(false);
 });
 
 it('shows the restore switch on once the question is confirmed', async () => {
@@ -170,7 +174,7 @@ it('shows the restore switch on once the question is confirmed', async () => {
 
   await pressButtons('Restore', 'Done');
 
-  expect(getRestoreSwitch()).toBeChecked();
+  expect(isRestoreSwitchOn()).toBe(true);
 });
 
 it('closes the Reader of a book that is removed', async () => {
