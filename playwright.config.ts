@@ -34,12 +34,15 @@ export default defineConfig({
   use: {
     baseURL,
     viewport: { width: 390, height: 844 },
-    trace: 'retain-on-failure',
+    // Recording slows every test, and CI keeps no files.
+    trace: process.env.CI ? 'off' : 'retain-on-failure',
     launchOptions: {
       executablePath: findChromium(),
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        '--disable-gpu',
+        '--disable-software-rasterizer',
         '--disable-sync',
         '--no-first-run',
       ],
